@@ -1,0 +1,28 @@
+export type WordClass = 'noun' | 'adjective' | 'portion' | 'connector';
+
+export const ADJECTIVE_PREFIX = 'adj_';
+/** "di", "de", "vom": joins two nouns into a compound. */
+export const OF_CONNECTOR = 'link_of';
+/** "alla", "à la": means "with" before an ingredient and nothing before an adjective. */
+export const STYLE_CONNECTOR = 'link_style';
+export const WITH_CONNECTOR = 'link_with';
+export const ARTICLE = 'link_the';
+
+const SPECIALITY_PREFIX = /^[a-z]{2}_/;
+
+export function getWordClass(conceptId: string): WordClass {
+  if (conceptId.startsWith(ADJECTIVE_PREFIX)) {
+    return 'adjective';
+  }
+  if (conceptId.startsWith('link_')) {
+    return 'connector';
+  }
+  return conceptId.startsWith('portion_') ? 'portion' : 'noun';
+}
+
+/** Returns the local name in a speciality's id ("pad kra pao" for `th_pad_kra_pao`), or null. */
+export function getSpecialityName(conceptId: string): string | null {
+  return SPECIALITY_PREFIX.test(conceptId)
+    ? conceptId.replace(SPECIALITY_PREFIX, '').replaceAll('_', ' ')
+    : null;
+}

@@ -1,0 +1,161 @@
+import { getSpecialityName, getWordClass } from './concepts';
+import { INITIALS_LENGTH, type Form, type Lexicon } from './lexicon';
+import { createKey, foldLetters } from './normalizeText';
+import type { Token } from './tokenizeLine';
+
+const MIN_STEM_LENGTH = 4;
+const MIN_DOTTED_LENGTH = 4;
+const MIN_TRUNCATED_LENGTH = 5;
+const MIN_TRUNCATED_SHARE = 0.6;
+const MIN_PHRASE_WORD_LENGTH = 3;
+const MIN_PHRASE_LENGTH = 6;
+const MIN_LOOKALIKE_LENGTH = 6;
+const MIN_ANY_LETTER_LENGTH = 9;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** What text recognition returned, and the letters that it may have been. */
+// prettier-ignore
+const LOOKALIKES: Record<string, string[]> = {
+  0: ['o', 'd'], 1: ['i', 'l'], 2: ['z'], 3: ['e'], 4: ['a'], 5: ['s'], 6: ['g'], 7: ['t'], 8: ['b'],
+  a: ['o'], b: ['h', 'ss'], c: ['e', 'o', 'g'], d: ['o'], e: ['c', 'f'], f: ['t', 'e'], g: ['q', 'c'],
+  h: ['n', 'b', 'm'], i: ['l', 't'], j: ['i'], l: ['i', 't'], m: ['n', 'rn'], n: ['m', 'h', 'u'],
+  o: ['a', 'c', 'd', 'q'], q: ['g', 'o'], t: ['f', 'l', 'i'], u: ['v', 'n'], v: ['u', 'y'], y: ['v'],
+};
+
+function selectUnambiguous(forms: Form[]): Form | undefined {
+  const [first] = forms;
+  return forms.every(form => form.conceptId === first?.conceptId) ? first : undefined;
+}
+
+function listContentForms(lexicon: Lexicon, foldedKeys: string[]): Form[] {
+  return foldedKeys
+    .map(key => lexicon.formsByFoldedKey.get(key))
+    .filter((form): form is Form => !!form && getWordClass(form.conceptId) !== 'connector');
+}
+
+export function findExactForm(lexicon: Lexicon, text: string): Form | undefined {
+  const key = createKey(text);
+  return lexicon.formsByKey.get(key) ?? lexicon.formsByFoldedKey.get(foldLetters(key)) ?? undefined;
+}
+
+function listStems(word: string, endings: string[]): string[] {
+  return endings
+    .filter(ending => word.endsWith(ending) && word.length - ending.length >= MIN_STEM_LENGTH)
+    .map(ending => word.slice(0, -ending.length));
+}
+
+/** Finds the form that `word` is with an ending removed or, failing that, exchanged. */
+export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefined {
+  const { endings } = lexicon.grammar;
+  const stems = listStems(word, endings).sort((first, second) => second.length - first.length);
+  const inflections = stems.flatMap(stem => endings.map(ending => stem + ending));
+  return (
+    listContentForms(lexicon, stems)[0] ?? selectUnambiguous(listContentForms(lexicon, inflections))
+  );
+}
+
+function listFormsByInitials(lexicon: Lexicon, word: string): Form[] {
+  return lexicon.formsByInitials.get(word.slice(0, INITIALS_LENGTH)) ?? [];
+}
+
+/** Accepts completions of one concept, or the shortest if all others extend it ("Schokol"). */
+function selectCompletion(forms: Form[]): Form | undefined {
+  const commonForms = forms.filter(form => getSpecialityName(form.conceptId) === null);
+  const candidates = commonForms.length > 0 ? commonForms : forms;
+  const [shortest] = candidates.toSorted(
+    (first, second) => first.words.join('').length - second.words.join('').length,
+  );
+  const stem = shortest?.words.join('').slice(0, -1) ?? '';
+  const isExtension = (text: string) => text.startsWith(stem) && text.length > stem.length + 1;
+  return candidates.every(
+    form => form.conceptId === shortest?.conceptId || isExtension(form.words.join('')),
+  )
+    ? shortest
+    : undefined;
+}
+
+/** Completes one word that ends in a dot or that the till cut off. */
+export function findCompletedForm(
+  lexicon: Lexicon,
+  word: string,
+  isDotted: boolean,
+): Form | undefined {
+  if (word.length < (isDotted ? MIN_DOTTED_LENGTH : MIN_TRUNCATED_LENGTH)) {
+    return undefined;
+  }
+  const form = selectCompletion(
+    listFormsByInitials(lexicon, word).filter(
+      ({ words }) => words.length === 1 && words[0]?.startsWith(word),
+    ),
+  );
+  const printedShare = word.length / (form?.words[0]?.length ?? Infinity);
+  return isDotted || printedShare >= MIN_TRUNCATED_SHARE ? form : undefined;
+}
+
+function matchesWord(token: Token, word: string, endings: string[]): boolean {
+  const mayBeShortened = token.isDotted || token.folded.length >= MIN_PHRASE_WORD_LENGTH;
+  if (mayBeShortened ? word.startsWith(token.folded) : word === token.folded) {
+    return true;
+  }
+  return (
+    word.startsWith(token.folded.slice(0, MIN_STEM_LENGTH)) &&
+    listStems(token.folded, endings).some(
+      stem => word === stem || (word.startsWith(stem) && endings.includes(word.slice(stem.length))),
+    )
+  );
+}
+
+function isConnector(lexicon: Lexicon, word: string): boolean {
+  const form = lexicon.formsByFoldedKey.get(word);
+  return !!form && getWordClass(form.conceptId) === 'connector';
+}
+
+/** A complete word is not the start of another: "pesca" does not stand for "pescatora". */
+function isDifferentWord(lexicon: Lexicon, token: Token, word: string): boolean {
+  const printedForm = lexicon.formsByFoldedKey.get(token.folded);
+  return (
+    !!printedForm &&
+    !token.isDotted &&
+    token.folded !== word &&
+    printedForm.conceptId !== lexicon.formsByFoldedKey.get(word)?.conceptId
+  );
+}
+
+/** Finds the phrase whose words `tokens` abbreviate or inflect: "Prosc. cotto", "vini rossi". */
+export function findShortenedPhrase(lexicon: Lexicon, tokens: Token[]): Form | undefined {
+  const letters = tokens.map(token => token.folded).join('');
+  if (letters.length < MIN_PHRASE_LENGTH || isConnector(lexicon, `${tokens.at(-1)?.folded}.`)) {
+    return undefined;
+  }
+  return selectCompletion(
+    listFormsByInitials(lexicon, letters).filter(
+      ({ words }) =>
+        words.length === tokens.length &&
+        tokens.every((token, index) => {
+          const word = words[index] ?? '';
+          return (
+            matchesWord(token, word, lexicon.grammar.endings) &&
+            !isDifferentWord(lexicon, token, word)
+          );
+        }),
+    ),
+  );
+}
+
+/** Corrects one letter: a lookalike in a short word, any wrong or lost letter in a long one. */
+export function findMisreadForm(lexicon: Lexicon, word: string): Form | undefined {
+  if (word.length < MIN_LOOKALIKE_LENGTH && !/\d\D{2}|\D{2}\d/.test(word)) {
+    return undefined;
+  }
+  const corrections = [word.replace('rn', 'm')];
+  for (const [index, letter] of [...word].entries()) {
+    const replacements = [...(LOOKALIKES[letter] ?? [])];
+    if (word.length >= MIN_ANY_LETTER_LENGTH && index > 0) {
+      replacements.push('', ...ALPHABET, ...ALPHABET.map(lostLetter => lostLetter + letter));
+    }
+    for (const replacement of replacements) {
+      corrections.push(word.slice(0, index) + replacement + word.slice(index + 1));
+    }
+  }
+  return selectUnambiguous(listContentForms(lexicon, corrections));
+}

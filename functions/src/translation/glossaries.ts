@@ -1,0 +1,51 @@
+import type { TranslationLanguage } from '../../../domain/languages';
+import cs from './glossary/cs.json';
+import da from './glossary/da.json';
+import de from './glossary/de.json';
+import el from './glossary/el.json';
+import en from './glossary/en.json';
+import es from './glossary/es.json';
+import fi from './glossary/fi.json';
+import fr from './glossary/fr.json';
+import hr from './glossary/hr.json';
+import hu from './glossary/hu.json';
+import id from './glossary/id.json';
+import it from './glossary/it.json';
+import ja from './glossary/ja.json';
+import ko from './glossary/ko.json';
+import nl from './glossary/nl.json';
+import pl from './glossary/pl.json';
+import pt from './glossary/pt.json';
+import sv from './glossary/sv.json';
+import th from './glossary/th.json';
+import tr from './glossary/tr.json';
+import vi from './glossary/vi.json';
+import zh from './glossary/zh.json';
+
+/** Everything that differs by language. docs/translation.md describes each setting. */
+export interface Grammar {
+  script: string;
+  wordSeparator: string;
+  spellings: Record<string, string>;
+  endings: string[];
+  compoundLinks: string[];
+  isHeadFirst: boolean;
+  joinsSeparateNouns: boolean;
+  isAdjectiveFirst: boolean;
+  adjectiveTemplate: string;
+  compoundTemplate: string;
+  portionTemplate: string;
+  genders: string[];
+  genderEndings: Record<string, string>;
+}
+
+export interface Glossary {
+  grammar: Grammar;
+  /** Concept id to its surface forms, separated by `|`, with the display form first. */
+  entries: Record<string, string>;
+}
+
+// prettier-ignore
+export const GLOSSARIES: Record<TranslationLanguage, Glossary> = {
+  en, de, fr, es, it, pt, nl, pl, cs, hr, el, tr, sv, da, fi, hu, id, vi, ja, zh, ko, th,
+};

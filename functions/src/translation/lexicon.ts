@@ -1,0 +1,93 @@
+import type { TranslationLanguage } from '../../../domain/languages';
+import { getSpecialityName } from './concepts';
+import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
+import { createKey, foldLetters, splitWords } from './normalizeText';
+import { parseSurfaceForms } from './parseEntry';
+
+export const INITIALS_LENGTH = 2;
+
+export interface Form {
+  conceptId: string;
+  /** The form's words in lower case, without accents. */
+  words: string[];
+  isPostposition: boolean;
+}
+
+/** The lookup indexes of one glossary. */
+export interface Lexicon {
+  grammar: Grammar;
+  /** Keys keep their accents. Where concepts share a form, the first in the file has it. */
+  formsByKey: Map<string, Form>;
+  /** Keys without accents. Null marks a key that only accents tell apart: "bò" and "bơ". */
+  formsByFoldedKey: Map<string, Form | null>;
+  formsByInitials: Map<string, Form[]>;
+}
+
+const lexicons = new Map<TranslationLanguage, Lexicon>();
+let specialityLexicon: Lexicon | undefined;
+
+/** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
+function listSpellings(text: string, substitutions: [string, string][]): string[] {
+  const folded = foldLetters(text);
+  if (folded === text) {
+    return [text];
+  }
+  const respelled = substitutions.reduce((result, [from, to]) => result.replaceAll(from, to), text);
+  return respelled === text ? [folded] : [folded, foldLetters(respelled)];
+}
+
+function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
+  const existing = lexicon.formsByFoldedKey.get(foldedKey);
+  const isAmbiguous = existing !== undefined && existing?.conceptId !== form.conceptId;
+  lexicon.formsByFoldedKey.set(foldedKey, isAmbiguous ? null : form);
+
+  const initials = foldedKey.slice(0, INITIALS_LENGTH);
+  const forms = lexicon.formsByInitials.get(initials) ?? [];
+  forms.push(form);
+  lexicon.formsByInitials.set(initials, forms);
+}
+
+function buildLexicon({ grammar, entries }: Glossary): Lexicon {
+  const lexicon: Lexicon = {
+    grammar,
+    formsByKey: new Map(),
+    formsByFoldedKey: new Map(),
+    formsByInitials: new Map(),
+  };
+  const substitutions = Object.entries(grammar.spellings);
+  for (const [conceptId, entry] of Object.entries(entries)) {
+    for (const { text, isPostposition } of parseSurfaceForms(entry)) {
+      const key = createKey(text);
+      if (lexicon.formsByKey.has(key)) {
+        continue;
+      }
+      for (const spelling of listSpellings(text.toLowerCase(), substitutions)) {
+        const form = { conceptId, words: splitWords(spelling), isPostposition };
+        lexicon.formsByKey.set(key, form);
+        addForm(lexicon, createKey(spelling), form);
+      }
+    }
+  }
+  return lexicon;
+}
+
+/** Builds the indexes of `language` on first use, so that a cold call pays only for what it reads. */
+export function getLexicon(language: TranslationLanguage): Lexicon {
+  const lexicon = lexicons.get(language) ?? buildLexicon(GLOSSARIES[language]);
+  lexicons.set(language, lexicon);
+  return lexicon;
+}
+
+/** Indexes the specialities by their names in Latin letters, as menus abroad print them. */
+export function getSpecialityLexicon(): Lexicon {
+  specialityLexicon ??= buildLexicon({
+    grammar: { ...GLOSSARIES.en.grammar, endings: [] },
+    entries: Object.fromEntries(
+      Object.keys(GLOSSARIES.en.entries).flatMap(conceptId => {
+        const name = getSpecialityName(conceptId);
+        return name ? [[conceptId, name]] : [];
+      }),
+    ),
+  });
+  return specialityLexicon;
+}

@@ -1,0 +1,46 @@
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+const MAX_DOTTED_KEY_LENGTH = 2;
+
+/** Letters that Unicode does not decompose, and the small kana that tills print full size. */
+// prettier-ignore
+const BASE_LETTERS: Record<string, string> = {
+  ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ',
+  ァ: 'ア', ィ: 'イ', ゥ: 'ウ', ェ: 'エ', ォ: 'オ', ッ: 'ツ', ャ: 'ヤ', ュ: 'ユ', ョ: 'ヨ',
+};
+const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
+/** Converts half-width katakana and full-width Latin letters, and leaves "½" or "™" as printed. */
+export function normalizeWidth(text: string): string {
+  return text
+    .replace(/[\uff00-\uffef]+/g, run => run.normalize('NFKC'))
+    .replace(/(?<=[ァ-ヺ])-/g, 'ー')
+    .normalize('NFC');
+}
+
+/** Removes from `lowercaseText` the distinctions that tills drop: accents and kana variants. */
+export function foldLetters(lowercaseText: string): string {
+  if (/^[ -~]*$/.test(lowercaseText)) {
+    return lowercaseText;
+  }
+  return lowercaseText
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFKC')
+    .replace(/[ぁ-ゖ]/g, kana =>
+      String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+    )
+    .replace(BASE_LETTER_PATTERN, letter => BASE_LETTERS[letter] ?? letter);
+}
+
+export function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[^\s.'’`´&/-]+/g) ?? [];
+}
+
+/**
+ * Returns the index key of `text`: lower case without separators, so that "Rot Wein", "Rot-Wein"
+ * and "ROTWEIN" are equal. One or two letters keep their dot, since "m." is a word and "m" a size.
+ */
+export function createKey(text: string): string {
+  const key = splitWords(text).join('');
+  return key.length <= MAX_DOTTED_KEY_LENGTH && /[./]$/.test(text) ? `${key}.` : key;
+}

@@ -1,0 +1,22 @@
+import type { Form } from './lexicon';
+
+/** A range of the line with its meaning. A term without a form stays as printed. */
+export interface Term {
+  start: number;
+  end: number;
+  form?: Form;
+  /** Set on a number, a symbol or a brand, which no language is expected to translate. */
+  isLiteral?: boolean;
+}
+
+function sumLengths(terms: Term[]): number {
+  return terms.reduce((sum, term) => sum + term.end - term.start, 0);
+}
+
+export function countKnownCharacters(terms: Term[]): number {
+  return sumLengths(terms.filter(term => term.form));
+}
+
+export function countUnknownCharacters(terms: Term[]): number {
+  return sumLengths(terms.filter(term => !term.form && !term.isLiteral));
+}

@@ -1,0 +1,39 @@
+import { foldLetters, splitWords } from './normalizeText';
+
+export interface Token {
+  /** `unspaced` is a run of a script that does not separate words; `literal` is never looked up. */
+  kind: 'word' | 'unspaced' | 'literal';
+  start: number;
+  end: number;
+  /** The letters in lower case, without accents. */
+  folded: string;
+  isDotted: boolean;
+}
+
+const UNSPACED_LETTER = '[\\p{sc=Han}\\p{sc=Hira}\\p{sc=Kana}\\p{sc=Hang}\\u0e01-\\u0e4eー]';
+const LETTER = `(?:(?!${UNSPACED_LETTER})[\\p{L}\\p{M}])`;
+// "c/" and "s/" abbreviate connectors. A digit among letters may be a misread letter: "B1er".
+const WORD = `[cswCSW]/(?= ?${LETTER}{3})|(?:0(?=${LETTER}{4}))?${LETTER}+(?:\\d${LETTER}+)?\\.?`;
+const QUANTITY = `\\d+(?:[.,/]\\d+)*(?:${LETTER}{1,3}(?!${LETTER})| (?:[gG][rR]?|[lL][tT]?)(?!${LETTER}|'))?`;
+const TOKEN_PATTERN = new RegExp(
+  `(?<unspaced>${UNSPACED_LETTER}+)|(?<word>${WORD})|${QUANTITY}|(?<!\\p{L}\\.?)-|[^\\s'’\`´-]`,
+  'gu',
+);
+
+function getTokenKind(match: RegExpExecArray): Token['kind'] {
+  if (match.groups?.word) {
+    return 'word';
+  }
+  return match.groups?.unspaced ? 'unspaced' : 'literal';
+}
+
+/** Splits `line` into tokens. Spaces, apostrophes and hyphens after a word belong to no token. */
+export function tokenizeLine(line: string): Token[] {
+  return Array.from(line.matchAll(TOKEN_PATTERN), match => ({
+    kind: getTokenKind(match),
+    start: match.index,
+    end: match.index + match[0].length,
+    folded: foldLetters(splitWords(match[0]).join('')),
+    isDotted: match[0].endsWith('.'),
+  }));
+}

@@ -1,0 +1,108 @@
+import {
+  resolveTranslationLanguage,
+  TRANSLATION_LANGUAGES,
+  type TranslationLanguage,
+} from '../../../domain/languages';
+import { analyzeLine, analyzeLineStrictly, type TokenizedLine } from './analyzeLine';
+import { containsScript, detectLanguage } from './detectLanguage';
+import { GLOSSARIES } from './glossaries';
+import { getLexicon, getSpecialityLexicon, type Lexicon } from './lexicon';
+import { normalizeWidth } from './normalizeText';
+import { parsePhrases } from './parsePhrases';
+import { renderPhrases } from './renderPhrases';
+import { countKnownCharacters, countUnknownCharacters, type Term } from './term';
+import { tokenizeLine } from './tokenizeLine';
+
+/** Languages whose words appear on menus and packaging in every country. */
+const MENU_LANGUAGES: TranslationLanguage[] = ['en', 'it', 'fr', 'es'];
+const LOANWORD_LANGUAGES: TranslationLanguage[] = ['en', 'it'];
+/** Shorter words are too often spelled alike in unrelated languages. */
+const MIN_FOREIGN_LINE_LENGTH = 6;
+/** Tolerates a unit or a size code, such as "cl" or "XL". */
+const MAX_UNKNOWN_LENGTH = 2;
+
+export interface TranslationOptions {
+  /** A language tag, or null if unknown. An unknown or unsupported language is detected. */
+  sourceLanguage: string | null;
+  /** A language tag. An unsupported language resolves to English. */
+  targetLanguage: string;
+}
+
+interface Analysis {
+  language: TranslationLanguage | null;
+  terms: Term[];
+}
+
+function getLoanLexicons(): Lexicon[] {
+  return [...LOANWORD_LANGUAGES.map(getLexicon), getSpecialityLexicon()];
+}
+
+function isComplete(terms: Term[]): boolean {
+  const unknownCount = countUnknownCharacters(terms);
+  return unknownCount <= MAX_UNKNOWN_LENGTH && unknownCount <= countKnownCharacters(terms);
+}
+
+/** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
+function analyzeForeignLine(
+  line: TokenizedLine,
+  languages: TranslationLanguage[],
+): Analysis | undefined {
+  for (const language of languages.filter(candidate => containsScript(line.text, candidate))) {
+    const terms = analyzeLineStrictly(line, getLexicon(language));
+    if (isComplete(terms) && countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH) {
+      return { language, terms };
+    }
+  }
+  return undefined;
+}
+
+function selectAnalysis(
+  line: TokenizedLine,
+  receiptLanguage: TranslationLanguage | null,
+  target: TranslationLanguage,
+): Analysis {
+  const isOtherScript = receiptLanguage !== null && !containsScript(line.text, receiptLanguage);
+  const language =
+    isOtherScript && !containsScript(line.text, 'en')
+      ? detectLanguage([line], target)
+      : receiptLanguage;
+  const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
+  const terms = analyzeLineStrictly(line, lexicon);
+  if (isComplete(terms)) {
+    return { language, terms };
+  }
+  const foreignAnalysis = analyzeForeignLine(line, [...new Set([target, ...MENU_LANGUAGES])]);
+  if (foreignAnalysis || language === null || language === target) {
+    return foreignAnalysis ?? { language, terms };
+  }
+  return { language, terms: analyzeLine(line, lexicon, getLoanLexicons) };
+}
+
+function findSupportedLanguage(languageTag: string | null): TranslationLanguage | undefined {
+  const [subtag] = languageTag?.toLowerCase().split(/[-_]/) ?? [];
+  return TRANSLATION_LANGUAGES.find(language => language === subtag);
+}
+
+/**
+ * Translates the item names of one receipt. The result has one text for each of `texts`; a text
+ * with no known word, or already in the target language, is returned unchanged.
+ */
+export function translateLines(texts: string[], options: TranslationOptions): string[] {
+  const target = resolveTranslationLanguage(options.targetLanguage);
+  const lines = texts.map(printedText => {
+    const text = normalizeWidth(printedText);
+    return { printedText, text, tokens: tokenizeLine(text) };
+  });
+  const source = findSupportedLanguage(options.sourceLanguage) ?? detectLanguage(lines, target);
+
+  return lines.map(line => {
+    const { language, terms } = selectAnalysis(line, source, target);
+    const phrases = parsePhrases(line.text, terms, GLOSSARIES[language ?? 'en'].grammar);
+    if (language === target || phrases.every(phrase => phrase.kind === 'printed')) {
+      return line.printedText;
+    }
+    const translation = renderPhrases(phrases, target);
+    const isUnchanged = translation.toLowerCase() === line.text.trim().toLowerCase();
+    return isUnchanged ? line.printedText : translation;
+  });
+}
