@@ -35,7 +35,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2021: true },
-  ignorePatterns: ['functions/lib', 'test-results', 'android', 'ios'],
+  ignorePatterns: ['functions/lib', 'functions/build', 'test-results', 'android', 'ios'],
   rules: {
     'react/react-in-jsx-scope': 'off',
   },
@@ -46,6 +46,7 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
+    { files: ['test/**'], env: { jest: true, node: true } },
     restrictImports(['index.js', 'App.tsx', 'src/**'], SERVER),
     restrictImports(
       ['src/screens/**', 'src/components/**'],

@@ -1,4 +1,9 @@
-const nodeProject = {
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.dev-data|functions/build|functions/lib)/'],
+};
+
+const nodeOptions = {
+  ...sharedOptions,
   testEnvironment: 'node',
   transform: {
     '\\.[jt]s$': [
@@ -14,12 +19,45 @@ const nodeProject = {
   },
 };
 
+/** Packages whose React Native entry is an ES module or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@dr\\.pogodin',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+  'standard-navigation',
+  '@?firebase',
+];
+
 module.exports = {
   projects: [
     {
-      ...nodeProject,
+      ...nodeOptions,
       displayName: 'unit',
       testMatch: ['<rootDir>/(domain|src|functions/src|dev)/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/test/app/**/*.test.ts'],
+      resolver: '<rootDir>/test/support/appResolver.js',
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTest.ts'],
+    },
+    {
+      ...nodeOptions,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/(rules|functions|sync|contracts)/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/jestGlobalSetup.ts',
+      globalTeardown: '<rootDir>/test/support/jestGlobalTeardown.ts',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpEmulatorTest.ts'],
     },
   ],
 };

@@ -1,0 +1,71 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build, type BuildOptions, context, type Metafile } from 'esbuild';
+import functionsPackage from '../../functions/package.json';
+import { resolveFromRoot, ROOT_DIRECTORY } from './paths';
+
+const SHARED_OPTIONS = {
+  absWorkingDir: ROOT_DIRECTORY,
+  bundle: true,
+  platform: 'node',
+  // CommonJS, because the reader finds its model files with require.resolve().
+  format: 'cjs',
+  charset: 'utf8',
+  external: Object.keys(functionsPackage.dependencies),
+  sourcemap: true,
+  logLevel: 'warning',
+} satisfies BuildOptions;
+
+/** Bundles the deployed entry into functions/lib. */
+export async function buildDeployedFunctions(): Promise<Metafile> {
+  await rm(resolveFromRoot('functions/lib'), { recursive: true, force: true });
+  const { metafile } = await build({
+    ...SHARED_OPTIONS,
+    entryPoints: ['functions/src/index.ts'],
+    outfile: 'functions/lib/index.js',
+    target: 'node22',
+    metafile: true,
+  });
+  return metafile;
+}
+
+interface DevFunctionsOptions {
+  outputDirectory: string;
+  dataDirectory: string;
+  watch: boolean;
+}
+
+/** Bundles the dev entry as a package that the emulator loads. Returns a function that ends `watch`. */
+export async function buildDevFunctions({
+  outputDirectory,
+  dataDirectory,
+  watch,
+}: DevFunctionsOptions): Promise<() => Promise<void>> {
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(
+    path.join(outputDirectory, 'package.json'),
+    JSON.stringify({
+      private: true,
+      main: 'index.js',
+      dependencies: functionsPackage.dependencies,
+    }),
+  );
+  const buildContext = await context({
+    ...SHARED_OPTIONS,
+    entryPoints: ['dev/functions/index.ts'],
+    outfile: path.join(outputDirectory, 'index.js'),
+    target: 'node20',
+    // The emulator lists the functions in a process that inherits no environment variables.
+    define: { 'process.env.TABAWAY_DATA_DIRECTORY': JSON.stringify(dataDirectory) },
+  });
+  try {
+    await buildContext.rebuild();
+  } catch (error) {
+    await buildContext.dispose();
+    throw error;
+  }
+  if (watch) {
+    await buildContext.watch();
+  }
+  return () => buildContext.dispose();
+}
