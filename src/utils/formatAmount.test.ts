@@ -1,0 +1,27 @@
+import { createAmountFormatter } from './formatAmount';
+
+test.each([
+  ['en', 4210, 'EUR', '42.10 EUR'],
+  ['en', 5, 'EUR', '0.05 EUR'],
+  ['en', 12345678, 'VND', '12,345,678 VND'],
+  ['en', 1500, 'KWD', '1.500 KWD'],
+  ['en', -1760, 'EUR', '−17.60 EUR'],
+  ['en', Number.MAX_SAFE_INTEGER, 'EUR', '90,071,992,547,409.91 EUR'],
+  ['de', 123450, 'CHF', '1.234,50 CHF'],
+  ['fr', 123450, 'EUR', '1\u00A0234,50 EUR'],
+])('formats in %s %d %s as %s', (language, amount, currency, expected) => {
+  expect(createAmountFormatter(language).formatMoney(amount, currency)).toBe(expected);
+});
+
+test.each([
+  [4210, '+42.10'],
+  [-4210, '−42.10'],
+  [0, '0.00'],
+  [-0, '0.00'],
+])('formats the signed amount %d as %s', (amount, expected) => {
+  expect(createAmountFormatter('en').formatAmount(amount, 'EUR', { signed: true })).toBe(expected);
+});
+
+test('input text has no group separators', () => {
+  expect(createAmountFormatter('de').formatAmountInput(123450, 'EUR')).toBe('1234,50');
+});
