@@ -1,0 +1,31 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+
+interface LineTextProps {
+  /** The text as printed on the receipt. */
+  original: string;
+  translation?: string | null;
+  numberOfLines?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Shows the translation above the original, or one text if they differ only in case or spacing. */
+export function LineText({ original, translation, numberOfLines, style }: LineTextProps) {
+  const primaryText = translation?.trim() || original;
+  return (
+    <View style={style}>
+      <AppText variant="bodyStrong" numberOfLines={numberOfLines}>
+        {primaryText}
+      </AppText>
+      {normalizeText(primaryText) !== normalizeText(original) && (
+        <AppText variant="secondary" color="textSecondary" numberOfLines={numberOfLines}>
+          {original}
+        </AppText>
+      )}
+    </View>
+  );
+}

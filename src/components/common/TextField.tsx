@@ -1,0 +1,128 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE } from '../../constants/layout';
+import { fonts, MAX_FONT_SCALES, typography } from '../../constants/typography';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends TextInputProps {
+  /** Always read by screen readers; visible unless `hideLabel`. */
+  label: string;
+  /** Defaults to true for every variant but `outlined`. */
+  hideLabel?: boolean;
+  /** outlined: a 52-point box. compact: a 44-point box. plain: no box. display: 42-point text. */
+  variant?: 'outlined' | 'compact' | 'plain' | 'display';
+  error?: string;
+  hint?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Styles the label, the box and the error together. `style` styles the text. */
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  variant = 'outlined',
+  hideLabel = variant !== 'outlined',
+  error,
+  hint,
+  leading,
+  trailing,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const hasBox = variant === 'outlined' || variant === 'compact';
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      {!hideLabel && (
+        <AppText aria-hidden variant="secondaryStrong" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <View
+        style={[
+          styles.row,
+          hasBox && styles.box,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
+        {!!leading && <View style={styles.leading}>{leading}</View>}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.placeholder}
+          cursorColor={colors.accentBorder}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={variant === 'display' ? MAX_FONT_SCALES.balance : undefined}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, styles[variant], style]}
+        />
+        {trailing}
+      </View>
+      <FieldError message={error} />
+      {!error && !!hint && (
+        <AppText variant="secondary" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  container: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  box: {
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accentBorder },
+  invalid: { borderColor: colors.negative },
+  leading: { paddingLeft: spacing.md },
+  // No `lineHeight`: it pushes the text of a single-line input off centre on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 0,
+    fontFamily: fonts.semiBold,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  outlined: {
+    minHeight: BUTTON_HEIGHT - 2,
+    paddingHorizontal: spacing.gutter,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+  },
+  compact: { paddingHorizontal: spacing.md },
+  plain: { paddingHorizontal: 0 },
+  display: {
+    paddingHorizontal: 0,
+    fontFamily: fonts.extraBold,
+    fontSize: typography.balance.fontSize,
+    letterSpacing: typography.balance.letterSpacing,
+  },
+}));

@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { RootStackParamList } from '../types/navigation';
+import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The screens of a signed-in user. Every screen after Tabs covers the tab bar. */
+export function AppStack() {
+  const screenOptions = useStackOptions();
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+
+      {/* Trips and members */}
+
+      {/* Adding and editing bills */}
+
+      {/* Claiming */}
+
+      {/* Settling up */}
+
+      {/* Scans and purchases */}
+
+      {/* Sync */}
+    </Stack.Navigator>
+  );
+}
