@@ -39,7 +39,7 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'unit',
-      testMatch: ['<rootDir>/(domain|src|functions/src|dev)/**/*.test.ts'],
+      testMatch: ['<rootDir>/(domain|src|functions/src|dev|hosting|release)/**/*.test.ts'],
     },
     {
       ...sharedOptions,

@@ -12,6 +12,11 @@ const applicationIdSchema = createFormatSchema(
   'a reverse domain name',
 );
 
+const linkDomainSchema = createFormatSchema(
+  /^([a-z0-9-]+\.)+[a-z]{2,}$/,
+  'a host name without a scheme',
+);
+
 const appEntries = {
   applicationId: applicationIdSchema,
   version: createFormatSchema(/^\d+\.\d+\.\d+$/, 'MAJOR.MINOR.PATCH'),
@@ -24,7 +29,7 @@ const appEntries = {
     apiKey: createFormatSchema(/^\S+$/, 'the apiKey of the Firebase web app'),
     appId: createFormatSchema(/^\d+:\d+:web:\w+$/, 'the appId of the Firebase web app'),
   }),
-  linkDomain: createFormatSchema(/^([a-z0-9-]+\.)+[a-z]{2,}$/, 'a host name without a scheme'),
+  linkDomain: linkDomainSchema,
   bugsnagApiKey: createFormatSchema(/^[0-9a-f]{32}$/, '32 hexadecimal digits'),
 };
 
@@ -50,6 +55,7 @@ const TARGET_SCHEMAS = {
   ios: v.object({ ...appEntries, ios: v.pick(iosSchema, ['teamId']) }),
   hosting: v.object({
     applicationId: applicationIdSchema,
+    linkDomain: linkDomainSchema,
     android: v.object({
       certificateFingerprints: v.pipe(
         v.array(fingerprintSchema),
