@@ -1,11 +1,12 @@
 import { type ChildProcess, spawn } from 'node:child_process';
-import { closeSync, existsSync, mkdirSync, openSync, writeFileSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import firebaseConfig from '../../firebase.json';
 import { type EmulatorAddress, PROJECT_ID } from '../standIns/emulatorAddress';
 import { getPorts } from '../standIns/ports';
 import { getStackPaths, resolveFromRoot } from './paths';
+import { getSnapshotArguments } from './snapshots';
 
 /**
  * `emulators:exec` runs this script once the emulators are up, and stops them when it ends. It ends
@@ -37,20 +38,8 @@ function createEmulatorConfig({ host, portBase }: EmulatorAddress) {
   };
 }
 
-function getSnapshotArguments(snapshotDirectory: string | null): string[] {
-  if (snapshotDirectory === null) {
-    return [];
-  }
-  const hasSnapshot = existsSync(path.join(snapshotDirectory, 'firebase-export-metadata.json'));
-  const importArguments = hasSnapshot ? ['--import', snapshotDirectory] : [];
-  return [...importArguments, '--export-on-exit', snapshotDirectory];
-}
-
 /** Starts the Firebase CLI. Closing the returned process's stdin stops it. */
-export function spawnEmulators(
-  address: EmulatorAddress,
-  snapshotDirectory: string | null,
-): ChildProcess {
+export function spawnEmulators(address: EmulatorAddress, dataDirectory?: string): ChildProcess {
   const paths = getStackPaths(address.portBase);
   writeFileSync(paths.configFile, JSON.stringify(createEmulatorConfig(address), null, 2));
 
@@ -68,7 +57,7 @@ export function spawnEmulators(
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
       `--config=${paths.configFile}`,
-      ...getSnapshotArguments(snapshotDirectory),
+      ...(dataDirectory ? getSnapshotArguments(dataDirectory) : []),
     ],
     {
       cwd: paths.runtimeDirectory,

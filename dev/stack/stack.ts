@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import type { EmulatorAddress } from '../standIns/emulatorAddress';
 import { getPorts } from '../standIns/ports';
 import { assertPortsFree, findBusyPort, getTestAddress } from './addresses';
@@ -26,10 +25,6 @@ export interface Stack {
   /** Resolves when the Firebase CLI has exited, for any reason. */
   exited: Promise<unknown>;
   stop(): Promise<void>;
-}
-
-export function getSnapshotDirectory(dataDirectory: string): string {
-  return path.join(dataDirectory, 'emulators');
 }
 
 function listEmulatorPorts(portBase: number): number[] {
@@ -76,10 +71,7 @@ export async function startStack({
     dataDirectory: dataDirectory ?? paths.temporaryDataDirectory,
     watch,
   });
-  const cliProcess = spawnEmulators(
-    address,
-    dataDirectory ? getSnapshotDirectory(dataDirectory) : null,
-  );
+  const cliProcess = spawnEmulators(address, dataDirectory);
   const exited = once(cliProcess, 'exit');
 
   async function stop(): Promise<void> {

@@ -1,0 +1,30 @@
+@import '../fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone has overlay scroll bars, and draws no focus ring around a text field. */
+* {
+  scrollbar-width: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* Simulates a notch and a home bar: the safe area is measured on an element padded with env(). */
+body > [style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
