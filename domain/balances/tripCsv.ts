@@ -84,9 +84,9 @@ function toPaymentRow(
   };
 }
 
-/** Papa Parse escapes strings only, so this keeps "-12.50" a number without using a float. */
-function toAmountCell(amount: number | undefined, currency: string) {
-  return amount === undefined ? undefined : { toString: () => toDecimalString(amount, currency) };
+/** Papa Parse would escape the string "-12.50". A number of up to 15 digits prints exactly. */
+function toAmountCell(amount: number | undefined, currency: string): number | undefined {
+  return amount === undefined ? undefined : Number(toDecimalString(amount, currency));
 }
 
 /**
