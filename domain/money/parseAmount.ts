@@ -109,7 +109,7 @@ export function parseAmount(
     return INVALID;
   }
   // The dash of "12.-" stands for no decimals.
-  const numberText = signedText.replace(/^- ?/, '').replace(/[.,]-{1,2}$/, '');
+  const numberText = signedText.replace(/^- ?/, '').replace(/([.,])-{1,2}$/, '$1');
   const integerReading = readInteger(numberText);
   const decimalReading = readDecimal(numberText);
   if (integerReading && decimalReading) {
