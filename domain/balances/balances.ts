@@ -1,4 +1,4 @@
-import { getBillBreakdown } from '../bills/billBreakdown';
+import { getBillTotals } from '../bills/billTotals';
 import { countNotPickedUnits } from '../bills/notPicked';
 import type { Bill } from '../documents/bill';
 import type { Settlement, Transfer } from '../documents/settlement';
@@ -57,7 +57,7 @@ function isCountedPayment(settlement: Settlement, memberIds: ReadonlySet<string>
 
 function getNotPickedAmount({ billData, conversion }: ConvertedBill): number {
   return billData.bill.status === 'open'
-    ? convertAmount(getBillBreakdown(billData).unclaimedAmount, conversion)
+    ? convertAmount(getBillTotals(billData).unclaimedAmount, conversion)
     : 0;
 }
 

@@ -1,4 +1,4 @@
-import { getBillBreakdown } from '../bills/billBreakdown';
+import { getBillTotals } from '../bills/billTotals';
 import type { BillData } from '../documents/tripData';
 import { type Conversion, convertAmount, findConversion } from '../rates/conversion';
 import type { RateTable } from '../rates/rateTable';
@@ -30,11 +30,12 @@ export function convertBill(
   if (!conversion) {
     return null;
   }
-  const parts: ConvertedPart[] = [];
-  for (const { memberId, total } of getBillBreakdown(billData).costsByMemberId.values()) {
-    if (memberIds.has(memberId)) {
-      parts.push({ memberId, amount: convertAmount(total, conversion), originalAmount: total });
-    }
-  }
+  const parts = getBillTotals(billData)
+    .shares.filter(share => memberIds.has(share.memberId))
+    .map(({ memberId, amount }) => ({
+      memberId,
+      amount: convertAmount(amount, conversion),
+      originalAmount: amount,
+    }));
   return { billData, conversion, parts };
 }

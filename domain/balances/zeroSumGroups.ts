@@ -12,7 +12,17 @@ function getLowestBit(mask: number): number {
   return mask & -mask;
 }
 
-/** Returns the non-empty subsets of `balances` that sum to zero, keyed by their lowest bit. */
+function isSubset(subset: number, mask: number): boolean {
+  return (subset & mask) === subset;
+}
+
+function addIfMinimal(knownSubsets: number[], subset: number): void {
+  if (!knownSubsets.some(knownSubset => isSubset(knownSubset, subset))) {
+    knownSubsets.push(subset);
+  }
+}
+
+/** Returns the zero-sum subsets of `balances` that contain no smaller one, by their lowest bit. */
 function findZeroSumSubsets(balances: readonly MemberBalance[]): Map<number, number[]> {
   const subsetsByLowestBit = new Map<number, number[]>();
   // Float64Array holds safe integers exactly.
@@ -23,7 +33,8 @@ function findZeroSumSubsets(balances: readonly MemberBalance[]): Map<number, num
     for (let subset = bit; subset < 2 * bit; subset += 1) {
       sums[subset] = (sums[subset - bit] ?? 0) + amount;
       if (sums[subset] === 0) {
-        subsetsByLowestBit.get(getLowestBit(subset))?.push(subset);
+        const knownSubsets = subsetsByLowestBit.get(getLowestBit(subset)) ?? [];
+        addIfMinimal(knownSubsets, subset);
       }
     }
   });
@@ -43,7 +54,7 @@ function searchPartition(balances: readonly MemberBalance[]): MemberBalance[][] 
     let bestPartition = [mask];
     // Some group holds the first balance of `mask`, so trying those groups covers every partition.
     for (const subset of subsetsByLowestBit.get(getLowestBit(mask)) ?? []) {
-      if ((subset & mask) === subset) {
+      if (isSubset(subset, mask)) {
         const otherGroups = partitionMask(mask ^ subset);
         if (otherGroups.length + 1 > bestPartition.length) {
           bestPartition = [subset, ...otherGroups];

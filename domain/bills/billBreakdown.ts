@@ -29,6 +29,7 @@ export interface BillBreakdown {
   progress: number;
 }
 
+type LineSplitter = typeof getLineBreakdown;
 type UnroundedBreakdown = BillBreakdown & { costsByMemberId: CostsByMemberId };
 
 const billCache = new WeakMap<BillData, BillBreakdown>();
@@ -42,12 +43,10 @@ function computeProgress(lines: readonly LineBreakdown[], unclaimedUnitCount: nu
   return value === 0 ? 0 : (value - unclaimedValue) / value;
 }
 
-function splitItemisedBill(billData: BillData): UnroundedBreakdown {
+function splitItemisedBill(billData: BillData, splitLine: LineSplitter): UnroundedBreakdown {
   const { bill } = billData;
   const claimsByLineId = groupBy(billData.claims, claim => claim.lineId);
-  const lines = billData.lines.map(line =>
-    getLineBreakdown(line, claimsByLineId.get(line.id) ?? []),
-  );
+  const lines = billData.lines.map(line => splitLine(line, claimsByLineId.get(line.id) ?? []));
   const costs: CostsByMemberId = new Map();
   addLineCosts(costs, lines);
   const { unclaimedPart, unassignedPart } = addAdjustments(costs, lines, bill.adjustments);
@@ -97,10 +96,11 @@ function splitAmountBill({ bill, shares: storedShares }: BillData): UnroundedBre
   };
 }
 
-function computeBillBreakdown(billData: BillData): BillBreakdown {
+/** Not memoized: callers use `getBillBreakdown` or `getBillTotals`. */
+export function computeBillBreakdown(billData: BillData, splitLine: LineSplitter): BillBreakdown {
   const { bill } = billData;
   const breakdown =
-    bill.splitMode === 'items' ? splitItemisedBill(billData) : splitAmountBill(billData);
+    bill.splitMode === 'items' ? splitItemisedBill(billData, splitLine) : splitAmountBill(billData);
   const costSum = sumBy([...breakdown.costsByMemberId.values()], cost => cost.total);
   const rounding = bill.total - costSum - breakdown.unclaimedAmount - breakdown.unassignedAmount;
   if (rounding !== 0) {
@@ -113,13 +113,8 @@ function computeBillBreakdown(billData: BillData): BillBreakdown {
 export function getBillBreakdown(billData: BillData): BillBreakdown {
   let breakdown = billCache.get(billData);
   if (!breakdown) {
-    breakdown = computeBillBreakdown(billData);
+    breakdown = computeBillBreakdown(billData, getLineBreakdown);
     billCache.set(billData, breakdown);
   }
   return breakdown;
-}
-
-/** Returns "your part" of a bill, in the bill's currency. */
-export function getMemberTotal(billData: BillData, memberId: string): number {
-  return getBillBreakdown(billData).costsByMemberId.get(memberId)?.total ?? 0;
 }

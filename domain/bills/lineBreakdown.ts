@@ -25,7 +25,7 @@ export interface LineBreakdown {
 
 const lineCache = new WeakMap<Line, { claims: readonly Claim[]; breakdown: LineBreakdown }>();
 
-function computeLineBreakdown(line: Line, claims: readonly Claim[]): LineBreakdown {
+export function computeLineBreakdown(line: Line, claims: readonly Claim[]): LineBreakdown {
   const lineClaims = replayClaims(line, claims);
   const value = getLineValue(line);
   const costs = lineClaims.claimers.map(({ memberId, units }) => ({

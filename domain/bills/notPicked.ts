@@ -1,6 +1,7 @@
 import type { Bill } from '../documents/bill';
 import type { BillData } from '../documents/tripData';
 import { getBillBreakdown } from './billBreakdown';
+import { getBillTotals } from './billTotals';
 import type { LineBreakdown } from './lineBreakdown';
 
 export interface NotPickedBill {
@@ -14,7 +15,7 @@ export interface NotPickedBill {
 
 /** Only an open bill's unclaimed units are "not picked yet". */
 export function countNotPickedUnits(billData: BillData): number {
-  return billData.bill.status === 'open' ? getBillBreakdown(billData).unclaimedUnitCount : 0;
+  return billData.bill.status === 'open' ? getBillTotals(billData).unclaimedUnitCount : 0;
 }
 
 /** Lists the open bills that have unclaimed units, in the order of `bills`. */

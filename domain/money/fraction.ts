@@ -15,12 +15,19 @@ function findGreatestCommonDivisor(left: bigint, right: bigint): bigint {
   return right === 0n ? left : findGreatestCommonDivisor(right, left % right);
 }
 
+function reduceFraction(numerator: bigint, denominator: bigint): Fraction {
+  if (numerator === 1n) {
+    return { numerator, denominator };
+  }
+  const divisor = findGreatestCommonDivisor(numerator, denominator);
+  return { numerator: numerator / divisor, denominator: denominator / divisor };
+}
+
 export function createFraction(numerator: number | bigint, denominator: number | bigint): Fraction {
   if (numerator < 0 || denominator <= 0) {
     throw new RangeError(`fraction ${numerator}/${denominator} is negative or undefined`);
   }
-  const divisor = findGreatestCommonDivisor(BigInt(numerator), BigInt(denominator));
-  return { numerator: BigInt(numerator) / divisor, denominator: BigInt(denominator) / divisor };
+  return reduceFraction(BigInt(numerator), BigInt(denominator));
 }
 
 export const ZERO = createFraction(0, 1);
