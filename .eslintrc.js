@@ -1,6 +1,6 @@
 const DEV_AND_TEST = ['**/dev/**', '**/test/**'];
 const USER_INTERFACE = ['**/screens/**', '**/components/**', '**/navigation/**'];
-const FIREBASE = ['firebase', 'firebase/*', 'firebase-*'];
+const FIREBASE = ['/firebase', '/firebase-*'];
 const SERVER = ['**/functions/src/**'];
 
 /** Builds an override that forbids `files` (tests excepted) to import `forbiddenPatterns`. */
