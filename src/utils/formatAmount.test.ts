@@ -1,3 +1,7 @@
+import fc from 'fast-check';
+import { INTERFACE_LANGUAGES } from '../../domain/languages';
+import { MAX_AMOUNT } from '../../domain/limits';
+import { parseAmount } from '../../domain/money/parseAmount';
 import { createAmountFormatter } from './formatAmount';
 
 test.each([
@@ -24,4 +28,17 @@ test.each([
 
 test('input text has no group separators', () => {
   expect(createAmountFormatter('de').formatAmountInput(123450, 'EUR')).toBe('1234,50');
+});
+
+test('input text parses back to its amount in every language and minor unit', () => {
+  const property = fc.property(
+    fc.constantFrom(...INTERFACE_LANGUAGES),
+    fc.constantFrom('JPY', 'EUR', 'KWD'),
+    fc.oneof(fc.nat(999_999), fc.integer({ min: -MAX_AMOUNT, max: MAX_AMOUNT })),
+    (language, currency, amount) => {
+      const text = createAmountFormatter(language).formatAmountInput(amount, currency);
+      expect(parseAmount(text, currency, { allowNegative: true })).toEqual({ ok: true, amount });
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -1,5 +1,6 @@
 import type { InterfaceLanguage } from '../../domain/languages';
 import { getDecimalCount } from '../../domain/money/currencies';
+import { toDecimalString } from '../../domain/money/decimalString';
 import { LOCALE_FORMATS } from '../locales/formats';
 
 const MINUS_SIGN = '\u2212';
@@ -17,19 +18,15 @@ function groupDigits(digits: string, separator: string): string {
 export function createAmountFormatter(language: InterfaceLanguage) {
   const { decimalSeparator, groupSeparator } = LOCALE_FORMATS[language];
 
-  function formatMagnitude(amount: number, currency: string, separator: string): string {
-    const decimalCount = getDecimalCount(currency);
-    const digits = String(Math.abs(amount)).padStart(decimalCount + 1, '0');
-    const integerPart = groupDigits(digits.slice(0, digits.length - decimalCount), separator);
-    return decimalCount === 0
-      ? integerPart
-      : integerPart + decimalSeparator + digits.slice(-decimalCount);
+  function formatMagnitude(amount: number, currency: string): string {
+    const decimal = formatDecimal(toDecimalString(Math.abs(amount), currency));
+    return decimal.replace(/^\d+/, digits => groupDigits(digits, groupSeparator));
   }
 
   /** "1,042.10" */
   function formatAmount(amount: number, currency: string, options: AmountOptions = {}): string {
     const plusSign = options.signed && amount > 0 ? '+' : '';
-    return (amount < 0 ? MINUS_SIGN : plusSign) + formatMagnitude(amount, currency, groupSeparator);
+    return (amount < 0 ? MINUS_SIGN : plusSign) + formatMagnitude(amount, currency);
   }
 
   /** "1,042.10 EUR" */
@@ -39,7 +36,9 @@ export function createAmountFormatter(language: InterfaceLanguage) {
 
   /** "1042.10": the initial text of an amount field. */
   function formatAmountInput(amount: number, currency: string): string {
-    return (amount < 0 ? '-' : '') + formatMagnitude(amount, currency, '');
+    const decimal = toDecimalString(amount, currency);
+    // `parseAmount` rejects a comma before three digits as ambiguous, so KWD keeps its point.
+    return getDecimalCount(currency) === 3 ? decimal : formatDecimal(decimal);
   }
 
   /** "2,000" */

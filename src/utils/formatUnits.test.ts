@@ -1,3 +1,4 @@
+import { createFraction } from '../../domain/money/fraction';
 import { formatUnits } from './formatUnits';
 
 test.each([
@@ -8,5 +9,5 @@ test.each([
   [1, 12, '1/12'],
   [13, 12, '1 1/12'],
 ])('formats %d/%d as %s', (numerator, denominator, expected) => {
-  expect(formatUnits({ numerator, denominator })).toBe(expected);
+  expect(formatUnits(createFraction(numerator, denominator))).toBe(expected);
 });

@@ -1,13 +1,36 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
+import { Button, type ButtonAction } from './Button';
 import { IconText } from './IconText';
 
-export function FieldError({ message }: { message: string | undefined }) {
-  useIosAnnouncement(message);
-  return message ? (
-    <View role="alert" aria-live="polite">
-      <IconText icon={CircleAlert} text={message} color="negative" />
-    </View>
-  ) : null;
+interface FieldErrorProps {
+  message: string | undefined;
+  /** Buttons that correct the error. */
+  actions?: readonly ButtonAction[];
 }
+
+export function FieldError({ message, actions = [] }: FieldErrorProps) {
+  useIosAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <View role="alert" aria-live="polite" style={styles.container}>
+      <IconText icon={CircleAlert} text={message} color="negative" />
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(action => (
+            <Button key={action.label} {...action} variant="tint" size="small" />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { maxWidth: '100%', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/layout';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { HeroBackground } from './HeroBackground';
+
+/** With large text, the header scrolls within this share of the window's height. */
+const MAX_HEIGHT_RATIO = 0.6;
 
 interface HeroHeaderProps extends HeaderBarProps {
   /** Content beneath the bar, in the `onDark` and `onDarkSecondary` colours. */
@@ -13,9 +16,10 @@ interface HeroHeaderProps extends HeaderBarProps {
 
 export function HeroHeader({ children, ...barProps }: HeroHeaderProps) {
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const hasBar = barProps.backButton !== 'none' || !!barProps.title || !!barProps.trailing;
   return (
-    <View style={{ paddingTop: insets.top + (hasBar ? 0 : spacing.md) }}>
+    <View style={{ paddingTop: insets.top + (hasBar ? 0 : spacing.md), maxHeight }}>
       <FocusedStatusBar onDark />
       <HeroBackground />
       {hasBar && (
@@ -23,12 +27,21 @@ export function HeroHeader({ children, ...barProps }: HeroHeaderProps) {
           <HeaderBar {...barProps} onDark />
         </View>
       )}
-      <View style={styles.content}>{children}</View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollsToTop={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { paddingRight: spacing.lg, paddingBottom: spacing.sm },
+  scrollView: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

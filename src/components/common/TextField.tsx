@@ -1,9 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE } from '../../constants/layout';
-import { fonts, MAX_FONT_SCALES, typography } from '../../constants/typography';
+import { fonts, typography } from '../../constants/typography';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
 import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends TextInputProps {
@@ -11,9 +12,13 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Defaults to true for every variant but `outlined`. */
   hideLabel?: boolean;
-  /** outlined: a 52-point box. compact: a 44-point box. plain: no box. display: 42-point text. */
-  variant?: 'outlined' | 'compact' | 'plain' | 'display';
+  /** outlined: a 52-point box. compact: a 44-point box. plain: no box. */
+  variant?: 'outlined' | 'compact' | 'plain';
   error?: string;
+  /** Marks only the box. For a narrow field whose row renders the FieldError. */
+  hideErrorMessage?: boolean;
+  /** Shown beneath the error message. */
+  errorActions?: readonly ButtonAction[];
   hint?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -27,6 +32,8 @@ export function TextField({
   variant = 'outlined',
   hideLabel = variant !== 'outlined',
   error,
+  hideErrorMessage,
+  errorActions,
   hint,
   leading,
   trailing,
@@ -63,7 +70,6 @@ export function TextField({
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.accentBorder}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={variant === 'display' ? MAX_FONT_SCALES.balance : undefined}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -77,7 +83,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError message={error} />
+      {!hideErrorMessage && <FieldError message={error} actions={errorActions} />}
       {!error && !!hint && (
         <AppText variant="secondary" color="textSecondary">
           {hint}
@@ -119,10 +125,4 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   },
   compact: { paddingHorizontal: spacing.md },
   plain: { paddingHorizontal: 0 },
-  display: {
-    paddingHorizontal: 0,
-    fontFamily: fonts.extraBold,
-    fontSize: typography.balance.fontSize,
-    letterSpacing: typography.balance.letterSpacing,
-  },
 }));
