@@ -46,7 +46,8 @@ export function SheetPanel({
   );
 
   return (
-    <View style={styles.fill}>
+    // Focus events bubble through the React tree, and would scroll the screen behind the sheet.
+    <View onFocus={event => event.stopPropagation()} style={styles.fill}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable
           aria-hidden

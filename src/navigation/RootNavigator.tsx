@@ -1,0 +1,33 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useSessionStatus } from '../hooks/useSession';
+import { useStartSession } from '../hooks/useStartSession';
+import { useSyncInterfaceLanguage } from '../hooks/useSyncInterfaceLanguage';
+import { useTheme } from '../hooks/useTheme';
+import { AppStack } from './AppStack';
+import { AuthStack } from './AuthStack';
+import { LaunchScreen } from './LaunchScreen';
+
+export function RootNavigator() {
+  useStartSession();
+  useSyncInterfaceLanguage();
+  const sessionStatus = useSessionStatus();
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  if (sessionStatus === 'loading') {
+    return <LaunchScreen />;
+  }
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      {sessionStatus === 'ready' ? (
+        <AppStack />
+      ) : (
+        <AuthStack needsProfile={sessionStatus === 'needsProfile'} />
+      )}
+    </NavigationContainer>
+  );
+}
