@@ -1,0 +1,72 @@
+import {
+  type CallableOptions,
+  type FunctionsErrorCode,
+  HttpsError,
+  onCall,
+} from 'firebase-functions/https';
+import * as v from 'valibot';
+import {
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+  requestSchemas,
+} from '../../../domain/protocol/callables';
+import { AppError, type ErrorCode, toErrorInfo } from '../../../domain/protocol/errors';
+
+export interface Caller {
+  userId: string;
+  verifiedEmail: string | null;
+}
+
+type Handler<Name extends CallableName> = (
+  caller: Caller,
+  request: CallableRequest<Name>,
+) => Promise<CallableResponse<Name>>;
+
+/** Every other code is sent as 'failed-precondition'. */
+const STATUSES_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  unauthenticated: 'unauthenticated',
+  unavailable: 'unavailable',
+  invalidRequest: 'invalid-argument',
+  permissionDenied: 'permission-denied',
+  notMember: 'permission-denied',
+  notTripCreator: 'permission-denied',
+  notBillManager: 'permission-denied',
+  notPaymentParty: 'permission-denied',
+  pageKeyForbidden: 'permission-denied',
+  tooManyAttempts: 'resource-exhausted',
+  tooManyFailedScans: 'resource-exhausted',
+};
+
+function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
+  const result = v.safeParse(requestSchemas[name], data, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    const field = v.getDotPath(issue) ?? 'request';
+    throw new AppError('invalidRequest', `${field} fails the ${issue.type} check`);
+  }
+  return result.output;
+}
+
+/** Authenticates the caller, validates the request, and sends an AppError as `details`. */
+export function defineCallable<Name extends CallableName>(
+  name: Name,
+  handler: Handler<Name>,
+  options: CallableOptions = {},
+) {
+  return onCall<unknown, Promise<CallableResponse<Name>>>(options, async ({ auth, data }) => {
+    try {
+      if (!auth) {
+        throw new AppError('unauthenticated', `${name} requires a signed-in user`);
+      }
+      const verifiedEmail = auth.token.email_verified ? (auth.token.email ?? null) : null;
+      return await handler({ userId: auth.uid, verifiedEmail }, parseRequest(name, data));
+    } catch (error) {
+      if (!(error instanceof AppError)) {
+        throw error;
+      }
+      const status = STATUSES_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
+      throw new HttpsError(status, error.message, toErrorInfo(error));
+    }
+  });
+}

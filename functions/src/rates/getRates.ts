@@ -1,0 +1,57 @@
+import { addDays } from '../../../domain/calendarDay';
+import { BASE_CURRENCY, getRateId, type Rate, rateSchema } from '../../../domain/documents/rate';
+import type { CallableResponse, RateQuery } from '../../../domain/protocol/callables';
+import { AppError } from '../../../domain/protocol/errors';
+import { getCollection } from '../common/collections';
+import { decodeAll } from '../common/documents';
+import { getUtcToday } from './bankDays';
+import type { RateFeed } from './rateFeed';
+import { type FeedSyncResult, syncFeed } from './syncFeed';
+
+const FEED_TIMEOUT_MS = 15_000;
+/** Keeps the last rate of a currency that the banks have dropped off much later bills. */
+const MAX_RATE_AGE_DAY_COUNT = 31;
+
+async function findLatestRates({ currency, date }: RateQuery): Promise<Rate[]> {
+  const rates = await getCollection('rates')
+    .where('quote', '==', currency)
+    .where('date', '<=', date)
+    .where('date', '>=', addDays(date, -MAX_RATE_AGE_DAY_COUNT))
+    .orderBy('date', 'desc')
+    .limit(1)
+    .get();
+  return decodeAll(rateSchema, rates);
+}
+
+/** Returns the oldest refresh among the banks behind `rates`, or among all banks if it is empty. */
+function getRefreshTime(results: FeedSyncResult[], rates: Rate[]): number | null {
+  const refreshTimes = results
+    .filter(({ source }) => rates.length === 0 || rates.some(rate => rate.source === source))
+    .flatMap(({ refreshedAt }) => refreshedAt ?? []);
+  return refreshTimes.length > 0 ? Math.min(...refreshTimes) : null;
+}
+
+/** Answers each query with the latest rate on or before its date, fetching the days it lacks. */
+export async function getRates(
+  queries: readonly RateQuery[],
+  rateFeeds: readonly RateFeed[],
+): Promise<CallableResponse<'getRates'>> {
+  const today = getUtcToday();
+  const pastQueries = queries
+    .filter(({ currency }) => currency !== BASE_CURRENCY)
+    .map(({ currency, date }) => ({ currency, date: date < today ? date : today }));
+  const days = [...new Set(pastQueries.map(({ date }) => date))];
+
+  const results: FeedSyncResult[] = [];
+  for (const feed of rateFeeds) {
+    results.push(await syncFeed(feed, days, FEED_TIMEOUT_MS));
+  }
+  // An answer now would give some bills an older day's rate. A retry continues from what is stored.
+  if (results.some(({ isComplete }) => !isComplete)) {
+    throw new AppError('unavailable', `${days.length} days need more than one request to fetch`);
+  }
+
+  const answers = (await Promise.all(pastQueries.map(findLatestRates))).flat();
+  const rates = [...new Map(answers.map(rate => [getRateId(rate), rate])).values()];
+  return { rates, refreshedAt: getRefreshTime(results, rates) };
+}

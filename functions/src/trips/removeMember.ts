@@ -1,0 +1,79 @@
+import type { WhereFilterOp } from 'firebase-admin/firestore';
+import type { Member } from '../../../domain/documents/trip';
+import type { TripCollection } from '../../../domain/documents/tripData';
+import { isPlaceholder } from '../../../domain/permissions';
+import { getTripCollection } from '../common/collections';
+import { runReadOnlyTransaction, runTransaction, SERVER_TIME } from '../common/documents';
+import type { RateFeed } from '../rates/rateFeed';
+import { assertSettled, loadTripData } from './assertSettled';
+import { getActiveMember, markMemberLeft, updateMember } from './roster';
+import { assertTripCreator, loadTripContext, type TripContext } from './tripContext';
+
+interface Removal {
+  tripId: string;
+  userId: string;
+  /** Null removes the caller's own member. */
+  memberId: string | null;
+}
+
+const MEMBER_REFERENCES: [TripCollection, string, WhereFilterOp][] = [
+  ['bills', 'payerMemberId', '=='],
+  ['bills', 'createdBy', '=='],
+  ['bills', 'unclaimedSharedBy', 'array-contains'],
+  ['shares', 'memberId', '=='],
+  ['claims', 'memberId', '=='],
+  ['claims', 'byMemberId', '=='],
+  ['settlements', 'fromMemberId', '=='],
+  ['settlements', 'toMemberId', '=='],
+  ['settlements', 'byMemberId', '=='],
+];
+
+/** Anyone may remove themselves or a placeholder; only the creator may remove another account. */
+function getRemovableMember(context: TripContext, memberId: string | null): Member {
+  const member = getActiveMember(context, memberId ?? context.memberId);
+  if (member.id !== context.memberId && !isPlaceholder(member)) {
+    assertTripCreator(context);
+  }
+  return member;
+}
+
+async function isReferenced(
+  { transaction, trip }: TripContext,
+  memberId: string,
+): Promise<boolean> {
+  const snapshots = await Promise.all(
+    MEMBER_REFERENCES.map(([collection, field, operator]) =>
+      transaction.get(
+        getTripCollection(trip.id, collection).where(field, operator, memberId).limit(1),
+      ),
+    ),
+  );
+  return snapshots.some(snapshot => !snapshot.empty);
+}
+
+export async function removeMember(
+  { tripId, userId, memberId }: Removal,
+  rateFeeds: readonly RateFeed[],
+): Promise<void> {
+  // The balance is read without locks, which would stall every claim of the trip. A debt that
+  // arrives meanwhile stays visible and is settled as for any member who left.
+  const { member, tripData } = await runReadOnlyTransaction(async transaction => {
+    const context = await loadTripContext(transaction, tripId, userId);
+    return { member: getRemovableMember(context, memberId), tripData: await loadTripData(context) };
+  });
+  await assertSettled(tripData, member.id, rateFeeds);
+
+  await runTransaction(async transaction => {
+    const context = await loadTripContext(transaction, tripId, userId);
+    const currentMember = getRemovableMember(context, member.id);
+    if (isPlaceholder(currentMember) && !(await isReferenced(context, member.id))) {
+      updateMember(transaction, context, member.id, {
+        userId: null,
+        leftAt: SERVER_TIME,
+        deleted: true,
+      });
+    } else {
+      markMemberLeft(transaction, context, currentMember);
+    }
+  });
+}
