@@ -1,0 +1,44 @@
+import path from 'node:path';
+import { initializeApp } from 'firebase-admin/app';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createDevMedia } from './devMedia';
+import { createFileMediaStore } from './fileMediaStore';
+import { LOCAL_RATE_FEEDS } from './localRateFeeds';
+import { LOCAL_STORE, localStoreVerifier } from './localStore';
+import { loadReaderUnlessFaulted } from './readerFaults';
+
+const dataDirectory = process.env.TABAWAY_DATA_DIRECTORY;
+if (!dataDirectory) {
+  throw new Error('TABAWAY_DATA_DIRECTORY is not set');
+}
+const mediaStore = createFileMediaStore(path.join(dataDirectory, 'media'));
+
+initializeApp();
+
+export const {
+  createProfile,
+  deleteAccount,
+  syncDisplayName,
+  createTrip,
+  previewInvitation,
+  joinTrip,
+  manageTrip,
+  applyCommand,
+  readReceipt,
+  translateBills,
+  getRates,
+  refreshRates,
+  verifyPurchase,
+  redeemPassCredit,
+  appStoreNotifications,
+  pollRefunds,
+} = createFunctions({
+  mediaStore,
+  loadReceiptReader: loadReaderUnlessFaulted,
+  storeVerifiers: new Map([[LOCAL_STORE, async () => localStoreVerifier]]),
+  rateFeeds: LOCAL_RATE_FEEDS,
+  emailHashKey: { getValue: () => 'development', secrets: [] },
+});
+
+export const devMedia = createDevMedia(mediaStore);
+export { devRefund } from './localStore';
