@@ -3,7 +3,7 @@ import { countNotPickedUnits } from '../bills/notPicked';
 import type { Bill } from '../documents/bill';
 import type { Settlement, Transfer } from '../documents/settlement';
 import type { BillData, TripData } from '../documents/tripData';
-import { sumBy } from '../money/arithmetic';
+import { sumAmounts, sumBy } from '../money/arithmetic';
 import { compareByTime, compareStrings } from '../ordering';
 import { convertAmount } from '../rates/conversion';
 import type { RateTable } from '../rates/rateTable';
@@ -34,11 +34,14 @@ export function compareBills({ bill: left }: BillData, { bill: right }: BillData
   );
 }
 
+function addToBalance(balances: Map<string, number>, memberId: string, amount: number): void {
+  balances.set(memberId, (balances.get(memberId) ?? 0) + amount);
+}
+
 /** Credits the sender of `transfer` and debits its recipient. */
 export function applyTransfer(balances: Map<string, number>, transfer: Transfer): void {
-  const { fromMemberId, toMemberId, amount } = transfer;
-  balances.set(fromMemberId, (balances.get(fromMemberId) ?? 0) + amount);
-  balances.set(toMemberId, (balances.get(toMemberId) ?? 0) - amount);
+  addToBalance(balances, transfer.fromMemberId, transfer.amount);
+  addToBalance(balances, transfer.toMemberId, -transfer.amount);
 }
 
 export function reverseTransfer({ fromMemberId, toMemberId, amount }: Transfer): Transfer {
@@ -81,9 +84,9 @@ export function computeBalances(tripData: TripData, rateTable: RateTable): TripB
 
   const balancesByMemberId = new Map(tripData.members.map(member => [member.id, 0]));
   for (const { billData, parts } of bills) {
-    const fromMemberId = billData.bill.payerMemberId;
+    addToBalance(balancesByMemberId, billData.bill.payerMemberId, sumAmounts(parts));
     for (const { memberId, amount } of parts) {
-      applyTransfer(balancesByMemberId, { fromMemberId, toMemberId: memberId, amount });
+      addToBalance(balancesByMemberId, memberId, -amount);
     }
   }
   for (const payment of payments) {

@@ -28,11 +28,12 @@ const lineCache = new WeakMap<Line, { claims: readonly Claim[]; breakdown: LineB
 export function computeLineBreakdown(line: Line, claims: readonly Claim[]): LineBreakdown {
   const lineClaims = replayClaims(line, claims);
   const value = getLineValue(line);
+  const qty = BigInt(line.qty);
   const costs = lineClaims.claimers.map(({ memberId, units }) => ({
     line,
     memberId,
     units,
-    amount: scaleAmount(value, units.numerator, units.denominator * BigInt(line.qty)),
+    amount: scaleAmount(value, units.numerator, units.denominator * qty),
   }));
   const unclaimedAmount = scaleAmount(value, lineClaims.freeUnits, line.qty);
   return { line, lineClaims, costs, unclaimedAmount };

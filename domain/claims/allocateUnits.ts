@@ -20,6 +20,8 @@ export interface Refusal {
 export interface AllocationState {
   /** Oldest first. */
   allocations: Allocation[];
+  /** The claims of all `allocations`, oldest first. */
+  countedClaims: Claim[];
   refusals: Refusal[];
   freeUnits: number;
 }
@@ -59,6 +61,7 @@ function applyClaim(state: AllocationState, claim: Claim): void {
     state.allocations.find(allocation => getAllocationGroupId(allocation) === splitGroupId);
   if (group) {
     group.claims.push(claim);
+    state.countedClaims.push(claim);
     return;
   }
   const winner = state.freeUnits === 0 && state.allocations.at(-1);
@@ -68,6 +71,7 @@ function applyClaim(state: AllocationState, claim: Claim): void {
   }
   const units = splitGroupId === null ? 1 : Math.min(claim.units, state.freeUnits);
   state.allocations.push({ firstClaim: claim, units, claims: [claim] });
+  state.countedClaims.push(claim);
   state.freeUnits -= units;
 }
 
@@ -77,6 +81,7 @@ function applyRemoval(state: AllocationState, claim: Claim): void {
     state.refusals = state.refusals.filter(refusal => refusal.claim !== claim);
     return;
   }
+  state.countedClaims = state.countedClaims.filter(other => other !== claim);
   allocation.claims = allocation.claims.filter(other => other !== claim);
   if (allocation.claims.length === 0) {
     state.allocations = state.allocations.filter(other => other !== allocation);
@@ -86,7 +91,12 @@ function applyRemoval(state: AllocationState, claim: Claim): void {
 
 /** Replays `claims` and their removals by server time over `qty` units, first come first served. */
 export function allocateUnits(qty: number, claims: readonly Claim[]): AllocationState {
-  const state: AllocationState = { allocations: [], refusals: [], freeUnits: qty };
+  const state: AllocationState = {
+    allocations: [],
+    countedClaims: [],
+    refusals: [],
+    freeUnits: qty,
+  };
   for (const { claim, isRemoval } of listEvents(claims)) {
     if (isRemoval) {
       applyRemoval(state, claim);

@@ -51,9 +51,10 @@ export interface LineClaims {
 }
 
 function listMemberIds(claims: readonly Claim[]): string[] {
-  return claims
-    .map(claim => claim.memberId)
-    .filter((memberId, index, memberIds) => memberIds.indexOf(memberId) === index);
+  const memberIds = claims.map(claim => claim.memberId);
+  return memberIds.length < 2
+    ? memberIds
+    : memberIds.filter((memberId, index) => memberIds.indexOf(memberId) === index);
 }
 
 function isSplit({ claims }: Allocation): boolean {
@@ -114,16 +115,12 @@ export function replayClaims(line: Pick<Line, 'id' | 'qty'>, claims: readonly Cl
   if (line.qty === 1) {
     return replaySingleItem(line.id, claims);
   }
-  const { allocations, refusals, freeUnits } = allocateUnits(line.qty, claims);
+  const { allocations, countedClaims, refusals, freeUnits } = allocateUnits(line.qty, claims);
   return {
     lineId: line.id,
     qty: line.qty,
     freeUnits,
-    countedClaims: claims
-      .filter(
-        claim => claim.removedAt === null && !refusals.some(refusal => refusal.claim === claim),
-      )
-      .sort(compareByTime),
+    countedClaims,
     claimers: listClaimers(allocations),
     splitGroups: allocations.filter(isSplit).map(toSplitGroup),
     refusedClaims: refusals.map(toRefusedClaim),

@@ -1,7 +1,9 @@
+import { MAX_MEMBERS_PER_TRIP } from '../limits';
+
 /** An exact non-negative ratio in lowest terms. */
 export interface Fraction {
-  numerator: bigint;
-  denominator: bigint;
+  readonly numerator: bigint;
+  readonly denominator: bigint;
 }
 
 /** 1½ is `{ whole: 1, numerator: 1, denominator: 2 }`. An integer has `numerator` 0. */
@@ -11,14 +13,17 @@ export interface MixedNumber {
   denominator: number;
 }
 
+/** 1/1, 1/2, 1/3 and so on. Nearly every claim needs one, and BigInts are slow to allocate. */
+const UNIT_FRACTIONS = Array.from({ length: MAX_MEMBERS_PER_TRIP }, (_, index) => ({
+  numerator: 1n,
+  denominator: BigInt(index + 1),
+}));
+
 function findGreatestCommonDivisor(left: bigint, right: bigint): bigint {
   return right === 0n ? left : findGreatestCommonDivisor(right, left % right);
 }
 
 function reduceFraction(numerator: bigint, denominator: bigint): Fraction {
-  if (numerator === 1n) {
-    return { numerator, denominator };
-  }
   const divisor = findGreatestCommonDivisor(numerator, denominator);
   return { numerator: numerator / divisor, denominator: denominator / divisor };
 }
@@ -27,7 +32,8 @@ export function createFraction(numerator: number | bigint, denominator: number |
   if (numerator < 0 || denominator <= 0) {
     throw new RangeError(`fraction ${numerator}/${denominator} is negative or undefined`);
   }
-  return reduceFraction(BigInt(numerator), BigInt(denominator));
+  const unitFraction = numerator === 1 ? UNIT_FRACTIONS[Number(denominator) - 1] : undefined;
+  return unitFraction ?? reduceFraction(BigInt(numerator), BigInt(denominator));
 }
 
 export const ZERO = createFraction(0, 1);
