@@ -11,6 +11,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconComponent } from './Icon';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 const BANNER_TONES = {
@@ -69,11 +70,11 @@ export function Banner({
           </AppText>
         )}
         {actions.length > 0 && (
-          <View style={styles.actions}>
+          <Row wrap style={styles.actions}>
             {actions.map(action => (
               <Button key={action.label} {...action} variant="surface" size="small" color={color} />
             ))}
-          </View>
+          </Row>
         )}
       </View>
       {trailing}
@@ -102,5 +103,5 @@ const styles = StyleSheet.create({
   },
   pressable: { alignItems: 'center' },
   body: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  actions: { marginTop: spacing.sm },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { addDays, type CalendarDay, toLocalCalendarDay } from '../../../domain/calendarDay';
 import { spacing } from '../../constants/layout';
 import { Button } from './Button';
 import { Calendar } from './Calendar';
+import { Row } from './Row';
 import { Sheet, type SheetControlProps } from './Sheet';
 
 interface DatePickerSheetProps extends SheetControlProps {
@@ -30,7 +31,7 @@ export function DatePickerSheet({
   return (
     <Sheet visible={visible} onClose={onClose} title={title ?? t('datePicker.title')}>
       <Calendar selectedDay={selectedDay} today={today} onSelect={selectDay} />
-      <View style={styles.shortcuts}>
+      <Row wrap style={styles.shortcuts}>
         <Button
           label={t('days.yesterday')}
           variant="tint"
@@ -45,12 +46,12 @@ export function DatePickerSheet({
           onPress={() => selectDay(today)}
           style={styles.shortcut}
         />
-      </View>
+      </Row>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  shortcuts: { marginTop: spacing.sm },
   shortcut: { flexGrow: 1, minWidth: '40%' },
 });

@@ -4,6 +4,7 @@ import { spacing } from '../../constants/layout';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { Button, type ButtonAction } from './Button';
 import { IconText } from './IconText';
+import { Row } from './Row';
 
 interface FieldErrorProps {
   message: string | undefined;
@@ -20,11 +21,11 @@ export function FieldError({ message, actions = [] }: FieldErrorProps) {
     <View role="alert" aria-live="polite" style={styles.container}>
       <IconText icon={CircleAlert} text={message} color="negative" />
       {actions.length > 0 && (
-        <View style={styles.actions}>
+        <Row wrap>
           {actions.map(action => (
             <Button key={action.label} {...action} variant="tint" size="small" />
           ))}
-        </View>
+        </Row>
       )}
     </View>
   );
@@ -32,5 +33,4 @@ export function FieldError({ message, actions = [] }: FieldErrorProps) {
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%', gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -114,8 +114,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     fontFamily: fonts.semiBold,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   outlined: {
     minHeight: BUTTON_HEIGHT - 2,
