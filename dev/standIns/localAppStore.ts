@@ -1,6 +1,6 @@
-import { nanoid } from 'nanoid/non-secure';
 import type { Product, StoreReceipt } from '../../domain/documents/purchase';
 import { AppError } from '../../domain/protocol/errors';
+import { createId } from '../../src/services/createId';
 import type { Billing, BillingFactory, StoreProduct } from '../../src/types/billing';
 import type { KeyValueStorage } from '../../src/types/device';
 import { type EmulatorAddress, getFunctionUrl } from './emulatorAddress';
@@ -108,7 +108,7 @@ export function createLocalAppStore({
           return { status };
         }
         const transaction: LocalTransaction = {
-          transactionId: `local-${nanoid()}`,
+          transactionId: `local-${createId()}`,
           product,
           storeAccountToken,
           state: status,

@@ -1,6 +1,7 @@
 import { type Auth, sendSignInLinkToEmail, signInWithEmailLink } from 'firebase/auth';
+import { createId } from '../../src/services/createId';
 import { DEV_APP_SETTINGS, type EmulatorAddress } from './emulatorAddress';
-import { getLatestSignInLink } from './inbox';
+import { listSignInMails } from './inbox';
 
 export interface TestLogin {
   email: string;
@@ -21,14 +22,16 @@ export async function signInThroughInbox(
   address: EmulatorAddress,
   email: string,
 ): Promise<string> {
+  // Identifies this request's link when two phones sign in to one account at the same time.
+  const requestId = createId();
   await sendSignInLinkToEmail(auth, email, {
-    url: DEV_APP_SETTINGS.linkOrigin,
+    url: `${DEV_APP_SETTINGS.linkOrigin}/?request=${requestId}`,
     handleCodeInApp: true,
   });
-  const { user } = await signInWithEmailLink(
-    auth,
-    email,
-    await getLatestSignInLink(address, email),
-  );
+  const mail = (await listSignInMails(address)).find(({ link }) => link.includes(requestId));
+  if (!mail) {
+    throw new Error(`The Auth emulator holds no link for requestId ${requestId}`);
+  }
+  const { user } = await signInWithEmailLink(auth, email, mail.link);
   return user.uid;
 }

@@ -24,3 +24,9 @@ export async function getUserCounters({ userId }: { userId: string }): Promise<U
   const { freeScansLeft, packScansLeft, passCreditsLeft } = snapshot.data() as User;
   return { freeScansLeft, packScansLeft, passCreditsLeft };
 }
+
+/** Makes `readReceipt` fail for one trip, or work again. */
+export async function setReaderFault(tripId: string, isFaulted: boolean) {
+  const faultDocument = adminFirestore.doc(`devReaderFaults/${tripId}`);
+  await (isFaulted ? faultDocument.set({}) : faultDocument.delete());
+}
