@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -23,6 +24,7 @@ export function AppStack() {
       {/* Scans and purchases */}
 
       {/* Sync */}
+      <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
     </Stack.Navigator>
   );
 }
