@@ -1,0 +1,27 @@
+const NAME_SEPARATORS = /[,;\n，、；]/;
+
+/** Splits typed or pasted text such as "Sam, Jo" into names. */
+export function splitNames(text: string): string[] {
+  return text
+    .split(NAME_SEPARATORS)
+    .map(name => name.trim().replace(/\s+/g, ' '))
+    .filter(name => name !== '');
+}
+
+function normalizeName(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+export function isSameName(left: string, right: string): boolean {
+  return normalizeName(left) === normalizeName(right);
+}
+
+/** Returns the first of `newNames` that repeats an earlier one or one of `existingNames`. */
+export function findDuplicateName(
+  newNames: readonly string[],
+  existingNames: readonly string[],
+): string | undefined {
+  return newNames.find((name, index) =>
+    [...existingNames, ...newNames.slice(0, index)].some(other => isSameName(name, other)),
+  );
+}
