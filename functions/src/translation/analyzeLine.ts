@@ -2,70 +2,52 @@ import brands from './brands.json';
 import { getWordClass } from './concepts';
 import {
   findCompletedForm,
-  findExactForm,
+  findFormByKey,
   findInflectedForm,
   findMisreadForm,
   findShortenedPhrase,
 } from './findForm';
-import type { Form, Lexicon } from './lexicon';
+import type { IndexedLine, Span } from './indexLine';
+import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
+import { SOLE_WORD_MARKER } from './parseEntry';
 import { segmentRun } from './segmentRun';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
-import type { Term } from './term';
+import { MAX_CODE_LENGTH, type Term } from './term';
 import type { Token } from './tokenizeLine';
 
-const MAX_PHRASE_WORD_COUNT = 6;
 const MAX_WORD_LENGTH = 40;
 const MIN_LOANWORD_LENGTH = 5;
+/** Languages whose single words appear within lines of any other. */
+const LOANWORD_LANGUAGES = ['en', 'it'] as const;
 const BRAND_KEYS = new Set(brands.map(brand => foldLetters(createKey(brand))));
-
-export interface TokenizedLine {
-  text: string;
-  tokens: Token[];
-}
-
-/** Consecutive tokens that may form one phrase. */
-interface Span {
-  start: number;
-  end: number;
-  text: string;
-  folded: string;
-  tokens: Token[];
-}
-
-/** Lists the spans that begin at `tokenIndex`, longest first. Only "&" may interrupt the words. */
-function listSpans(line: TokenizedLine, tokenIndex: number): Span[] {
-  const spans: Span[] = [];
-  for (const token of line.tokens.slice(tokenIndex, tokenIndex + MAX_PHRASE_WORD_COUNT)) {
-    const [previous] = spans;
-    if (token.kind !== 'literal') {
-      const start = previous?.start ?? token.start;
-      spans.unshift({
-        start,
-        end: token.end,
-        text: line.text.slice(start, token.end),
-        folded: (previous?.folded ?? '') + token.folded,
-        tokens: [...(previous?.tokens ?? []), token],
-      });
-    } else if (!previous || line.text[token.start] !== '&') {
-      break;
-    }
-  }
-  return spans;
-}
 
 function toTerms({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
   return form && [{ start, end, form }];
 }
 
+/** Keys ignore spaces, but short words do not merge into another word: "con i" is not "coni". */
+function findSpanForm(lexicon: Lexicon, span: Span): Form | undefined {
+  const form = findFormByKey(lexicon, span.key, span.foldedKey);
+  const words = form ? span.tokens.filter(token => token.kind === 'word') : [];
+  const mergesShortWord =
+    words.length > (form?.words.length ?? 0) &&
+    words.some(word => word.folded.length <= MAX_CODE_LENGTH);
+  return mergesShortWord ? undefined : form;
+}
+
 function matchLongestPhrase(lexicon: Lexicon, spans: Span[]): Term[] | undefined {
   for (const span of spans) {
     const isPhrase = span.tokens.length > 1 && span.tokens.every(token => token.kind === 'word');
-    const form = findExactForm(lexicon, span.text);
-    if (!form && BRAND_KEYS.has(span.folded)) {
+    const form = findSpanForm(lexicon, span);
+    if (!form && BRAND_KEYS.has(span.foldedKey)) {
       return [{ start: span.start, end: span.end, isLiteral: true }];
     }
-    const match = form ?? (isPhrase ? findShortenedPhrase(lexicon, span.tokens) : undefined);
+    const match =
+      form ??
+      (isPhrase
+        ? (findShortenedPhrase(lexicon, span.tokens) ?? findSpanForm(getSpecialityLexicon(), span))
+        : undefined);
     if (match) {
       return toTerms(span, match);
     }
@@ -73,10 +55,18 @@ function matchLongestPhrase(lexicon: Lexicon, spans: Span[]): Term[] | undefined
   return undefined;
 }
 
-function matchLoanword(lexicons: Lexicon[], spans: Span[]): Term[] | undefined {
-  for (const span of spans.filter(({ folded }) => folded.length >= MIN_LOANWORD_LENGTH)) {
-    for (const lexicon of lexicons) {
-      const form = findExactForm(lexicon, span.text);
+function matchSoleWord(lexicon: Lexicon, line: IndexedLine, token: Token): Term[] | undefined {
+  const isSoleWord = line.tokens.every(
+    other => other === token || other.kind === 'literal' || other.folded.length <= MAX_CODE_LENGTH,
+  );
+  const form = isSoleWord && lexicon.formsByFoldedKey.get(SOLE_WORD_MARKER + token.folded);
+  return form ? toTerms(token, form) : undefined;
+}
+
+function matchLoanword(spans: Span[]): Term[] | undefined {
+  for (const span of spans.filter(({ foldedKey }) => foldedKey.length >= MIN_LOANWORD_LENGTH)) {
+    for (const lexicon of [...LOANWORD_LANGUAGES.map(getLexicon), getSpecialityLexicon()]) {
+      const form = findSpanForm(lexicon, span);
       if (form && getWordClass(form.conceptId) !== 'connector') {
         return toTerms(span, form);
       }
@@ -85,14 +75,21 @@ function matchLoanword(lexicons: Lexicon[], spans: Span[]): Term[] | undefined {
   return undefined;
 }
 
+/** A word that ends in a vowel before another word is more probably complete but unknown. */
+function mayBeCutOff(line: IndexedLine, token: Token): boolean {
+  return (
+    !/[aeio]$/.test(token.folded) || line.tokens.findLast(({ kind }) => kind === 'word') === token
+  );
+}
+
 function collectTerms(
-  line: TokenizedLine,
+  line: IndexedLine,
   lexicon: Lexicon,
   matchUnlistedWord: (token: Token, spans: Span[]) => Term[] | undefined,
 ): Term[] {
   function matchToken(token: Token, tokenIndex: number): Term[] | undefined {
-    const spans = listSpans(line, tokenIndex);
-    const phrase = matchLongestPhrase(lexicon, spans);
+    const spans = line.spansByToken[tokenIndex] ?? [];
+    const phrase = matchSoleWord(lexicon, line, token) ?? matchLongestPhrase(lexicon, spans);
     if (phrase || token.kind === 'literal') {
       return phrase;
     }
@@ -115,25 +112,22 @@ function collectTerms(
 }
 
 /** Matches listed words and phrases only: for a line that may not be in the lexicon's language. */
-export function analyzeLineStrictly(line: TokenizedLine, lexicon: Lexicon): Term[] {
+export function analyzeLineStrictly(line: IndexedLine, lexicon: Lexicon): Term[] {
   return collectTerms(line, lexicon, () => undefined);
 }
 
 /** Matches a line in the lexicon's language, trying the most reliable kind of match first. */
-export function analyzeLine(
-  line: TokenizedLine,
-  lexicon: Lexicon,
-  getLoanLexicons: () => Lexicon[],
-): Term[] {
-  return collectTerms(
-    line,
-    lexicon,
-    (token, spans) =>
+export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
+  return collectTerms(line, lexicon, (token, spans) => {
+    const completion = toTerms(token, findCompletedForm(lexicon, token.folded, token.isDotted));
+    return (
+      (token.isDotted ? completion : undefined) ??
       toTerms(token, findInflectedForm(lexicon, token.folded)) ??
-      matchLoanword(getLoanLexicons(), spans) ??
-      toTerms(token, findCompletedForm(lexicon, token.folded, token.isDotted)) ??
+      matchLoanword(spans) ??
+      (mayBeCutOff(line, token) ? completion : undefined) ??
       splitCompound(lexicon, token) ??
       toTerms(token, findMisreadForm(lexicon, token.folded)) ??
-      splitPartlyKnownCompound(lexicon, line.text, token),
-  );
+      splitPartlyKnownCompound(lexicon, line.text, token)
+    );
+  });
 }

@@ -6,7 +6,16 @@ export const OF_CONNECTOR = 'link_of';
 /** "alla", "à la": means "with" before an ingredient and nothing before an adjective. */
 export const STYLE_CONNECTOR = 'link_style';
 export const WITH_CONNECTOR = 'link_with';
+export const AND_CONNECTOR = 'link_and';
 export const ARTICLE = 'link_the';
+
+/** Dishes that a qualifying noun tops or fills: a ham pizza is a pizza with ham, not made of it. */
+// prettier-ignore
+export const TOPPED_DISHES = new Set([
+  'pizza', 'sandwich', 'toasted_sandwich', 'toast', 'bread_roll', 'baguette', 'bagel', 'wrap',
+  'croissant', 'burger', 'cheeseburger', 'omelette', 'pancakes', 'crepe', 'waffle', 'pasta',
+  'spaghetti', 'noodles', 'rice', 'fried_rice', 'risotto', 'fries', 'nachos', 'caesar_salad',
+]);
 
 const SPECIALITY_PREFIX = /^[a-z]{2}_/;
 

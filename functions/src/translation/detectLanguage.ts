@@ -1,10 +1,12 @@
 import { TRANSLATION_LANGUAGES, type TranslationLanguage } from '../../../domain/languages';
-import { analyzeLineStrictly, type TokenizedLine } from './analyzeLine';
+import { analyzeLineStrictly } from './analyzeLine';
 import { GLOSSARIES } from './glossaries';
+import type { IndexedLine } from './indexLine';
 import { getLexicon } from './lexicon';
 import { countKnownCharacters, countUnknownCharacters } from './term';
 
 const MIN_KNOWN_SHARE = 0.35;
+const MAX_SAMPLE_LINE_COUNT = 20;
 
 const SCRIPT_PATTERNS = new Map(
   TRANSLATION_LANGUAGES.map(language => {
@@ -22,14 +24,15 @@ export function containsScript(text: string, language: TranslationLanguage): boo
  * `preferredLanguage` wins a tie.
  */
 export function detectLanguage(
-  lines: TokenizedLine[],
+  lines: IndexedLine[],
   preferredLanguage: TranslationLanguage,
 ): TranslationLanguage | null {
+  const sample = lines.slice(0, MAX_SAMPLE_LINE_COUNT);
   let bestLanguage: TranslationLanguage | null = null;
   let bestShare = MIN_KNOWN_SHARE;
   for (const language of new Set([preferredLanguage, ...TRANSLATION_LANGUAGES])) {
-    if (bestShare < 1 && lines.some(line => containsScript(line.text, language))) {
-      const terms = lines.flatMap(line => analyzeLineStrictly(line, getLexicon(language)));
+    if (bestShare < 1 && sample.some(line => containsScript(line.text, language))) {
+      const terms = sample.flatMap(line => analyzeLineStrictly(line, getLexicon(language)));
       const knownCount = countKnownCharacters(terms);
       const share = knownCount / (knownCount + countUnknownCharacters(terms));
       if (share > bestShare) {

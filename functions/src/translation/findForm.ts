@@ -1,5 +1,5 @@
 import { getSpecialityName, getWordClass } from './concepts';
-import { INITIALS_LENGTH, type Form, type Lexicon } from './lexicon';
+import { getInitials, type Form, type Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 import type { Token } from './tokenizeLine';
 
@@ -11,7 +11,6 @@ const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
 const MIN_LOOKALIKE_LENGTH = 6;
 const MIN_ANY_LETTER_LENGTH = 9;
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** What text recognition returned, and the letters that it may have been. */
 // prettier-ignore
@@ -33,9 +32,16 @@ function listContentForms(lexicon: Lexicon, foldedKeys: string[]): Form[] {
     .filter((form): form is Form => !!form && getWordClass(form.conceptId) !== 'connector');
 }
 
+export function findFormByKey(lexicon: Lexicon, key: string, foldedKey: string): Form | undefined {
+  const form = lexicon.formsByKey.get(key);
+  // With other tone marks it is another word: "dứa" is a pineapple and "dừa" a coconut.
+  const hasPrintedTones = lexicon.grammar.hasToneMarks && key !== foldedKey;
+  return form || hasPrintedTones ? form : (lexicon.formsByFoldedKey.get(foldedKey) ?? undefined);
+}
+
 export function findExactForm(lexicon: Lexicon, text: string): Form | undefined {
   const key = createKey(text);
-  return lexicon.formsByKey.get(key) ?? lexicon.formsByFoldedKey.get(foldLetters(key)) ?? undefined;
+  return findFormByKey(lexicon, key, foldLetters(key));
 }
 
 function listStems(word: string, endings: string[]): string[] {
@@ -54,12 +60,15 @@ export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefi
   );
 }
 
-function listFormsByInitials(lexicon: Lexicon, word: string): Form[] {
-  return lexicon.formsByInitials.get(word.slice(0, INITIALS_LENGTH)) ?? [];
+function listFormsByInitials(lexicon: Lexicon, words: string[]): Form[] {
+  return lexicon.formsByInitials.get(getInitials(words)) ?? [];
 }
 
 /** Accepts completions of one concept, or the shortest if all others extend it ("Schokol"). */
 function selectCompletion(forms: Form[]): Form | undefined {
+  if (forms.length <= 1) {
+    return forms[0];
+  }
   const commonForms = forms.filter(form => getSpecialityName(form.conceptId) === null);
   const candidates = commonForms.length > 0 ? commonForms : forms;
   const [shortest] = candidates.toSorted(
@@ -84,12 +93,17 @@ export function findCompletedForm(
     return undefined;
   }
   const form = selectCompletion(
-    listFormsByInitials(lexicon, word).filter(
-      ({ words }) => words.length === 1 && words[0]?.startsWith(word),
-    ),
+    listFormsByInitials(lexicon, [word]).filter(({ words }) => words[0]?.startsWith(word)),
   );
-  const printedShare = word.length / (form?.words[0]?.length ?? Infinity);
-  return isDotted || printedShare >= MIN_TRUNCATED_SHARE ? form : undefined;
+  if (!form || isDotted) {
+    return form;
+  }
+  const completeWord = form.words.join('');
+  const missingText = completeWord.slice(word.length);
+  // A whole missing word means another thing: "Leberknödel" is not "Leberknödelsuppe".
+  const lacksWord =
+    missingText.length >= MIN_STEM_LENGTH && lexicon.formsByFoldedKey.has(missingText);
+  return !lacksWord && word.length / completeWord.length >= MIN_TRUNCATED_SHARE ? form : undefined;
 }
 
 function matchesWord(token: Token, word: string, endings: string[]): boolean {
@@ -123,12 +137,15 @@ function isDifferentWord(lexicon: Lexicon, token: Token, word: string): boolean 
 
 /** Finds the phrase whose words `tokens` abbreviate or inflect: "Prosc. cotto", "vini rossi". */
 export function findShortenedPhrase(lexicon: Lexicon, tokens: Token[]): Form | undefined {
-  const letters = tokens.map(token => token.folded).join('');
-  if (letters.length < MIN_PHRASE_LENGTH || isConnector(lexicon, `${tokens.at(-1)?.folded}.`)) {
+  const printedWords = tokens.map(token => token.folded);
+  if (
+    printedWords.join('').length < MIN_PHRASE_LENGTH ||
+    isConnector(lexicon, `${printedWords.at(-1)}.`)
+  ) {
     return undefined;
   }
   return selectCompletion(
-    listFormsByInitials(lexicon, letters).filter(
+    listFormsByInitials(lexicon, printedWords).filter(
       ({ words }) =>
         words.length === tokens.length &&
         tokens.every((token, index) => {
@@ -142,6 +159,19 @@ export function findShortenedPhrase(lexicon: Lexicon, tokens: Token[]): Form | u
   );
 }
 
+/** Whether one replaced, added or lost letter turns `first` into `second`. */
+function differsByOneLetter(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) {
+    return false;
+  }
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) {
+    index++;
+  }
+  const tailLength = Math.max(first.length, second.length) - index - 1;
+  return first.endsWith(second.slice(second.length - tailLength));
+}
+
 /** Corrects one letter: a lookalike in a short word, any wrong or lost letter in a long one. */
 export function findMisreadForm(lexicon: Lexicon, word: string): Form | undefined {
   if (word.length < MIN_LOOKALIKE_LENGTH && !/\d\D{2}|\D{2}\d/.test(word)) {
@@ -149,13 +179,14 @@ export function findMisreadForm(lexicon: Lexicon, word: string): Form | undefine
   }
   const corrections = [word.replace('rn', 'm')];
   for (const [index, letter] of [...word].entries()) {
-    const replacements = [...(LOOKALIKES[letter] ?? [])];
-    if (word.length >= MIN_ANY_LETTER_LENGTH && index > 0) {
-      replacements.push('', ...ALPHABET, ...ALPHABET.map(lostLetter => lostLetter + letter));
-    }
-    for (const replacement of replacements) {
+    for (const replacement of LOOKALIKES[letter] ?? []) {
       corrections.push(word.slice(0, index) + replacement + word.slice(index + 1));
     }
   }
-  return selectUnambiguous(listContentForms(lexicon, corrections));
+  const candidates =
+    word.length >= MIN_ANY_LETTER_LENGTH ? listFormsByInitials(lexicon, [word]) : [];
+  return selectUnambiguous([
+    ...listContentForms(lexicon, corrections),
+    ...candidates.filter(({ words }) => differsByOneLetter(word, words[0] ?? '')),
+  ]);
 }

@@ -26,11 +26,13 @@ import zh from './glossary/zh.json';
 export interface Grammar {
   script: string;
   wordSeparator: string;
+  hasToneMarks: boolean;
   spellings: Record<string, string>;
   endings: string[];
   compoundLinks: string[];
   isHeadFirst: boolean;
   joinsSeparateNouns: boolean;
+  usesWithForToppings: boolean;
   isAdjectiveFirst: boolean;
   adjectiveTemplate: string;
   compoundTemplate: string;

@@ -4,8 +4,6 @@ import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { createKey, foldLetters, splitWords } from './normalizeText';
 import { parseSurfaceForms } from './parseEntry';
 
-export const INITIALS_LENGTH = 2;
-
 export interface Form {
   conceptId: string;
   /** The form's words in lower case, without accents. */
@@ -20,6 +18,7 @@ export interface Lexicon {
   formsByKey: Map<string, Form>;
   /** Keys without accents. Null marks a key that only accents tell apart: "bò" and "bơ". */
   formsByFoldedKey: Map<string, Form | null>;
+  /** Candidates for abbreviations, by the first letter of each word. */
   formsByInitials: Map<string, Form[]>;
 }
 
@@ -36,18 +35,26 @@ function listSpellings(text: string, substitutions: [string, string][]): string[
   return respelled === text ? [folded] : [folded, foldLetters(respelled)];
 }
 
+export function getInitials(words: string[]): string {
+  return words.reduce((initials, word) => initials + word.charAt(0), '');
+}
+
 function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
   const existing = lexicon.formsByFoldedKey.get(foldedKey);
   const isAmbiguous = existing !== undefined && existing?.conceptId !== form.conceptId;
   lexicon.formsByFoldedKey.set(foldedKey, isAmbiguous ? null : form);
 
-  const initials = foldedKey.slice(0, INITIALS_LENGTH);
+  // Words of one syllable, told apart by tones, cannot be guessed from a part.
+  if (lexicon.grammar.hasToneMarks) {
+    return;
+  }
+  const initials = getInitials(form.words);
   const forms = lexicon.formsByInitials.get(initials) ?? [];
   forms.push(form);
   lexicon.formsByInitials.set(initials, forms);
 }
 
-function buildLexicon({ grammar, entries }: Glossary): Lexicon {
+export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
   const lexicon: Lexicon = {
     grammar,
     formsByKey: new Map(),
@@ -61,10 +68,11 @@ function buildLexicon({ grammar, entries }: Glossary): Lexicon {
       if (lexicon.formsByKey.has(key)) {
         continue;
       }
-      for (const spelling of listSpellings(text.toLowerCase(), substitutions)) {
+      const lowercaseText = text.toLowerCase();
+      for (const spelling of listSpellings(lowercaseText, substitutions)) {
         const form = { conceptId, words: splitWords(spelling), isPostposition };
         lexicon.formsByKey.set(key, form);
-        addForm(lexicon, createKey(spelling), form);
+        addForm(lexicon, spelling === lowercaseText ? key : createKey(spelling), form);
       }
     }
   }

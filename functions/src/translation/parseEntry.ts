@@ -1,7 +1,12 @@
-/** Stands for the noun in the form of a connector that follows its noun: "~ nélkül". */
+/** Stands for the noun that a form attaches to: "~ nélkül", "Birnen~", "~ z łososia". */
 export const NOUN_PLACEHOLDER = '~';
+/** Marks a form that has this meaning only as the sole word of a line: "=Super". */
+export const SOLE_WORD_MARKER = '=';
+/** Marks the case that a noun takes after "with": ">Pilzen". */
+const WITH_CASE_MARKER = '>';
 
 export interface SurfaceForm {
+  /** Keeps the sole-word marker, and the placeholder that marks the first part of a compound. */
   text: string;
   isPostposition: boolean;
 }
@@ -9,7 +14,10 @@ export interface SurfaceForm {
 export interface DisplayForm {
   /** One text, or for an adjective one per gender in the order of `Grammar.genders`. */
   variants: string[];
-  gender: string | undefined;
+  gender?: string;
+  /** How the noun qualifies another, which the placeholder stands for. */
+  modifierPattern?: string;
+  withCase?: string;
 }
 
 export function parseSurfaceForms(entry: string): SurfaceForm[] {
@@ -17,13 +25,18 @@ export function parseSurfaceForms(entry: string): SurfaceForm[] {
     .replace(/#\w+/, '')
     .split(/[|/]/)
     .map(form => ({
-      text: form.replace(NOUN_PLACEHOLDER, '').trim(),
+      text: form.replace(/^[>~]|~(?<!\p{sc=Latin}~)$/u, '').trim(),
       isPostposition: form.startsWith(NOUN_PLACEHOLDER),
     }));
 }
 
 export function parseDisplayForm(entry: string): DisplayForm {
-  const [displayForm = ''] = entry.split('|');
+  const [displayForm = '', ...otherForms] = entry.split('|');
   const [text = '', gender] = displayForm.split('#');
-  return { variants: text.split('/'), gender };
+  return {
+    variants: text.split('/'),
+    gender,
+    modifierPattern: otherForms.find(form => form.includes(NOUN_PLACEHOLDER)),
+    withCase: otherForms.find(form => form.startsWith(WITH_CASE_MARKER))?.slice(1),
+  };
 }

@@ -1,37 +1,19 @@
-import { ARTICLE, getWordClass, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR } from './concepts';
-import type { WordClass } from './concepts';
+import {
+  AND_CONNECTOR,
+  ARTICLE,
+  getSpecialityName,
+  OF_CONNECTOR,
+  STYLE_CONNECTOR,
+  WITH_CONNECTOR,
+} from './concepts';
 import type { Grammar } from './glossaries';
+import { createPhrase, type Phrase } from './phrase';
 import type { Term } from './term';
 
-/** A word with the words that depend on it, in no language's word order. */
-export interface Phrase {
-  kind: WordClass | 'printed';
-  conceptId: string;
-  printedText: string;
-  /** The printed characters between the previous phrase and this one. */
-  separator: string;
-  isPostposition: boolean;
-  adjectiveIds: string[];
-  /** Nouns that qualify this one: "beef" in "beef fillet". */
-  modifiers: Phrase[];
-  /** The container or measure: "glass" in "glass of wine". */
-  portion?: Phrase;
-}
+const MAX_RULE_LENGTH = 4;
 
 /** Returns the phrases that replace the first `count` of `upcoming`, or undefined for no change. */
 type Rule = (upcoming: Phrase[]) => { count: number; replacement: Phrase[] } | undefined;
-
-export function createPhrase(conceptId: string): Phrase {
-  return {
-    kind: conceptId ? getWordClass(conceptId) : 'printed',
-    conceptId,
-    printedText: '',
-    separator: '',
-    isPostposition: false,
-    adjectiveIds: [],
-    modifiers: [],
-  };
-}
 
 function isNominal(phrase: Phrase | undefined): phrase is Phrase {
   return phrase?.kind === 'noun' || phrase?.kind === 'portion';
@@ -45,7 +27,7 @@ function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
   const result = [...phrases];
   let index = 0;
   while (index < result.length) {
-    const change = rule(result.slice(index, index + 3));
+    const change = rule(result.slice(index, index + MAX_RULE_LENGTH));
     if (change) {
       const separator = result[index]?.separator ?? '';
       const replacement = change.replacement.map((phrase, offset) => ({
@@ -67,16 +49,19 @@ const dropFunctionWord: Rule = ([word, next]) => {
   return isRedundant && next ? { count: 2, replacement: [next] } : undefined;
 };
 
-function attachAdjective(noun: Phrase | undefined, adjective: Phrase | undefined) {
-  if (!isNominal(noun) || adjective?.kind !== 'adjective') {
-    return undefined;
-  }
-  const adjectiveIds = [...noun.adjectiveIds, adjective.conceptId];
-  return { count: 2, replacement: [{ ...noun, adjectiveIds }] };
+function addAdjective(head: Phrase, adjective: Phrase): Phrase {
+  return { ...head, adjectiveIds: [...head.adjectiveIds, adjective.conceptId] };
 }
 
-const attachLeadingAdjective: Rule = ([adjective, noun]) => attachAdjective(noun, adjective);
-const attachTrailingAdjective: Rule = ([noun, adjective]) => attachAdjective(noun, adjective);
+/** Attaches an adjective to the word of class `kind` that it precedes (`isLeading`) or follows. */
+function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
+  return ([first, second]) => {
+    const [adjective, head] = isLeading ? [first, second] : [second, first];
+    return head?.kind === kind && adjective?.kind === 'adjective'
+      ? { count: 2, replacement: [addAdjective(head, adjective)] }
+      : undefined;
+  };
+}
 
 function addModifier(head: Phrase, modifier: Phrase): Phrase {
   return { ...head, kind: 'noun', modifiers: [...head.modifiers, modifier] };
@@ -98,12 +83,29 @@ function createCompoundRule(grammar: Grammar): Rule {
   };
 }
 
-const joinAcrossOf: Rule = ([head, connector, noun]) => {
-  if (!isNominal(head) || connector?.conceptId !== OF_CONNECTOR || noun?.kind !== 'noun') {
+const joinAcrossOf: Rule = ([head, connector, next]) => {
+  if (connector?.conceptId !== OF_CONNECTOR || !next) {
     return undefined;
   }
-  const joined = head.kind === 'portion' ? { ...noun, portion: head } : addModifier(head, noun);
-  return { count: 3, replacement: [joined] };
+  // The contents may be a name that stays as printed: "pint of Guinness".
+  if (head?.kind === 'portion' && (next.kind === 'noun' || next.kind === 'printed')) {
+    return { count: 3, replacement: [{ ...next, kind: 'noun', portion: head }] };
+  }
+  // An adjective used as a noun: "brasato di manzo" is braised beef.
+  if (head?.kind === 'adjective' && next.kind === 'noun') {
+    return { count: 3, replacement: [addAdjective(next, head)] };
+  }
+  return head?.kind === 'noun' && next.kind === 'noun'
+    ? { count: 3, replacement: [addModifier(head, next)] }
+    : undefined;
+};
+
+/** Rewrites "ham and cheese sandwich" as "sandwich with ham and cheese". */
+const moveToppingsBehindDish: Rule = ([first, connector, second, dish]) => {
+  const isList = first?.kind === 'noun' && connector?.conceptId === AND_CONNECTOR;
+  return isList && second?.kind === 'noun' && dish?.kind === 'noun'
+    ? { count: 4, replacement: [dish, createPhrase(WITH_CONNECTOR), first, connector, second] }
+    : undefined;
 };
 
 const attachPortion: Rule = ([portion, noun]) =>
@@ -112,15 +114,46 @@ const attachPortion: Rule = ([portion, noun]) =>
     : undefined;
 
 const movePostposition: Rule = ([noun, connector]) =>
-  isNominal(noun) && connector?.isPostposition
+  isNominal(noun) && connector?.kind === 'connector' && connector.isPostposition
     ? { count: 2, replacement: [{ ...connector, isPostposition: false }, noun] }
     : undefined;
 
-/** Joins two nouns in a row ("succo arancia"). Three or more may be a list and keep their order. */
+function isSpeciality(phrase: Phrase | undefined): boolean {
+  return getSpecialityName(phrase?.conceptId ?? '') !== null;
+}
+
+/** Restores the "with" that menus omit: "gnocchi burro e salvia", "pad thai chicken". */
+function insertOmittedWith(phrases: Phrase[]): Phrase[] {
+  const index = phrases.findIndex(phrase => phrase.kind === 'noun');
+  const [dish, ingredient, next] = phrases.slice(index);
+  const startsList = next?.kind === 'noun' || next?.conceptId === AND_CONNECTOR;
+  return ingredient?.kind === 'noun' &&
+    !isSpeciality(ingredient) &&
+    (startsList || isSpeciality(dish))
+    ? phrases.toSpliced(index + 1, 0, createPhrase(WITH_CONNECTOR))
+    : phrases;
+}
+
+function markIngredientList(phrases: Phrase[], grammar: Grammar): Phrase[] {
+  if (grammar.isHeadFirst) {
+    return insertOmittedWith(phrases);
+  }
+  const isMarked = phrases.some(phrase => phrase.conceptId === WITH_CONNECTOR);
+  return isMarked ? phrases : applyRule(phrases, moveToppingsBehindDish);
+}
+
+/**
+ * Joins two nouns in a row ("succo arancia"). Three or more may be a list, and the explanation of
+ * a speciality is too long to qualify a noun, so both keep their order.
+ */
 function joinNounPairs(phrases: Phrase[], grammar: Grammar): Phrase[] {
   const isNounAt = (index: number) => phrases[index]?.kind === 'noun';
   const startsPair = (index: number) =>
-    !isNounAt(index - 1) && isNounAt(index) && isNounAt(index + 1) && !isNounAt(index + 2);
+    !isNounAt(index - 1) &&
+    isNounAt(index) &&
+    isNounAt(index + 1) &&
+    !isNounAt(index + 2) &&
+    !isSpeciality(phrases[grammar.isHeadFirst ? index + 1 : index]);
   return phrases.flatMap((phrase, index) => {
     const next = phrases[index + 1];
     if (next && startsPair(index)) {
@@ -151,20 +184,22 @@ function resolveConnector(phrase: Phrase, index: number, phrases: Phrase[]): Phr
 /** Groups the `terms` of `line` into phrases by the word order of the source `grammar`. */
 export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phrase[] {
   const words = terms.map(({ start, end, form }, index) => ({
-    ...createPhrase(form?.conceptId ?? ''),
+    ...createPhrase(form?.conceptId ?? (line[start] === '&' ? AND_CONNECTOR : '')),
     printedText: line.slice(start, end),
     separator: line.slice(terms[index - 1]?.end ?? 0, start),
     isPostposition: form?.isPostposition ?? false,
   }));
-  const adjectiveRules = grammar.isAdjectiveFirst
-    ? [attachLeadingAdjective, attachTrailingAdjective]
-    : [attachTrailingAdjective, attachLeadingAdjective];
   const nounPhrases = [
     dropFunctionWord,
     movePostposition,
     createCompoundRule(grammar),
-    ...adjectiveRules,
+    createAdjectiveRule('noun', grammar.isAdjectiveFirst),
+    createAdjectiveRule('noun', !grammar.isAdjectiveFirst),
+    createAdjectiveRule('portion', grammar.isAdjectiveFirst),
+    createAdjectiveRule('portion', !grammar.isAdjectiveFirst),
   ].reduce(applyRule, words);
-  const paired = grammar.joinsSeparateNouns ? joinNounPairs(nounPhrases, grammar) : nounPhrases;
+  const paired = grammar.joinsSeparateNouns
+    ? joinNounPairs(markIngredientList(nounPhrases, grammar), grammar)
+    : nounPhrases;
   return [joinAcrossOf, attachPortion].reduce(applyRule, paired).map(resolveConnector);
 }

@@ -1,5 +1,6 @@
-import { findExactForm } from './findForm';
+import { findFormByKey } from './findForm';
 import type { Lexicon } from './lexicon';
+import { foldLetters } from './normalizeText';
 import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 
@@ -8,9 +9,10 @@ const KNOWN_WORD_COST = 1;
 const UNKNOWN_LETTER_COST = 3;
 const MIN_ISOLATED_WEIGHT = 3;
 
+/** The cheapest way to segment the rest of a run, given by its first term. */
 interface Segmentation {
   cost: number;
-  terms: Term[];
+  term?: Term;
 }
 
 /** A Chinese character or a Hangul syllable identifies a word about as well as two letters. */
@@ -19,21 +21,28 @@ function getWeight(text: string): number {
 }
 
 function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token): Term[] {
-  const cheapestByEnd = new Map<number, Segmentation>([[token.start, { cost: 0, terms: [] }]]);
-  for (let end = token.start + 1; end <= token.end; end++) {
-    for (let start = end - 1; start >= Math.max(token.start, end - MAX_FORM_LENGTH); start--) {
-      const form = findExactForm(lexicon, line.slice(start, end));
-      const prefix = cheapestByEnd.get(start);
-      if (!prefix || (!form && end - start > 1)) {
-        continue;
-      }
-      const cost = prefix.cost + (form ? KNOWN_WORD_COST : UNKNOWN_LETTER_COST);
-      if (cost < (cheapestByEnd.get(end)?.cost ?? Infinity)) {
-        cheapestByEnd.set(end, { cost, terms: [...prefix.terms, { start, end, form }] });
+  const foldedLetters = line.slice(token.start, token.end).split('').map(foldLetters);
+  const cheapestByStart = new Map<number, Segmentation>([[token.end, { cost: 0 }]]);
+  for (let start = token.end - 1; start >= token.start; start--) {
+    let foldedKey = '';
+    for (let end = start + 1; end <= Math.min(token.end, start + MAX_FORM_LENGTH); end++) {
+      foldedKey += foldedLetters[end - 1 - token.start];
+      const form = findFormByKey(lexicon, line.slice(start, end), foldedKey);
+      const termCost = form ? KNOWN_WORD_COST : UNKNOWN_LETTER_COST * (end - start);
+      const cost = termCost + (cheapestByStart.get(end)?.cost ?? Infinity);
+      // On a tie the longer first term wins.
+      if (cost <= (cheapestByStart.get(start)?.cost ?? Infinity)) {
+        cheapestByStart.set(start, { cost, term: { start, end, form } });
       }
     }
   }
-  return cheapestByEnd.get(token.end)?.terms ?? [];
+  const terms: Term[] = [];
+  let term = cheapestByStart.get(token.start)?.term;
+  while (term) {
+    terms.push(term);
+    term = cheapestByStart.get(term.end)?.term;
+  }
+  return terms;
 }
 
 /**

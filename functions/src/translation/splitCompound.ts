@@ -1,6 +1,8 @@
 import { getWordClass } from './concepts';
 import { findCompletedForm, findExactForm, findInflectedForm } from './findForm';
 import type { Form, Lexicon } from './lexicon';
+import { foldLetters } from './normalizeText';
+import { NOUN_PLACEHOLDER } from './parseEntry';
 import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 
@@ -8,13 +10,15 @@ const MIN_PART_LENGTH = 3;
 const MIN_COMPOUND_LENGTH = 7;
 const MAX_PART_COUNT = 3;
 const MIN_UNKNOWN_PART_LENGTH = 4;
-const MIN_KNOWN_HEAD_LENGTH = 4;
+const MIN_KNOWN_HEAD_LENGTH = 5;
 const MIN_KNOWN_MODIFIER_LENGTH = 6;
 
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
   return lexicon.grammar.compoundLinks
     .filter(link => text.endsWith(link) && text.length - link.length >= MIN_PART_LENGTH)
-    .map(link => lexicon.formsByFoldedKey.get(text.slice(0, text.length - link.length)))
+    .map(link => text.slice(0, text.length - link.length))
+    .flatMap(stem => [stem + NOUN_PLACEHOLDER, stem])
+    .map(key => lexicon.formsByFoldedKey.get(key))
     .find((form): form is Form => !!form && getWordClass(form.conceptId) !== 'connector');
 }
 
@@ -82,8 +86,8 @@ export function splitPartlyKnownCompound(
   }
   const firstModifierEnd = start + MIN_KNOWN_MODIFIER_LENGTH;
   for (let index = end - MIN_UNKNOWN_PART_LENGTH; index >= firstModifierEnd; index--) {
-    const form = findNoun(lexicon, line.slice(start, index));
-    if (form) {
+    const form = findModifier(lexicon, foldLetters(line.slice(start, index).toLowerCase()));
+    if (form && getWordClass(form.conceptId) === 'noun') {
       return [
         { start, end: index, form },
         { start: index, end },

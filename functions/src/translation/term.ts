@@ -1,5 +1,8 @@
 import type { Form } from './lexicon';
 
+/** Up to this length, an unknown word is probably a unit or a size, such as "cl" or "XL". */
+export const MAX_CODE_LENGTH = 2;
+
 /** A range of the line with its meaning. A term without a form stays as printed. */
 export interface Term {
   start: number;

@@ -3,23 +3,20 @@ import {
   TRANSLATION_LANGUAGES,
   type TranslationLanguage,
 } from '../../../domain/languages';
-import { analyzeLine, analyzeLineStrictly, type TokenizedLine } from './analyzeLine';
+import { analyzeLine, analyzeLineStrictly } from './analyzeLine';
 import { containsScript, detectLanguage } from './detectLanguage';
 import { GLOSSARIES } from './glossaries';
-import { getLexicon, getSpecialityLexicon, type Lexicon } from './lexicon';
-import { normalizeWidth } from './normalizeText';
+import { indexLine, type IndexedLine } from './indexLine';
+import { getLexicon, getSpecialityLexicon } from './lexicon';
+import { splitWords } from './normalizeText';
 import { parsePhrases } from './parsePhrases';
-import { renderPhrases } from './renderPhrases';
-import { countKnownCharacters, countUnknownCharacters, type Term } from './term';
-import { tokenizeLine } from './tokenizeLine';
+import { renderLine } from './renderLine';
+import { countKnownCharacters, countUnknownCharacters, MAX_CODE_LENGTH, type Term } from './term';
 
 /** Languages whose words appear on menus and packaging in every country. */
 const MENU_LANGUAGES: TranslationLanguage[] = ['en', 'it', 'fr', 'es'];
-const LOANWORD_LANGUAGES: TranslationLanguage[] = ['en', 'it'];
 /** Shorter words are too often spelled alike in unrelated languages. */
 const MIN_FOREIGN_LINE_LENGTH = 6;
-/** Tolerates a unit or a size code, such as "cl" or "XL". */
-const MAX_UNKNOWN_LENGTH = 2;
 
 export interface TranslationOptions {
   /** A language tag, or null if unknown. An unknown or unsupported language is detected. */
@@ -33,18 +30,14 @@ interface Analysis {
   terms: Term[];
 }
 
-function getLoanLexicons(): Lexicon[] {
-  return [...LOANWORD_LANGUAGES.map(getLexicon), getSpecialityLexicon()];
-}
-
 function isComplete(terms: Term[]): boolean {
   const unknownCount = countUnknownCharacters(terms);
-  return unknownCount <= MAX_UNKNOWN_LENGTH && unknownCount <= countKnownCharacters(terms);
+  return unknownCount <= MAX_CODE_LENGTH && unknownCount <= countKnownCharacters(terms);
 }
 
 /** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
 function analyzeForeignLine(
-  line: TokenizedLine,
+  line: IndexedLine,
   languages: TranslationLanguage[],
 ): Analysis | undefined {
   for (const language of languages.filter(candidate => containsScript(line.text, candidate))) {
@@ -57,7 +50,7 @@ function analyzeForeignLine(
 }
 
 function selectAnalysis(
-  line: TokenizedLine,
+  line: IndexedLine,
   receiptLanguage: TranslationLanguage | null,
   target: TranslationLanguage,
 ): Analysis {
@@ -75,7 +68,11 @@ function selectAnalysis(
   if (foreignAnalysis || language === null || language === target) {
     return foreignAnalysis ?? { language, terms };
   }
-  return { language, terms: analyzeLine(line, lexicon, getLoanLexicons) };
+  return { language, terms: analyzeLine(line, lexicon) };
+}
+
+function hasSameWords(first: string, second: string): boolean {
+  return splitWords(first).sort().join(' ') === splitWords(second).sort().join(' ');
 }
 
 function findSupportedLanguage(languageTag: string | null): TranslationLanguage | undefined {
@@ -89,10 +86,7 @@ function findSupportedLanguage(languageTag: string | null): TranslationLanguage 
  */
 export function translateLines(texts: string[], options: TranslationOptions): string[] {
   const target = resolveTranslationLanguage(options.targetLanguage);
-  const lines = texts.map(printedText => {
-    const text = normalizeWidth(printedText);
-    return { printedText, text, tokens: tokenizeLine(text) };
-  });
+  const lines = texts.map(indexLine);
   const source = findSupportedLanguage(options.sourceLanguage) ?? detectLanguage(lines, target);
 
   return lines.map(line => {
@@ -101,8 +95,7 @@ export function translateLines(texts: string[], options: TranslationOptions): st
     if (language === target || phrases.every(phrase => phrase.kind === 'printed')) {
       return line.printedText;
     }
-    const translation = renderPhrases(phrases, target);
-    const isUnchanged = translation.toLowerCase() === line.text.trim().toLowerCase();
-    return isUnchanged ? line.printedText : translation;
+    const translation = renderLine(phrases, target);
+    return hasSameWords(translation, line.text) ? line.printedText : translation;
   });
 }

@@ -1,0 +1,46 @@
+import { createKey, foldLetters, normalizeWidth } from './normalizeText';
+import { tokenizeLine, type Token } from './tokenizeLine';
+
+const MAX_PHRASE_TOKEN_COUNT = 6;
+
+/** Consecutive tokens that may form one phrase. */
+export interface Span {
+  start: number;
+  end: number;
+  key: string;
+  foldedKey: string;
+  tokens: Token[];
+}
+
+/** A line prepared once for lookups in several lexicons. */
+export interface IndexedLine {
+  printedText: string;
+  /** `printedText` with normalized widths. All offsets refer to this text. */
+  text: string;
+  tokens: Token[];
+  /** For each token, the spans that begin with it, longest first. */
+  spansByToken: Span[][];
+}
+
+/** No span begins or ends on a separator such as "&", which has no letters. */
+function listSpans(text: string, upcomingTokens: Token[]): Span[] {
+  const [first] = upcomingTokens;
+  const spans: Span[] = [];
+  for (const [index, { end, folded }] of upcomingTokens.entries()) {
+    if (first?.folded && folded) {
+      const key = createKey(text.slice(first.start, end));
+      const tokens = upcomingTokens.slice(0, index + 1);
+      spans.unshift({ start: first.start, end, key, foldedKey: foldLetters(key), tokens });
+    }
+  }
+  return spans;
+}
+
+export function indexLine(printedText: string): IndexedLine {
+  const text = normalizeWidth(printedText);
+  const tokens = tokenizeLine(text);
+  const spansByToken = tokens.map((_, index) =>
+    listSpans(text, tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT)),
+  );
+  return { printedText, text, tokens, spansByToken };
+}

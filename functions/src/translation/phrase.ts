@@ -1,0 +1,29 @@
+import { getWordClass, type WordClass } from './concepts';
+
+/** A word with the words that depend on it, in no language's word order. */
+export interface Phrase {
+  kind: WordClass | 'printed';
+  /** Empty for text that stays as printed. */
+  conceptId: string;
+  printedText: string;
+  /** The printed characters between the previous phrase and this one. */
+  separator: string;
+  isPostposition: boolean;
+  adjectiveIds: string[];
+  /** Nouns that qualify this one: "beef" in "beef fillet". */
+  modifiers: Phrase[];
+  /** The container or measure: "glass" in "glass of wine". */
+  portion?: Phrase;
+}
+
+export function createPhrase(conceptId: string): Phrase {
+  return {
+    kind: conceptId ? getWordClass(conceptId) : 'printed',
+    conceptId,
+    printedText: '',
+    separator: ' ',
+    isPostposition: false,
+    adjectiveIds: [],
+    modifiers: [],
+  };
+}

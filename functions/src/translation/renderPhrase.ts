@@ -1,0 +1,137 @@
+import { ADJECTIVE_PREFIX, TOPPED_DISHES, WITH_CONNECTOR } from './concepts';
+import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
+import { NOUN_PLACEHOLDER, parseDisplayForm, type DisplayForm } from './parseEntry';
+import { createPhrase, type Phrase } from './phrase';
+
+/** The master list orders adjectives from outermost to innermost: "large hot grilled". */
+const ADJECTIVE_ORDER = Object.keys(GLOSSARIES.en.entries).filter(conceptId =>
+  conceptId.startsWith(ADJECTIVE_PREFIX),
+);
+
+/** A concept that the target glossary lacks is shown in English, the master list. */
+function getDisplayForm(conceptId: string, { entries }: Glossary): DisplayForm {
+  return parseDisplayForm(entries[conceptId] ?? GLOSSARIES.en.entries[conceptId] ?? '');
+}
+
+function inferGender(noun: string, grammar: Grammar): string | undefined {
+  const words = noun.replace(/ \(.*/, '').split(' ');
+  const head = (grammar.isHeadFirst ? words[0] : words.at(-1)) ?? '';
+  const [longestEnding = ''] = Object.keys(grammar.genderEndings)
+    .filter(ending => head.endsWith(ending))
+    .sort((first, second) => second.length - first.length);
+  return grammar.genderEndings[longestEnding];
+}
+
+/** Turns a grammar template into a pattern in which only the noun is still a placeholder. */
+function toPattern(template: string, dependent: string): string {
+  return template.replace(/\{(\w+)\}/g, (_, name) =>
+    name === 'noun' ? NOUN_PLACEHOLDER : dependent,
+  );
+}
+
+/** Inside a word, `noun` loses its capital: "Birnen~" and "Saft" give "Birnensaft". */
+function fillPattern(pattern: string, noun: string): string {
+  return pattern.replace(NOUN_PLACEHOLDER, () =>
+    /\p{L}~/u.test(pattern) ? noun.charAt(0).toLowerCase() + noun.slice(1) : noun,
+  );
+}
+
+function containsWords(text: string, words: string): boolean {
+  return ` ${text} `.includes(` ${words} `);
+}
+
+/** Uses the target's own word for a combination where it has one: `orange` + `juice`. */
+function mergeConcepts(phrase: Phrase, { entries }: Glossary): Phrase {
+  const merged: Phrase = { ...phrase, modifiers: [], adjectiveIds: [] };
+  for (const modifier of phrase.modifiers) {
+    const combinedId = `${modifier.conceptId}_${merged.conceptId}`;
+    if (combinedId in entries && modifier.modifiers.length === 0) {
+      merged.conceptId = combinedId;
+      merged.adjectiveIds.push(...modifier.adjectiveIds);
+    } else {
+      merged.modifiers.push(modifier);
+    }
+  }
+  for (const adjectiveId of phrase.adjectiveIds) {
+    const combinedId = `${adjectiveId.slice(ADJECTIVE_PREFIX.length)}_${merged.conceptId}`;
+    if (combinedId in entries) {
+      merged.conceptId = combinedId;
+    } else {
+      merged.adjectiveIds.push(adjectiveId);
+    }
+  }
+  return merged;
+}
+
+/** Builds a concept that the target lacks from two that it has: `apple_juice` from its id's parts. */
+function splitMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
+  const idParts = phrase.conceptId in entries ? [] : phrase.conceptId.split('_');
+  for (let index = 1; index < idParts.length; index++) {
+    const modifierId = idParts.slice(0, index).join('_');
+    const adjectiveId = ADJECTIVE_PREFIX + modifierId;
+    const conceptId = idParts.slice(index).join('_');
+    if (conceptId in entries && adjectiveId in entries) {
+      return { ...phrase, conceptId, adjectiveIds: [adjectiveId, ...phrase.adjectiveIds] };
+    }
+    if (conceptId in entries && modifierId in entries) {
+      return { ...phrase, conceptId, modifiers: [createPhrase(modifierId), ...phrase.modifiers] };
+    }
+  }
+  return phrase;
+}
+
+function addTopping(dish: string, topping: Phrase, glossary: Glossary): string {
+  const connector = getDisplayForm(WITH_CONNECTOR, glossary).variants[0];
+  return [dish, connector, renderPhrase(topping, glossary, true)].join(' ');
+}
+
+function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string {
+  const text = renderPhrase(modifier, glossary);
+  // "Birra Pils" is "pilsner beer", not "pilsner beer beer".
+  if (containsWords(noun, text) || containsWords(text, noun)) {
+    return noun.length > text.length ? noun : text;
+  }
+  const { variants, modifierPattern } = getDisplayForm(modifier.conceptId, glossary);
+  const pattern =
+    modifierPattern && text === variants[0]
+      ? modifierPattern
+      : toPattern(glossary.grammar.compoundTemplate, text);
+  const formsOneWord = /\S~/.test(pattern) && glossary.grammar.wordSeparator !== '';
+  return formsOneWord && `${text}${noun}`.includes(' ')
+    ? `${noun} (${text})`
+    : fillPattern(pattern, noun);
+}
+
+function addAdjective(noun: string, adjective: string, grammar: Grammar): string {
+  const pattern = adjective.includes(NOUN_PLACEHOLDER)
+    ? adjective
+    : toPattern(grammar.adjectiveTemplate, adjective);
+  return containsWords(noun, adjective) ? noun : fillPattern(pattern, noun);
+}
+
+/** Writes a word with its dependents in the word order, gender and case of `glossary`. */
+export function renderPhrase(source: Phrase, glossary: Glossary, followsWith = false): string {
+  const { grammar } = glossary;
+  const phrase = splitMissingConcept(mergeConcepts(source, glossary), glossary);
+  const noun = getDisplayForm(phrase.conceptId, glossary);
+  const baseForm = noun.variants[0] || phrase.printedText;
+  const genderIndex = grammar.genders.indexOf(noun.gender ?? inferGender(baseForm, grammar) ?? '');
+
+  let text = (followsWith && noun.withCase) || baseForm;
+  for (const modifier of phrase.modifiers) {
+    text =
+      grammar.usesWithForToppings && TOPPED_DISHES.has(phrase.conceptId)
+        ? addTopping(text, modifier, glossary)
+        : addModifier(text, modifier, glossary);
+  }
+  const innermostFirst = phrase.adjectiveIds.toSorted(
+    (first, second) => ADJECTIVE_ORDER.indexOf(second) - ADJECTIVE_ORDER.indexOf(first),
+  );
+  for (const adjectiveId of innermostFirst) {
+    const { variants } = getDisplayForm(adjectiveId, glossary);
+    text = addAdjective(text, variants[genderIndex] ?? variants[0] ?? '', grammar);
+  }
+  return phrase.portion
+    ? fillPattern(toPattern(grammar.portionTemplate, renderPhrase(phrase.portion, glossary)), text)
+    : text;
+}

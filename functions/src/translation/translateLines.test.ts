@@ -1,0 +1,155 @@
+import fc from 'fast-check';
+import { TRANSLATION_LANGUAGES } from '../../../domain/languages';
+import { translateLines } from './translateLines';
+
+function translateLine(text, sourceLanguage, targetLanguage = 'en') {
+  return translateLines([text], { sourceLanguage, targetLanguage })[0];
+}
+
+describe('matching', () => {
+  test.each([
+    ['prefers the longest phrase', 'it', 'Frutti di mare', 'Seafood'],
+    ['explains a speciality', 'it', 'Stinco', 'Pork shank'],
+    ['reads a regional word', 'de', 'Paradeiser', 'Tomato'],
+    ['removes an inflection', 'de', 'Gegrillter Lachs', 'Grilled salmon'],
+    ['splits a compound', 'de', 'Hirschgulasch', 'Venison goulash'],
+    ['skips the linking letters of a compound', 'de', 'Quittensaft', 'Quince juice'],
+    ['uses the meaning of a word in compounds', 'de', 'Weizentortilla', 'Wheat tortilla'],
+    ['keeps the unknown part of a compound', 'de', 'Zillertalsuppe', 'Zillertal soup'],
+    ['completes a name cut off by the till', 'de', 'Toilettenpap', 'Toilet paper'],
+    ['adds no whole word to a name', 'de', 'Leberknödel', 'Liver dumplings'],
+    ['expands abbreviations', 'de', 'Schw.Schnitzel m. Pommes', 'Pork schnitzel with fries'],
+    ['expands an unlisted abbreviation', 'de', 'Orangens.', 'Orange juice'],
+    ['expands an abbreviated phrase', 'it', 'MOZZAR. BUF.', 'Buffalo mozzarella'],
+    ['reads capitals without accents', 'de', 'HAHNCHEN', 'Chicken'],
+    ['reads a substitute spelling', 'de', 'HAEHNCHEN', 'Chicken'],
+    ['reads decomposed accents', 'de', 'Ha\u0308hnchen', 'Chicken'],
+    ['reads words that lost their space', 'it', 'VINOROSSO', 'Red wine'],
+    ['keeps short words apart', 'it', 'Pizza con i funghi', 'Pizza with mushrooms'],
+    ['corrects a lookalike letter', 'de', 'Rotweln', 'Red wine'],
+    ['corrects a digit read for a letter', 'de', 'B1er', 'Beer'],
+    ['corrects a lost letter in a long word', 'de', 'Mineralwaser', 'Mineral water'],
+    ['reads a phrase that contains a digit', 'it', 'Pizza 4 stagioni', 'Four seasons pizza'],
+    ['uses the meaning of a word that stands alone', 'it', 'Dolci', 'Dessert'],
+    ['segments a script without spaces', 'zh', '咖啡和啤酒', 'Coffee and beer'],
+    ['reads half-width katakana', 'ja', '生ﾋﾞｰﾙ', 'Draught beer'],
+    ['moves a postposition before its noun', 'hu', 'Csirke rizs nélkül', 'Chicken without rice'],
+  ])('%s', (_, sourceLanguage, text, expected) => {
+    expect(translateLine(text, sourceLanguage)).toBe(expected);
+  });
+});
+
+describe('word order and agreement', () => {
+  test.each([
+    ['puts an English adjective first', 'it', 'en', 'Vino rosso', 'Red wine'],
+    [
+      'puts the size before other adjectives',
+      'it',
+      'en',
+      'Pizza grande vegana',
+      'Large vegan pizza',
+    ],
+    ['turns "of" into a compound', 'it', 'en', 'Insalata di polpo', 'Octopus salad'],
+    ['keeps "of" after a portion', 'de', 'en', 'Flasche Rotwein', 'Bottle of red wine'],
+    [
+      'restores an omitted "with"',
+      'it',
+      'en',
+      'Gnocchi burro e salvia',
+      'Gnocchi with butter and sage',
+    ],
+    ['puts an Italian head noun first', 'de', 'it', 'Lachsfilet', 'Filetto di salmone'],
+    ['makes an adjective agree in gender', 'de', 'it', 'Kleiner Salat', 'Insalata piccola'],
+    ['uses a marked gender', 'en', 'it', 'Fresh mussels', 'Cozze fresche'],
+    ['writes a German compound as one word', 'it', 'de', 'Succo di pera', 'Birnensaft'],
+    ['uses the case that "with" governs', 'it', 'de', 'Risotto ai funghi', 'Risotto mit Pilzen'],
+    ['joins a topping with "with"', 'en', 'it', 'Tuna pizza', 'Pizza con tonno'],
+    ['moves a list of fillings', 'en', 'it', 'Tuna & egg sandwich', 'Panino con tonno e uovo'],
+  ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {
+    expect(translateLine(text, sourceLanguage, targetLanguage)).toBe(expected);
+  });
+
+  test('puts a postposition after its noun', () => {
+    expect(translateLine('Hähnchen ohne Reis', 'de', 'hu')).toMatch(/ rizs nélkül$/);
+  });
+});
+
+describe('text that stays as printed', () => {
+  test.each([
+    ['a size', 'it', 'Acqua nat. 0,75', 'Still water 0,75'],
+    ['a unit', 'de', 'Apfelsaft 0,5L', 'Apple juice 0,5L'],
+    ['a brand made of known words', 'de', 'KINDER RIEGEL', 'KINDER RIEGEL'],
+    ['an unknown word', 'de', 'XYLORIX Käse', 'XYLORIX cheese'],
+    ['a connector before an unknown word', 'it', 'Pollo alla Zorro', 'Chicken alla Zorro'],
+    ['an ambiguous abbreviation', 'de', 'Schn.', 'Schn.'],
+    ['a short word inside an unknown one', 'ja', 'パンヅヲ', 'パンヅヲ'],
+    ['a name that translation would only reorder', 'de', 'COLA LIGHT', 'COLA LIGHT'],
+    ['an empty line', 'de', '', ''],
+  ])('%s', (_, sourceLanguage, text, expected) => {
+    expect(translateLine(text, sourceLanguage)).toBe(expected);
+  });
+
+  test("a line on a receipt in the reader's language", () => {
+    expect(translateLine('Schw.Schnitzel m. Pommes', 'de', 'de')).toBe('Schw.Schnitzel m. Pommes');
+  });
+
+  test("a line in the reader's language on a foreign receipt", () => {
+    expect(translateLine('EGGPLANT WITH ARUGULA', 'de', 'en')).toBe('EGGPLANT WITH ARUGULA');
+  });
+});
+
+describe('languages', () => {
+  test('reads an Italian dish on a German receipt', () => {
+    expect(translateLine('Spaghetti alle vongole', 'de')).toBe('Spaghetti with clams');
+  });
+
+  test('reads a speciality printed in Latin letters', () => {
+    expect(translateLine('Tom Yum Goong', 'de')).toBe('Hot and sour prawn soup');
+  });
+
+  test("reads a line in another script than the receipt's", () => {
+    expect(translateLine('生ビール', 'en')).toBe('Draught beer');
+  });
+
+  test('detects an unknown source language from all lines', () => {
+    const texts = ['Coperto', 'Pollo con patate', 'Pane'];
+    const translations = translateLines(texts, { sourceLanguage: null, targetLanguage: 'en' });
+    expect(translations).toEqual(['Cover charge', 'Chicken with potatoes', 'Bread']);
+  });
+
+  test('leaves an unsupported language as printed', () => {
+    expect(translateLine('ხაჭაპური', 'ka')).toBe('ხაჭაპური');
+  });
+
+  test('accepts language tags with a region', () => {
+    expect(translateLine('Rotwein', 'de-AT', 'it-CH')).toBe('Vino rosso');
+  });
+});
+
+test('keeps the number that ends any line', () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 6 }),
+    fc.constantFrom(
+      'Bier',
+      'mit',
+      'di',
+      'rosso',
+      'Glas',
+      'なし',
+      'ビール',
+      '&',
+      '~',
+      '$&',
+      ' ',
+      '.',
+    ),
+  );
+  const line = fc.array(fragment, { maxLength: 8 }).map(fragments => `${fragments.join(' ')} 1`);
+  const target = fc.constantFrom(...TRANSLATION_LANGUAGES);
+  fc.assert(
+    fc.property(line, fc.constantFrom('de', 'it', 'ja'), target, (text, source, targetLanguage) => {
+      expect(translateLine(text, source, targetLanguage)).toContain('1');
+    }),
+    { seed: 4, numRuns: 300 },
+  );
+});
