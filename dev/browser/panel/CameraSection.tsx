@@ -1,24 +1,27 @@
 import { useEffect, useState } from 'react';
 import { fetchSampleList, type SampleReceiptInfo } from '../sampleReceiptClient';
-import { Section, SettingSwitch } from './controls';
+import { Section } from './controls';
 import type { PanelPhone } from './phones';
 
-export function CameraSection({ phone }: { phone: PanelPhone }) {
+/** Selects what the camera and the PDF picker of every phone return. */
+export function CameraSection({ phones }: { phones: PanelPhone[] }) {
   const [samples, setSamples] = useState<SampleReceiptInfo[]>([]);
 
   useEffect(() => {
     fetchSampleList().then(setSamples, console.warn);
   }, []);
 
+  function selectSample(sampleReceiptName: string | null): void {
+    phones.forEach(phone => phone.updateSettings({ sampleReceiptName }));
+  }
+
   return (
     <Section title="Camera and PDF picker">
-      <label className="row">
-        <span>Receipt</span>
+      <div className="row">
         <select
-          value={phone.state.settings.sampleReceiptName ?? ''}
-          onChange={event =>
-            phone.updateSettings({ sampleReceiptName: event.target.value || null })
-          }
+          aria-label="Receipt to scan"
+          value={phones[0]?.state.settings.sampleReceiptName ?? ''}
+          onChange={event => selectSample(event.target.value || null)}
         >
           <option value="">Choose a file each time</option>
           <optgroup label="Sample receipts">
@@ -29,8 +32,7 @@ export function CameraSection({ phone }: { phone: PanelPhone }) {
             ))}
           </optgroup>
         </select>
-      </label>
-      <SettingSwitch phone={phone} setting="isCameraDenied" label="Camera permission refused" />
+      </div>
     </Section>
   );
 }

@@ -43,6 +43,7 @@ export function DevPanel({
       {phones.map(phone => (
         <SharedSection key={phone.name} phone={phone} onOpenLink={openLink} />
       ))}
+      <CameraSection phones={phones} />
       <div className="segments">
         {PHONE_NAMES.map(name => (
           <button
@@ -50,14 +51,13 @@ export function DevPanel({
             aria-pressed={name === selectedName}
             onClick={() => onSelectPhone(name)}
           >
-            Controls for {name}
+            Controls for phone {name}
           </button>
         ))}
       </div>
       {selectedPhone && (
         <div key={selectedName}>
           <DeviceSection phone={selectedPhone} onOpenLink={openLink} />
-          <CameraSection phone={selectedPhone} />
           <StoreSection phone={selectedPhone} />
         </div>
       )}

@@ -14,6 +14,7 @@ export function DeviceSection({ phone, onOpenLink }: { phone: PanelPhone; onOpen
   return (
     <Section title="Device">
       <SettingSwitch phone={phone} setting="isOffline" label="Offline" />
+      <SettingSwitch phone={phone} setting="isCameraDenied" label="Camera permission refused" />
       <div className="row">
         <span>Close and reopen the app</span>
         <button onClick={() => phone.runAction(controls => controls.restart())}>Restart</button>

@@ -67,6 +67,11 @@
     transform-origin: top left;
   }
 
+  /* Marks the phone that the panel's controls apply to. */
+  .phone[data-selected='true'] .phone-bezel {
+    outline: 3px solid var(--accent);
+  }
+
   .phone iframe {
     border-radius: 42px;
   }
