@@ -1,0 +1,53 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { getFontFamilies, type FontName } from './fonts';
+import { layOutReceipt } from './receiptLayout';
+
+const COLUMN_WIDTH = 17;
+const ROW_HEIGHT = 44;
+const MARGIN = 56;
+const PAPER_COLOR = '#fdfcf7';
+const INK_COLOR = '#26262b';
+const FONT_SIZES: Record<FontName, number> = {
+  mono: 28,
+  sans: 30,
+  japanese: 34,
+  korean: 34,
+  thai: 30,
+  chinese: 33,
+};
+
+/** Draws `markup` (see `layOutReceipt`) as a flat till receipt, and returns a PNG. */
+export function drawReceipt(markup: string, fontName: FontName = 'mono'): Promise<Buffer> {
+  const { rows, columnCount } = layOutReceipt(markup);
+  const getX = (column: number) => MARGIN + column * COLUMN_WIDTH;
+  const canvas = createCanvas(getX(columnCount) + MARGIN, rows.length * ROW_HEIGHT + 2 * MARGIN);
+  const context = canvas.getContext('2d');
+  context.fillStyle = PAPER_COLOR;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillStyle = INK_COLOR;
+  context.strokeStyle = INK_COLOR;
+  context.font = `${FONT_SIZES[fontName]}px ${getFontFamilies(fontName)}`;
+
+  rows.forEach(({ cells, isBold, isRule }, rowIndex) => {
+    const top = MARGIN + rowIndex * ROW_HEIGHT;
+    for (let column = 0; isRule && column < columnCount; column++) {
+      context.fillRect(getX(column) + 3, top + ROW_HEIGHT / 2, COLUMN_WIDTH - 6, 2);
+    }
+    for (const { text, startColumn, endColumn, alignment } of cells) {
+      const columns = {
+        left: startColumn,
+        center: (startColumn + endColumn) / 2,
+        right: endColumn,
+      };
+      const x = getX(columns[alignment]);
+      const baseline = top + 0.75 * ROW_HEIGHT;
+      const maxWidth = (endColumn - startColumn) * COLUMN_WIDTH;
+      context.textAlign = alignment;
+      context.fillText(text, x, baseline, maxWidth);
+      if (isBold) {
+        context.strokeText(text, x, baseline, maxWidth);
+      }
+    }
+  });
+  return canvas.encode('png');
+}

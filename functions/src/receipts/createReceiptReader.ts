@@ -1,0 +1,44 @@
+import { toLocalCalendarDay } from '../../../domain/calendarDay';
+import type { ReceiptReading } from '../../../domain/documents/scan';
+import { decodePages } from './pages/decodePages';
+import { readPages } from './readPages';
+import type { ReadingRequest, ReceiptReader } from './receiptReader';
+import { loadPaddleModels, type PaddleModels } from './recognition/paddleModels';
+import { createTesseractPool } from './recognition/tesseractPool';
+import { toReceiptReading } from './toReceiptReading';
+
+export interface ClosableReceiptReader extends ReceiptReader {
+  /** Ends the worker threads, which otherwise keep the process alive. */
+  close(): Promise<void>;
+}
+
+/** Models load on the first request. Requests run one at a time, which bounds the memory. */
+export function createReceiptReader(): ClosableReceiptReader {
+  const tesseract = createTesseractPool();
+  let paddle: PaddleModels | undefined;
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  async function readRequest({
+    files,
+    targetLanguage,
+    tripCurrencies,
+  }: ReadingRequest): Promise<ReceiptReading> {
+    const images = await decodePages(files);
+    paddle ??= await loadPaddleModels();
+    const hints = { tripCurrencies, today: toLocalCalendarDay(Date.now()) };
+    const { receipt, language } = await readPages({ paddle, tesseract }, images, hints);
+    return toReceiptReading(receipt, language.code, targetLanguage);
+  }
+
+  return {
+    read(request) {
+      const reading = queueTail.then(() => readRequest(request));
+      queueTail = Promise.allSettled([reading]);
+      return reading;
+    },
+    async close() {
+      await queueTail;
+      await tesseract.close();
+    },
+  };
+}

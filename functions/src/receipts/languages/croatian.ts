@@ -1,0 +1,26 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const croatian: ReceiptLanguage = {
+  code: 'hr',
+  tesseractModel: 'hrv',
+  keywords: {
+    total: `ukupno, za platiti, sveukupno, ukupan iznos, za naplatu, iznos računa, skupaj,
+      za plačilo, za uplatu`,
+    subtotal: 'osnovica, međuzbroj, osnova',
+    tax: 'pdv, porez, pnp, ddv, porez na potrošnju',
+    included: 'uključen, s pdv, z ddv',
+    tip: 'napojnica, napitnina',
+    service: 'naknada za uslugu',
+    discount: 'popust, rabat, akcija',
+    rounding: 'zaokruživanje',
+    deposit: 'povratna naknada, ambalaža',
+    void: 'storno',
+    payment: 'gotovina, kartica, kartice, novčanice, plaćeno, plaćanje, način plaćanja, plaćanja',
+    change: 'povrat, ostatak, za vratiti',
+    counter: 'tečaj, bodovi',
+    metadata: 'račun, stol, datum, vrijeme, oib, blagajna, operater, konobar, broj, miza',
+    columnHeader: 'naziv, artikl, količina, kol, cijena, iznos, cena, znesek',
+  },
+  countUnits: 'kom, kos',
+  commonWords: 'hvala, posjeti, zki, jir, računa, pivo, kava, voda, obrt, doviđenja',
+};

@@ -1,0 +1,25 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const czech: ReceiptLanguage = {
+  code: 'cs',
+  tesseractModel: 'ces',
+  keywords: {
+    total: 'celkem, k úhradě, k platbě, celková částka, součet, spolu, celkom, na úhradu, suma',
+    subtotal: 'mezisoučet, základ, bez dph, medzisúčet',
+    tax: 'dph, daň, sazba',
+    included: 'včetně, vč, s dph, vrátane',
+    tip: 'spropitné, dýško',
+    service: 'servisní poplatek',
+    discount: 'sleva, akce, zľava, ušetříte, ušetřili',
+    rounding: 'zaokrouhlení, zaokrúhlenie',
+    deposit: 'záloha, vratný obal',
+    void: 'storno',
+    payment: 'hotově, hotovost, karta, kartou, přijato, placeno, zaplaceno, platba',
+    change: 'vráceno, vrátit, zpět, výdavok',
+    counter: 'počet položek, body',
+    metadata: 'stůl, datum, čas, pokladna, pokladní, účtenka, doklad, dič, ičo, obsluha, účet',
+    columnHeader: 'název, množství, cena, počet, položka',
+  },
+  countUnits: 'ks, kus',
+  commonWords: 'děkujeme, za, návštěvu, nákup, váš, pivo, provozovna, ďakujeme, tržba, režim',
+};

@@ -1,0 +1,25 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const danish: ReceiptLanguage = {
+  code: 'da',
+  tesseractModel: 'dan',
+  keywords: {
+    total: 'i alt, total, at betale, til betaling, beløb',
+    subtotal: 'mellemsum, netto, ekskl',
+    tax: 'moms',
+    included: 'heraf, inkl, udgør',
+    tip: 'drikkepenge',
+    service: 'gebyr, kortgebyr',
+    discount: 'rabat, tilbud',
+    rounding: 'afrunding, øreafrunding',
+    deposit: 'pant',
+    void: 'retur, annulleret',
+    payment: 'kontant, dankort, kort, betalt, betalingskort, mobilepay, kreditkort',
+    change: 'byttepenge, tilbage, penge tilbage',
+    counter: 'antal varer',
+    metadata: 'bord, kasse, dato, bon, cvr, kvittering, ekspedient, nr, regning',
+    columnHeader: 'antal, vare, pris, tekst',
+  },
+  countUnits: 'stk',
+  commonWords: 'tak, besøget, på gensyn, og, betjent af, du blev, åbningstider, vand, aps, med',
+};

@@ -1,0 +1,25 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const finnish: ReceiptLanguage = {
+  code: 'fi',
+  tesseractModel: 'swe',
+  keywords: {
+    total: 'yhteensä, maksettava, summa, loppusumma, yht',
+    subtotal: 'välisumma, veroton, netto, verollinen, brutto',
+    tax: 'alv, vero',
+    included: 'sis, sisältää',
+    tip: 'tippi, juomaraha',
+    service: 'palvelumaksu',
+    discount: 'alennus, ale, etu',
+    rounding: 'pyöristys',
+    deposit: 'pantti, pullopalautus',
+    void: 'korjaus, palautus',
+    payment: 'käteinen, kortti, pankkikortti, korttimaksu, maksettu, maksukortti',
+    change: 'takaisin, vaihtoraha',
+    counter: 'bonukseen, pisteet',
+    metadata: 'pöytä, kassa, kuitti, tunnus, puh, myyjä, pvm',
+    columnHeader: 'tuote, määrä, hinta',
+  },
+  countUnits: 'kpl',
+  commonWords: 'kiitos, käynnistä, tervetuloa, uudelleen, avoinna, oy, olut, kahvi',
+};

@@ -1,0 +1,31 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const french: ReceiptLanguage = {
+  code: 'fr',
+  tesseractModel: 'fra',
+  keywords: {
+    total: `total, total ttc, ttc, à payer, net à payer, total à payer, montant, montant dû,
+      montant total, reste à payer, somme`,
+    subtotal: 'sous total, total ht, ht, hors taxe, hors taxes, montant ht, total partiel, htva',
+    tax: 'tva, tps, tvq, taxe, taxe de séjour',
+    included: 'dont, inclus, incluse, compris, comprise',
+    tip: 'pourboire',
+    service: 'frais de service',
+    discount: `remise, réduction, rabais, offert, bon de réduction, remise immédiate, avantage,
+      escompte`,
+    rounding: 'arrondi',
+    deposit: 'consigne',
+    void: 'annulation, annulé',
+    payment: `espèces, carte, carte bancaire, carte bleue, cb, règlement, reçu, paiement,
+      comptant, ticket restaurant, sans contact, payé`,
+    change: 'rendu, monnaie, à rendre',
+    counter: `nombre d'articles, nb articles, articles, nombre de lignes, fidélité, par couvert,
+      par personne`,
+    metadata: `couverts, serveur, caisse, caissier, siret, facture, addition, heure, commande,
+      note, client`,
+    columnHeader: 'qté, quantité, désignation, article, prix, pu, libellé, produit',
+  },
+  countUnits: 'pce, pces, pièce, pièces, unité, qté',
+  commonWords: `merci, votre, visite, bientôt, vous, avec, rue, et, de la, bonne journée,
+    au revoir, eau, bière, poulet, frites, naf, du`,
+};

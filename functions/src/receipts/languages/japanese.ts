@@ -1,0 +1,31 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const japanese: ReceiptLanguage = {
+  code: 'ja',
+  tesseractModel: 'jpn',
+  script: /[\p{Script=Hiragana}\p{Script=Katakana}ー]/u,
+  keywords: {
+    total: `合計, 合计, 総合計, お会計, 御会計, 会計, お買上計, お買上げ計, お買上合計, 合計金額,
+      ご請求額, 請求金額, 総額, 総計, 現計, 領収金額, お支払金額, 税込合計, 税込計, 税込金額`,
+    subtotal: `小計, 小计, 商品合計, 商品計, 商品代金, 税抜, 対象, 对象, 対象額, 対象計, 課税対象,
+      本体価格, 本体合計, タイショウ`,
+    tax: '消費税, 消费税, 消費税等, 外税, 内税, 税, 税額, 税等, 内消費税',
+    included: '税込, 内, 含む, うち',
+    tip: 'チップ',
+    service: 'サービス料, 奉仕料, 深夜料金, 深夜料',
+    discount: '値引, 值引, 値引き, 割引, 割引き, クーポン, 値下, 還元',
+    rounding: '端数, 端数処理, 端数値引',
+    deposit: '容器代',
+    void: '取消, 返品, 訂正',
+    payment: `お預り, お預かり, 預り, 預, 预, 現金, 现金, クレジット, カード, 支払, 電子マネー,
+      交通系, paypay`,
+    change: 'お釣り, お釣, おつり, 釣銭, 釣, 钓',
+    counter: '点数, 買上点数, 合計点数, ポイント, 残高',
+    metadata: `レジ, 担当, 責, テーブル, 人数, 名様, 電話, 伝票, 登録番号, 番号, 取引, 卓, 領収書,
+      領収証`,
+    columnHeader: '品名, 商品名, 数量, 単価, 金額',
+  },
+  countUnits: '点, 個, 个, コ, 本, 杯, 皿, 枚, 人前, 名, 単, 单, 単価',
+  commonWords: `ありがとう, ございます, ください, ます, 円, 領収, 领收, 軽減税率, 軽, 株式会社,
+    丁目, 東京, 様`,
+};

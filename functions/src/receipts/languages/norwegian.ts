@@ -1,0 +1,26 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const norwegian: ReceiptLanguage = {
+  code: 'no',
+  tesseractModel: 'dan',
+  keywords: {
+    total: 'totalt, total, sum, å betale, til betaling, beløp, totalsum',
+    subtotal: 'delsum, netto, grunnlag, eks',
+    tax: 'mva, merverdiavgift',
+    included: 'herav, inkl, hvorav',
+    tip: 'driks',
+    service: 'gebyr',
+    discount: 'rabatt, tilbud',
+    rounding: 'avrunding, øreavrunding',
+    deposit: 'pant',
+    void: 'retur, annullert',
+    payment: 'kontant, bank, bankkort, bankaxept, kort, betalt, vipps',
+    change: 'tilbake, vekslepenger, veksel',
+    counter: 'antall varer, trumf',
+    metadata: 'bord, kasse, dato, kvittering, org nr, kasserer, nr, salgskvittering',
+    columnHeader: 'antall, vare, pris, beskrivelse',
+  },
+  countUnits: 'stk',
+  commonWords: `takk, besøket, velkommen, igjen, og, foretaksregisteret, handelen, åpningstider,
+    vann, med`,
+};

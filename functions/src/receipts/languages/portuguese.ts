@@ -1,0 +1,30 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const portuguese: ReceiptLanguage = {
+  code: 'pt',
+  tesseractModel: 'por',
+  keywords: {
+    total: `total, total a pagar, a pagar, valor total, valor a pagar, total geral,
+      total do documento`,
+    subtotal: 'incidência, incid, base, total líquido, líquido, sem iva, total produtos',
+    tax: 'iva, imposto, impostos, tributos, icms, trib',
+    included: 'incluído, incluso, com iva, incidentes, aprox',
+    tip: 'gorjeta, gratificação',
+    service: 'serviço, taxa de serviço, acréscimo, taxa de entrega',
+    discount: 'desconto, descontos, desc, poupança, promoção, poupou, poupança imediata',
+    rounding: 'arredondamento',
+    deposit: 'tara, vasilhame',
+    void: 'anulado, cancelado, cancelamento, estorno',
+    payment: `dinheiro, numerário, cartão, multibanco, pago, pagamento, valor pago, entregue,
+      crédito, débito, pix, recebido, mb way`,
+    change: 'troco',
+    counter: 'total de itens, qtd total, qtde total, itens, artigos, pontos, por pessoa',
+    metadata: `mesa, fatura, factura, contribuinte, nif, cnpj, cpf, data, hora, caixa, operador,
+      empregado, telefone, fone, série, pessoas`,
+    columnHeader: `qtd, qtde, qt, quant, descrição, artigo, produto, preço, valor, código,
+      vl unit, designação`,
+  },
+  countUnits: 'un, und, unid, uni, qtd',
+  commonWords: `obrigado, obrigada, volte sempre, simplificada, consumidor, rua, não, com,
+    processado, programa certificado, cerveja, pão, frango, lda, ltda, cupom`,
+};

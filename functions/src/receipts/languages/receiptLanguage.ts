@@ -1,0 +1,49 @@
+export const KEYWORD_ROLES = [
+  'total',
+  'subtotal',
+  'tax',
+  // "incl.": the tax beside it is already in the prices.
+  'included',
+  'tip',
+  'service',
+  'discount',
+  'rounding',
+  'deposit',
+  'void',
+  'payment',
+  'change',
+  // A count or a balance that is no money owed: items sold, loyalty points.
+  'counter',
+  // Table, cashier, phone, order number.
+  'metadata',
+  'columnHeader',
+] as const;
+
+export type KeywordRole = (typeof KEYWORD_ROLES)[number];
+
+/**
+ * What tills print in one language. Each list is comma-separated and model-written. Case, accents,
+ * spaces and punctuation do not matter when a phrase is matched.
+ */
+export interface ReceiptLanguage {
+  /** A BCP-47 primary subtag. */
+  code: string;
+  /** The Tesseract model that has the language's letters; null if PaddleOCR has them all. */
+  tesseractModel: string | null;
+  /** Matches one letter of a script that PaddleOCR cannot read. */
+  script?: RegExp;
+  /** For a character that PaddleOCR reads, the letters of `script` that it may be, likeliest first. */
+  lookAlikes?: Record<string, string>;
+  keywords: Partial<Record<KeywordRole, string>>;
+  /** Words for "piece" that follow a quantity. */
+  countUnits: string;
+  /** Further words that identify the language. */
+  commonWords: string;
+}
+
+export function splitPhrases(list: string): string[] {
+  return list
+    .split(',')
+    .map(phrase => phrase.trim())
+    .filter(phrase => phrase !== '');
+}

@@ -1,0 +1,25 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const swedish: ReceiptLanguage = {
+  code: 'sv',
+  tesseractModel: 'swe',
+  keywords: {
+    total: 'totalt, total, att betala, summa, totalbelopp, belopp',
+    subtotal: 'delsumma, netto, brutto, exkl',
+    tax: 'moms',
+    included: 'varav, inkl',
+    tip: 'dricks',
+    service: 'serviceavgift',
+    discount: 'rabatt, prisnedsättning, erbjudande',
+    rounding: 'öresavrundning, avrundning, öresutjämning',
+    deposit: 'pant',
+    void: 'retur, makulerad',
+    payment: 'kort, kontant, kontokort, mottaget, betalt, swish, köp, kortbetalning',
+    change: 'växel, tillbaka, åter',
+    counter: 'antal varor, antal artiklar, poäng',
+    metadata: 'kvitto, bord, kassa, kassör, datum, tid, org nr, nr, nota',
+    columnHeader: 'antal, artikel, pris, vara, benämning',
+  },
+  countUnits: 'st',
+  commonWords: 'tack, välkommen, för, besöket, och, öl, kaffe, spara kvittot, öppet, med',
+};

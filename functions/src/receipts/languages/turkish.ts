@@ -1,0 +1,26 @@
+import type { ReceiptLanguage } from './receiptLanguage';
+
+export const turkish: ReceiptLanguage = {
+  code: 'tr',
+  tesseractModel: 'tur',
+  keywords: {
+    total: 'toplam, genel toplam, top, ödenecek, ödenecek tutar, toplam tutar, tutar',
+    subtotal: 'ara toplam, aratop, matrah, mal hizmet toplam',
+    tax: 'kdv, topkdv, toplam kdv, vergi',
+    included: 'dahil',
+    tip: 'bahşiş',
+    service: 'servis, servis bedeli, servis ücreti, hizmet bedeli',
+    discount: 'indirim, iskonto, ikram, kampanya',
+    rounding: 'yuvarlama',
+    deposit: 'depozito',
+    void: 'iptal, iade',
+    payment: 'nakit, kredi, kredi kartı, kart, banka kartı, ödenen, alınan para',
+    change: 'para üstü',
+    counter: 'puan, ürün adedi',
+    metadata: 'tarih, saat, fiş, fiş no, masa, kasiyer, garson, vd, ekü, adisyon, mersis, z no',
+    columnHeader: 'ürün, miktar, fiyat, açıklama, birim, cinsi',
+  },
+  countUnits: 'ad, adet, adt, porsiyon',
+  commonWords: `teşekkür, teşekkürler, ederiz, afiyet olsun, mah, cad, sok, şti, tic, çay, ayran,
+    yiyecek, gıda`,
+};

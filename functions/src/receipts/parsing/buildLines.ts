@@ -1,0 +1,103 @@
+import type { Adjustment } from '../../../../domain/documents/bill';
+import type { Entry } from './assembleEntries';
+import { computeSimilarity, countLetters } from './foldText';
+import type { Assignment } from './reconcileEntries';
+
+/** Amounts are in thousandths. */
+export interface ParsedLine {
+  name: string;
+  quantity: number;
+  amount: number;
+  discount: number;
+  needsReview: boolean;
+  /** The rows that it was read from. */
+  rowIndexes: number[];
+}
+
+const MIN_CONFIDENCE = 0.8;
+const MIN_VOID_SIMILARITY = 0.7;
+
+function createLine({ entry, value }: Assignment): ParsedLine {
+  const { name, rows, amount } = entry;
+  const quantity = entry.quantity?.count ?? 1;
+  const isAsRead = value === amount.value || value === quantity * amount.value;
+  const hasDoubtfulCell = rows.some(({ cells }) =>
+    cells.some(({ text, confidence }) => text.length > 1 && confidence < MIN_CONFIDENCE),
+  );
+  return {
+    name,
+    quantity,
+    amount: value,
+    discount: 0,
+    needsReview: !isAsRead || hasDoubtfulCell || countLetters(name) === 0,
+    rowIndexes: rows.map(row => row.index),
+  };
+}
+
+/** Removes the units that `entry` cancels from `lines`. Returns false if it cancels none. */
+function applyVoid(lines: ParsedLine[], entry: Entry, voidedValue: number): boolean {
+  const index = lines.findLastIndex(
+    ({ name, amount, quantity }) =>
+      (entry.label?.role === 'void' ||
+        (entry.label?.role !== 'discount' &&
+          computeSimilarity(name, entry.name) >= MIN_VOID_SIMILARITY)) &&
+      voidedValue <= amount &&
+      (voidedValue * quantity) % amount === 0,
+  );
+  const line = lines[index];
+  if (!line) {
+    return false;
+  }
+  line.quantity -= (voidedValue * line.quantity) / line.amount;
+  line.amount -= voidedValue;
+  if (line.quantity === 0) {
+    lines.splice(index, 1);
+  }
+  return true;
+}
+
+/** True if a discount below the last item belongs to that item and not to the whole bill. */
+function isLastLineDiscount(
+  lines: ParsedLine[],
+  { entry, value }: Assignment,
+  itemEntry: Entry,
+): boolean {
+  const percentToken = entry.amountRow.tokens.find(token => token.kind === 'percent');
+  if (percentToken) {
+    const percent = parseFloat(percentToken.text.replace('%', '').replace(',', '.'));
+    return Math.abs((-100 * value) / lines.at(-1)!.amount - percent) < 1;
+  }
+  const isIndented = entry.rows[0]!.cells[0]!.left > itemEntry.rows[0]!.cells[0]!.left + 0.4;
+  return isIndented || lines.some(line => line.discount > 0);
+}
+
+/** Turns assignments into lines and adjustments, tying discounts and voids to their lines. */
+export function buildLines(assignments: Assignment[]) {
+  const lines: ParsedLine[] = [];
+  const adjustments: Adjustment[] = [];
+  const lastItemIndex = assignments.findLastIndex(({ use }) => use === 'item');
+  assignments.forEach((assignment, index) => {
+    const { entry, use, value } = assignment;
+    if (use === 'ignored' || use === 'subtotal') {
+      return;
+    }
+    if (use === 'item' || (value < 0 && entry.label?.role === 'deposit')) {
+      lines.push(createLine(assignment));
+    } else if (use !== 'reduction') {
+      adjustments.push({ kind: use, amount: value });
+    } else if (!applyVoid(lines, entry, -value)) {
+      const line = lines.at(-1);
+      const fitsLine = line !== undefined && line.discount - value <= line.amount;
+      if (
+        fitsLine &&
+        (index < lastItemIndex ||
+          isLastLineDiscount(lines, assignment, assignments[lastItemIndex]!.entry))
+      ) {
+        line.discount -= value;
+      } else {
+        adjustments.push({ kind: 'discount', amount: value });
+      }
+    }
+  });
+  return { lines, adjustments };
+}

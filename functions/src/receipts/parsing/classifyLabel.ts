@@ -1,0 +1,109 @@
+import { distance } from 'fastest-levenshtein';
+import type { KeywordRole } from '../languages/receiptLanguage';
+import { computeSum } from '../statistics';
+import { foldWords, listWordRuns, type WordRun } from './foldText';
+import type { Vocabulary } from './vocabulary';
+
+export type LabelRole = Exclude<KeywordRole, 'included'> | 'includedTax';
+
+export interface Label {
+  role: LabelRole;
+  /** The share of the text that is keywords: 1 for "Total", 0.3 for "Total Greek Yogurt". */
+  coverage: number;
+}
+
+interface KeywordMatch extends WordRun {
+  role: KeywordRole;
+  isExact: boolean;
+}
+
+const MIN_FUZZY_LENGTH = 5;
+const TWO_EDIT_LENGTH = 8;
+const FUZZY_WEIGHT = 0.7;
+const FUZZY_ROLES = new Set<KeywordRole>([
+  'total',
+  'subtotal',
+  'tax',
+  'service',
+  'discount',
+  'rounding',
+  'payment',
+  'change',
+]);
+
+/** When a text has keywords of several roles, the first of these wins: "Total tax" is a tax. */
+const ROLE_PRECEDENCE = [
+  'counter',
+  'change',
+  'void',
+  'rounding',
+  'discount',
+  'subtotal',
+  'tip',
+  'service',
+  'tax',
+  'payment',
+  'total',
+  'deposit',
+  'metadata',
+  'columnHeader',
+] as const;
+
+function findFuzzyRole(text: string, { rolesByKeyword }: Vocabulary): KeywordRole | undefined {
+  for (const [keyword, role] of rolesByKeyword) {
+    const maxDistance = keyword.length < TWO_EDIT_LENGTH ? 1 : 2;
+    if (
+      keyword.length >= MIN_FUZZY_LENGTH &&
+      Math.abs(keyword.length - text.length) <= 1 &&
+      FUZZY_ROLES.has(role) &&
+      distance(keyword, text) <= maxDistance
+    ) {
+      return role;
+    }
+  }
+  return undefined;
+}
+
+function getMatchWeight({ text, isExact }: KeywordMatch): number {
+  return text.length * (isExact ? 1 : FUZZY_WEIGHT);
+}
+
+/** Returns the matches that do not overlap a better one. */
+function matchKeywords(words: string[], vocabulary: Vocabulary): KeywordMatch[] {
+  const candidates = listWordRuns(words).flatMap(run => {
+    const exactRole = vocabulary.rolesByKeyword.get(run.text);
+    const role = exactRole ?? findFuzzyRole(run.text, vocabulary);
+    return role ? [{ ...run, role, isExact: role === exactRole }] : [];
+  });
+  const matches: KeywordMatch[] = [];
+  for (const candidate of candidates.sort((a, b) => getMatchWeight(b) - getMatchWeight(a))) {
+    const { startIndex, endIndex } = candidate;
+    if (matches.every(match => match.endIndex <= startIndex || match.startIndex >= endIndex)) {
+      matches.push(candidate);
+    }
+  }
+  return matches.sort((a, b) => a.startIndex - b.startIndex);
+}
+
+function chooseRole(roles: KeywordRole[]): LabelRole | undefined {
+  const headerCount = roles.filter(role => role === 'columnHeader').length;
+  if (headerCount >= 2) {
+    return 'columnHeader';
+  }
+  if (roles.includes('included') && roles[0] === 'total') {
+    return 'total';
+  }
+  if (roles.includes('included') && roles.includes('tax')) {
+    return 'includedTax';
+  }
+  return ROLE_PRECEDENCE.find(role => roles.includes(role));
+}
+
+/** Returns what the keywords in `text` say that its row is, or null if it has none. */
+export function classifyLabel(text: string, vocabulary: Vocabulary): Label | null {
+  const words = foldWords(text);
+  const matches = matchKeywords(words, vocabulary);
+  const role = chooseRole(matches.map(match => match.role));
+  const coverage = computeSum(matches.map(getMatchWeight)) / words.join('').length;
+  return role ? { role, coverage } : null;
+}

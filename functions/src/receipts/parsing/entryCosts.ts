@@ -1,0 +1,95 @@
+import type { Entry } from './assembleEntries';
+import type { LabelRole } from './classifyLabel';
+import { countLetters } from './foldText';
+
+// A cost says how unusual one use of an entry is. 0 is what tills normally print, and a reading
+// that adds up is preferred until its costs exceed MISMATCH_COST.
+export const MISMATCH_COST = 7;
+const MAX_SKIP_COST = 4.5;
+
+/** The cost of an item whose name is nothing but a keyword of the role. */
+const ITEM_COSTS: Record<LabelRole, number> = {
+  total: 12,
+  subtotal: 12,
+  tax: 8,
+  includedTax: 10,
+  tip: 6,
+  service: 4,
+  discount: 4,
+  rounding: 8,
+  deposit: 0,
+  void: 4,
+  payment: 8,
+  change: 10,
+  counter: 6,
+  metadata: 4,
+  columnHeader: 3,
+};
+
+const TOTAL_COSTS: Partial<Record<LabelRole, number>> = {
+  total: 0,
+  subtotal: 2,
+  payment: 2,
+  includedTax: 3,
+  columnHeader: 2.5,
+  rounding: 3,
+};
+const UNLABELLED_TOTAL_COST = 3.5;
+const MISLABELLED_TOTAL_COST = 5.5;
+
+/** Returns the entry's role, unless its keywords are a small part of a longer name. */
+export function getRole({ label }: Entry): LabelRole | null {
+  return label && label.coverage >= 0.3 ? label.role : null;
+}
+
+export function getItemCost({ name, label, quantity, amount, amountRow }: Entry): number {
+  const quantityWeight = quantity ? 0.4 : 1;
+  const labelCost = label ? ITEM_COSTS[label.role] * label.coverage ** 1.5 * quantityWeight : 0;
+  const isVerified = quantity?.source === 'product';
+  const hasDateOrTime = amountRow.tokens.some(
+    ({ kind, text }) => kind === 'identifier' && /\D/.test(text),
+  );
+  const penalties: [boolean, number][] = [
+    [countLetters(name) === 0, isVerified ? 1 : 3],
+    [!amount.isAligned, 2],
+    [amount.isParenthesized, 3],
+    [hasDateOrTime, 2],
+    [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
+    [/^\d$/.test(amount.text) && !isVerified, 1.5],
+    [/^\d{5,}$/.test(amount.text) && !quantity, 1.5],
+  ];
+  return penalties.reduce((cost, [applies, penalty]) => cost + (applies ? penalty : 0), labelCost);
+}
+
+/** The more an entry looks like an item, the more it costs to leave it out. */
+export function getSkipCost(entry: Entry): number {
+  return Math.max(MAX_SKIP_COST - 1.5 * getItemCost(entry), 0);
+}
+
+/** The cost of taking `entries[index]` as the total, and of ignoring the entries after it. */
+export function getTotalCost(entries: Entry[], index: number): number {
+  const entry = entries[index]!;
+  const { value } = entry.amount;
+  const role = entry.label?.role === 'total' ? 'total' : getRole(entry);
+  const labelCost = role ? (TOTAL_COSTS[role] ?? MISLABELLED_TOTAL_COST) : UNLABELLED_TOTAL_COST;
+  const laterEntries = entries.slice(index + 1);
+  const isRepeated = laterEntries.some(later => Math.abs(later.amount.value) === value);
+
+  // A larger total before any payment means that this entry is an item or an interim sum.
+  const paymentIndex = laterEntries.findIndex(later =>
+    /payment|change|counter/.test(getRole(later) ?? ''),
+  );
+  const billEntries = paymentIndex < 0 ? laterEntries : laterEntries.slice(0, paymentIndex);
+  const nextTotal = billEntries.find(
+    later => getRole(later) === 'total' && later.amount.value >= value,
+  );
+  const isInterim = nextTotal !== undefined && nextTotal.amount.value > value;
+  const interimCost = isInterim ? (role === 'total' ? 2 : MISMATCH_COST) : 0;
+
+  const followingItemCount = billEntries
+    .slice(0, 3)
+    .filter(later => getItemCost(later) === 0).length;
+  const itemCost =
+    role === null ? followingItemCount + (entry.quantity ? 3 : 0) : 0.2 * followingItemCount;
+  return labelCost + interimCost + itemCost - (isRepeated ? 0.3 : 0);
+}

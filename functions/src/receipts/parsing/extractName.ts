@@ -1,0 +1,97 @@
+import { countLetters } from './foldText';
+import { repairName } from './normalizeText';
+import { isNameWord, type Token } from './tokenizeRow';
+
+export interface NameMatch {
+  text: string;
+  /** Offsets in the row's text. */
+  start: number;
+  end: number;
+}
+
+function isArticleNumber({ kind, text }: Token): boolean {
+  return (kind === 'identifier' && !text.includes(':')) || /^(?:\d{5,}|0\d{2,})$/.test(text);
+}
+
+/** True for a token that alone shows a name. One ideograph can be a whole name. */
+function isNameCore(token: Token, next: Token | undefined): boolean {
+  const isIdeograph = token.kind === 'word' && /\p{Lo}/u.test(token.text);
+  return isNameWord(token) || (isIdeograph && !(next?.kind === 'number' && next.gap === 'none'));
+}
+
+function findNameStart(tokens: Token[], coreIndex: number, quantityIndexes: number[]): number {
+  const lastExcludedIndex = tokens.findLastIndex(
+    (token, index) =>
+      index < coreIndex && (quantityIndexes.includes(index) || isArticleNumber(token)),
+  );
+  let index = lastExcludedIndex + 1;
+  for (; index < coreIndex; index++) {
+    const { kind, text } = tokens[index]!;
+    const isQuantityMark =
+      kind === 'times' || (kind === 'countUnit' && index === lastExcludedIndex + 1 && index > 0);
+    const isInEarlierCell = tokens
+      .slice(index + 1, coreIndex + 1)
+      .some(({ gap }) => gap === 'cell');
+    const isMeasure = kind === 'number' && tokens[index + 1]!.kind === 'measureUnit';
+    const isPunctuation = kind === 'symbol' && !/[+(#["]/.test(text);
+    if (isMeasure || !(isQuantityMark || isInEarlierCell || isPunctuation)) {
+      break;
+    }
+  }
+  return index;
+}
+
+function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number[]): number {
+  const firstExcludedIndex = tokens.findIndex(
+    (token, index) =>
+      index > coreIndex &&
+      (quantityIndexes.includes(index) ||
+        isArticleNumber(token) ||
+        token.text.startsWith('%') ||
+        (token.gap === 'cell' && tokens[index + 1]?.kind !== 'measureUnit')),
+  );
+  let endIndex = firstExcludedIndex < 0 ? tokens.length : firstExcludedIndex;
+  while (endIndex - 1 > coreIndex) {
+    const { kind, text, gap } = tokens[endIndex - 1]!;
+    const closesName =
+      /[.)'"\]]/.test(text) && gap === 'none' && tokens[endIndex - 2]!.kind !== 'symbol';
+    const isSign =
+      kind === 'times' || /\p{Sc}/u.test(text) || (text === 'a' && firstExcludedIndex >= 0);
+    if (!isSign && (kind !== 'symbol' || closesName)) {
+      break;
+    }
+    endIndex--;
+  }
+  return endIndex;
+}
+
+/**
+ * Returns the name among `tokens`, the tokens before a row's amount, without the quantity, the unit
+ * price, article numbers and tax letters. Returns null for a row of figures only.
+ */
+export function extractName(
+  rowText: string,
+  tokens: Token[],
+  quantityIndexes: number[],
+): NameMatch | null {
+  const coreIndexes = tokens.flatMap((token, index) => {
+    // Letters joined to an article number belong to it: "UA|2103003|Latte".
+    const [next, afterNext] = [tokens[index + 1], tokens[index + 2]];
+    const codeToken = next?.kind === 'symbol' && next.gap === 'none' ? afterNext : next;
+    const isCodePrefix =
+      token.text.length <= 3 && codeToken?.gap === 'none' && isArticleNumber(codeToken);
+    const isFlagColumn =
+      index > 0 &&
+      token.gap === 'cell' &&
+      /^[A-Z]{2}$/.test(token.text) &&
+      !tokens.slice(index + 1).some(isNameWord);
+    return isNameCore(token, next) && !isCodePrefix && !isFlagColumn ? [index] : [];
+  });
+  if (coreIndexes.length === 0) {
+    return null;
+  }
+  const start = tokens[findNameStart(tokens, coreIndexes[0]!, quantityIndexes)]!.start;
+  const end = tokens[findNameEnd(tokens, coreIndexes.at(-1)!, quantityIndexes) - 1]!.end;
+  const text = repairName(rowText.slice(start, end).replace(/\s+/g, ' '));
+  return countLetters(text) > 0 ? { text, start, end } : null;
+}

@@ -1,0 +1,89 @@
+import { parseAmount, type NumberFormat } from './parseNumber';
+import type { Token } from './tokenizeRow';
+
+export interface AmountMatch {
+  /** In thousandths; negative if printed with a minus or in parentheses. */
+  value: number;
+  tokenIndex: number;
+  isParenthesized: boolean;
+}
+
+/** Tax letters and misread signs after an amount are at most this long. */
+const MAX_FLAG_LENGTH = 2;
+const MAX_FLAG_COUNT = 2;
+
+/** Returns the index of the first token of the signs before the number at `index`: "-$", "(*". */
+export function findSignStart(tokens: Token[], index: number): number {
+  let startIndex = index;
+  for (; startIndex > 0; startIndex--) {
+    const { kind, text, gap } = tokens[startIndex - 1]!;
+    const isMisreadSign =
+      kind === 'word' && text.length === 1 && gap !== 'none' && tokens[startIndex]!.gap === 'none';
+    if (kind !== 'currency' && !/^[-(*]$/.test(text) && !isMisreadSign) {
+      break;
+    }
+  }
+  return startIndex;
+}
+
+function hasMinus(tokens: Token[], index: number): boolean {
+  const signs = tokens.slice(findSignStart(tokens, index), index + 1);
+  const minusIndex = signs.findIndex(token => token.text === '-');
+  const minusCount = signs.filter(token => token.text === '-').length;
+  // A dash that ends the name, or a leader of dashes, is no minus.
+  const isLeading =
+    minusCount === 1 &&
+    (signs[minusIndex + 1]!.gap === 'none' || signs[minusIndex]!.gap === 'cell');
+  const next = tokens[index + 1];
+  // "¥1,200-" closes the amount against alteration.
+  const isTrailing = next?.text === '-' && next.gap !== 'cell' && tokens[index - 1]?.text !== '¥';
+  return isLeading || isTrailing;
+}
+
+function parseAmountToken(tokens: Token[], index: number, format: NumberFormat): number | null {
+  const { text } = tokens[index]!;
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  const hasUnit =
+    next?.gap !== 'cell' && (next?.kind === 'measureUnit' || next?.kind === 'countUnit');
+  if (hasUnit) {
+    return null;
+  }
+  const hasCurrencySign = /\p{Sc}/u.test(previous?.text ?? '') && tokens[index]!.gap === 'none';
+  const isPlainInteger = /^\d+$/.test(text);
+  if (isPlainInteger && !hasCurrencySign) {
+    const isInsideCode =
+      (tokens[index]!.gap === 'none' &&
+        /^(?:[a-z]{2,}|[#/])$/i.test(previous?.text ?? '') &&
+        previous?.kind !== 'currency') ||
+      (next?.gap === 'none' &&
+        next.kind === 'word' &&
+        !/^(?:[A-Z]{1,2}|[軽轻外内非込※]+)$/.test(next.text));
+    return isInsideCode ? null : parseAmount(text, format);
+  }
+  return parseAmount(text, isPlainInteger ? { ...format, decimalCount: 0 } : format);
+}
+
+/** Finds the amount that ends a row, before any currency, tax letter, tax code or rate. */
+export function findAmount(tokens: Token[], format: NumberFormat): AmountMatch | null {
+  let flagCount = 0;
+  for (let index = tokens.length - 1; index >= 0 && flagCount <= MAX_FLAG_COUNT; index--) {
+    const { kind, text } = tokens[index]!;
+    const value = kind === 'number' ? parseAmountToken(tokens, index, format) : null;
+    if (value !== null) {
+      const isParenthesized =
+        tokens[findSignStart(tokens, index)]!.text === '(' && tokens[index + 1]?.text === ')';
+      return {
+        value: hasMinus(tokens, index) ? -value : value,
+        tokenIndex: index,
+        isParenthesized,
+      };
+    }
+    if (kind === 'word' || kind === 'number' || kind === 'identifier') {
+      if (text.length > MAX_FLAG_LENGTH) {
+        return null;
+      }
+      flagCount++;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,199 @@
+import type { AdjustmentKind } from '../../../../domain/documents/bill';
+import type { Entry } from './assembleEntries';
+import { getItemCost, getRole, getSkipCost, MISMATCH_COST } from './entryCosts';
+
+/** The part of the receipt that the search is in. `subtotal` follows a sum that was recognized. */
+export type Section = 'header' | 'items' | 'subtotal' | 'summary';
+
+export type EntryUse = AdjustmentKind | 'item' | 'reduction' | 'subtotal' | 'ignored';
+
+/** One way to use an entry. */
+export interface Move {
+  use: EntryUse;
+  /** What it adds to the running sum, in thousandths. */
+  value: number;
+  cost: number;
+  nextSection: Section;
+}
+
+export const ALTERNATIVE_AMOUNT_COST = 1.5;
+const UNLABELLED_ADJUSTMENT_COST = 2;
+/** No tax, tip or service charge exceeds this share of the sum before it. */
+const MAX_SURCHARGE_SHARE = 0.6;
+
+/** Returns the amount as read, then its other readings, with the cost of preferring each. */
+export function listAmountReadings({ amount, amountRow }: Entry) {
+  const alternatives = new Set(amountRow.alternativeAmounts);
+  alternatives.delete(amount.value);
+  alternatives.delete(0);
+  return [
+    { value: amount.value, cost: 0 },
+    ...[...alternatives].map(value => ({ value, cost: ALTERNATIVE_AMOUNT_COST })),
+  ];
+}
+
+/** Returns the line values that the row implies if its last figure is not the line's amount. */
+function listImpliedValues({
+  amount,
+  amountRow,
+  quantity,
+}: Entry): { value: number; cost: number }[] {
+  if (quantity?.source === 'product') {
+    return [];
+  }
+  const count = quantity?.count ?? 1;
+  const previousFigure = amountRow.factors.findLast(
+    ({ tokenIndex, position, isMeasure, text }) =>
+      tokenIndex < amount.tokenIndex &&
+      position === 'trailing' &&
+      !isMeasure &&
+      text.length > 2 &&
+      !quantity?.tokenIndexes.includes(tokenIndex),
+  );
+  const previousPrice = previousFigure?.prices[0];
+  return [
+    // The till prints unit prices only.
+    ...(count > 1 ? [{ value: count * amount.value, cost: 1.2 }] : []),
+    // The last figure is a tax rate, or is misread.
+    ...(previousPrice ? [{ value: count * previousPrice, cost: 1.2 }] : []),
+  ];
+}
+
+function listItemMoves(entry: Entry, value: number, section: Section): Move[] {
+  const role = getRole(entry);
+  const reopeningCost = { header: 0, items: 0, subtotal: 2.2, summary: 2.2 }[section];
+  const moves: Move[] = [];
+  if (value > 0) {
+    moves.push({
+      use: 'item',
+      value,
+      cost: getItemCost(entry) + reopeningCost,
+      nextSection: 'items',
+    });
+  }
+  const isReduction =
+    value < 0 || role === 'discount' || role === 'void' || entry.amount.isParenthesized;
+  if (section === 'items' && (isReduction || entry.label?.role === 'discount')) {
+    const roleCost = role === 'payment' || role === 'change' ? 4 : 0;
+    const cost = roleCost + (value < 0 ? 0 : 0.5);
+    moves.push({ use: 'reduction', value: -Math.abs(value), cost, nextSection: 'items' });
+  }
+  return moves;
+}
+
+function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum: number): Move[] {
+  const nextSection = section === 'subtotal' ? 'subtotal' : 'summary';
+  const createMove = (use: EntryUse, signedValue: number, cost: number): Move[] =>
+    signedValue <= sum * MAX_SURCHARGE_SHARE
+      ? [{ use, value: signedValue, cost, nextSection }]
+      : [];
+  // Among the items, a keyword inside a longer name is weak evidence.
+  const role = section === 'items' ? getRole(entry) : (entry.label?.role ?? null);
+  const itemEvidenceCost = section === 'items' && entry.quantity ? getSkipCost(entry) : 0;
+  switch (role) {
+    case 'tax':
+      return createMove('tax', Math.abs(value), 0.4 + itemEvidenceCost);
+    case 'includedTax':
+      return createMove('tax', value, 2);
+    case 'tip':
+    case 'service':
+      return createMove(role, Math.abs(value), itemEvidenceCost);
+    case 'discount':
+      return createMove('discount', -Math.abs(value), section === 'items' ? 0.6 : 0);
+    case 'rounding':
+      return [...createMove('rounding', value, 0), ...createMove('rounding', -value, 0.6)];
+    case 'total':
+    case 'subtotal':
+    case 'change':
+      return [];
+  }
+  if (section === 'items' || getRole(entry) === 'payment') {
+    return [];
+  }
+  if (Math.abs(value) < sum * 0.004) {
+    return [value, -value].flatMap(signed =>
+      createMove('rounding', signed, UNLABELLED_ADJUSTMENT_COST + 1),
+    );
+  }
+  return [
+    ...createMove('discount', -Math.abs(value), value < 0 ? 0.5 : UNLABELLED_ADJUSTMENT_COST + 1),
+    ...(value > 0 && !entry.quantity && role !== 'deposit'
+      ? createMove('tax', value, UNLABELLED_ADJUSTMENT_COST)
+      : []),
+  ];
+}
+
+function listSkipMoves(entry: Entry, section: Section, sum: number): Move[] {
+  const role = getRole(entry);
+  const skipCost = getSkipCost(entry);
+  const createMove = (cost: number, nextSection: Section): Move => ({
+    use: 'ignored',
+    value: 0,
+    cost,
+    nextSection,
+  });
+  const isSum = role === 'total' || role === 'subtotal';
+  if (section === 'header') {
+    return [createMove(isSum ? 1.5 : skipCost, 'header')];
+  }
+  if (entry.amount.value === sum) {
+    const cost = isSum ? -0.3 : Math.min(skipCost, entry.quantity ? skipCost : 2);
+    return [
+      {
+        use: 'subtotal',
+        value: 0,
+        cost: section === 'subtotal' ? 0.1 : cost,
+        nextSection: 'subtotal',
+      },
+    ];
+  }
+  if (isSum) {
+    // Resuming from a printed subtotal keeps the adjustments right when an item is misread.
+    const resumption: Move = {
+      use: 'subtotal',
+      value: entry.amount.value - sum,
+      cost: MISMATCH_COST,
+      nextSection: 'subtotal',
+    };
+    const skip = createMove(
+      role === 'total' ? 1.2 : 0.8,
+      section === 'items' ? 'summary' : section,
+    );
+    return role === 'subtotal' && section === 'items' ? [skip, resumption] : [skip];
+  }
+  const isAdjustment =
+    role === 'tip' || role === 'service' || role === 'discount' || role === 'rounding';
+  if (isAdjustment || entry.amount.value < 0) {
+    return [createMove(role === 'payment' ? 0 : 0.8, section)];
+  }
+  if (role === 'payment' || role === 'change' || role === 'tax' || role === 'includedTax') {
+    return [
+      createMove(
+        skipCost + (role === 'payment' ? 0.5 : 0),
+        section === 'items' ? 'summary' : section,
+      ),
+    ];
+  }
+  return [createMove(section === 'items' ? skipCost : skipCost / 3, section)];
+}
+
+/** Returns every use of `entry` in `section`, when the entries before it add up to `sum`. */
+export function listMoves(entry: Entry, section: Section, sum: number): Move[] {
+  const addCost = (moves: Move[], cost: number) =>
+    moves.map(move => ({ ...move, cost: move.cost + cost }));
+  return [
+    ...listAmountReadings(entry).flatMap(({ value, cost }) =>
+      addCost(
+        [
+          ...listItemMoves(entry, value, section),
+          ...(section === 'header' ? [] : listAdjustmentMoves(entry, value, section, sum)),
+        ],
+        cost,
+      ),
+    ),
+    ...listImpliedValues(entry).flatMap(({ value, cost }) =>
+      addCost(listItemMoves(entry, value, section), cost),
+    ),
+    ...listSkipMoves(entry, section, sum),
+  ];
+}

@@ -1,0 +1,59 @@
+const DIGITS_BY_LOOK_ALIKE: Record<string, string> = {
+  O: '0',
+  o: '0',
+  Q: '0',
+  D: '0',
+  U: '0',
+  l: '1',
+  I: '1',
+  i: '1',
+  S: '5',
+  B: '8',
+};
+
+function replaceLookAlikes(text: string): string {
+  const digitCount = text.match(/\d/g)?.length ?? 0;
+  return digitCount >= 2 || /^\d[.,][Oo]{2}$/.test(text)
+    ? text.replace(/[a-z]/gi, letter => DIGITS_BY_LOOK_ALIKE[letter] ?? letter)
+    : text;
+}
+
+/** Brings the numbers in the text of one cell to one spelling. It changes no digit. */
+export function normalizeText(text: string): string {
+  return (
+    text
+      // Thai SARA AM has a compatibility decomposition that no keyboard types.
+      .replace(/[^\u0e33]+/g, part => part.normalize('NFKC'))
+      .replace(/[‘’´`]/g, "'")
+      .replace(/[−–—]|[▲△](?= ?¥?\d)/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/(?<=\d)[。·、;](?= ?\d)/g, '.')
+      // "13. 90", "13 ,90" and "13.,90"
+      .replace(/(?<=\d) ?([.,])[.,]? ?(?=\d{2,3}(?![\d/:]|[.,]\d\d?\b(?![.,])))/g, '$1')
+      .replace(/(?<=\d[.,]) (?=\d{3}[.,]\d\d\b)|(?<=\b0[.,]) (?=\d)/g, '')
+      // "12.5 0" at the end of a cell
+      .replace(/(?<=^\D{0,3}\d+[.,]\d) (?=\d$)/, '')
+      // "12€50"
+      .replace(/\b(\d+)€(\d\d)\b/g, '$1,$2 €')
+      // "1O.5O"
+      .replace(
+        /(?<![\p{L}\d])[\dOolI][\dOoQDlISB]*[.,][\dOoQDUlIiSB][\dOoQDUS](?![\p{L}\d])/gu,
+        replaceLookAlikes,
+      )
+      .replace(/(?<=\d[.,])[\dOo]{3}(?![\p{L}\d])/gu, group => group.replace(/o/gi, '0'))
+  );
+}
+
+/** Undoes the confusions of digits and letters that the context of a name settles. */
+export function repairName(name: string): string {
+  return name
+    .replace(/\b(0[.,](?:[1-5]|25|33|75|[1-5]0)|1[.,][05])[1I|](?![\p{L}\d])/gu, '$1l')
+    .replace(/(?<=\d ?[cm])[1I]\b/g, 'l')
+    .replace(
+      /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,]\d)|(?<![\d.,])\b0(?=\p{L}{3})/gu,
+      zeros => 'O'.repeat(zeros.length),
+    )
+    .replace(/(?<=\p{Ll})0(?=\p{Ll})/gu, 'o')
+    .replace(/(?<=\p{L})1(?=\p{Ll}{2})(?!kg|lb|pc|st|oz|lt)/gu, 'l');
+}

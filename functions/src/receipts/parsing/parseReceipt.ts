@@ -1,0 +1,110 @@
+import type { CalendarDay } from '../../../../domain/calendarDay';
+import type { Adjustment } from '../../../../domain/documents/bill';
+import { getDecimalCount } from '../../../../domain/money/currencies';
+import type { ReceiptLanguage } from '../languages/receiptLanguage';
+import { computeSum, findMaxBy } from '../statistics';
+import { analyzeRows, type LabelledRow } from './analyzeRows';
+import { assembleEntries } from './assembleEntries';
+import { attachQuantityRows } from './attachQuantityRows';
+import { buildLines, type ParsedLine } from './buildLines';
+import { classifyLabel } from './classifyLabel';
+import { detectCurrency, isCurrencyMark } from './detectCurrency';
+import { findDate } from './findDate';
+import { findMerchant, type Merchant } from './findMerchant';
+import { normalizeText } from './normalizeText';
+import type { NumberFormat } from './parseNumber';
+import { reconcileEntries } from './reconcileEntries';
+import { getRowText, type Row } from './row';
+import { createVocabulary, type Vocabulary } from './vocabulary';
+
+export interface ParsingContext {
+  language: ReceiptLanguage;
+  tripCurrencies: string[];
+  today: CalendarDay;
+}
+
+/** Amounts are in thousandths of `currency`. */
+export interface ParsedReceipt {
+  merchant: Merchant | null;
+  date: CalendarDay | null;
+  currency: string;
+  total: number | null;
+  lines: ParsedLine[];
+  adjustments: Adjustment[];
+  /** True if the lines and the adjustments add up to the total. */
+  isBalanced: boolean;
+  /** How unusual the reading is. Of two readings of one receipt, the lower is more likely. */
+  cost: number;
+}
+
+function labelRow(row: Row, index: number, vocabulary: Vocabulary): LabelledRow {
+  const normalizedRow = {
+    ...row,
+    cells: row.cells.map(cell => ({ ...cell, text: normalizeText(cell.text) })),
+    alternativeTexts: row.alternativeTexts?.map(normalizeText),
+  };
+  const labelText = getRowText(normalizedRow).replace(/(?<=[\s\d])[\p{L}\p{M}]+/gu, word =>
+    isCurrencyMark(word) ? '' : word,
+  );
+  return { ...normalizedRow, index, label: classifyLabel(labelText, vocabulary) };
+}
+
+/** Returns the formats worth trying, each with a cost for how badly it fits the printed numbers. */
+function listNumberFormats(rowTexts: string[], currency: string) {
+  const countRows = (pattern: RegExp) => rowTexts.filter(text => pattern.test(text)).length;
+  const decimalRowCount = countRows(/\d[.,](?:\d\d|-)(?![\d.,/]| ?%)/);
+  const integerRowCount = countRows(/(?:\d[.,]\d{3}|(?: {2}|\p{Sc})\d{2,6}(?: \d{3})?)\D{0,4}$/u);
+  const decimalShare = decimalRowCount / Math.max(decimalRowCount + integerRowCount, 1);
+  const costsByDecimalCount: [NumberFormat['decimalCount'], number][] = [
+    [2, decimalShare < 0.3 ? 4 : 0],
+    [0, decimalShare < 0.3 ? 0 : 1 + 3 * decimalShare],
+  ];
+  if (getDecimalCount(currency) === 3) {
+    costsByDecimalCount.push([3, -1]);
+  }
+  const groupings =
+    countRows(/(?<![\d.,])\d{1,3} \d{3}(?:[.,]\d\d)?\D{0,5}$/) > 0 ? [false, true] : [false];
+  return costsByDecimalCount.flatMap(([decimalCount, cost]) =>
+    groupings.map(hasSpaceGrouping => ({
+      format: { decimalCount, hasSpaceGrouping },
+      cost: cost - (hasSpaceGrouping ? 0.05 : 0),
+    })),
+  );
+}
+
+/** Reads the fields, lines and adjustments of a receipt from its rows of positioned text. */
+export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceipt {
+  const { language, tripCurrencies, today } = context;
+  const vocabulary = createVocabulary(language);
+  const labelledRows = rows.map((row, index) => labelRow(row, index, vocabulary));
+  const rowTexts = labelledRows.map(getRowText);
+  const evidence = { rowTexts, languageCode: language.code, tripCurrencies };
+  const likelyCurrency = detectCurrency({ ...evidence, totalRowText: '', amounts: [] });
+
+  const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
+    const analyzedRows = attachQuantityRows(analyzeRows(labelledRows, format, vocabulary));
+    const reconciliation = reconcileEntries(assembleEntries(analyzedRows));
+    return { ...reconciliation, cost: reconciliation.cost + cost };
+  });
+  const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;
+  const { lines, adjustments } = buildLines(assignments);
+
+  const currency = detectCurrency({
+    ...evidence,
+    totalRowText: total ? getRowText(total.entry.amountRow) : '',
+    amounts: [...lines.map(line => line.amount), ...(total ? [total.value] : [])],
+  });
+  const sum =
+    computeSum(lines.map(line => line.amount - line.discount)) +
+    computeSum(adjustments.map(adjustment => adjustment.amount));
+  return {
+    merchant: findMerchant(labelledRows.slice(0, lines[0]?.rowIndexes[0])),
+    date: findDate(rowTexts, { languageCode: language.code, currency, today }),
+    currency,
+    total: total?.value ?? null,
+    lines,
+    adjustments,
+    isBalanced: sum === total?.value,
+    cost,
+  };
+}

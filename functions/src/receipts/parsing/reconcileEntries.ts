@@ -1,0 +1,107 @@
+import { findMaxBy } from '../statistics';
+import type { Entry } from './assembleEntries';
+import { getRole, getTotalCost, MISMATCH_COST } from './entryCosts';
+import { listAmountReadings, listMoves, type EntryUse, type Section } from './listMoves';
+
+export interface Assignment {
+  entry: Entry;
+  use: EntryUse;
+  /** In thousandths. */
+  value: number;
+}
+
+export interface Reconciliation {
+  assignments: Assignment[];
+  total: { entry: Entry; value: number } | null;
+  cost: number;
+}
+
+interface SearchState {
+  section: Section;
+  sum: number;
+  cost: number;
+  assignment: Assignment | null;
+  previous: SearchState | null;
+}
+
+interface Solution extends Omit<Reconciliation, 'assignments'> {
+  state: SearchState;
+}
+
+const BEAM_WIDTH = 150;
+const NO_TOTAL_COST = MISMATCH_COST + 3;
+/** One hundredth: tills that round each tax separately are off by as much. */
+const ROUNDING_TOLERANCE = 10;
+
+function advanceStates(states: SearchState[], entry: Entry): SearchState[] {
+  const statesByKey = new Map<string, SearchState>();
+  for (const previous of states) {
+    for (const { use, value, cost, nextSection } of listMoves(
+      entry,
+      previous.section,
+      previous.sum,
+    )) {
+      const sum = previous.sum + value;
+      const key = `${nextSection} ${sum}`;
+      if (sum >= 0 && previous.cost + cost < (statesByKey.get(key)?.cost ?? Infinity)) {
+        const assignment = { entry, use, value };
+        statesByKey.set(key, {
+          section: nextSection,
+          sum,
+          cost: previous.cost + cost,
+          assignment,
+          previous,
+        });
+      }
+    }
+  }
+  return [...statesByKey.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
+}
+
+function getDifferenceCost(entry: Entry, total: number, sum: number): number {
+  const difference = Math.abs(total - sum);
+  if (difference === 0) {
+    return 0;
+  }
+  if (difference <= ROUNDING_TOLERANCE) {
+    return 3;
+  }
+  // Without a keyword, only the arithmetic can show that a number is the total.
+  const hasKeyword = entry.label?.role === 'total' || /subtotal|payment/.test(getRole(entry) ?? '');
+  return hasKeyword ? MISMATCH_COST + difference / Math.max(total, sum) : Infinity;
+}
+
+function listAssignments(state: SearchState): Assignment[] {
+  const assignments: Assignment[] = [];
+  for (let step: SearchState | null = state; step?.assignment; step = step.previous) {
+    assignments.push(step.assignment);
+  }
+  return assignments.reverse();
+}
+
+/**
+ * Decides which entries are items, adjustments and the total: a beam search for the least unusual
+ * assignment, in which a sum that differs from the total is one more cost.
+ */
+export function reconcileEntries(entries: Entry[]): Reconciliation {
+  let states: SearchState[] = [
+    { section: 'header', sum: 0, cost: 0, assignment: null, previous: null },
+  ];
+  const solutions: Solution[] = [];
+  entries.forEach((entry, index) => {
+    const totalCost = getTotalCost(entries, index);
+    for (const reading of listAmountReadings(entry)) {
+      const value = Math.abs(reading.value);
+      const getCost = (state: SearchState) =>
+        state.cost + totalCost + reading.cost + getDifferenceCost(entry, value, state.sum);
+      const state = findMaxBy(states, candidate => -getCost(candidate));
+      if (state && (reading.value > 0 || /total|payment/.test(getRole(entry) ?? ''))) {
+        solutions.push({ state, total: { entry, value }, cost: getCost(state) });
+      }
+    }
+    states = advanceStates(states, entry);
+  });
+  solutions.push({ state: states[0]!, total: null, cost: states[0]!.cost + NO_TOTAL_COST });
+  const { state, total, cost } = findMaxBy(solutions, solution => -solution.cost)!;
+  return { assignments: listAssignments(state), total, cost };
+}

@@ -1,0 +1,87 @@
+import { isCurrencyMark } from './detectCurrency';
+import { foldPhrase } from './foldText';
+import type { NumberFormat } from './parseNumber';
+import { CELL_SEPARATOR } from './row';
+import type { Vocabulary } from './vocabulary';
+
+export type TokenKind =
+  | 'number'
+  | 'percent'
+  // A date, a time, a phone number or an article number.
+  | 'identifier'
+  | 'times'
+  | 'currency'
+  | 'countUnit'
+  | 'measureUnit'
+  | 'word'
+  | 'symbol';
+
+export interface Token {
+  kind: TokenKind;
+  text: string;
+  /** Offsets in the row's text. */
+  start: number;
+  end: number;
+  /** What separates it from the token before. The first token of a row starts a cell. */
+  gap: 'none' | 'space' | 'cell';
+}
+
+const IDENTIFIER = String.raw`\d{1,4}(?<separator>[/-])\d{1,4}\k<separator>\d{2,}|\d\d?\.\d\d?\.(?:20)?\d\d(?!\d)|20\d\d\.\d\d?\.\d\d?|\d\d?:\d\d(?::\d\d)?|\d{2,}-\d{3,}(?![.,]?\d)|\d{8,}`;
+const PERCENT = String.raw`\d{1,3}(?:[.,]\d{1,4})? ?%|(?<!\d ?)%\d\d?(?![.,]?\d)`;
+const SPACED_NUMBER = String.raw`[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d\d?)?(?!\d)`;
+const NUMBER = String.raw`\d+(?:[.,']\d+)*(?:[.,:]-+)?|(?<![\p{L}\d.])\.\d\d(?!\d)`;
+
+function createTokenPattern(numberPattern: string): RegExp {
+  return new RegExp(
+    String.raw`(?<identifier>${IDENTIFIER})|(?<percent>${PERCENT})|(?<number>${numberPattern})|(?<word>[\p{sc=Latin}\p{sc=Greek}]+|(?:(?!\p{sc=Latin})[\p{L}\p{M}])+)|\S`,
+    'gu',
+  );
+}
+
+const TOKEN_PATTERN = createTokenPattern(NUMBER);
+const SPACE_GROUPING_TOKEN_PATTERN = createTokenPattern(`${SPACED_NUMBER}|${NUMBER}`);
+const TIMES_PATTERN = /^[x×χ*@à]$/i;
+const MEASURE_UNIT_PATTERN = /^(?:kg|g|gr|lbs?|oz|l|lt|ltr|ml|cl|dl|gal|cm|mm|km)$/i;
+
+function getTokenKind({ 0: text, groups }: RegExpExecArray, vocabulary: Vocabulary): TokenKind {
+  const numericKind = (['identifier', 'percent', 'number'] as const).find(kind => groups?.[kind]);
+  if (numericKind) {
+    return numericKind;
+  }
+  if (TIMES_PATTERN.test(text)) {
+    return 'times';
+  }
+  if (MEASURE_UNIT_PATTERN.test(text)) {
+    return 'measureUnit';
+  }
+  if (isCurrencyMark(text)) {
+    return 'currency';
+  }
+  if (!groups?.word) {
+    return 'symbol';
+  }
+  return vocabulary.countUnits.has(foldPhrase(text)) ? 'countUnit' : 'word';
+}
+
+function getGap(text: string, offset: number): Token['gap'] {
+  if (offset === 0 || text.endsWith(CELL_SEPARATOR, offset)) {
+    return 'cell';
+  }
+  return text[offset - 1] === ' ' ? 'space' : 'none';
+}
+
+export function tokenizeRow(text: string, format: NumberFormat, vocabulary: Vocabulary): Token[] {
+  const pattern = format.hasSpaceGrouping ? SPACE_GROUPING_TOKEN_PATTERN : TOKEN_PATTERN;
+  return [...text.matchAll(pattern)].map(match => ({
+    kind: getTokenKind(match, vocabulary),
+    text: match[0],
+    start: match.index,
+    end: match.index + match[0].length,
+    gap: getGap(text, match.index),
+  }));
+}
+
+/** True for a word that can be part of a name, unlike a tax letter or a misread sign. */
+export function isNameWord({ kind, text }: Token): boolean {
+  return kind === 'word' && text.length > 1;
+}
