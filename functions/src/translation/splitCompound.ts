@@ -9,9 +9,9 @@ import type { Token } from './tokenizeLine';
 const MIN_PART_LENGTH = 3;
 const MIN_COMPOUND_LENGTH = 7;
 const MAX_PART_COUNT = 3;
-const MIN_UNKNOWN_PART_LENGTH = 4;
+const MIN_UNKNOWN_PART_LENGTH = 5;
 const MIN_KNOWN_HEAD_LENGTH = 5;
-const MIN_KNOWN_MODIFIER_LENGTH = 6;
+const MIN_KNOWN_MODIFIER_LENGTH = 7;
 
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
   return lexicon.grammar.compoundLinks
@@ -87,7 +87,9 @@ export function splitPartlyKnownCompound(
   const firstModifierEnd = start + MIN_KNOWN_MODIFIER_LENGTH;
   for (let index = end - MIN_UNKNOWN_PART_LENGTH; index >= firstModifierEnd; index--) {
     const form = findModifier(lexicon, foldLetters(line.slice(start, index).toLowerCase()));
-    if (form && getWordClass(form.conceptId) === 'noun') {
+    // Linking letters do not count towards the minimum length.
+    const isLongEnough = form && form.words.join('').length >= MIN_KNOWN_MODIFIER_LENGTH;
+    if (isLongEnough && getWordClass(form.conceptId) === 'noun') {
       return [
         { start, end: index, form },
         { start: index, end },

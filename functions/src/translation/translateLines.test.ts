@@ -81,6 +81,7 @@ describe('text that stays as printed', () => {
     ['a brand made of known words', 'de', 'KINDER RIEGEL', 'KINDER RIEGEL'],
     ['an unknown word', 'de', 'XYLORIX Käse', 'XYLORIX cheese'],
     ['a connector before an unknown word', 'it', 'Pollo alla Zorro', 'Chicken alla Zorro'],
+    ['a word that only begins like a known one', 'de', 'Hammelsprung', 'Hammelsprung'],
     ['an ambiguous abbreviation', 'de', 'Schn.', 'Schn.'],
     ['a short word inside an unknown one', 'ja', 'パンヅヲ', 'パンヅヲ'],
     ['a name that translation would only reorder', 'de', 'COLA LIGHT', 'COLA LIGHT'],
