@@ -31,7 +31,7 @@ export interface FunctionServices extends ScanServices {
 /** The reader uses both cores and about 1 GB, so an instance reads one receipt at a time. */
 const READER_OPTIONS = { concurrency: 1, cpu: 2, memory: '4GiB', timeoutSeconds: 180 } as const;
 /** For functions that may hold a whole trip, the glossaries or the ECB's history in memory. */
-const LARGE_OPTIONS = { memory: '1GiB', timeoutSeconds: 300 } as const;
+const LARGE_OPTIONS = { concurrency: 4, memory: '1GiB', timeoutSeconds: 300 } as const;
 
 export function createFunctions(services: FunctionServices) {
   const { mediaStore, storeVerifiers, rateFeeds, emailHashKey } = services;

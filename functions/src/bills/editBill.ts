@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { getBillEditChanges } from '../../../domain/bills/billEdit';
 import { type BillContent, getShareId } from '../../../domain/documents/bill';
 import { idSchema } from '../../../domain/documents/fields';
 import type { BillData } from '../../../domain/documents/tripData';
@@ -9,7 +10,6 @@ import { getTripCollection } from '../common/collections';
 import { deleteSynced, setSynced, updateSynced } from '../common/documents';
 import type { TripPages } from '../scans/pages';
 import { assertMemberIds, type TripContext } from '../trips/tripContext';
-import { getBillEditChanges } from './billEdit';
 import { BILL_CHILD_COLLECTIONS, loadBillData, loadManagedBill } from './loadBill';
 
 /** Makes the checks that the security rules make of a new bill and the schema does not. */

@@ -23,9 +23,7 @@ export async function limitFailures<Result>(
   const recentAttempts = await attempts.where('expiresAt', '>', new Date()).count().get();
   if (recentAttempts.data().count > maxFailureCount) {
     await attemptRef.delete();
-    throw new AppError(errorCode, `${collection} holds ${maxFailureCount} recent failures`, {
-      limit: maxFailureCount,
-    });
+    throw new AppError(errorCode, `${collection} holds ${maxFailureCount} recent failures`);
   }
   const result = await action();
   await attemptRef.delete();

@@ -64,7 +64,7 @@ export function createPlayStoreVerifier(
       const acknowledge = () => purchases.products.acknowledge({ ...params, requestBody: {} });
       return {
         // `orderId` is missing from pending and promotional purchases.
-        transactionId: token,
+        transactionId: data.purchaseToken ?? token,
         storeAccountToken: data.obfuscatedExternalAccountId ?? null,
         state,
         acknowledge: data.acknowledgementState === ACKNOWLEDGED_STATE ? undefined : acknowledge,

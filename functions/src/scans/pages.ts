@@ -15,9 +15,7 @@ export interface TripPages {
 
 export function assertValidPages({ tripId, scanId, pages }: ScanRequest): void {
   if (pages.length > MAX_PAGES_PER_SCAN) {
-    throw new AppError('tooManyPages', `pages has ${pages.length} entries`, {
-      limit: MAX_PAGES_PER_SCAN,
-    });
+    throw new AppError('tooManyPages', `pages has ${pages.length} entries`);
   }
   for (const { key } of pages) {
     const keyParts = parsePageKey(key);

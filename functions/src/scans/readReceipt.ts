@@ -47,9 +47,7 @@ async function assertBelowBillLimit(tripId: string): Promise<void> {
     .count()
     .get();
   if (bills.data().count >= MAX_BILLS_PER_TRIP) {
-    throw new AppError('billLimitReached', `trip ${tripId} has ${MAX_BILLS_PER_TRIP} bills`, {
-      limit: MAX_BILLS_PER_TRIP,
-    });
+    throw new AppError('billLimitReached', `trip ${tripId} has ${MAX_BILLS_PER_TRIP} bills`);
   }
 }
 

@@ -55,13 +55,7 @@ function updateMemberIndex(
   activeMembers: Pick<Member, 'id' | 'userId'>[],
 ): void {
   if (activeMembers.length > MAX_MEMBERS_PER_TRIP) {
-    throw new AppError(
-      'memberLimitReached',
-      `trip ${trip.id} has ${MAX_MEMBERS_PER_TRIP} members`,
-      {
-        limit: MAX_MEMBERS_PER_TRIP,
-      },
-    );
+    throw new AppError('memberLimitReached', `trip ${trip.id} has ${MAX_MEMBERS_PER_TRIP} members`);
   }
   const index = indexMembers(activeMembers);
   const successorId = index.memberUserIds[0] ?? trip.creatorId;
