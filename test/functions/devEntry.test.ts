@@ -1,10 +1,12 @@
 // Calls the bundled dev entry over HTTP. The other files here run the same handlers in-process.
 import { randomUUID } from 'node:crypto';
 import { doc, onSnapshot, updateDoc } from 'firebase/firestore';
+import { createLocalMediaStore } from '../../dev/standIns/localMediaStore';
 import { formatPageKey } from '../../domain/media';
+import { describeMediaStoreContract } from '../contracts/mediaStoreContract';
 import { adminFirestore, getUserCounters } from '../support/admin';
 import { callFunction, createSignedOutClient, createUser } from '../support/clients';
-import { getTestFunctionUrl } from '../support/emulators';
+import { emulatorAddress, getTestFunctionUrl } from '../support/emulators';
 
 const PAGE_BYTES = new Uint8Array([0xff, 0xd8, 0x00, 0x80]);
 
@@ -94,22 +96,12 @@ test('a reader fault fails the scan and charges nothing', async () => {
   expect(await getUserCounters(alex)).toMatchObject({ freeScansLeft: 3 });
 });
 
+describeMediaStoreContract('the client of devMedia', async () => ({
+  mediaStore: createLocalMediaStore(alex.auth, emulatorAddress),
+  tripId,
+}));
+
 describe('devMedia', () => {
-  test('returns a stored page to a member', async () => {
-    const key = createPageKey();
-    await requestMedia(alex, 'PUT', key, PAGE_BYTES);
-    const response = await requestMedia(alex, 'GET', key);
-    expect(response.headers.get('Content-Type')).toBe('image/jpeg');
-    expect(new Uint8Array(await response.arrayBuffer())).toEqual(PAGE_BYTES);
-  });
-
-  test('answers 404 for a deleted page', async () => {
-    const key = createPageKey();
-    await requestMedia(alex, 'PUT', key, PAGE_BYTES);
-    await requestMedia(alex, 'DELETE', key);
-    expect((await requestMedia(alex, 'GET', key)).status).toBe(404);
-  });
-
   test.each(['GET', 'PUT', 'DELETE'])('refuses %s to an outsider', async method => {
     expect((await requestMedia(await createUser(), method, createPageKey())).status).toBe(403);
   });

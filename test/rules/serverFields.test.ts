@@ -103,6 +103,10 @@ describe('a trip update', () => {
   test.each([
     ['an empty name', { name: '' }],
     ['an oversized name', { name: 'x'.repeat(MAX_TRIP_NAME_LENGTH + 1) }],
+    [
+      'a name that is oversized in UTF-16 units',
+      { name: '🏔'.repeat(MAX_TRIP_NAME_LENGTH / 2 + 1) },
+    ],
     ['an unknown status', { status: 'deleted' }],
     ['a forged updatedAt', { name: 'Lisbon', updatedAt: new Date(0) }],
     ['a home currency', { homeCurrency: 'JPY' }],
