@@ -1,5 +1,7 @@
-import type { ReceiptReader } from '../receipts/receiptReader';
+import { memoizeLoader } from '../common/memoizeLoader';
 
-export async function loadReceiptReader(): Promise<ReceiptReader> {
-  throw new Error('this build has no receipt reader');
-}
+/** Imports the reader's native libraries only in the function that reads receipts. */
+export const loadReceiptReader = memoizeLoader(async () => {
+  const { createReceiptReader } = await import('../receipts/createReceiptReader');
+  return createReceiptReader();
+});
