@@ -1,15 +1,48 @@
+import { useState } from 'react';
 import { HeroHeader } from '../../components/common/HeroHeader';
-import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
+import { BillList } from '../../components/home/BillList';
+import { BillSearch } from '../../components/home/BillSearch';
+import { NoBillsState } from '../../components/home/NoBillsState';
+import { TripHeader } from '../../components/home/TripHeader';
+import { TripNotices } from '../../components/home/TripNotices';
+import { TripUnavailable } from '../../components/home/TripUnavailable';
+import { useTripLedger } from '../../hooks/balance/useTripLedger';
+import { useLiveTrip, useTrip } from '../../hooks/useTripData';
+import type { TripsScreenProps } from '../../types/navigation';
 
-export function TripHomeScreen() {
+export function TripHomeScreen({ route }: TripsScreenProps<'TripHome'>) {
+  const { tripId } = route.params;
+  // Joining by link changes `tripId` on the mounted route; the key resets the search and the list.
+  return <TripHome key={tripId} tripId={tripId} />;
+}
+
+function TripHome({ tripId }: { tripId: string }) {
+  useLiveTrip(tripId);
+  const trip = useTrip(tripId);
+  const ledger = useTripLedger(tripId);
+  const [isSearching, setIsSearching] = useState(false);
+
+  if (!ledger) {
+    return (
+      <Screen header={<HeroHeader title={trip?.name} />}>
+        <TripUnavailable tripId={tripId} />
+      </Screen>
+    );
+  }
+  if (isSearching) {
+    return <BillSearch ledger={ledger} onClose={() => setIsSearching(false)} />;
+  }
   return (
     <Screen
-      header={
-        <HeroHeader backButton="none">
-          <Logo />
-        </HeroHeader>
-      }
-    />
+      scrollable={false}
+      header={<TripHeader ledger={ledger} onSearch={() => setIsSearching(true)} />}
+    >
+      <BillList
+        ledger={ledger}
+        header={<TripNotices ledger={ledger} />}
+        emptyState={<NoBillsState ledger={ledger} />}
+      />
+    </Screen>
   );
 }
