@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+import { sendSignInLinkToEmail } from 'firebase/auth';
+import { getEmulatorOrigin, PROJECT_ID } from '../../dev/standIns/emulatorAddress';
+import { createSignedOutClient, createUniqueEmail } from '../support/clients';
+import { emulatorAddress } from '../support/emulators';
+import { expect, test } from './support/fixtures';
+import { PREVIEW_ORIGIN } from './support/phone';
+
+const EMULATOR_CONFIG_URL = `${getEmulatorOrigin(emulatorAddress, 'auth')}/emulator/v1/projects/${PROJECT_ID}/config`;
+
+function canReachEmulators(page: Page, phoneName: string): Promise<boolean> {
+  return page
+    .frameLocator(`#phone-${phoneName}`)
+    .locator('body')
+    .evaluate(
+      (_body, url) =>
+        fetch(url).then(
+          () => true,
+          () => false,
+        ),
+      EMULATOR_CONFIG_URL,
+    );
+}
+
+test.beforeEach(({ page }) => page.goto(PREVIEW_ORIGIN));
+
+test('a test login signs in one phone only', async ({ page }) => {
+  await page.getByRole('button', { name: 'Sign in as Mia on phone B' }).click();
+
+  await expect(page.locator('figcaption')).toHaveText([/Signed out/, /mia@example\.com/]);
+});
+
+test('the offline switch fails the requests of one phone only', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Offline' }).check();
+
+  expect(await canReachEmulators(page, 'A')).toBe(false);
+  expect(await canReachEmulators(page, 'B')).toBe(true);
+});
+
+test('the inbox lists a requested sign-in link', async ({ page }) => {
+  const email = createUniqueEmail();
+  const { auth } = createSignedOutClient();
+  await sendSignInLinkToEmail(auth, email, { url: PREVIEW_ORIGIN, handleCodeInApp: true });
+
+  await expect(page.getByRole('region', { name: 'Inbox' })).toContainText(email);
+});
