@@ -12,6 +12,7 @@ import {
 import { tripViewed } from '../store/slices/sessionSlice';
 import { EMPTY_TRIP_DOCUMENTS } from '../store/trips/tripDocuments';
 import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useFocusedSelector } from './useFocusedSelector';
 
 // Each hook returns the server's state with the outbox laid over it. A result is undefined until
 // the trip's first sync, and after the user has left the trip.
@@ -24,9 +25,9 @@ export function useTrip(tripId: string): Trip | undefined {
   return useAppSelector(state => selectTrip(state, tripId));
 }
 
-/** Changes with every claim on the trip. Prefer a narrower hook where one is enough. */
+/** Changes with every claim on the trip, so it pauses while another screen covers the caller's. */
 export function useTripData(tripId: string): TripData | undefined {
-  return useAppSelector(state => selectTripData(state, tripId));
+  return useFocusedSelector(state => selectTripData(state, tripId));
 }
 
 export function useBillData(tripId: string, billId: string): BillData | undefined {
