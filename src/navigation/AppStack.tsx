@@ -1,4 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BillBreakdownScreen } from '../screens/claim/BillBreakdownScreen';
+import { BillClaimScreen } from '../screens/claim/BillClaimScreen';
+import { NotPickedScreen } from '../screens/claim/NotPickedScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -18,6 +21,9 @@ export function AppStack() {
       {/* Adding and editing bills */}
 
       {/* Claiming */}
+      <Stack.Screen name="BillClaim" component={BillClaimScreen} />
+      <Stack.Screen name="BillBreakdown" component={BillBreakdownScreen} />
+      <Stack.Screen name="NotPicked" component={NotPickedScreen} />
 
       {/* Settling up */}
 

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getBillBreakdown } from '../../../domain/bills/billBreakdown';
+import { getLineValue } from '../../../domain/bills/checkTotal';
+import type { LineCost } from '../../../domain/bills/lineBreakdown';
+import { spacing } from '../../constants/layout';
+import { useBillFormat } from '../../hooks/claim/useBillFormat';
+import { useBillScope } from '../../hooks/claim/useBillScope';
+import { useLineName } from '../../hooks/claim/useLineName';
+import { useBillData } from '../../hooks/useTripData';
+import type { BillKey } from '../../types/claim';
+import { Divider } from '../common/Divider';
+import { BillScopeProvider } from './BillScopeProvider';
+import { ConversionRow } from './ConversionRow';
+import { CostRow } from './CostRow';
+
+/** Explains one member's part of a bill: lines, adjustments, rounding, total and exchange rate. */
+export function MemberCostDetails({ tripId, billId, memberId }: BillKey & { memberId: string }) {
+  return (
+    <BillScopeProvider tripId={tripId} billId={billId}>
+      <MemberCostRows memberId={memberId} />
+    </BillScopeProvider>
+  );
+}
+
+function MemberCostRows({ memberId }: { memberId: string }) {
+  const { t } = useTranslation('claim');
+  const { bill, billKey } = useBillScope();
+  const { formatAmount, formatMoney, formatUnits } = useBillFormat();
+  const getLineName = useLineName();
+  const billData = useBillData(billKey.tripId, billKey.billId);
+  const cost = billData && getBillBreakdown(billData).costsByMemberId.get(memberId);
+  if (!cost) {
+    return <CostRow label={t('cost.none')} />;
+  }
+
+  function describeLineCost({ line, units }: LineCost): string | undefined {
+    const values = { units: formatUnits(units), amount: formatAmount(getLineValue(line)) };
+    if (line.qty > 1) {
+      return t('cost.unitsOfLine', { ...values, qty: line.qty });
+    }
+    return units.denominator > 1 ? t('cost.partOfItem', values) : undefined;
+  }
+
+  const isParticipant = billData.shares.some(share => share.memberId === memberId);
+
+  return (
+    <View>
+      {cost.lineCosts.map(lineCost => (
+        <CostRow
+          key={lineCost.line.id}
+          label={getLineName(lineCost.line)}
+          detail={describeLineCost(lineCost)}
+          amount={formatAmount(lineCost.amount)}
+        />
+      ))}
+      {isParticipant && bill.splitMode === 'equal' && (
+        <CostRow
+          label={t('cost.equalShare')}
+          detail={t('cost.equalShareDetail', {
+            amount: formatAmount(bill.total),
+            memberCount: billData.shares.length,
+          })}
+          amount={formatAmount(cost.subtotal)}
+        />
+      )}
+      {isParticipant && bill.splitMode === 'custom' && (
+        <CostRow label={t('cost.customShare')} amount={formatAmount(cost.subtotal)} />
+      )}
+      {cost.adjustments.map(({ kind, amount }, index) => (
+        <CostRow
+          key={index}
+          label={t(`adjustments.${kind}`)}
+          detail={t('cost.adjustmentDetail', {
+            amount: formatAmount(bill.adjustments[index]?.amount ?? 0),
+          })}
+          amount={formatAmount(amount)}
+        />
+      ))}
+      {cost.unclaimedShare !== 0 && (
+        <CostRow
+          label={t('cost.unclaimedShare')}
+          detail={t('cost.unclaimedShareDetail', { count: bill.unclaimedSharedBy.length })}
+          amount={formatAmount(cost.unclaimedShare)}
+        />
+      )}
+      {cost.rounding !== 0 && (
+        <CostRow
+          label={t('cost.rounding')}
+          detail={t('cost.roundingDetail')}
+          amount={formatAmount(cost.rounding)}
+        />
+      )}
+      <Divider style={styles.divider} />
+      <CostRow isTotal label={t('cost.total')} amount={formatMoney(cost.total)} />
+      <ConversionRow amount={cost.total} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { marginVertical: spacing.xs },
+});

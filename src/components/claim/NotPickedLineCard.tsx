@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
+import { spacing } from '../../constants/layout';
+import { useLineName } from '../../hooks/claim/useLineName';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { LineText } from '../common/LineText';
+import { Row } from '../common/Row';
+import { AmountRow } from './AmountRow';
+
+interface NotPickedLineCardProps {
+  lineBreakdown: LineBreakdown;
+  currency: string;
+  onPress(): void;
+}
+
+export function NotPickedLineCard({ lineBreakdown, currency, onPress }: NotPickedLineCardProps) {
+  const { t } = useTranslation('claim');
+  const { formatAmount, formatMoney } = useFormat();
+  const { line, lineClaims, unclaimedAmount } = lineBreakdown;
+  const lineName = useLineName()(line);
+  const count = lineClaims.freeUnits;
+  const amount = formatMoney(unclaimedAmount, currency);
+
+  return (
+    <Card
+      aria-label={t('notPicked.lineLabel', { item: lineName, count, amount })}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <AmountRow
+        label={<LineText original={line.textOriginal || lineName} translation={lineName} />}
+        style={styles.texts}
+      >
+        <Row wrap justify="flex-end">
+          <Badge label={t('line.left', { count })} />
+          <AppText variant="bodyStrong" tabular>
+            {formatAmount(unclaimedAmount, currency)}
+          </AppText>
+        </Row>
+      </AmountRow>
+      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { flex: 1, alignItems: 'center' },
+});
