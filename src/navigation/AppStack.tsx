@@ -2,8 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BillBreakdownScreen } from '../screens/claim/BillBreakdownScreen';
 import { BillClaimScreen } from '../screens/claim/BillClaimScreen';
 import { NotPickedScreen } from '../screens/claim/NotPickedScreen';
+import { BalanceScreen } from '../screens/balance/BalanceScreen';
+import { TripSummaryScreen } from '../screens/balance/TripSummaryScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import type { RootStackParamList } from '../types/navigation';
+import { renderWithFocusedStore } from './FocusedStoreProvider';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -26,6 +29,12 @@ export function AppStack() {
       <Stack.Screen name="NotPicked" component={NotPickedScreen} />
 
       {/* Settling up */}
+      <Stack.Screen name="Balance" component={BalanceScreen} layout={renderWithFocusedStore} />
+      <Stack.Screen
+        name="TripSummary"
+        component={TripSummaryScreen}
+        layout={renderWithFocusedStore}
+      />
 
       {/* Scans and purchases */}
 

@@ -1,3 +1,6 @@
+import { getMemberBalance } from '../../../domain/balances/balances';
+import type { Member } from '../../../domain/documents/trip';
+import { isActiveMember } from '../../../domain/permissions';
 import type { TripLedger } from '../../types/tripLedger';
 
 export type BalanceStatus = 'owed' | 'owing' | 'settled';
@@ -16,4 +19,20 @@ export function getMemberName({ membersById }: TripLedger, memberId: string): st
 
 export function usesBankRates({ balances }: TripLedger): boolean {
   return balances.bills.some(({ conversion }) => conversion.source === 'bankRate');
+}
+
+/** Every current member, and those who left with a balance. The user comes first. */
+export function listBalanceMembers(ledger: TripLedger): Member[] {
+  const members = ledger.members.filter(
+    member => isActiveMember(member) || getMemberBalance(ledger.balances, member.id) !== 0,
+  );
+  return moveToFront(members, member => member.id === ledger.ownMemberId);
+}
+
+/** Returns `items` with those that match `isPreferred` first, otherwise in the same order. */
+export function moveToFront<Item>(
+  items: readonly Item[],
+  isPreferred: (item: Item) => boolean,
+): Item[] {
+  return [...items.filter(isPreferred), ...items.filter(item => !isPreferred(item))];
 }
