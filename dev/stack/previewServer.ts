@@ -1,8 +1,11 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
 import type { InlineConfig } from 'vite';
 import type { EmulatorAddress } from '../standIns/emulatorAddress';
 import { getPorts } from '../standIns/ports';
 import { assertPortsFree } from './addresses';
 import { resolveFromRoot } from './paths';
+import { sampleReceiptsPlugin } from './sampleReceiptsPlugin';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
@@ -25,7 +28,6 @@ async function createViteConfig(
   mode: 'development' | 'production',
 ): Promise<InlineConfig> {
   const { default: createReactPlugin } = await import('@vitejs/plugin-react');
-  const listenOptions = { host, port: getPorts(portBase).preview, strictPort: true };
   return {
     configFile: false,
     mode,
@@ -33,7 +35,7 @@ async function createViteConfig(
     cacheDir: resolveFromRoot('.cache/vite'),
     logLevel: 'error',
     clearScreen: false,
-    plugins: [createReactPlugin({ exclude: /\/(node_modules|\.cache)\// })],
+    plugins: [createReactPlugin({ exclude: /\/(node_modules|\.cache)\// }), sampleReceiptsPlugin],
     define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -42,8 +44,7 @@ async function createViteConfig(
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES },
     },
-    server: { ...listenOptions, warmup: { clientFiles: ['./*/main.tsx'] } },
-    preview: listenOptions,
+    preview: { host, port: getPorts(portBase).preview, strictPort: true },
     build: {
       outDir: resolveFromRoot('.cache/preview', String(portBase)),
       emptyOutDir: true,
@@ -61,8 +62,18 @@ async function createViteConfig(
 /** Serves the preview from source, with hot reloading. */
 export async function startDevPreview(address: EmulatorAddress): Promise<void> {
   const { createServer } = await import('vite');
-  const server = await createServer(await createViteConfig(address, 'development'));
-  await server.listen();
+  const httpServer = createHttpServer();
+  const { middlewares } = await createServer({
+    ...(await createViteConfig(address, 'development')),
+    // With a server of its own, Vite exits the process on SIGTERM before the stack has stopped.
+    server: {
+      middlewareMode: true,
+      ws: { server: httpServer },
+      warmup: { clientFiles: ['./*/main.tsx'] },
+    },
+  });
+  httpServer.on('request', middlewares).listen(getPorts(address.portBase).preview, address.host);
+  await once(httpServer, 'listening');
 }
 
 /** Makes a production build of the preview and serves it statically. Returns its stop function. */

@@ -44,3 +44,12 @@ test('the inbox lists a requested sign-in link', async ({ page }) => {
 
   await expect(page.getByRole('region', { name: 'Inbox' })).toContainText(email);
 });
+
+test('the preview serves the sample receipt that the panel offers', async ({ page }) => {
+  const [sampleName] = await page
+    .getByLabel('Receipt to scan')
+    .selectOption({ label: 'Mountain hut (German)' });
+
+  const response = await page.request.get(`${PREVIEW_ORIGIN}/samples/${sampleName}`);
+  expect(response.headers()['content-type']).toBe('image/jpeg');
+});

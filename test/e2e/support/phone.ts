@@ -1,6 +1,7 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
 import { formatPhonePath, type LaunchOptions } from '../../../dev/browser/phone/phoneControls';
 import type { PhoneSettings } from '../../../dev/browser/phone/phoneSettings';
+import { listSampleReceipts } from '../../../dev/receipts/sampleReceipts';
 import { getPreviewOrigin } from '../../../dev/stack/previewServer';
 import { listSignInMails } from '../../../dev/standIns/inbox';
 import type { Account } from '../../support/clients';
@@ -17,8 +18,16 @@ const NETWORK_LOG_PATTERNS = [
   /Could not reach Cloud Firestore backend/,
 ];
 
+async function renderSample(name: string) {
+  const sample = listSampleReceipts().find(candidate => candidate.name === name);
+  if (!sample) {
+    throw new Error(`No sample receipt is named ${name}`);
+  }
+  return { name, mimeType: sample.mime, buffer: await sample.render() };
+}
+
 /** Returns an array that collects the uncaught errors and console errors of `page`. */
-export function collectErrors(page: Page): string[] {
+function collectErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.stack || error.message));
   page.on('console', message => {
@@ -79,6 +88,11 @@ export class Phone {
       .poll(() => this.openFileChoosers.length, 'the app opens the camera or a picker')
       .toBeGreaterThan(0);
     await this.openFileChoosers.shift().setFiles(files);
+  }
+
+  /** Answers the camera or the picker with sample receipts, such as `berghaus.jpg`. */
+  async chooseSamples(...names: string[]) {
+    await this.chooseFiles(await Promise.all(names.map(renderSample)));
   }
 
   /** Shows a PNG, such as another phone's screenshot, to the open QR scanner. */
