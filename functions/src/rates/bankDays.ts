@@ -14,6 +14,10 @@ export function isWeekday(day: CalendarDay): boolean {
   return dayOfWeek !== SATURDAY && dayOfWeek !== SUNDAY;
 }
 
+export function getLatestWeekday(day: CalendarDay): CalendarDay {
+  return isWeekday(day) ? day : getLatestWeekday(addDays(day, -1));
+}
+
 /** Of the `dayCount` days ending on `lastDay`, returns those that can have rates, newest first. */
 export function listBankDays(lastDay: CalendarDay, dayCount: number): CalendarDay[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(lastDay, -index)).filter(

@@ -1,10 +1,11 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { addDays } from '../../../domain/calendarDay';
 import { BASE_CURRENCY, getRateId, type Rate, rateSchema } from '../../../domain/documents/rate';
 import type { CallableResponse, RateQuery } from '../../../domain/protocol/callables';
 import { AppError } from '../../../domain/protocol/errors';
 import { getCollection } from '../common/collections';
-import { decodeAll } from '../common/documents';
-import { getUtcToday } from './bankDays';
+import { decodeAll, decodeIfExists } from '../common/documents';
+import { getLatestWeekday, getUtcToday } from './bankDays';
 import type { RateFeed } from './rateFeed';
 import { type FeedSyncResult, syncFeed } from './syncFeed';
 
@@ -12,7 +13,7 @@ const FEED_TIMEOUT_MS = 15_000;
 /** Keeps the last rate of a currency that the banks have dropped off much later bills. */
 const MAX_RATE_AGE_DAY_COUNT = 31;
 
-async function findLatestRates({ currency, date }: RateQuery): Promise<Rate[]> {
+async function queryLatestRate({ currency, date }: RateQuery): Promise<Rate[]> {
   const rates = await getCollection('rates')
     .where('quote', '==', currency)
     .where('date', '<=', date)
@@ -21,6 +22,25 @@ async function findLatestRates({ currency, date }: RateQuery): Promise<Rate[]> {
     .limit(1)
     .get();
   return decodeAll(rateSchema, rates);
+}
+
+/** Reads each query's latest weekday by id in one request, and queries only where that is missing. */
+async function findLatestRates(queries: RateQuery[]): Promise<Rate[]> {
+  const queriesByRateId = new Map(
+    queries.map(query => [
+      getRateId({ quote: query.currency, date: getLatestWeekday(query.date) }),
+      query,
+    ]),
+  );
+  const refs = [...queriesByRateId.keys()].map(rateId => getCollection('rates').doc(rateId));
+  const snapshots = refs.length > 0 ? await getFirestore().getAll(...refs) : [];
+  const exactRates = snapshots.flatMap(snapshot => decodeIfExists(rateSchema, snapshot) ?? []);
+
+  const exactIds = new Set(exactRates.map(getRateId));
+  const unanswered = [...queriesByRateId].filter(([rateId]) => !exactIds.has(rateId));
+  const earlierRates = await Promise.all(unanswered.map(([, query]) => queryLatestRate(query)));
+  const rates = [...exactRates, ...earlierRates.flat()];
+  return [...new Map(rates.map(rate => [getRateId(rate), rate])).values()];
 }
 
 /** Returns the oldest refresh among the banks behind `rates`, or among all banks if it is empty. */
@@ -51,7 +71,6 @@ export async function getRates(
     throw new AppError('unavailable', `${days.length} days need more than one request to fetch`);
   }
 
-  const answers = (await Promise.all(pastQueries.map(findLatestRates))).flat();
-  const rates = [...new Map(answers.map(rate => [getRateId(rate), rate])).values()];
+  const rates = await findLatestRates(pastQueries);
   return { rates, refreshedAt: getRefreshTime(results, rates) };
 }

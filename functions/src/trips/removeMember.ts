@@ -5,7 +5,8 @@ import { isPlaceholder } from '../../../domain/permissions';
 import { getTripCollection } from '../common/collections';
 import { runReadOnlyTransaction, runTransaction, SERVER_TIME } from '../common/documents';
 import type { RateFeed } from '../rates/rateFeed';
-import { assertSettled, loadTripData } from './assertSettled';
+import { assertSettled } from './assertSettled';
+import { loadTripData } from './loadTripData';
 import { getActiveMember, markMemberLeft, updateMember } from './roster';
 import { assertTripCreator, loadTripContext, type TripContext } from './tripContext';
 

@@ -5,6 +5,7 @@ import { scanSchema } from '../../../domain/documents/scan';
 import { tripSchema } from '../../../domain/documents/trip';
 import { tripCollectionSchemas } from '../../../domain/documents/tripData';
 import { userSchema } from '../../../domain/documents/user';
+import { writeTripDocuments } from '../../support/writeTripDocuments';
 import { firestore } from './server';
 
 async function readDocument(schema, path) {
@@ -46,11 +47,5 @@ export async function listPurchases({ userId }) {
 }
 
 export function seedTripDocuments(tripId, documentsByCollection) {
-  const batch = firestore.batch();
-  for (const [collection, documents] of Object.entries(documentsByCollection)) {
-    for (const { id, ...fields } of documents) {
-      batch.set(firestore.doc(`trips/${tripId}/${collection}/${id}`), fields);
-    }
-  }
-  return batch.commit();
+  return writeTripDocuments(firestore, tripId, documentsByCollection);
 }
