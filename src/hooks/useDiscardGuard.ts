@@ -24,13 +24,19 @@ export function useConfirmDiscard(): () => Promise<boolean> {
  * Asks before the screen is removed (back button, swipe or navigation) while `hasUnsavedChanges`.
  * After a save, call `allowLeaving` before navigating.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving(): void } {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): { allowLeaving(): void } {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -4,6 +4,8 @@ import { BillClaimScreen } from '../screens/claim/BillClaimScreen';
 import { NotPickedScreen } from '../screens/claim/NotPickedScreen';
 import { BalanceScreen } from '../screens/balance/BalanceScreen';
 import { TripSummaryScreen } from '../screens/balance/TripSummaryScreen';
+import { AmountBillScreen } from '../screens/editor/AmountBillScreen';
+import { BillEditorScreen } from '../screens/editor/BillEditorScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { renderWithFocusedStore } from './FocusedStoreProvider';
@@ -22,6 +24,8 @@ export function AppStack() {
       {/* Trips and members */}
 
       {/* Adding and editing bills */}
+      <Stack.Screen name="BillEditor" component={BillEditorScreen} />
+      <Stack.Screen name="AmountBill" component={AmountBillScreen} />
 
       {/* Claiming */}
       <Stack.Screen name="BillClaim" component={BillClaimScreen} />

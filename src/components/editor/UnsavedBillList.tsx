@@ -1,0 +1,75 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
+import { type BillDraft, getFormTotal } from '../../forms/billDraft';
+import { useBillDraftActions, useTypedBillDrafts } from '../../hooks/editor/useBillDrafts';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+
+/** The trip's typed bills and edits that were never saved. Renders nothing if there are none. */
+export function UnsavedBillList({ tripId }: { tripId: string }) {
+  const drafts = useTypedBillDrafts(tripId);
+  return drafts.length > 0 ? (
+    <View style={styles.list}>
+      {drafts.map(draft => (
+        <UnsavedBillCard key={draft.billId} draft={draft} />
+      ))}
+    </View>
+  ) : null;
+}
+
+function UnsavedBillCard({ draft }: { draft: BillDraft }) {
+  const { tripId, billId, baseRevision, values } = draft;
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { formatMoney } = useFormat();
+  const { removeDraft } = useBillDraftActions();
+  const merchant = values.merchant.trim() || t('defaultMerchant');
+  const total = formatMoney(getFormTotal(values), values.currency);
+  const routeName = values.kind === 'receipt' ? 'BillEditor' : 'AmountBill';
+
+  async function discardDraft() {
+    const isConfirmed = await confirm({
+      title: t('drafts.discardTitle'),
+      message: t(baseRevision === null ? 'drafts.discardMessage' : 'drafts.discardEditMessage'),
+      confirmLabel: t('common:actions.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      removeDraft(billId);
+    }
+  }
+
+  return (
+    <Card padding="none" style={styles.card}>
+      <ListRow
+        leading={<IconTile icon={PencilLine} tone="attention" />}
+        title={merchant}
+        subtitle={t(baseRevision === null ? 'drafts.newBill' : 'drafts.editedBill', { total })}
+        trailing={null}
+        onPress={() => navigation.navigate(routeName, { tripId, billId })}
+        style={styles.row}
+      />
+      <IconButton
+        icon={Trash}
+        label={t('drafts.discardNamed', { merchant })}
+        color="textSecondary"
+        onPress={discardDraft}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.cardGap },
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  row: { flex: 1, paddingVertical: spacing.gutter, paddingLeft: spacing.gutter },
+});
