@@ -6,6 +6,7 @@ import { BalanceScreen } from '../screens/balance/BalanceScreen';
 import { TripSummaryScreen } from '../screens/balance/TripSummaryScreen';
 import { AmountBillScreen } from '../screens/editor/AmountBillScreen';
 import { BillEditorScreen } from '../screens/editor/BillEditorScreen';
+import { AddBillScreen } from '../screens/scan/AddBillScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { renderWithFocusedStore } from './FocusedStoreProvider';
@@ -41,6 +42,7 @@ export function AppStack() {
       />
 
       {/* Scans and purchases */}
+      <Stack.Screen name="AddBill" component={AddBillScreen} />
 
       {/* Sync */}
       <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
