@@ -11,8 +11,8 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --background: #0f1023;
-    --card: #1b1d36;
+    --background: #0e0f1f;
+    --card: #1a1c33;
     --text: #f1f5f9;
     --secondary-text: #a5b0c5;
     --primary: #6d28d9;
