@@ -1,13 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BalanceScreen } from '../screens/balance/BalanceScreen';
+import { TripSummaryScreen } from '../screens/balance/TripSummaryScreen';
 import { BillBreakdownScreen } from '../screens/claim/BillBreakdownScreen';
 import { BillClaimScreen } from '../screens/claim/BillClaimScreen';
 import { NotPickedScreen } from '../screens/claim/NotPickedScreen';
-import { BalanceScreen } from '../screens/balance/BalanceScreen';
-import { TripSummaryScreen } from '../screens/balance/TripSummaryScreen';
 import { AmountBillScreen } from '../screens/editor/AmountBillScreen';
 import { BillEditorScreen } from '../screens/editor/BillEditorScreen';
+import { MembersScreen } from '../screens/members/MembersScreen';
 import { AddBillScreen } from '../screens/scan/AddBillScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
+import { InviteScreen } from '../screens/trips/InviteScreen';
+import { JoinScreen } from '../screens/trips/JoinScreen';
+import { NewTripScreen } from '../screens/trips/NewTripScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { renderWithFocusedStore } from './FocusedStoreProvider';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +27,10 @@ export function AppStack() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
       {/* Trips and members */}
+      <Stack.Screen name="NewTrip" component={NewTripScreen} />
+      <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
 
       {/* Adding and editing bills */}
       <Stack.Screen name="BillEditor" component={BillEditorScreen} />

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CheckMailScreen } from '../screens/auth/CheckMailScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { AuthStackParamList } from '../types/navigation';
@@ -15,6 +16,7 @@ export function AuthStack({ needsProfile }: { needsProfile: boolean }) {
       ) : (
         <Stack.Group>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="CheckMail" component={CheckMailScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

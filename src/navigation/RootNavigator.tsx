@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useIncomingLinks } from '../hooks/auth/useIncomingLinks';
+import { useIsDeletingAccount } from '../hooks/settings/useDeleteAccount';
 import { useSessionStatus } from '../hooks/useSession';
 import { useStartSession } from '../hooks/useStartSession';
 import { useSyncInterfaceLanguage } from '../hooks/useSyncInterfaceLanguage';
@@ -11,6 +13,8 @@ import { LaunchScreen } from './LaunchScreen';
 export function RootNavigator() {
   useStartSession();
   useSyncInterfaceLanguage();
+  const links = useIncomingLinks();
+  const isDeletingAccount = useIsDeletingAccount();
   const sessionStatus = useSessionStatus();
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(() => {
@@ -18,7 +22,9 @@ export function RootNavigator() {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
 
-  if (sessionStatus === 'loading') {
+  // A deletion removes the user document first, which must not open ProfileSetup.
+  const isProfileDeleted = isDeletingAccount && sessionStatus === 'needsProfile';
+  if (sessionStatus === 'loading' || !links.isRestored || isProfileDeleted) {
     return <LaunchScreen />;
   }
   return (

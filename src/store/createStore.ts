@@ -7,6 +7,7 @@ import {
 import type { Services } from '../services/services';
 import { baseApi } from './api/baseApi';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
+import { linksSlice } from './slices/linksSlice';
 import { localRecordsSlice } from './slices/localRecordsSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { ratesSlice } from './slices/ratesSlice';
@@ -16,6 +17,7 @@ import { userDataSlice } from './slices/userDataSlice';
 
 const rootReducer = combineSlices(
   baseApi,
+  linksSlice,
   localRecordsSlice,
   outboxSlice,
   ratesSlice,

@@ -60,6 +60,7 @@ const ILLUSTRATIONS = {
   done: { drawing: receipt, icon: Check, badgeColor: 'positiveBar' },
   search: { drawing: receipt, icon: Search, badgeColor: 'primary' },
   mail: { drawing: envelope, icon: Link, badgeColor: 'primary' },
+  mailError: { drawing: envelope, icon: TriangleAlert, badgeColor: 'negativeSolid' },
   offline: { drawing: suitcase, icon: CloudOff, badgeColor: 'attentionSolid' },
   error: { drawing: receipt, icon: TriangleAlert, badgeColor: 'negativeSolid' },
 } as const;

@@ -1,10 +1,11 @@
-import { type ReactElement, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Trip, type TripStatus, tripStatusSchema } from '../../../domain/documents/trip';
 import type { ColorName } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
 import { ScreenList } from '../common/ScreenList';
 import { SectionTitle } from '../common/SectionTitle';
+import { SyncBanner } from '../sync/SyncBanner';
 import { TripCard } from './TripCard';
 
 type TripListItem =
@@ -33,11 +34,10 @@ function buildItems(trips: readonly Trip[]): TripListItem[] {
 
 interface TripListProps {
   trips: readonly Trip[];
-  header?: ReactElement;
   onOpenTrip(tripId: string): void;
 }
 
-export function TripList({ trips, header, onOpenTrip }: TripListProps) {
+export function TripList({ trips, onOpenTrip }: TripListProps) {
   const { t } = useTranslation('trips');
   const { colors } = useTheme();
   const items = useMemo(() => buildItems(trips), [trips]);
@@ -60,7 +60,7 @@ export function TripList({ trips, header, onOpenTrip }: TripListProps) {
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<SyncBanner />}
       // The default keeps the scroll position, which hides a trip that arrives at the top.
       maintainVisibleContentPosition={{ disabled: true }}
     />

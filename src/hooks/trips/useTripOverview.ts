@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
-import { computeBalances, getMemberBalance } from '../../../domain/balances/balances';
+import { getMemberBalance } from '../../../domain/balances/balances';
 import { getTripDates, type TripDates } from '../../../domain/balances/tripSummary';
 import type { Member } from '../../../domain/documents/trip';
 import { isActiveMember } from '../../../domain/permissions';
-import { useRateTable } from '../useRates';
-import { useOwnMemberId, useTripData } from '../useTripData';
+import { useTripLedger } from '../balance/useTripLedger';
 
 export interface TripOverview {
   members: Member[];
@@ -19,21 +18,19 @@ export interface TripOverview {
 
 /** Returns undefined until the trip's first sync. */
 export function useTripOverview(tripId: string): TripOverview | undefined {
-  const tripData = useTripData(tripId);
-  const ownMemberId = useOwnMemberId(tripId);
-  const rateTable = useRateTable();
+  const ledger = useTripLedger(tripId);
   return useMemo(() => {
-    if (!tripData || !ownMemberId) {
+    if (!ledger) {
       return undefined;
     }
-    const balances = computeBalances(tripData, rateTable);
+    const { members, bills, balances, ownMemberId } = ledger;
     return {
-      members: tripData.members.filter(isActiveMember),
-      dates: getTripDates(tripData.bills),
-      billCount: tripData.bills.length,
+      members: members.filter(isActiveMember),
+      dates: getTripDates(bills),
+      billCount: bills.length,
       balance: getMemberBalance(balances, ownMemberId),
       isRateMissing: balances.billsMissingRate.length > 0,
       notPickedUnitCount: balances.notPickedUnitCount,
     };
-  }, [tripData, ownMemberId, rateTable]);
+  }, [ledger]);
 }

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { selectUnsyncedEntries } from '../../store/selectors/outboxSelectors';
+import { signOut } from '../../store/session/signOut';
+import { useAppStore } from '../useAppStore';
+import { type ConfirmOptions, useConfirm } from '../useConfirm';
+import { useToast } from '../useToast';
+
+/** Returns a function that asks, with a warning if anything would be lost, and then signs out. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation('settings');
+  const { showError } = useToast();
+  const confirm = useConfirm();
+  const store = useAppStore();
+
+  function buildQuestion(): ConfirmOptions {
+    const unsyncedCount = selectUnsyncedEntries(store.getState()).length;
+    if (unsyncedCount === 0) {
+      return {
+        title: t('signOut.title'),
+        message: t('signOut.message'),
+        confirmLabel: t('signOut.action'),
+      };
+    }
+    return {
+      title: t('signOut.lossTitle'),
+      message: t('signOut.unsyncedChanges', { count: unsyncedCount }),
+      confirmLabel: t('signOut.confirmLoss'),
+      cancelLabel: t('signOut.staySignedIn'),
+      destructive: true,
+    };
+  }
+
+  return async () => {
+    if (await confirm(buildQuestion())) {
+      await store.dispatch(signOut()).catch(showError);
+    }
+  };
+}

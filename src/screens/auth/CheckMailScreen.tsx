@@ -1,0 +1,81 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { ConfirmEmailStep } from '../../components/auth/ConfirmEmailStep';
+import { RecipientCard } from '../../components/auth/RecipientCard';
+import { SignInStepScreen } from '../../components/auth/SignInStepScreen';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { useLinkSignIn } from '../../hooks/auth/useLinkSignIn';
+import { usePasteSignInLink } from '../../hooks/auth/usePasteSignInLink';
+import { useTheme } from '../../hooks/useTheme';
+
+export function CheckMailScreen() {
+  const { t } = useTranslation(['auth', 'common']);
+  const { colors } = useTheme();
+  const pasteSignInLink = usePasteSignInLink();
+  const { step, email, errorMessage, isResending, confirmEmail, resendLink, retrySignIn } =
+    useLinkSignIn();
+  const resendAction = { label: t('checkMail.resend'), loading: isResending, onPress: resendLink };
+
+  switch (step) {
+    case 'awaitingLink':
+      return (
+        <SignInStepScreen
+          illustration="mail"
+          title={t('checkMail.title')}
+          message={t('checkMail.message')}
+          footer={
+            <>
+              <Button
+                label={t('links.paste')}
+                icon={ClipboardPaste}
+                variant="tint"
+                onPress={pasteSignInLink}
+              />
+              <Button {...resendAction} variant="text" size="small" />
+            </>
+          }
+        >
+          <RecipientCard email={email} />
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('checkMail.help')}
+          </AppText>
+        </SignInStepScreen>
+      );
+    case 'needsEmail':
+      return (
+        <ConfirmEmailStep
+          defaultEmail={email}
+          errorMessage={errorMessage}
+          onConfirm={confirmEmail}
+        />
+      );
+    case 'signingIn':
+      return (
+        <SignInStepScreen illustration="mail" title={t('checkMail.signingIn')}>
+          <ActivityIndicator aria-label={t('common:loading')} color={colors.accentText} />
+        </SignInStepScreen>
+      );
+    case 'requestFailed':
+      return (
+        <SignInStepScreen
+          illustration="offline"
+          title={t('checkMail.requestFailed')}
+          message={errorMessage}
+          footer={<Button label={t('common:actions.retry')} onPress={retrySignIn} />}
+        />
+      );
+    case 'linkRejected':
+      return (
+        <SignInStepScreen
+          illustration="mailError"
+          title={t('checkMail.linkRejected')}
+          message={errorMessage}
+          footer={<Button {...resendAction} />}
+        >
+          <RecipientCard email={email} />
+        </SignInStepScreen>
+      );
+  }
+}
