@@ -1,5 +1,5 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 import { createId } from '../../services/createId';
 import type { RootStackParamList } from '../../types/navigation';
 
@@ -11,17 +11,22 @@ const CAPTURE_ROUTE_NAMES: string[] = [
 
 /** Returns a function that replaces the capture screens with the editor, so Back skips them. */
 export function useOpenEditor(): (params: RootStackParamList['BillEditor']) => void {
-  const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   return useCallback(
-    params =>
-      navigation.dispatch(state => {
-        const keptRoutes = state.routes.filter(({ name }) => !CAPTURE_ROUTE_NAMES.includes(name));
-        return CommonActions.reset({
-          ...state,
-          index: keptRoutes.length,
-          routes: [...keptRoutes, { key: `BillEditor-${createId()}`, name: 'BillEditor', params }],
-        });
-      }),
-    [navigation],
+    params => {
+      const state = container?.getRootState();
+      if (!container || !state) {
+        return;
+      }
+      const routes = [
+        ...state.routes.filter(({ name }) => !CAPTURE_ROUTE_NAMES.includes(name)),
+        { key: `BillEditor-${createId()}`, name: 'BillEditor', params },
+      ];
+      container.dispatch({
+        ...CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
+        target: state.key,
+      });
+    },
+    [container],
   );
 }
