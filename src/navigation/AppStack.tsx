@@ -13,7 +13,6 @@ import { InviteScreen } from '../screens/trips/InviteScreen';
 import { JoinScreen } from '../screens/trips/JoinScreen';
 import { NewTripScreen } from '../screens/trips/NewTripScreen';
 import type { RootStackParamList } from '../types/navigation';
-import { renderWithFocusedStore } from './FocusedStoreProvider';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -42,12 +41,8 @@ export function AppStack() {
       <Stack.Screen name="NotPicked" component={NotPickedScreen} />
 
       {/* Settling up */}
-      <Stack.Screen name="Balance" component={BalanceScreen} layout={renderWithFocusedStore} />
-      <Stack.Screen
-        name="TripSummary"
-        component={TripSummaryScreen}
-        layout={renderWithFocusedStore}
-      />
+      <Stack.Screen name="Balance" component={BalanceScreen} />
+      <Stack.Screen name="TripSummary" component={TripSummaryScreen} />
 
       {/* Scans and purchases */}
       <Stack.Screen name="AddBill" component={AddBillScreen} />

@@ -40,7 +40,7 @@ export function BalanceBars({ ledger }: { ledger: TripLedger }) {
           ? member.name
           : t('formerMember', { name: member.name });
         const amount = formatMoney(Math.abs(balance), homeCurrency);
-        const bar = <DivergingBar ratio={balance / maxMagnitude} />;
+        const ratio = balance / maxMagnitude;
         return (
           <View
             key={member.id}
@@ -53,7 +53,11 @@ export function BalanceBars({ ledger }: { ledger: TripLedger }) {
               <AppText numberOfLines={2} style={styles.name}>
                 {subject === 'you' ? t('common:you') : name}
               </AppText>
-              {isBarInline && <View style={styles.inlineBar}>{bar}</View>}
+              {isBarInline && (
+                <View style={styles.inlineBar}>
+                  <DivergingBar variant="inline" ratio={ratio} />
+                </View>
+              )}
               <AppText
                 variant="bodyStrong"
                 color={balance === 0 ? 'textSecondary' : 'text'}
@@ -64,7 +68,7 @@ export function BalanceBars({ ledger }: { ledger: TripLedger }) {
                 {amountText}
               </AppText>
             </Row>
-            {!isBarInline && bar}
+            {!isBarInline && <DivergingBar variant="track" ratio={ratio} />}
           </View>
         );
       })}

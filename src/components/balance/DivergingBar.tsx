@@ -7,8 +7,15 @@ import { createThemedStyles } from '../../hooks/useTheme';
 /** Keeps the smallest non-zero balance visible. */
 const MIN_MAGNITUDE = 0.05;
 
-/** A decorative bar from the centre: to the right for a `ratio` up to 1, to the left down to −1. */
-export function DivergingBar({ ratio }: { ratio: number }) {
+interface DivergingBarProps {
+  /** From −1, which fills the left half, to 1, which fills the right half. */
+  ratio: number;
+  /** `inline` stands between two texts. `track` is a thin, full-width bar beneath them. */
+  variant: 'inline' | 'track';
+}
+
+/** Decorative: the amount beside it carries the meaning. */
+export function DivergingBar({ ratio, variant }: DivergingBarProps) {
   const styles = useStyles();
   const percent = Math.sign(ratio) * Math.max(Math.abs(ratio), MIN_MAGNITUDE) * 50;
   const animatedPercent = useSharedValue(percent);
@@ -24,16 +31,22 @@ export function DivergingBar({ ratio }: { ratio: number }) {
   );
 
   return (
-    <View style={styles.track}>
+    <View style={styles[variant]}>
       <View style={styles.axis} />
       <Animated.View style={[styles.bar, ratio < 0 && styles.negativeBar, extentStyle]} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: { height: 22, alignItems: 'center', justifyContent: 'center' },
-  axis: { width: 1, height: '100%', backgroundColor: colors.border },
-  bar: { position: 'absolute', height: 12, borderRadius: 4, backgroundColor: colors.positiveBar },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  inline: { height: 12 },
+  track: { height: 6, marginTop: spacing.xs, borderRadius: 4, backgroundColor: colors.muted },
+  axis: { width: 1, height: '100%', alignSelf: 'center', backgroundColor: colors.fieldBorder },
+  bar: {
+    position: 'absolute',
+    height: '100%',
+    borderRadius: 4,
+    backgroundColor: colors.positiveBar,
+  },
   negativeBar: { backgroundColor: colors.negativeBar },
 }));

@@ -2,10 +2,13 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { usesBankRates } from '../../hooks/balance/ledgerQueries';
 import { useAreRatesStale } from '../../hooks/useRates';
 import type { TripLedger } from '../../types/tripLedger';
 import { Banner } from '../common/Banner';
+import { IconText } from '../common/IconText';
 import { MissingRateSheet } from './MissingRateSheet';
 
 /** Reports the bills that are left out for want of a rate, and rates that are out of date. */
@@ -16,11 +19,11 @@ export function RateNotices({ ledger }: { ledger: TripLedger }) {
     <>
       {ledger.balances.billsMissingRate.length > 0 && <MissingRateNotice ledger={ledger} />}
       {areRatesStale && usesBankRates(ledger) && (
-        <Banner
-          tone="attention"
+        <IconText
           icon={ClockAlert}
-          title={t('staleRates.title')}
-          message={t('staleRates.message')}
+          text={t('staleRates')}
+          color="attention"
+          style={styles.staleNote}
         />
       )}
     </>
@@ -48,3 +51,7 @@ function MissingRateNotice({ ledger }: { ledger: TripLedger }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  staleNote: { paddingHorizontal: spacing.xs },
+});

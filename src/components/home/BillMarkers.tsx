@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { getBillTotals } from '../../../domain/bills/billTotals';
 import type { BillData } from '../../../domain/documents/tripData';
 import { spacing } from '../../constants/layout';
-import { useSyncStatus } from '../../hooks/useOutbox';
+import { useBillSyncStatus } from '../../hooks/home/useBillSyncStatus';
 import { Badge } from '../common/Badge';
 import { Row } from '../common/Row';
 import { SyncMarker } from '../sync/SyncMarker';
@@ -19,7 +19,7 @@ interface BillMarkersProps {
 export function BillMarkers({ billData, isRateMissing }: BillMarkersProps) {
   const { t } = useTranslation('home');
   const { bill } = billData;
-  const syncStatus = useSyncStatus(command => 'billId' in command && command.billId === bill.id);
+  const syncStatus = useBillSyncStatus(bill.id);
   const { hasMismatch } = getBillTotals(billData);
   const isClosed = bill.status === 'closed';
   if (!hasMismatch && !isRateMissing && !isClosed && syncStatus === 'synced') {

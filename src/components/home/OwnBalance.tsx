@@ -56,5 +56,5 @@ export function OwnBalance({ ledger }: { ledger: TripLedger }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end', rowGap: 0 },
   heading: { flexShrink: 1 },
-  notPicked: { flexShrink: 1, paddingVertical: spacing.xs },
+  notPicked: { flexShrink: 1, paddingBottom: spacing.sm },
 });

@@ -5,13 +5,14 @@ import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { TripLedger } from '../../types/tripLedger';
 import { Button } from '../common/Button';
 import { HeroHeader } from '../common/HeroHeader';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
+import { ScanAllowanceNote } from '../scan/ScanAllowanceNote';
 import { OwnBalance } from './OwnBalance';
 
 const MIN_SEARCHABLE_BILL_COUNT = 6;
@@ -56,7 +57,10 @@ export function TripHeader({ ledger, onSearch }: TripHeaderProps) {
       }
     >
       <OwnBalance ledger={ledger} />
-      <Row wrap style={styles.actions}>
+      <View style={styles.allowance}>
+        <ScanAllowanceNote tripId={tripId} />
+      </View>
+      <Row wrap>
         {ACTIONS.map(({ route, labelKey, icon, variant }) => (
           <Button
             key={route}
@@ -74,6 +78,7 @@ export function TripHeader({ ledger, onSearch }: TripHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: spacing.xs },
+  // The note's touch target is taller than its text.
+  allowance: { marginTop: -spacing.cardGap },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -8,6 +8,8 @@ import type { TripLedger } from '../../types/tripLedger';
 import { RateNotices } from '../balance/RateNotices';
 import { CountBadge } from '../common/Badge';
 import { Banner } from '../common/Banner';
+import { UnsavedBillList } from '../editor/UnsavedBillList';
+import { ScanDraftList } from '../scan/ScanDraftList';
 import { SyncBanner } from '../sync/SyncBanner';
 
 /** Everything above a trip's bills. Each part renders nothing when it does not apply. */
@@ -38,6 +40,8 @@ export function TripNotices({ ledger }: { ledger: TripLedger }) {
         />
       )}
       <RateNotices ledger={ledger} />
+      <UnsavedBillList tripId={tripId} />
+      <ScanDraftList tripId={tripId} />
       {/* An empty last child adds a gap above the bills only when a notice precedes it. */}
       <View />
     </View>

@@ -1,8 +1,8 @@
 import { selectTripLedger } from '../../store/selectors/ledgerSelectors';
 import type { TripLedger } from '../../types/tripLedger';
-import { useAppSelector } from '../useAppStore';
+import { useFocusedSelector } from '../useFocusedSelector';
 
 /** Returns undefined until the trip's first sync, and after the user has left the trip. */
 export function useTripLedger(tripId: string): TripLedger | undefined {
-  return useAppSelector(state => selectTripLedger(state, tripId));
+  return useFocusedSelector(state => selectTripLedger(state, tripId));
 }
