@@ -44,7 +44,7 @@ export function ActingMemberNotice({ actingMemberId, onSelectMember }: ActingMem
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flex: 1, marginVertical: spacing.xs },
   button: { justifyContent: 'center' },
   buttonLabel: { textDecorationLine: 'underline' },
 });

@@ -12,6 +12,7 @@ import { MemberPickerSheet } from '../common/MemberPickerSheet';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 import { AddByNameSheet } from '../members/AddByNameSheet';
+import { MAX_PINNED_FONT_SCALE } from './pinnedText';
 
 export interface ActingMemberProps {
   actingMemberId: string;
@@ -39,7 +40,16 @@ export function ActingMemberPicker({ actingMemberId, onSelectMember }: ActingMem
   }
 
   return (
-    <>
+    <Row gap={0} style={styles.picker}>
+      <Touchable onPress={() => setIsListOpen(true)} style={styles.label}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
+          {t('claimFor.label')}
+        </AppText>
+      </Touchable>
       <ScrollView
         ref={scrollView}
         horizontal
@@ -47,11 +57,6 @@ export function ActingMemberPicker({ actingMemberId, onSelectMember }: ActingMem
         scrollsToTop={false}
         contentContainerStyle={styles.content}
       >
-        <Touchable onPress={() => setIsListOpen(true)} style={styles.label}>
-          <AppText variant="secondary" color="textSecondary">
-            {t('claimFor.label')}
-          </AppText>
-        </Touchable>
         <Row role="radiogroup" aria-label={t('claimFor.label')} gap={6}>
           {activeMembers.map(member => (
             <View
@@ -88,16 +93,12 @@ export function ActingMemberPicker({ actingMemberId, onSelectMember }: ActingMem
         visible={isAddSheetOpen}
         onClose={() => setIsAddSheetOpen(false)}
       />
-    </>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  label: { justifyContent: 'center' },
+  picker: { paddingBottom: spacing.sm },
+  label: { maxWidth: '40%', justifyContent: 'center', paddingLeft: spacing.lg, paddingRight: 6 },
+  content: { alignItems: 'center', gap: spacing.xs, paddingRight: spacing.sm },
 });

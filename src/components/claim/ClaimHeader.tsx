@@ -16,7 +16,11 @@ export function ClaimHeader(actingMemberProps: ActingMemberProps) {
     onPress: () => navigation.navigate('BillBreakdown', billKey),
   };
   return (
-    <Header title={title} trailing={<BillMenu screenActions={[breakdownAction]} />}>
+    <Header
+      title={title}
+      subtitle={bill.status === 'closed' ? t('close.closed') : undefined}
+      trailing={<BillMenu screenActions={[breakdownAction]} />}
+    >
       {bill.status === 'open' && <ActingMemberPicker {...actingMemberProps} />}
     </Header>
   );

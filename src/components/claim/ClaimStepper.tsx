@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { planMinus, planPlus } from '../../../domain/claims/planClaims';
 import { getMemberUnits, type LineClaims } from '../../../domain/claims/replayClaims';
 import { getMemberColor } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
 import { STEPPER_COUNT_WIDTH } from '../../hooks/claim/lineLayout';
 import { useBillScope } from '../../hooks/claim/useBillScope';
 import { useSubmitClaimPlan } from '../../hooks/claim/useSubmitClaimPlan';
@@ -41,6 +42,7 @@ export function ClaimStepper({ lineClaims, lineName, actingMemberId }: ClaimStep
         onPress={() => submitPlan(current => planMinus(current, actingMemberId))}
       />
       <AppText
+        accessible
         aria-label={t(`line.units${keySuffix}`, { units, name })}
         variant="heading"
         align="center"
@@ -61,5 +63,5 @@ export function ClaimStepper({ lineClaims, lineName, actingMemberId }: ClaimStep
 }
 
 const styles = StyleSheet.create({
-  count: { minWidth: STEPPER_COUNT_WIDTH, paddingHorizontal: 2 },
+  count: { minWidth: STEPPER_COUNT_WIDTH, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
 import { planShareLine } from '../../../domain/claims/planClaims';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/layout';
@@ -8,10 +8,10 @@ import { getLineLayout } from '../../hooks/claim/lineLayout';
 import { useBillFormat } from '../../hooks/claim/useBillFormat';
 import { useBillScope } from '../../hooks/claim/useBillScope';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Row } from '../common/Row';
 import { ClaimerAvatars } from './ClaimerAvatars';
 import { ClaimStepper } from './ClaimStepper';
+import { LineActionButton } from './LineActionButton';
 import { LineStatus } from './LineStatus';
 import { ShareSlotButton } from './ShareSlotButton';
 import { SplitButton } from './SplitButton';
@@ -33,8 +33,11 @@ export function LineControls({
   const { t } = useTranslation('claim');
   const { bill, activeMemberIds, ownMemberId } = useBillScope();
   const { formatAmount } = useBillFormat();
+  const windowDimensions = useWindowDimensions();
+
   const { line, lineClaims, costs } = lineBreakdown;
-  const layout = getLineLayout(line.qty, useWindowDimensions());
+  const amountText = formatAmount(line.amount);
+  const layout = getLineLayout({ qty: line.qty, amountText }, windowDimensions);
 
   const isOpen = bill.status === 'open';
   const hasButtonRow = isOpen && layout.splitButton === 'ownRow';
@@ -52,12 +55,7 @@ export function LineControls({
           <LineStatus lineBreakdown={lineBreakdown} />
         </Row>
         {isOpen && layout.splitButton === 'inline' && (
-          <SplitButton
-            lineClaims={lineClaims}
-            actingMemberId={actingMemberId}
-            hideWhenDisabled
-            style={styles.inlineButton}
-          />
+          <SplitButton lineClaims={lineClaims} actingMemberId={actingMemberId} hideWhenDisabled />
         )}
         {isOpen && (
           <ClaimStepper
@@ -73,18 +71,16 @@ export function LineControls({
         )}
       </Row>
       {hasButtonRow && (
-        <Row wrap gap={0} style={styles.buttonRow}>
+        <View style={styles.buttonRow}>
           <SplitButton lineClaims={lineClaims} actingMemberId={actingMemberId} />
-          <Button
+          <LineActionButton
             label={t('share.open')}
             aria-label={shareLabel}
             icon={Users}
-            variant="text"
-            size="small"
             disabled={!planShareLine(lineClaims, activeMemberIds)}
             onPress={onShare}
           />
-        </Row>
+        </View>
       )}
     </>
   );
@@ -92,7 +88,6 @@ export function LineControls({
 
 const styles = StyleSheet.create({
   claimers: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
-  inlineButton: { maxWidth: 92 },
   fullWidth: { width: '100%' },
-  buttonRow: { columnGap: spacing.md, marginLeft: -spacing.xs, marginBottom: -6 },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, marginBottom: -6 },
 });

@@ -1,5 +1,4 @@
 import Hand from 'lucide-react-native/icons/hand';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
 import { planShareLine } from '../../../domain/claims/planClaims';
@@ -57,7 +56,6 @@ export function LineDetailsSheet({ lineId, onChoosePeople, ...sheetProps }: Line
           <>
             <Button
               label={t(isPartlyClaimed ? 'share.restEveryone' : 'share.everyone')}
-              icon={Users}
               variant="accent"
               onPress={shareAmongEveryone}
             />

@@ -6,24 +6,25 @@ import { spacing } from '../../constants/layout';
 import { useBillActions } from '../../hooks/claim/useBillActions';
 import { useBillScope } from '../../hooks/claim/useBillScope';
 import { useFormat } from '../../hooks/useFormat';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { useTranslationLanguage } from '../../hooks/useSession';
 import { Banner } from '../common/Banner';
 import { SectionTitle } from '../common/SectionTitle';
-import { SyncBanner } from '../sync/SyncBanner';
 import { BillNotices } from './BillNotices';
 
 export function LineListHeader() {
   const { t } = useTranslation(['claim', 'common']);
-  const { bill, billKey, canManage } = useBillScope();
+  const { bill, canManage } = useBillScope();
   const { reopenBill } = useBillActions();
   const { getLanguageName } = useFormat();
   const userLanguage = useTranslationLanguage();
+  const isClosed = bill.status === 'closed';
+  useIosAnnouncement(isClosed ? t('notices.closedTitle') : undefined);
 
   return (
     <View style={styles.header}>
-      <SyncBanner {...billKey} />
       <BillNotices />
-      {bill.status === 'closed' && (
+      {isClosed && (
         <Banner
           tone="info"
           icon={Lock}

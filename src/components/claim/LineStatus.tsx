@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
 import { useBillFormat } from '../../hooks/claim/useBillFormat';
 import { useBillScope } from '../../hooks/claim/useBillScope';
@@ -16,7 +16,7 @@ export function LineStatus({ lineBreakdown }: { lineBreakdown: LineBreakdown }) 
 
   function describeFreeUnits(): string {
     if (line.qty > 1) {
-      return t('line.left', { count: lineClaims.freeUnits });
+      return t(isOpen ? 'line.left' : 'line.nobodyPickedCount', { count: lineClaims.freeUnits });
     }
     return t(isOpen ? 'line.notPicked' : 'line.nobodyPicked');
   }
@@ -32,16 +32,16 @@ export function LineStatus({ lineBreakdown }: { lineBreakdown: LineBreakdown }) 
     return cost.memberId === ownMemberId ? t('common:you') : getMember(cost.memberId).name;
   }
 
-  return lineClaims.freeUnits > 0 ? (
-    <Badge
-      label={describeFreeUnits()}
-      tone={isOpen ? 'attention' : 'neutral'}
-      style={styles.status}
-    />
-  ) : (
-    <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.status}>
-      {describeClaimers()}
-    </AppText>
+  return (
+    <View accessible style={styles.status}>
+      {lineClaims.freeUnits > 0 ? (
+        <Badge label={describeFreeUnits()} tone={isOpen ? 'attention' : 'neutral'} />
+      ) : (
+        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+          {describeClaimers()}
+        </AppText>
+      )}
+    </View>
   );
 }
 

@@ -28,8 +28,10 @@ export function MemberCostCard({ cost, isInitiallyExpanded }: MemberCostCardProp
   const { bill, billKey, ownMemberId, getMember } = useBillScope();
   const { formatAmount, formatHomeEstimate } = useBillFormat();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const getMemberLabel = useMemberLabel(ownMemberId);
+
   const member = getMember(cost.memberId);
-  const memberLabel = useMemberLabel(ownMemberId)(member);
+  const memberLabel = getMemberLabel(member);
   const homeEstimate = formatHomeEstimate(cost.total);
   const isPayer = member.id === bill.payerMemberId;
   const lineCount = cost.lineCosts.length;
@@ -83,6 +85,6 @@ const styles = StyleSheet.create({
     gap: spacing.cardGap,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'center' },
   details: { gap: spacing.xs, paddingBottom: spacing.sm },
 });

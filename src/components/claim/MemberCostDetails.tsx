@@ -7,7 +7,7 @@ import { spacing } from '../../constants/layout';
 import { useBillFormat } from '../../hooks/claim/useBillFormat';
 import { useBillScope } from '../../hooks/claim/useBillScope';
 import { useLineName } from '../../hooks/claim/useLineName';
-import { useBillData } from '../../hooks/useTripData';
+import { useScopedBillData } from '../../hooks/claim/useBreakdown';
 import type { BillKey } from '../../types/claim';
 import { Divider } from '../common/Divider';
 import { BillScopeProvider } from './BillScopeProvider';
@@ -25,10 +25,10 @@ export function MemberCostDetails({ tripId, billId, memberId }: BillKey & { memb
 
 function MemberCostRows({ memberId }: { memberId: string }) {
   const { t } = useTranslation('claim');
-  const { bill, billKey } = useBillScope();
+  const { bill } = useBillScope();
   const { formatAmount, formatMoney, formatUnits } = useBillFormat();
   const getLineName = useLineName();
-  const billData = useBillData(billKey.tripId, billKey.billId);
+  const billData = useScopedBillData();
   const cost = billData && getBillBreakdown(billData).costsByMemberId.get(memberId);
   if (!cost) {
     return <CostRow label={t('cost.none')} />;

@@ -2,21 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { getBillBreakdown } from '../../../domain/bills/billBreakdown';
 import type { MemberCost } from '../../../domain/bills/memberCosts';
 import { useBillScope } from '../../hooks/claim/useBillScope';
-import { useBillData } from '../../hooks/useTripData';
+import { useScopedBillData } from '../../hooks/claim/useBreakdown';
 import { EmptyState } from '../common/EmptyState';
 import { SectionTitle } from '../common/SectionTitle';
 import { MemberCostCard } from './MemberCostCard';
 import { RemainderCard } from './RemainderCard';
 
-/** Every member's total and the remainder. `firstMemberId` comes first, expanded. */
-export function MemberCostList({ firstMemberId }: { firstMemberId: string }) {
+/** Every member's total and the remainder. `selectedMemberId`, or else the user, comes first. */
+export function MemberCostList({ selectedMemberId }: { selectedMemberId?: string }) {
   const { t } = useTranslation('claim');
-  const { bill, billKey, getMember } = useBillScope();
-  const billData = useBillData(billKey.tripId, billKey.billId);
+  const { bill, ownMemberId, getMember } = useBillScope();
+  const billData = useScopedBillData();
   if (!billData) {
     return null;
   }
 
+  const firstMemberId = selectedMemberId ?? ownMemberId;
   const getSortKey = ({ memberId }: MemberCost) =>
     memberId === firstMemberId ? -1 : getMember(memberId).colorIndex;
   const breakdown = getBillBreakdown(billData);
@@ -39,7 +40,7 @@ export function MemberCostList({ firstMemberId }: { firstMemberId: string }) {
         <MemberCostCard
           key={cost.memberId}
           cost={cost}
-          isInitiallyExpanded={cost.memberId === firstMemberId}
+          isInitiallyExpanded={cost.memberId === selectedMemberId}
         />
       ))}
       <RemainderCard breakdown={breakdown} />

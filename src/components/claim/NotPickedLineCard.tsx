@@ -22,8 +22,9 @@ interface NotPickedLineCardProps {
 export function NotPickedLineCard({ lineBreakdown, currency, onPress }: NotPickedLineCardProps) {
   const { t } = useTranslation('claim');
   const { formatAmount, formatMoney } = useFormat();
+  const getLineName = useLineName();
   const { line, lineClaims, unclaimedAmount } = lineBreakdown;
-  const lineName = useLineName()(line);
+  const lineName = getLineName(line);
   const count = lineClaims.freeUnits;
   const amount = formatMoney(unclaimedAmount, currency);
 

@@ -1,26 +1,19 @@
 import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { planSplitAnother, planSplitOne } from '../../../domain/claims/planClaims';
 import type { LineClaims } from '../../../domain/claims/replayClaims';
 import { useSubmitClaimPlan } from '../../hooks/claim/useSubmitClaimPlan';
-import { Button } from '../common/Button';
+import { LineActionButton } from './LineActionButton';
 
 interface SplitButtonProps {
   lineClaims: LineClaims;
   actingMemberId: string;
   /** Renders nothing, instead of a disabled button, when no unit can be split. */
   hideWhenDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** "Split one", or "Split another" for a member who is already in a split. */
-export function SplitButton({
-  lineClaims,
-  actingMemberId,
-  hideWhenDisabled,
-  style,
-}: SplitButtonProps) {
+export function SplitButton({ lineClaims, actingMemberId, hideWhenDisabled }: SplitButtonProps) {
   const { t } = useTranslation('claim');
   const submitPlan = useSubmitClaimPlan(lineClaims.lineId);
   const canSplitOne = planSplitOne(lineClaims, actingMemberId) !== null;
@@ -32,14 +25,11 @@ export function SplitButton({
 
   const planSplit = isAnother ? planSplitAnother : planSplitOne;
   return (
-    <Button
+    <LineActionButton
       label={t(isAnother ? 'split.splitAnother' : 'split.splitOne')}
       icon={Split}
-      variant="text"
-      size="small"
       disabled={isDisabled}
       onPress={() => submitPlan(current => planSplit(current, actingMemberId))}
-      style={style}
     />
   );
 }

@@ -39,7 +39,7 @@ export function SplitRow({ line, group, actingMemberId }: SplitRowProps) {
         maxCount={4}
         backgroundColor="accentSubtle"
       />
-      <AppText variant="secondary" color="textSecondary" style={styles.description}>
+      <AppText accessible variant="secondary" color="textSecondary" style={styles.description}>
         {isOpen && group.memberIds.length === 1
           ? t('split.waiting', { amount })
           : t('split.shared', { count: group.units, amount })}

@@ -3,7 +3,8 @@ import { MIN_TOUCH_SIZE, spacing } from '../../constants/layout';
 export const STEPPER_COUNT_WIDTH = 38;
 
 const STEPPER_WIDTH = 2 * MIN_TOUCH_SIZE + STEPPER_COUNT_WIDTH;
-const STATUS_WIDTH = 64;
+const MIN_STATUS_WIDTH = 64;
+const DIGIT_WIDTH = 8;
 const AVATAR_STEP = 22;
 const AVATAR_OVERLAP = 8;
 const UNIT_COUNT_WIDTH = 26;
@@ -22,12 +23,14 @@ export interface LineLayout {
 
 /** Takes no claims into account, so that no claim moves a card's controls. */
 export function getLineLayout(
-  qty: number,
+  { qty, amountText }: { qty: number; amountText: string },
   { width, fontScale }: { width: number; fontScale: number },
 ): LineLayout {
   const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const contentWidth = width - 4 * spacing.gutter;
-  const avatarAreaWidth = contentWidth - STATUS_WIDTH * fontScale - (isStacked ? 0 : STEPPER_WIDTH);
+  // The status can show a part of the amount, which must not break across lines.
+  const statusWidth = Math.max(MIN_STATUS_WIDTH, amountText.length * DIGIT_WIDTH) * fontScale;
+  const avatarAreaWidth = contentWidth - statusWidth - (isStacked ? 0 : STEPPER_WIDTH);
   if (qty === 1) {
     return { splitButton: 'none', isStacked, avatarAreaWidth };
   }

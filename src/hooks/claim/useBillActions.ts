@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Command } from '../../../domain/protocol/commands';
 import { useConfirm } from '../useConfirm';
 import { useSubmitCommand } from '../useOutbox';
 import { useToast } from '../useToast';
@@ -17,21 +16,17 @@ export function useBillActions() {
   const confirm = useConfirm();
   const { showToast, showError } = useToast();
 
-  function submitAndReport(command: Command, successMessage: string): void {
-    submitCommand(command).then(() => showToast({ message: successMessage }), showError);
-  }
-
   function editBill(): void {
     navigation.navigate(bill.kind === 'amount' ? 'AmountBill' : 'BillEditor', billKey);
   }
 
   /** An empty `unclaimedSharedBy` leaves the unclaimed units with the payer. */
   function closeBill(unclaimedSharedBy: string[]): void {
-    submitAndReport({ type: 'closeBill', ...billKey, unclaimedSharedBy }, t('close.closed'));
+    submitCommand({ type: 'closeBill', ...billKey, unclaimedSharedBy }).catch(showError);
   }
 
   function reopenBill(): void {
-    submitAndReport({ type: 'reopenBill', ...billKey }, t('close.reopened'));
+    submitCommand({ type: 'reopenBill', ...billKey }).catch(showError);
   }
 
   async function deleteBill(): Promise<void> {
@@ -43,7 +38,9 @@ export function useBillActions() {
     });
     if (isConfirmed) {
       openTripHome(billKey.tripId);
-      submitAndReport({ type: 'deleteBill', ...billKey }, t('delete.deleted'));
+      submitCommand({ type: 'deleteBill', ...billKey })
+        .then(() => showToast({ message: t('delete.deleted') }))
+        .catch(showError);
     }
   }
 

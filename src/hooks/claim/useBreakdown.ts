@@ -1,11 +1,19 @@
 import type { BillBreakdown } from '../../../domain/bills/billBreakdown';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
+import { listLostClaims } from '../../../domain/claims/lostUnits';
 import type { Line } from '../../../domain/documents/bill';
+import type { BillData } from '../../../domain/documents/tripData';
 import { selectBillBreakdown, selectLineBreakdown } from '../../store/claims/claimSelectors';
 import { selectBillData } from '../../store/selectors/tripSelectors';
 import { useAppSelector } from '../useAppStore';
-import { listLostClaims } from '../../../domain/claims/lostUnits';
+import { useFocusedSelector } from '../useFocusedSelector';
 import { useBillScope } from './useBillScope';
+
+/** Changes with every claim on the bill, except while another screen covers the caller's. */
+export function useScopedBillData(): BillData | undefined {
+  const { tripId, billId } = useBillScope().billKey;
+  return useFocusedSelector(state => selectBillData(state, tripId, billId));
+}
 
 /** Changes with every claim on the bill. */
 export function useBillBreakdown(): BillBreakdown | undefined {
@@ -36,10 +44,11 @@ export function useMismatchAmount(): number {
 
 /** Returns the first line on which a claim by or for the user arrived after the last unit went. */
 export function useLineWithLostClaim(): LineBreakdown | undefined {
-  const { billKey, ownMemberId } = useBillScope();
-  return useAppSelector(state =>
+  const { bill, billKey, ownMemberId } = useBillScope();
+  const lineBreakdown = useAppSelector(state =>
     selectBillBreakdown(state, billKey)?.lines.find(
       ({ lineClaims }) => listLostClaims(lineClaims, ownMemberId).length > 0,
     ),
   );
+  return bill.status === 'open' ? lineBreakdown : undefined;
 }

@@ -30,7 +30,7 @@ export function BillBreakdownScreen(screenProps: RootScreenProps<'BillBreakdown'
 
 function BillBreakdownLayout({ route, navigation }: RootScreenProps<'BillBreakdown'>) {
   const { t } = useTranslation('claim');
-  const { bill, billKey, ownMemberId, canManage } = useBillScope();
+  const { bill, billKey, canManage } = useBillScope();
   const { editBill } = useBillActions();
 
   const footer =
@@ -49,7 +49,7 @@ function BillBreakdownLayout({ route, navigation }: RootScreenProps<'BillBreakdo
     <Screen header={<BreakdownHeader />} footer={footer}>
       <SyncBanner {...billKey} />
       <BillNotices />
-      <MemberCostList firstMemberId={route.params.memberId ?? ownMemberId} />
+      <MemberCostList selectedMemberId={route.params.memberId} />
     </Screen>
   );
 }

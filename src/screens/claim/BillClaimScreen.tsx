@@ -3,11 +3,10 @@ import { BillScopeProvider } from '../../components/claim/BillScopeProvider';
 import { ClaimFooter } from '../../components/claim/ClaimFooter';
 import { ClaimHeader } from '../../components/claim/ClaimHeader';
 import { LineList } from '../../components/claim/LineList';
-import { LostUnitNotice } from '../../components/claim/LostUnitNotice';
+import { PinnedNotices } from '../../components/claim/PinnedNotices';
 import { UnavailableScreen } from '../../components/claim/UnavailableScreen';
 import { Screen } from '../../components/common/Screen';
 import { useActingMember } from '../../hooks/claim/useActingMember';
-import { useBillScope } from '../../hooks/claim/useBillScope';
 import { useClaimAnnouncements } from '../../hooks/claim/useClaimAnnouncements';
 import { useLiveTrip } from '../../hooks/useTripData';
 import type { RootScreenProps } from '../../types/navigation';
@@ -27,7 +26,6 @@ export function BillClaimScreen({ route }: RootScreenProps<'BillClaim'>) {
 }
 
 function BillClaimLayout({ highlightedLineId }: { highlightedLineId?: string }) {
-  const { bill } = useBillScope();
   const { actingMemberId, setActingMemberId } = useActingMember();
   useClaimAnnouncements();
   return (
@@ -37,7 +35,7 @@ function BillClaimLayout({ highlightedLineId }: { highlightedLineId?: string }) 
       footer={<ClaimFooter actingMemberId={actingMemberId} />}
     >
       <LineList actingMemberId={actingMemberId} highlightedLineId={highlightedLineId} />
-      {bill.status === 'open' && <LostUnitNotice />}
+      <PinnedNotices />
       <ActingMemberNotice actingMemberId={actingMemberId} onSelectMember={setActingMemberId} />
     </Screen>
   );

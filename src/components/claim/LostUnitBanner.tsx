@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
 import type { LineClaims } from '../../../domain/claims/replayClaims';
-import { spacing } from '../../constants/layout';
 import {
   listLostClaims,
   planDismissLostClaims,
@@ -10,33 +8,21 @@ import {
 } from '../../../domain/claims/lostUnits';
 import { useBillFormat } from '../../hooks/claim/useBillFormat';
 import { useBillScope } from '../../hooks/claim/useBillScope';
-import { useLineWithLostClaim } from '../../hooks/claim/useBreakdown';
 import { useLineName } from '../../hooks/claim/useLineName';
 import { useSubmitClaimPlan } from '../../hooks/claim/useSubmitClaimPlan';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { Banner } from '../common/Banner';
-import { ScaleIn } from '../common/ScaleIn';
 
-/** Pinned beneath the list, because an offline claim can lose when its line is out of view. */
-export function LostUnitNotice() {
-  const lineBreakdown = useLineWithLostClaim();
-  if (!lineBreakdown) {
-    return null;
-  }
-  return (
-    <ScaleIn key={lineBreakdown.line.id} initialScale={0.95} style={styles.notice}>
-      <LostUnitBanner lineBreakdown={lineBreakdown} />
-    </ScaleIn>
-  );
-}
-
-function LostUnitBanner({ lineBreakdown: { line, lineClaims } }: { lineBreakdown: LineBreakdown }) {
+/** Says who got the last unit of a line, and offers to share it. */
+export function LostUnitBanner({ lineBreakdown }: { lineBreakdown: LineBreakdown }) {
   const { t } = useTranslation(['claim', 'common']);
   const { ownMemberId, activeMemberIds } = useBillScope();
   const { formatMemberNames } = useBillFormat();
-  const item = useLineName()(line);
+  const getLineName = useLineName();
+  const { line, lineClaims } = lineBreakdown;
   const submitPlan = useSubmitClaimPlan(line.id);
 
+  const item = getLineName(line);
   const lostClaims = listLostClaims(lineClaims, ownMemberId);
   const winnerIds = [...new Set(lostClaims.flatMap(lost => lost.winnerMemberIds))];
   const loserIds = [...new Set(lostClaims.map(lost => lost.claim.memberId))];
@@ -68,7 +54,3 @@ function LostUnitBanner({ lineBreakdown: { line, lineClaims } }: { lineBreakdown
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.cardGap },
-});

@@ -1,0 +1,24 @@
+import { getLineLayout, getMaxAvatarCount } from './lineLayout';
+
+test.each([
+  [1, 390, 1, 'none'],
+  [3, 390, 1, 'inline'],
+  [6, 390, 1, 'ownRow'],
+  [3, 320, 1, 'ownRow'],
+  [3, 390, 2, 'ownRow'],
+])(
+  'qty %i at width %i, font scale %i: the split button is %s',
+  (qty, width, fontScale, expected) => {
+    expect(getLineLayout({ qty, amountText: '9.00' }, { width, fontScale }).splitButton).toBe(
+      expected,
+    );
+  },
+);
+
+test.each([
+  [[1, 1, 1, 1, 1, 1], 144, 6],
+  [[2, 3, 1, 1, 1, 1], 144, 3],
+  [[2, 3, 1, 1, 1, 1], 10, 2],
+])('unit counts %j in %i points show %i circles', (unitCounts, areaWidth, expectedCount) => {
+  expect(getMaxAvatarCount(unitCounts, areaWidth)).toBe(expectedCount);
+});
