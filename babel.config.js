@@ -1,4 +1,7 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel assumes runtime 7.0 and inlines newer helpers into every module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: ['react-native-worklets/plugin'],
 };
