@@ -25,7 +25,9 @@ beforeAll(() => {
 });
 
 test('a test login requests its sign-in link from the Auth emulator', async () => {
-  fetchMock.mockRejectedValue(new TypeError('Network request failed'));
+  fetchMock.mockResolvedValue(
+    Response.json({ error: { message: 'QUOTA_EXCEEDED' } }, { status: 400 }),
+  );
   await menuItems.get('Sign in as Alex')();
   const [url, { body }] = fetchMock.mock.lastCall;
   expect(url).toMatch(/^http:\/\/127\.0\.0\.1:7401\/.*sendOobCode/);
