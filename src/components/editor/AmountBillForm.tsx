@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { AmountBillValues } from '../../forms/amountBillForm';
 import { useAmountBillEditor } from '../../hooks/editor/useAmountBillEditor';

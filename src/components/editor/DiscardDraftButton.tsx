@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { BillLifecycle } from '../../hooks/editor/useBillLifecycle';
 import { IconButton } from '../common/IconButton';
