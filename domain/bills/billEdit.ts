@@ -23,12 +23,16 @@ function toTombstones<Document>(documents: readonly Document[], time: number): D
   return documents.map(document => ({ ...document, deleted: true, updatedAt: time }));
 }
 
+/** Changing the date or the currency of a bill frees its pinned rate dates. */
+export function getRateDatesAfterEdit(bill: Bill, input: Pick<BillInput, 'date' | 'currency'>) {
+  return input.date === bill.date && input.currency === bill.currency ? bill.pinnedRateDates : null;
+}
+
 function getEditedBill(bill: Bill, input: BillInput, time: number): Bill {
-  const keepsPin = input.date === bill.date && input.currency === bill.currency;
   return {
     ...bill,
     ...input,
-    pinnedRateDates: keepsPin ? bill.pinnedRateDates : null,
+    pinnedRateDates: getRateDatesAfterEdit(bill, input),
     revision: bill.revision + 1,
     updatedAt: time,
   };

@@ -31,7 +31,10 @@ describe('an equal split', () => {
 
   test('of a saved bill does not take in a late joiner', () => {
     const billData = buildEqualBillData({ total: 1000 }, ['alex', 'mia']);
-    const { shares } = computeAmountSplit(createAmountBillValues({ billData }, context), MEMBER_IDS);
+    const { shares } = computeAmountSplit(
+      createAmountBillValues({ billData }, context),
+      MEMBER_IDS,
+    );
     expect(listAmounts(shares)).toEqual([500, 500]);
   });
 

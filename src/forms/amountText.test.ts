@@ -23,7 +23,12 @@ describe('rewriteAmountText', () => {
     fc.assert(
       fc.property(fc.nat(200_000), currency, currency, language, (amount, from, to, tag) => {
         const formatter = createAmountFormatter(tag);
-        const text = rewriteAmountText(formatter.formatAmountInput(amount, from), from, to, formatter);
+        const text = rewriteAmountText(
+          formatter.formatAmountInput(amount, from),
+          from,
+          to,
+          formatter,
+        );
         const expected = (amount * 10 ** getDecimalCount(to)) / 10 ** getDecimalCount(from);
         expect(readAmount(text, to)).toBe(Number.isInteger(expected) ? expected : null);
       }),

@@ -91,7 +91,9 @@ describe('toLineTranslations', () => {
   });
 
   test('saves a cleared translation as the printed text', () => {
-    expect(toLineTranslations({ ...line, correctedTranslation: '' }, 'en')).toEqual({ en: 'Stinco' });
+    expect(toLineTranslations({ ...line, correctedTranslation: '' }, 'en')).toEqual({
+      en: 'Stinco',
+    });
   });
 
   test('gives a typed line no translation', () => {

@@ -27,6 +27,15 @@ describe('computeReceiptTotals', () => {
     expect(totals).toMatchObject({ total: 5000, difference: 200, hasMismatch: true });
   });
 
+  test.each([
+    ['no line is typed yet', createLineValues('blank')],
+    ['a price is invalid', buildLineValues({ priceText: '1,500' })],
+  ])('there is no mismatch while %s', (_case, line) => {
+    expect(computeReceiptTotals(buildValues({ totalText: '50', lines: [line] })).hasMismatch).toBe(
+      false,
+    );
+  });
+
   test('a percentage applies after the discounts of lines', () => {
     const lines = [buildLineValues({ priceText: '48', discountText: '8' })];
     expect(computeReceiptTotals(buildValues({ lines, adjustments: [TIP] })).total).toBe(4400);
@@ -67,7 +76,10 @@ describe('changeReceiptBillCurrency', () => {
 
   test('flags an adjustment that no longer fits', () => {
     const values = changeToYen({ adjustments: [{ ...TIP, basis: 'amount', valueText: '0.50' }] });
-    expect(findReceiptBillError(values)).toEqual({ reason: 'invalidAdjustment', adjustmentId: 'tip' });
+    expect(findReceiptBillError(values)).toEqual({
+      reason: 'invalidAdjustment',
+      adjustmentId: 'tip',
+    });
   });
 });
 
@@ -88,7 +100,10 @@ describe('toReceiptBillContent', () => {
     ['EUR', 'EUR', null],
     ['CHF', 'USD', null],
   ])('a %s bill charged in %s has chargedAmount %p', (currency, chargeCurrency, expected) => {
-    const { bill } = toContent({ currency, cardCharge: { amount: 5200, currency: chargeCurrency } });
+    const { bill } = toContent({
+      currency,
+      cardCharge: { amount: 5200, currency: chargeCurrency },
+    });
     expect(bill.chargedAmount).toBe(expected);
   });
 });

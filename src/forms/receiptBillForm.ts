@@ -5,7 +5,12 @@ import { languageSchema } from '../../domain/documents/fields';
 import { MAX_AMOUNT } from '../../domain/limits';
 import { sumBy } from '../../domain/money/arithmetic';
 import { adjustmentValuesSchema, readAdjustmentAmount } from './adjustmentForm';
-import { type AmountFormatter, readAmount, rewriteAmountText } from './amountText';
+import {
+  type AmountFormatter,
+  readAmount,
+  readOptionalAmount,
+  rewriteAmountText,
+} from './amountText';
 import { type BillContentOptions, billDetailsSchema, toBillInputFields } from './billDetailsForm';
 import {
   isBlankLine,
@@ -51,13 +56,24 @@ function readAdjustments({ adjustments, currency }: ReceiptBillValues, subtotal:
   }));
 }
 
+/** An invalid figure counts as 0, and a fix for that difference would charge it twice. */
+function isSumKnown({ lines, adjustments, currency }: ReceiptBillValues): boolean {
+  const isReadable = (text: string) => readOptionalAmount(text, currency) !== null;
+  return (
+    !lines.every(isBlankLine) &&
+    lines.every(line => isReadable(line.priceText) && isReadable(line.discountText)) &&
+    adjustments.every(({ basis, valueText }) => basis === 'percent' || isReadable(valueText))
+  );
+}
+
 export function computeReceiptTotals(values: ReceiptBillValues): ReceiptTotals {
   const lines = values.lines.map(line => readLineAmounts(line, values.currency));
   const subtotal = sumBy(lines, getLineValue);
   const adjustments = readAdjustments(values, subtotal);
   const { sum } = checkLineTotal({ total: 0, adjustments }, lines);
   const total = readAmount(values.totalText, values.currency) ?? sum;
-  return { ...checkLineTotal({ total, adjustments }, lines), subtotal, total };
+  const check = checkLineTotal({ total, adjustments }, lines);
+  return { ...check, hasMismatch: check.hasMismatch && isSumKnown(values), subtotal, total };
 }
 
 /** Returns the first reason why the lines and adjustments cannot be saved. */

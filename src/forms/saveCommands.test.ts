@@ -18,7 +18,10 @@ function buildRequest(overrides = {}) {
 describe('planSave', () => {
   const listCommands = overrides =>
     planSave(buildRequest(overrides), buildFormContext().createId).commands;
-  const scannedBill = buildBillData({ bill: { scanId: 'bill-1', imageKeys: ['key'] }, lines: [{}] });
+  const scannedBill = buildBillData({
+    bill: { scanId: 'bill-1', imageKeys: ['key'] },
+    lines: [{}],
+  });
 
   test('creates a typed bill', () => {
     expect(listCommands({})).toMatchObject([{ type: 'createBill', billId: 'bill-1' }]);
@@ -32,9 +35,9 @@ describe('planSave', () => {
   });
 
   test('edits a stored bill', () => {
-    expect(listCommands({ baseRevision: 1, stored: scannedBill, content: scannedBill })).toMatchObject([
-      { type: 'editBill', baseRevision: 1 },
-    ]);
+    expect(
+      listCommands({ baseRevision: 1, stored: scannedBill, content: scannedBill }),
+    ).toMatchObject([{ type: 'editBill', baseRevision: 1 }]);
   });
 
   test('recreates a deleted bill with new ids and without its pictures', () => {
@@ -49,7 +52,10 @@ describe('planSave', () => {
 });
 
 describe('findSaveError', () => {
-  const members = [buildMember({ id: 'alex' }), buildMember({ id: 'mia', userId: null, leftAt: 1 })];
+  const members = [
+    buildMember({ id: 'alex' }),
+    buildMember({ id: 'mia', userId: null, leftAt: 1 }),
+  ];
   const tripWithoutMia = { ...buildTripData({}), members };
   const paidByMia = buildBillData({ bill: { payerMemberId: 'mia', createdBy: 'alex' } });
 
@@ -69,7 +75,11 @@ describe('findSaveError', () => {
   });
 
   test('allows a payer who has left to stay on their bill', () => {
-    const request = buildRequest({ tripData: tripWithoutMia, stored: paidByMia, content: paidByMia });
+    const request = buildRequest({
+      tripData: tripWithoutMia,
+      stored: paidByMia,
+      content: paidByMia,
+    });
     expect(findSaveError(request)).toBeNull();
   });
 });

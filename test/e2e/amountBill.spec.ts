@@ -13,7 +13,9 @@ import { expect, test } from './support/fixtures';
 
 const TRIP_WITH_TAXI = { otherMembers: ['Mia', 'Sam'], bills: [{ merchant: 'Taxi', total: 3000 }] };
 
-test('acceptance 1: 30.00 split equally among three shows "You are owed 20.00"', async ({ openPhone }) => {
+test('acceptance 1: 30.00 split equally among three shows "You are owed 20.00"', async ({
+  openPhone,
+}) => {
   const { page, trip } = await openSeededTrip(openPhone);
   await openNewBill(page, 'amount');
   await typeFields(page, ['30.00', 'Taxi']);
@@ -46,7 +48,9 @@ test('custom amounts keep Save disabled until they are exact', async ({ openPhon
   await expect(page.getByRole('heading', { name: 'You are owed 27.00' })).toBeVisible();
 });
 
-test('a bill like an existing one, in the last currency used, asks first', async ({ openPhone }) => {
+test('a bill like an existing one, in the last currency used, asks first', async ({
+  openPhone,
+}) => {
   const bills = [{ merchant: 'Taxi', total: 3000, currency: 'CHF' }];
   const { page, trip } = await openSeededTrip(openPhone, { bills });
   await openNewBill(page, 'amount');

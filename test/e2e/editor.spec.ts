@@ -14,12 +14,15 @@ import {
 } from './support/editor';
 import { expect, test } from './support/fixtures';
 
+const SCREEN_ABOVE_KEYBOARD = { width: 390, height: 500 };
 const CAFE_BILL = {
   merchant: 'Café',
   lines: [{ text: 'Coffee', qty: 3, amount: 900, claimedBy: ['Alex', 'Alex', 'Mia'] }],
 };
 
-test('acceptance 2: lines of 48.00 and a total of 50.00 show the red banner', async ({ openPhone }) => {
+test('acceptance 2: lines of 48.00 and a total of 50.00 show the red banner', async ({
+  openPhone,
+}) => {
   const { page } = await openSeededTrip(openPhone);
   await openNewBill(page, 'receipt');
   await typeFields(page, ['Trattoria', 'Pizza', '30', '4x Beer', '4,50']);
@@ -30,12 +33,15 @@ test('acceptance 2: lines of 48.00 and a total of 50.00 show the red banner', as
   await expect(banner).toContainText('Lines 48.00 · total 50.00 EUR');
 });
 
-test('ten lines are typed with the next key alone, and a double tap saves one bill', async ({ openPhone }) => {
+test('ten lines are typed with the next key alone, and a double tap saves one bill', async ({
+  openPhone,
+}) => {
   const { page, trip } = await openSeededTrip(openPhone);
   await openNewBill(page, 'receipt');
+  await page.setViewportSize(SCREEN_ABOVE_KEYBOARD);
   const lineTexts = Array.from({ length: 10 }, (_, index) => [`Tapa ${index + 1}`, `${index + 1}`]);
   await typeFields(page, ['Bodega', ...lineTexts.flat()]);
-  await expect(getField(page, 'Item')).toBeInViewport();
+  await expect(getField(page, 'Unit price')).toBeInViewport({ ratio: 1 });
   await expect(getField(page, 'Total in EUR')).toHaveValue('55.00');
 
   await getButton(page, 'Save bill').evaluate((button: HTMLElement) => {
@@ -124,7 +130,10 @@ test('another currency flags the prices that no longer fit', async ({ openPhone 
 });
 
 test('lowering a quantity says first whose claim will go', async ({ openPhone }) => {
-  const { page, trip } = await openSeededTrip(openPhone, { otherMembers: ['Mia'], bills: [CAFE_BILL] });
+  const { page, trip } = await openSeededTrip(openPhone, {
+    otherMembers: ['Mia'],
+    bills: [CAFE_BILL],
+  });
   await openBillEditor(page, /Café/);
   await getButton(page, /Coffee/).click();
   await getField(page, 'Quantity').fill('2');
@@ -158,12 +167,21 @@ test("another member's edit is announced and never overwritten silently", async 
   await expect(getField(page, 'Merchant')).toHaveValue('Café Mia');
 });
 
-test('a bill that is deleted while it is edited can be saved as a new one', async ({ openPhone }) => {
-  const { page, trip } = await openSeededTrip(openPhone, { otherMembers: ['Mia'], bills: [CAFE_BILL] });
+test('a bill that is deleted while it is edited can be saved as a new one', async ({
+  openPhone,
+}) => {
+  const { page, trip } = await openSeededTrip(openPhone, {
+    otherMembers: ['Mia'],
+    bills: [CAFE_BILL],
+  });
   await openBillEditor(page, /Café/);
   await getField(page, 'Merchant').fill('Café Central');
 
-  await sendCommand(trip.creator, { type: 'deleteBill', tripId: trip.id, billId: trip.bills[0].id });
+  await sendCommand(trip.creator, {
+    type: 'deleteBill',
+    tripId: trip.id,
+    billId: trip.bills[0].id,
+  });
   await expect(page.getByText('Saving adds it again as a new bill.')).toBeVisible();
   await getButton(page, 'Save bill').click();
 
@@ -174,7 +192,9 @@ test('a bill that is deleted while it is edited can be saved as a new one', asyn
 
 test('a bill of 300 lines refuses one more, and names the limit', async ({ openPhone }) => {
   const lines = Array.from({ length: 300 }, (_, index) => ({ text: `Item ${index}`, amount: 100 }));
-  const { page } = await openSeededTrip(openPhone, { bills: [{ merchant: 'Market', total: 30500, lines }] });
+  const { page } = await openSeededTrip(openPhone, {
+    bills: [{ merchant: 'Market', total: 30500, lines }],
+  });
   await openBillEditor(page, /Market/);
 
   await getButton(page, 'Add as a line').click();

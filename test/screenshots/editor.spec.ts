@@ -32,7 +32,7 @@ test('a scanned bill', async ({ openPhone, takeScreenshot }) => {
   await getField(page, /^Percent of/).fill('12');
   await takeScreenshot(phone, 'editor-adjustment');
   await answerSheet(page, 'Done');
-  await getButton(page, 'Enter what the card charged').scrollIntoViewIfNeeded();
+  await getButton(page, "Show what doesn't add up").click();
   await takeScreenshot(phone, 'editor-over-total');
 
   await getButton(page, 'Enter what the card charged').click();
@@ -44,7 +44,10 @@ test('a scanned bill', async ({ openPhone, takeScreenshot }) => {
 });
 
 test('a typed bill', async ({ openPhone, takeScreenshot }) => {
-  const { page, phone } = await openSeededTrip(openPhone, { otherMembers: [LONG_NAME], reading: { total: null } });
+  const { page, phone } = await openSeededTrip(openPhone, {
+    otherMembers: [LONG_NAME],
+    reading: { total: null },
+  });
   await openNewBill(page, 'receipt');
   await takeScreenshot(phone, 'editor-empty');
 
@@ -77,7 +80,11 @@ test('an existing bill', async ({ openPhone, takeScreenshot }) => {
   await takeScreenshot(phone, 'editor-dropped-claims');
   await answerSheet(page, 'Keep editing');
 
-  await sendCommand(trip.creator, { type: 'deleteBill', tripId: trip.id, billId: trip.bills[0].id });
+  await sendCommand(trip.creator, {
+    type: 'deleteBill',
+    tripId: trip.id,
+    billId: trip.bills[0].id,
+  });
   await page.getByText('Saving adds it again as a new bill.').scrollIntoViewIfNeeded();
   await takeScreenshot(phone, 'editor-deleted');
 });
@@ -99,7 +106,9 @@ test('an amount bill', async ({ openPhone, takeScreenshot }) => {
 });
 
 test('an amount bill for twelve, without a rate', async ({ openPhone, takeScreenshot }) => {
-  const { page, phone } = await openSeededTrip(openPhone, { otherMembers: [LONG_NAME, ...TEN_NAMES] });
+  const { page, phone } = await openSeededTrip(openPhone, {
+    otherMembers: [LONG_NAME, ...TEN_NAMES],
+  });
   await openNewBill(page, 'amount');
   await typeFields(page, ['12345678', 'Two nights on a junk in Ha Long Bay']);
   await phone.goOffline();

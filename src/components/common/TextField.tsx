@@ -79,7 +79,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, styles[variant], style]}
+          style={[styles.input, styles[variant], inputProps.value === '' && styles.empty, style]}
         />
         {trailing}
       </View>
@@ -123,4 +123,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   },
   compact: { paddingHorizontal: spacing.md },
   plain: { paddingHorizontal: 0 },
+  // A placeholder in the value's weight looks like a value.
+  empty: { fontFamily: fonts.regular },
 }));

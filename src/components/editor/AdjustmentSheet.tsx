@@ -95,7 +95,7 @@ export function AdjustmentSheet(props: AdjustmentSheetProps) {
       }
     >
       <View style={styles.content}>
-        <Row wrap role="radiogroup" aria-label={t('adjustment.kind')} style={styles.kinds}>
+        <Row wrap role="radiogroup" aria-label={t('adjustment.kind')} gap={spacing.xs}>
           {ADJUSTMENT_KINDS.map(kind => (
             <Chip
               key={kind}
@@ -155,7 +155,6 @@ export function AdjustmentSheet(props: AdjustmentSheetProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  kinds: { columnGap: 6, rowGap: 0 },
   result: { maxWidth: '65%', paddingRight: spacing.gutter },
   button: { flexGrow: 1 },
 });

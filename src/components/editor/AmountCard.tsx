@@ -5,34 +5,35 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { AmountBillEditor } from '../../hooks/editor/useAmountBillEditor';
 import { useNextKeyProps } from '../../hooks/editor/useNextKeyProps';
+import { useTotalInput } from '../../hooks/editor/useTotalInput';
 import { useFormat } from '../../hooks/useFormat';
+import { AmountField } from '../common/AmountField';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { FormAmountField } from '../common/FormAmountField';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 export function AmountCard({ editor }: { editor: AmountBillEditor }) {
   const { t } = useTranslation('editor');
-  const { formatMoney } = useFormat();
+  const { formatAmount, formatMoney } = useFormat();
   const nextKeyProps = useNextKeyProps();
   const { form, values, details } = editor;
   const { homeValue, homeCurrency } = details;
   const isCharged = homeValue?.conversion.source === 'chargedAmount';
+  const { inputProps } = useTotalInput(
+    { control: form.control, name: 'totalText' },
+    values.currency,
+    details.total === 0 ? '' : formatAmount(details.total, values.currency),
+  );
 
   return (
     <Card style={styles.card}>
-      {/* Save stays disabled without an amount, so an empty field or a "0" shows no error. */}
-      <FormAmountField
+      <AmountField
         {...nextKeyProps}
-        control={form.control}
-        name="totalText"
+        {...inputProps}
         variant="display"
         label={t('details.amount')}
-        currency={values.currency}
-        allowEmpty
-        allowZero
         autoFocus={values.totalText === ''}
         onSubmitEditing={() => form.setFocus('merchant')}
         trailing={

@@ -17,7 +17,7 @@ import { useLineInputs } from '../../hooks/editor/useLineInputs';
 import { useFormat } from '../../hooks/useFormat';
 import { AmountField } from '../common/AmountField';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
+import { Button, type ButtonAction } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -25,7 +25,7 @@ import { TextField } from '../common/TextField';
 
 const PRICE_FIELDS = ['unitPrice', 'amount'] as const;
 const FIELD_APPEARANCE = { variant: 'compact', hideLabel: false, hideErrorMessage: true } as const;
-const QUANTITY_WIDTH = 56;
+const QUANTITY_WIDTH = 64;
 const MIN_PRICE_WIDTH = 88;
 
 interface LineEditorProps {
@@ -133,36 +133,45 @@ export function LineEditor({ line, currency, lineEditing, warning }: LineEditorP
           {warning}
         </AppText>
       )}
-      <Row gap={spacing.xs}>
+      <Row wrap gap={spacing.xs}>
         <Row wrap gap={spacing.xs} style={styles.options}>
-          <Chip
-            role="checkbox"
-            label={t('line.discount')}
-            selected={hasDiscount}
-            onPress={toggleDiscount}
-          />
-          <Chip
-            role="checkbox"
+          <OptionToggle label={t('line.discount')} checked={hasDiscount} onPress={toggleDiscount} />
+          <OptionToggle
             label={t('line.refund')}
-            selected={line.isNegative}
+            checked={line.isNegative}
             onPress={() => updateLine({ ...line, isNegative: !line.isNegative })}
           />
         </Row>
-        <IconButton
-          icon={Trash}
-          label={t('line.remove')}
-          variant="surface"
-          color="negative"
-          onPress={() => lineEditing.removeLine(line)}
-        />
-        <IconButton
-          icon={Check}
-          label={t('common:actions.done')}
-          variant="accent"
-          onPress={lineEditing.closeLine}
-        />
+        <Row gap={spacing.xs} style={styles.lineActions}>
+          <IconButton
+            icon={Trash}
+            label={t('line.remove')}
+            variant="surface"
+            color="negative"
+            onPress={() => lineEditing.removeLine(line)}
+          />
+          <IconButton
+            icon={Check}
+            label={t('common:actions.done')}
+            variant="accent"
+            onPress={lineEditing.closeLine}
+          />
+        </Row>
       </Row>
     </View>
+  );
+}
+
+function OptionToggle({ checked, ...action }: ButtonAction & { checked: boolean }) {
+  return (
+    <Button
+      {...action}
+      role="checkbox"
+      aria-checked={checked}
+      variant={checked ? 'primary' : 'surface'}
+      size="small"
+      style={styles.toggle}
+    />
   );
 }
 
@@ -172,5 +181,7 @@ const styles = StyleSheet.create({
   figure: { paddingHorizontal: spacing.sm },
   quantity: { textAlign: 'center' },
   price: { flexGrow: 1 },
-  options: { flex: 1 },
+  options: { maxWidth: '100%' },
+  toggle: { paddingHorizontal: spacing.md },
+  lineActions: { marginLeft: 'auto' },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LineValues } from '../../forms/lineForm';
 import type { ReceiptBillValues } from '../../forms/receiptBillForm';
@@ -24,11 +24,7 @@ export function ReceiptBillForm({ bill }: { bill: OpenedBill<ReceiptBillValues> 
   const { imageKeys, currency } = editor.values;
   const { sheet, closeSheet, saveAdjustment, removeAdjustment } = editor.adjustmentEditing;
   const newBillTitle = t(editor.isScanDraft ? 'titles.scanned' : 'titles.typed');
-
-  function showMismatch() {
-    editor.lineEditing.closeLine();
-    listRef.current?.scrollToTop({ animated: true });
-  }
+  const showMismatch = useCallback(() => listRef.current?.scrollToTop({ animated: true }), []);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { type RefObject, useState } from 'react';
+import type { RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LineValues } from '../../forms/lineForm';
 import type { ReceiptBillEditor } from '../../hooks/editor/useReceiptBillEditor';
@@ -27,10 +27,9 @@ export function ReceiptLineList({ editor, listRef }: ReceiptLineListProps) {
   const { activeLine } = lineEditing;
   const isActive = (line: LineValues) => line.id === activeLine?.lineId;
   const activeIndex = values.lines.findIndex(isActive);
-  const [isMerchantFocused, setIsMerchantFocused] = useState(false);
-  const { onViewportLayout, onContentSizeChange } = useScrollToItem(
+  const { viewportProps, headerProps, itemProps } = useScrollToItem(
     listRef,
-    activeIndex < 0 || isMerchantFocused ? null : activeIndex,
+    activeIndex < 0 ? null : activeIndex,
     activeLine,
   );
 
@@ -38,12 +37,14 @@ export function ReceiptLineList({ editor, listRef }: ReceiptLineListProps) {
     return (
       <CardSegment isFirst={index === 0} isHighlighted={isActive(line)}>
         {isActive(line) ? (
-          <LineEditor
-            line={line}
-            currency={values.currency}
-            lineEditing={lineEditing}
-            warning={editor.getDroppedClaimsWarning(line)}
-          />
+          <View {...itemProps}>
+            <LineEditor
+              line={line}
+              currency={values.currency}
+              lineEditing={lineEditing}
+              warning={editor.getDroppedClaimsWarning(line)}
+            />
+          </View>
         ) : (
           <LineRow line={line} currency={values.currency} onOpen={lineEditing.openLine} />
         )}
@@ -52,7 +53,7 @@ export function ReceiptLineList({ editor, listRef }: ReceiptLineListProps) {
   }
 
   return (
-    <View onLayout={onViewportLayout} style={styles.viewport}>
+    <View {...viewportProps} style={styles.viewport}>
       <ScreenList
         ref={listRef}
         data={values.lines}
@@ -61,9 +62,10 @@ export function ReceiptLineList({ editor, listRef }: ReceiptLineListProps) {
         renderItem={renderLine}
         ItemSeparatorComponent={null}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onContentSizeChange={onContentSizeChange}
         ListHeaderComponent={
-          <ReceiptListHeader editor={editor} onMerchantFocusChange={setIsMerchantFocused} />
+          <View {...headerProps}>
+            <ReceiptListHeader editor={editor} />
+          </View>
         }
         ListFooterComponent={<ReceiptListFooter editor={editor} />}
       />

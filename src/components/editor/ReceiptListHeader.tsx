@@ -20,13 +20,8 @@ import { MissingRateBanner } from './MissingRateBanner';
 
 const DETAIL_FIELDS = ['date', 'currency', 'payer'] as const;
 
-interface ReceiptListHeaderProps {
-  editor: ReceiptBillEditor;
-  onMerchantFocusChange(isFocused: boolean): void;
-}
-
 /** Everything above the lines. */
-export function ReceiptListHeader({ editor, onMerchantFocusChange }: ReceiptListHeaderProps) {
+export function ReceiptListHeader({ editor }: { editor: ReceiptBillEditor }) {
   const { t } = useTranslation(['editor', 'common']);
   const { getLanguageName } = useFormat();
   const merchantRules = useMerchantRules();
@@ -48,7 +43,7 @@ export function ReceiptListHeader({ editor, onMerchantFocusChange }: ReceiptList
   return (
     <View style={styles.header}>
       <BillNoticeBanner lifecycle={lifecycle} />
-      {editor.hasMismatch && <MismatchBanner editor={editor} />}
+      {editor.totals.hasMismatch && <MismatchBanner editor={editor} />}
       {editor.isTotalMissing && (
         <Banner
           tone="attention"
@@ -72,8 +67,6 @@ export function ReceiptListHeader({ editor, onMerchantFocusChange }: ReceiptList
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
-          onFocus={() => onMerchantFocusChange(true)}
-          onBlur={() => onMerchantFocusChange(false)}
           {...(!hasLines && firstLineProps)}
         />
         <Row wrap style={styles.detailRow}>

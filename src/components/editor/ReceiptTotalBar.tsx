@@ -1,15 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/layout';
 import { MAX_FONT_SCALES, typography } from '../../constants/typography';
 import { isBlankText } from '../../forms/amountText';
 import type { ReceiptBillEditor } from '../../hooks/editor/useReceiptBillEditor';
-import { useAmountValidator } from '../../hooks/useAmountValidator';
+import { useTotalInput } from '../../hooks/editor/useTotalInput';
 import { useFormat } from '../../hooks/useFormat';
-import { useFormInput } from '../../hooks/useFormInput';
 import { AmountField } from '../common/AmountField';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -27,18 +26,20 @@ interface ReceiptTotalBarProps {
 export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { formatAmount } = useFormat();
-  const getAmountError = useAmountValidator();
-  const [isFocused, setIsFocused] = useState(false);
+  const { total, hasMismatch } = editor.totals;
   const { currency, totalText } = editor.values;
-  const validate = (text: string) =>
-    getAmountError(text, { currency, allowEmpty: true, allowZero: true });
-  const inputProps = useFormInput(
-    { control: editor.form.control, name: 'totalText', rules: { validate } },
-    { onBlur: () => setIsFocused(false) },
+  const formattedTotal = formatAmount(total, currency);
+  const { inputProps, isFocused } = useTotalInput(
+    { control: editor.form.control, name: 'totalText' },
+    currency,
+    formattedTotal,
   );
 
-  const formattedTotal = formatAmount(editor.totals.total, currency);
-  const displayedText = isFocused || validate(totalText) ? totalText : formattedTotal;
+  useEffect(() => {
+    if (isFocused && hasMismatch) {
+      onShowMismatch();
+    }
+  }, [isFocused, hasMismatch, onShowMismatch]);
 
   return (
     <>
@@ -52,7 +53,7 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
             {/* The input covers this row, whose invisible text moves the currency along. */}
             <Row aria-hidden gap={6} style={styles.underlay}>
               <AppText variant="total" tabular numberOfLines={1} style={styles.spacer}>
-                {displayedText || formattedTotal}
+                {inputProps.value || formattedTotal}
               </AppText>
               <AppText variant="total">{currency}</AppText>
               <Icon icon={Pencil} color="accentText" size={14} />
@@ -61,21 +62,18 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
               {...inputProps}
               variant="plain"
               label={t('total.inputLabel', { currency })}
-              currency={currency}
-              value={displayedText}
               placeholder={formattedTotal}
               hideErrorMessage
               maxFontSizeMultiplier={MAX_FONT_SCALES.total}
               returnKeyType="done"
               inputAccessoryViewButtonLabel={t('common:actions.done')}
-              onFocus={() => setIsFocused(true)}
               containerStyle={[StyleSheet.absoluteFill, styles.field]}
               style={styles.input}
             />
           </View>
         </View>
         <Row gap={spacing.xs} style={styles.actions}>
-          {editor.hasMismatch && (
+          {hasMismatch && (
             <IconButton
               icon={TriangleAlert}
               label={t('mismatch.show')}

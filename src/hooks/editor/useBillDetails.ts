@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { getRateDatesAfterEdit } from '../../../domain/bills/billEdit';
 import { convertAmount } from '../../../domain/rates/conversion';
 import { type BillDetails, getChargedAmount } from '../../forms/billDetailsForm';
 import { listRecentCurrencies } from '../../forms/existingBills';
@@ -27,9 +28,7 @@ export function useBillDetails({ bill, lifecycle, ...options }: BillDetailsOptio
   const { homeCurrency } = trip;
   const [visibleSheet, setVisibleSheet] = useState<DetailSheet | null>(null);
 
-  const storedBill = lifecycle.stored?.bill;
-  const keepsPinnedRates = storedBill?.date === date && storedBill.currency === currency;
-  const pinnedRateDates = keepsPinnedRates ? storedBill.pinnedRateDates : null;
+  const pinnedRateDates = lifecycle.stored && getRateDatesAfterEdit(lifecycle.stored.bill, values);
   const chargedAmount = getChargedAmount(values, homeCurrency);
   const { conversion, isFetching } = useDraftConversion(
     { currency, date, total: Math.max(total, 0), chargedAmount, pinnedRateDates },

@@ -78,6 +78,11 @@ export function useBillLifecycle(bill: OpenedBill, values: BillValues) {
       return;
     }
     isSaving.current = true;
+    if (stored && !hasChanges) {
+      // A new revision would conflict with another member's edit for no reason.
+      showSavedBill(billId);
+      return;
+    }
     if (!(await confirmSave(stored, content))) {
       isSaving.current = false;
       return;
@@ -128,7 +133,7 @@ export function useBillLifecycle(bill: OpenedBill, values: BillValues) {
   return {
     stored,
     members: listSelectableMembers(tripData.members, stored),
-    // The form's own save or deletion is no news while the screen animates out.
+    // Hides the form's own save or deletion while the screen animates out.
     notice: isFinished ? null : getNotice(),
     canDiscard: !stored && (hasChanges || isScanDraft(bill)),
     saveContent,

@@ -33,7 +33,6 @@ export function useReceiptBillEditor(bill: OpenedBill<ReceiptBillValues>) {
   const { showToast } = useToast();
   const { form, values } = useBillForm<ReceiptBillValues>(bill.values);
   const totals = computeReceiptTotals(values);
-  const hasLines = !values.lines.every(isBlankLine);
   const lifecycle = useBillLifecycle(bill, values);
   const lineEditing = useLineEditing(form);
   const adjustmentEditing = useAdjustmentEditing(form);
@@ -98,8 +97,7 @@ export function useReceiptBillEditor(bill: OpenedBill<ReceiptBillValues>) {
     lifecycle,
     lineEditing,
     adjustmentEditing,
-    hasLines,
-    hasMismatch: hasLines && totals.hasMismatch,
+    hasLines: !values.lines.every(isBlankLine),
     isScanDraft: isScanDraft(bill),
     isTotalMissing: isScanWithoutTotal && isBlankText(values.totalText),
     getDroppedClaimsWarning,

@@ -19,7 +19,11 @@ async function seedScanDraft(trip: SeededTrip, readingOverrides: object) {
   const scanId = createId();
   const { source, status, ms, isDraft, reading } = buildScan(readingOverrides);
   await adminFirestore.doc(`scans/${scanId}`).set({
-    source, status, ms, isDraft, reading,
+    source,
+    status,
+    ms,
+    isDraft,
+    reading,
     userId: trip.creator.userId,
     tripId: trip.id,
     imageKeys: [`trips/${trip.id}/scans/${scanId}/page-1`],
@@ -70,7 +74,7 @@ export async function openScanDraft(page: Page) {
 export async function openBillEditor(page: Page, merchant: RegExp) {
   await getButton(page, merchant).click();
   await getButton(page, 'More options').click();
-  await getButton(page, /^Edit bill/).click();
+  await answerSheet(page, 'Edit bill');
   await expect(getButton(page, /^Paid by/)).toBeVisible();
 }
 
@@ -86,7 +90,10 @@ export async function typeFields(page: Page, texts: string[]) {
 export async function selectCurrency(page: Page, currency: string) {
   await getButton(page, /^Currency/).click();
   await page.getByLabel('Search by name or code').fill(currency);
-  await page.getByRole('radio', { name: new RegExp(currency) }).first().click();
+  await page
+    .getByRole('radio', { name: new RegExp(currency) })
+    .first()
+    .click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
