@@ -4,6 +4,7 @@ import {
   HttpsError,
   onCall,
 } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import {
   type CallableName,
@@ -63,7 +64,9 @@ export function defineCallable<Name extends CallableName>(
       return await handler({ userId: auth.uid, verifiedEmail }, parseRequest(name, data));
     } catch (error) {
       if (!(error instanceof AppError)) {
-        throw error;
+        logger.error(`${name} failed`, error);
+        // Without `details`, the app would take this for a network error and retry without end.
+        throw new HttpsError('internal', `${name} failed`, { code: 'unknown' });
       }
       const status = STATUSES_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
       throw new HttpsError(status, error.message, toErrorInfo(error));

@@ -1,5 +1,7 @@
 import type { Unsubscribe } from '../../types/device';
 import type { RootState } from '../createStore';
+import { isTripEntry } from '../selectors/outboxSelectors';
+import { commandsRemoved } from '../slices/outboxSlice';
 import { startTripSync } from './startTripSync';
 import { observeState, runWhile, type SyncContext } from './syncContext';
 
@@ -13,6 +15,18 @@ function startSyncWhileNeeded(context: SyncContext, tripId: string): Unsubscribe
   }
 
   return runWhile(context.store, selectIsNeeded, () => startTripSync(context, tripId));
+}
+
+/** The documents of a trip that the user has left never arrive to confirm its sent commands. */
+function removeSentCommandsOfOtherTrips({ store }: SyncContext, tripIds: string[]): void {
+  const entryIds = store
+    .getState()
+    .outbox.filter(entry => entry.status === 'sent')
+    .filter(entry => !tripIds.some(tripId => isTripEntry(entry, tripId)))
+    .map(entry => entry.id);
+  if (entryIds.length > 0) {
+    store.dispatch(commandsRemoved(entryIds));
+  }
 }
 
 /** Starts and stops each trip's sync as the user's list of trips changes. */
@@ -34,7 +48,11 @@ export function startAllTripsSync(context: SyncContext): Unsubscribe {
   const unsubscribe = observeState(
     context.store,
     state => state.userData.trips,
-    trips => setTripIds(trips.map(trip => trip.id)),
+    trips => {
+      const tripIds = trips.map(trip => trip.id);
+      setTripIds(tripIds);
+      removeSentCommandsOfOtherTrips(context, tripIds);
+    },
   );
   return () => {
     unsubscribe();
