@@ -7,6 +7,7 @@ import {
 import type { Services } from '../services/services';
 import { baseApi } from './api/baseApi';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
+import { createTaskQueue, type TaskQueue } from './purchases/taskQueue';
 import { linksSlice } from './slices/linksSlice';
 import { localRecordsSlice } from './slices/localRecordsSlice';
 import { outboxSlice } from './slices/outboxSlice';
@@ -29,10 +30,16 @@ const rootReducer = combineSlices(
 interface ThunkContext {
   services: Services;
   persistence: Persistence;
+  /** Android's store sheet backgrounds the app, so a restore can start during a purchase. */
+  enqueueBillingTask: TaskQueue;
 }
 
 export function createStore(services: Services) {
-  const extraArgument: ThunkContext = { services, persistence: createPersistence(services) };
+  const extraArgument: ThunkContext = {
+    services,
+    persistence: createPersistence(services),
+    enqueueBillingTask: createTaskQueue(),
+  };
   return configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
