@@ -13,6 +13,8 @@ export const MAX_AMOUNT = 999_999_999_999;
 
 export const MAX_PAGES_PER_SCAN = 10;
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+/** For pages that travel with the request. As base64 they fit Cloud Functions' limit of 32 MB. */
+export const MAX_INLINE_SCAN_BYTES = 22 * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 50_000_000;
 export const MAX_FAILED_SCANS_PER_HOUR = 30;
 

@@ -39,6 +39,7 @@ export const ERROR_CODES = [
   'tooManyFailedScans',
   'tooManyPages',
   'fileTooLarge',
+  'scanTooLarge',
   'imageTooLarge',
   'fileCorrupt',
   'pdfEncrypted',

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from './useConfirm';
+import { type ConfirmOptions, useConfirm } from './useConfirm';
 
 /** Returns a function that asks "Discard your changes?" and resolves to true for Discard. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+export function useConfirmDiscard(wording?: Partial<ConfirmOptions>): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return useCallback(
@@ -15,8 +15,9 @@ export function useConfirmDiscard(): () => Promise<boolean> {
         confirmLabel: t('actions.discard'),
         cancelLabel: t('discardChanges.keepEditing'),
         destructive: true,
+        ...wording,
       }),
-    [confirm, t],
+    [confirm, t, wording],
   );
 }
 
@@ -27,9 +28,10 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 export function useDiscardGuard(
   hasUnsavedChanges: boolean,
   onDiscard?: () => void,
+  wording?: Partial<ConfirmOptions>,
 ): { allowLeaving(): void } {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(wording);
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {

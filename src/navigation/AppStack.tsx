@@ -7,7 +7,10 @@ import { NotPickedScreen } from '../screens/claim/NotPickedScreen';
 import { AmountBillScreen } from '../screens/editor/AmountBillScreen';
 import { BillEditorScreen } from '../screens/editor/BillEditorScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
+import { PurchasesScreen } from '../screens/purchases/PurchasesScreen';
 import { AddBillScreen } from '../screens/scan/AddBillScreen';
+import { BillPicturesScreen } from '../screens/scan/BillPicturesScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import { InviteScreen } from '../screens/trips/InviteScreen';
 import { JoinScreen } from '../screens/trips/JoinScreen';
@@ -46,6 +49,14 @@ export function AppStack() {
 
       {/* Scans and purchases */}
       <Stack.Screen name="AddBill" component={AddBillScreen} />
+      {/* Scan presents the system's camera on mount, which must not overlap a transition. */}
+      <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'none' }} />
+      <Stack.Screen
+        name="BillPictures"
+        component={BillPicturesScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="Purchases" component={PurchasesScreen} />
 
       {/* Sync */}
       <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />

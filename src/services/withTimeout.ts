@@ -1,6 +1,8 @@
 import { AppError } from '../../domain/protocol/errors';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
+/** For one MediaStore transfer of up to 10 MB. */
+export const MEDIA_TIMEOUT_MS = 120_000;
 
 /** Rejects with the code `unavailable` when `request` has not settled after `timeoutMs`. */
 export function withTimeout<Result>(

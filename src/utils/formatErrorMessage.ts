@@ -5,6 +5,7 @@ import {
   MAX_FAILED_SCANS_PER_HOUR,
   MAX_FILE_BYTES,
   MAX_IMAGE_PIXELS,
+  MAX_INLINE_SCAN_BYTES,
   MAX_MEMBERS_PER_TRIP,
   MAX_PAGES_PER_SCAN,
 } from '../../domain/limits';
@@ -27,6 +28,7 @@ export function formatErrorMessage(
     maxPages: MAX_PAGES_PER_SCAN,
     maxFailedScans: MAX_FAILED_SCANS_PER_HOUR,
     maxFileMegabytes: MAX_FILE_BYTES / 1024 / 1024,
+    maxScanMegabytes: MAX_INLINE_SCAN_BYTES / 1024 / 1024,
     maxMegapixels: MAX_IMAGE_PIXELS / 1_000_000,
   });
 }

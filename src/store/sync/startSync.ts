@@ -1,4 +1,6 @@
 import type { Unsubscribe } from '../../types/device';
+import { startPurchaseRecovery } from '../purchases/startPurchaseRecovery';
+import { startUploadCleanup } from '../scans/startUploadCleanup';
 import { selectIsLive } from '../selectors/sessionSelectors';
 import { startAllTripsSync } from './startAllTripsSync';
 import { startOutboxSender } from './startOutboxSender';
@@ -16,6 +18,8 @@ export function startSync(context: SyncContext): Unsubscribe {
       startAllTripsSync(context),
       startRatesSync(context),
       startTranslationSync(context),
+      startPurchaseRecovery(context),
+      startUploadCleanup(context),
     );
 
   return combineUnsubscribes(

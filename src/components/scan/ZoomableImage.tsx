@@ -1,0 +1,69 @@
+import Share from 'lucide-react-native/icons/share';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { spacing } from '../../constants/layout';
+import { useFittedSize } from '../../hooks/scan/useFittedSize';
+import { useZoom } from '../../hooks/scan/useZoom';
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Row';
+
+const BUTTON_ZOOM_FACTOR = 2;
+
+export function ZoomableImage({ uri, onShare }: { uri: string; onShare(): void }) {
+  const { t } = useTranslation(['scan', 'common']);
+  const { frameSize, fittedSize, onFrameLayout } = useFittedSize(uri);
+  const { gesture, contentStyle, scaleFromCenter } = useZoom({
+    frameSize,
+    contentSize: fittedSize,
+  });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View onLayout={onFrameLayout} style={styles.frame}>
+          <Animated.View style={[styles.fill, contentStyle]}>
+            <Image
+              accessible
+              accessibilityLabel={t('pictures.imageLabel')}
+              source={{ uri }}
+              resizeMode="contain"
+              // Android would otherwise decode the image at the view's size, which blurs the zoom.
+              resizeMethod="none"
+              style={styles.fill}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <Row justify="center" style={styles.tools}>
+        <IconButton
+          icon={ZoomOut}
+          label={t('pictures.zoomOut')}
+          variant="translucent"
+          onPress={() => scaleFromCenter(1 / BUTTON_ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label={t('pictures.zoomIn')}
+          variant="translucent"
+          onPress={() => scaleFromCenter(BUTTON_ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon={Share}
+          label={t('common:actions.share')}
+          variant="translucent"
+          onPress={onShare}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  tools: { paddingVertical: spacing.md },
+});
