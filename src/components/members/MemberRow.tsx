@@ -88,6 +88,9 @@ function MemberBalance({ ledger, member }: Pick<MemberRowProps, 'ledger' | 'memb
   const person = member.id === ledger.ownMemberId ? 'you' : 'member';
   return (
     <View style={styles.balance}>
+      <AppText variant="secondary" color="textSecondary" align="right">
+        {t(`balance.${person}.${getBalanceStatus(balance)}`)}
+      </AppText>
       {balance !== 0 && (
         <AppText
           variant="label"
@@ -98,9 +101,6 @@ function MemberBalance({ ledger, member }: Pick<MemberRowProps, 'ledger' | 'memb
           {formatMoney(Math.abs(balance), ledger.trip.homeCurrency)}
         </AppText>
       )}
-      <AppText variant="secondary" color="textSecondary" align="right">
-        {t(`balance.${person}.${getBalanceStatus(balance)}`)}
-      </AppText>
     </View>
   );
 }

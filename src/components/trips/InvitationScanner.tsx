@@ -12,7 +12,6 @@ import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
 
 const FRAME_SIZE = 180;
@@ -29,14 +28,16 @@ export function InvitationScanner({ onCode }: { onCode(joinCode: string): void }
 
   if (scanner.status === 'idle') {
     return (
-      <Card padding="horizontal">
-        <ListRow
-          leading={<IconTile icon={ScanQrCode} />}
-          title={t('scanner.start')}
-          subtitle={t('scanner.startHint')}
-          onPress={scanner.startScanning}
-          style={styles.startRow}
-        />
+      <Card onPress={scanner.startScanning} style={styles.startCard}>
+        <IconTile icon={ScanQrCode} size={72} />
+        <View>
+          <AppText variant="heading" color="accentText" align="center">
+            {t('scanner.start')}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('scanner.startHint')}
+          </AppText>
+        </View>
       </Card>
     );
   }
@@ -88,7 +89,7 @@ export function InvitationScanner({ onCode }: { onCode(joinCode: string): void }
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  startRow: { paddingVertical: spacing.gutter },
+  startCard: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xxl },
   scanner: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.header },
   viewfinder: { height: 250, alignItems: 'center', justifyContent: 'center' },
   frame: { pointerEvents: 'none' },

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { type Trip, type TripStatus, tripStatusSchema } from '../../../domain/documents/trip';
 import type { ColorName } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { ScreenList } from '../common/ScreenList';
 import { SectionTitle } from '../common/SectionTitle';
@@ -60,9 +62,23 @@ export function TripList({ trips, onOpenTrip }: TripListProps) {
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      ListHeaderComponent={<SyncBanner />}
+      ListHeaderComponent={SyncNotices}
       // The default keeps the scroll position, which hides a trip that arrives at the top.
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
+
+function SyncNotices() {
+  return (
+    <View style={styles.notices}>
+      <SyncBanner />
+      {/* An empty last child adds a gap above the trips only when a notice precedes it. */}
+      <View />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.cardGap },
+});

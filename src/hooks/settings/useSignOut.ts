@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isBillDraftKey } from '../../forms/billDraft';
 import { selectUnsyncedEntries } from '../../store/selectors/outboxSelectors';
 import { signOut } from '../../store/session/signOut';
 import { useAppStore } from '../useAppStore';
@@ -12,9 +13,19 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const store = useAppStore();
 
+  function listWarnings(): string[] {
+    const state = store.getState();
+    const unsyncedCount = selectUnsyncedEntries(state).length;
+    const draftCount = Object.keys(state.localRecords).filter(isBillDraftKey).length;
+    return [
+      ...(unsyncedCount > 0 ? [t('signOut.unsyncedChanges', { count: unsyncedCount })] : []),
+      ...(draftCount > 0 ? [t('signOut.unsavedBills', { count: draftCount })] : []),
+    ];
+  }
+
   function buildQuestion(): ConfirmOptions {
-    const unsyncedCount = selectUnsyncedEntries(store.getState()).length;
-    if (unsyncedCount === 0) {
+    const warnings = listWarnings();
+    if (warnings.length === 0) {
       return {
         title: t('signOut.title'),
         message: t('signOut.message'),
@@ -23,7 +34,7 @@ export function useSignOut(): () => Promise<void> {
     }
     return {
       title: t('signOut.lossTitle'),
-      message: t('signOut.unsyncedChanges', { count: unsyncedCount }),
+      message: warnings.join('\n\n'),
       confirmLabel: t('signOut.confirmLoss'),
       cancelLabel: t('signOut.staySignedIn'),
       destructive: true,

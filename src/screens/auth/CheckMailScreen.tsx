@@ -2,7 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ConfirmEmailStep } from '../../components/auth/ConfirmEmailStep';
-import { RecipientCard } from '../../components/auth/RecipientCard';
+import { Recipient } from '../../components/auth/Recipient';
 import { SignInStepScreen } from '../../components/auth/SignInStepScreen';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -37,7 +37,7 @@ export function CheckMailScreen() {
             </>
           }
         >
-          <RecipientCard email={email} />
+          <Recipient email={email} />
           <AppText variant="secondary" color="textSecondary" align="center">
             {t('checkMail.help')}
           </AppText>
@@ -74,7 +74,7 @@ export function CheckMailScreen() {
           message={errorMessage}
           footer={<Button {...resendAction} />}
         >
-          <RecipientCard email={email} />
+          <Recipient email={email} />
         </SignInStepScreen>
       );
   }

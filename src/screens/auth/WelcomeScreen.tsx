@@ -56,6 +56,7 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   content: {
     justifyContent: 'space-evenly',
+    gap: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.xl,
