@@ -41,7 +41,7 @@ export function MemberTotalsCard({ ledger, totals, maxAmount }: MemberTotalsCard
 
   function renderFigure(field: 'paid' | 'used' | (typeof DETAIL_FIELDS)[number]) {
     return (
-      <Row key={field} accessible wrap style={styles.figure}>
+      <Row key={field} accessible wrap justify="flex-end" style={styles.figure}>
         <AppText variant="secondary" color="textSecondary" style={styles.label}>
           {t(`summary.fields.${field}`)}
         </AppText>

@@ -73,7 +73,13 @@ export function PartPaymentSheet({
       onClose={requestClose}
       onClosed={onClosed}
       title={t('partPayment.title')}
-      footer={<Button label={t('partPayment.submit')} onPress={submitPayment} />}
+      footer={
+        <Button
+          label={t('partPayment.submit')}
+          disabled={maxAmount === 0}
+          onPress={submitPayment}
+        />
+      }
     >
       <View style={styles.content}>
         {maxAmount !== debt.amount && (

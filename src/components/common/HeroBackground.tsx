@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useTheme';
 
-/** Fills its parent with indigo and three translucent circles. */
-export function HeroBackground() {
+/** Fills its parent with indigo and translucent circles. The top one crosses the parent's edge. */
+export function HeroBackground({ hasTopCircle = true }: { hasTopCircle?: boolean }) {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.background]}>
       <View style={[styles.circle, styles.leftCircle]} />
-      <View style={[styles.circle, styles.topCircle]} />
+      {hasTopCircle && <View style={[styles.circle, styles.topCircle]} />}
       <View style={[styles.circle, styles.bottomCircle]} />
     </View>
   );

@@ -4,6 +4,7 @@ import { getMemberName } from '../../hooks/balance/ledgerQueries';
 import type { BillListItem } from '../../hooks/home/billListItems';
 import { useBillListItems } from '../../hooks/home/useBillListItems';
 import { useOpenBill } from '../../hooks/home/useOpenBill';
+import { useToday } from '../../hooks/home/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import type { TripLedger } from '../../types/tripLedger';
 import { ScreenList } from '../common/ScreenList';
@@ -22,6 +23,7 @@ export function BillList({ ledger, query = '', header, emptyState }: BillListPro
   const { formatRelativeDay } = useFormat();
   const { openBill } = useOpenBill(ledger.trip.id);
   const items = useBillListItems(ledger, query);
+  const today = useToday();
   const listRef = useRef<FlashListRef<BillListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -47,6 +49,8 @@ export function BillList({ ledger, query = '', header, emptyState }: BillListPro
     <ScreenList
       ref={listRef}
       data={items}
+      // The titles "Today" and "Yesterday" depend on it.
+      extraData={today}
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

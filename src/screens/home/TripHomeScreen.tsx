@@ -1,15 +1,21 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { HeroHeader } from '../../components/common/HeroHeader';
 import { Screen } from '../../components/common/Screen';
 import { BillList } from '../../components/home/BillList';
 import { BillSearch } from '../../components/home/BillSearch';
 import { NoBillsState } from '../../components/home/NoBillsState';
+import { ScrollingTripOverview } from '../../components/home/ScrollingTripOverview';
 import { TripHeader } from '../../components/home/TripHeader';
 import { TripNotices } from '../../components/home/TripNotices';
+import { TripOverview } from '../../components/home/TripOverview';
 import { TripUnavailable } from '../../components/home/TripUnavailable';
 import { useTripLedger } from '../../hooks/balance/useTripLedger';
 import { useLiveTrip, useTrip } from '../../hooks/useTripData';
 import type { TripsScreenProps } from '../../types/navigation';
+
+/** At 100% text. In a shorter window, the overview scrolls away to leave room for the bills. */
+const MIN_PINNED_OVERVIEW_HEIGHT = 720;
 
 export function TripHomeScreen({ route }: TripsScreenProps<'TripHome'>) {
   const { tripId } = route.params;
@@ -22,6 +28,8 @@ function TripHome({ tripId }: { tripId: string }) {
   const trip = useTrip(tripId);
   const ledger = useTripLedger(tripId);
   const [isSearching, setIsSearching] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const isOverviewPinned = height / fontScale >= MIN_PINNED_OVERVIEW_HEIGHT;
 
   if (!ledger) {
     return (
@@ -36,11 +44,20 @@ function TripHome({ tripId }: { tripId: string }) {
   return (
     <Screen
       scrollable={false}
-      header={<TripHeader ledger={ledger} onSearch={() => setIsSearching(true)} />}
+      header={
+        <TripHeader ledger={ledger} onSearch={() => setIsSearching(true)}>
+          {isOverviewPinned && <TripOverview ledger={ledger} />}
+        </TripHeader>
+      }
     >
       <BillList
         ledger={ledger}
-        header={<TripNotices ledger={ledger} />}
+        header={
+          <>
+            {!isOverviewPinned && <ScrollingTripOverview ledger={ledger} />}
+            <TripNotices ledger={ledger} />
+          </>
+        }
         emptyState={<NoBillsState ledger={ledger} />}
       />
     </Screen>
