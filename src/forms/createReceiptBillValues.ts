@@ -17,7 +17,8 @@ type SourceLine = Omit<LineInput, 'position'> & { needsReview?: boolean };
 function getInitialTranslation(line: SourceLine, receipt: ReceiptFields, userLanguage: string) {
   const text = line.translations[userLanguage] ?? '';
   const isTranslated = text !== '' && text !== line.textOriginal;
-  return isTranslated || receipt.language !== userLanguage
+  const isForeign = receipt.language !== null && receipt.language !== userLanguage;
+  return isTranslated || isForeign
     ? { sourceText: line.textOriginal, text }
     : null;
 }

@@ -32,7 +32,7 @@ test('a scanned bill', async ({ openPhone, takeScreenshot }) => {
   await getField(page, /^Percent of/).fill('12');
   await takeScreenshot(phone, 'editor-adjustment');
   await answerSheet(page, 'Done');
-  await getButton(page, "Show what doesn't add up").click();
+  await getField(page, 'Total in CHF').click();
   await takeScreenshot(phone, 'editor-over-total');
 
   await getButton(page, 'Enter what the card charged').click();

@@ -11,7 +11,7 @@ import { FieldError } from '../common/FieldError';
 import { FormAmountField } from '../common/FormAmountField';
 import { Row } from '../common/Row';
 
-const FIELD_WIDTH = 108;
+const FIELD_WIDTH = 104;
 
 interface CustomShareRowProps {
   form: UseFormReturn<AmountBillValues>;
@@ -62,7 +62,7 @@ export function CustomShareRow(props: CustomShareRowProps) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.xs },
-  member: { flexGrow: 1, flexBasis: '45%' },
-  name: { flex: 1 },
+  member: { flexGrow: 1, maxWidth: '100%' },
+  name: { flexShrink: 1 },
   field: { maxWidth: '100%', marginLeft: 'auto' },
 });

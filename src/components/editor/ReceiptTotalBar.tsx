@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,6 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 
 interface ReceiptTotalBarProps {
@@ -28,6 +26,7 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
   const { formatAmount } = useFormat();
   const { total, hasMismatch } = editor.totals;
   const { currency, totalText } = editor.values;
+  const label = t(isBlankText(totalText) ? 'total.followingLabel' : 'total.label');
   const formattedTotal = formatAmount(total, currency);
   const { inputProps, isFocused } = useTotalInput(
     { control: editor.form.control, name: 'totalText' },
@@ -44,10 +43,10 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
   return (
     <>
       <FieldError message={inputProps.error} />
-      <Row wrap>
+      <Row wrap gap={spacing.md}>
         <View style={styles.total}>
-          <AppText aria-hidden variant="secondary" color="textSecondary" style={styles.label}>
-            {t(isBlankText(totalText) ? 'total.followingLabel' : 'total.label')}
+          <AppText aria-hidden variant="secondary" color={hasMismatch ? 'negative' : 'textSecondary'} maxFontSizeMultiplier={1.3} style={styles.label}>
+            {hasMismatch ? t('total.mismatchLabel') : label}
           </AppText>
           <View>
             {/* The input covers this row, whose invisible text moves the currency along. */}
@@ -72,30 +71,19 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
             />
           </View>
         </View>
-        <Row gap={spacing.xs} style={styles.actions}>
-          {hasMismatch && (
-            <IconButton
-              icon={TriangleAlert}
-              label={t('mismatch.show')}
-              color="negative"
-              onPress={onShowMismatch}
-            />
-          )}
-          <Button label={t('saveBill')} onPress={editor.saveBill} style={styles.saveButton} />
-        </Row>
+<Button label={t('saveBill')} onPress={editor.saveBill} style={styles.saveButton} />
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Takes the spare width beside the buttons, which fill their own row once they wrap.
+  // Takes the spare width beside the button, which fills its own row once it wraps.
   total: { flexGrow: 100, maxWidth: '100%', marginBottom: -spacing.sm },
   label: { marginBottom: -spacing.sm },
   underlay: { minHeight: MIN_TOUCH_SIZE },
   spacer: { flexShrink: 1, opacity: 0 },
   field: { justifyContent: 'center' },
   input: { fontFamily: typography.total.fontFamily, fontSize: typography.total.fontSize },
-  actions: { flexGrow: 1 },
   saveButton: { flexGrow: 1 },
 });
