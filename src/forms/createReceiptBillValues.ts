@@ -18,9 +18,7 @@ function getInitialTranslation(line: SourceLine, receipt: ReceiptFields, userLan
   const text = line.translations[userLanguage] ?? '';
   const isTranslated = text !== '' && text !== line.textOriginal;
   const isForeign = receipt.language !== null && receipt.language !== userLanguage;
-  return isTranslated || isForeign
-    ? { sourceText: line.textOriginal, text }
-    : null;
+  return isTranslated || isForeign ? { sourceText: line.textOriginal, text } : null;
 }
 
 function toLineValues(

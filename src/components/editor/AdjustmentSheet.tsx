@@ -142,7 +142,12 @@ export function AdjustmentSheet(props: AdjustmentSheetProps) {
           onSubmitEditing={() => submitForm()}
           trailing={
             isPercent && (
-              <AppText color="textSecondary" tabular maxFontSizeMultiplier={1.5} style={styles.result}>
+              <AppText
+                color="textSecondary"
+                tabular
+                maxFontSizeMultiplier={1.5}
+                style={styles.result}
+              >
                 {t('adjustment.percentResult', { amount: formatMoney(amount, currency) })}
               </AppText>
             )

@@ -16,6 +16,7 @@ import { Badge } from '../common/Badge';
 import { LineText } from '../common/LineText';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
+import { CardSegment } from './CardSegment';
 import { RowError } from './RowError';
 
 interface LineRowProps {
@@ -73,8 +74,13 @@ function LineRowContent({ line, currency, onOpen }: LineRowProps) {
 
 /** A closed line. The form copies every line on each change, so `line` is compared by value. */
 export const LineRow = memo(
-  LineRowContent,
+  ({ isFirst, ...contentProps }: LineRowProps & { isFirst: boolean }) => (
+    <CardSegment isFirst={isFirst}>
+      <LineRowContent {...contentProps} />
+    </CardSegment>
+  ),
   (previous, next) =>
+    previous.isFirst === next.isFirst &&
     previous.currency === next.currency &&
     previous.onOpen === next.onOpen &&
     JSON.stringify(previous.line) === JSON.stringify(next.line),

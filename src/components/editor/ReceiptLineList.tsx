@@ -34,20 +34,19 @@ export function ReceiptLineList({ editor, listRef }: ReceiptLineListProps) {
   );
 
   function renderLine({ item: line, index }: ListRenderItemInfo<LineValues>) {
+    const lineProps = { line, currency: values.currency };
+    if (!isActive(line)) {
+      return <LineRow {...lineProps} isFirst={index === 0} onOpen={lineEditing.openLine} />;
+    }
     return (
-      <CardSegment isFirst={index === 0} isHighlighted={isActive(line)}>
-        {isActive(line) ? (
-          <View {...itemProps}>
-            <LineEditor
-              line={line}
-              currency={values.currency}
-              lineEditing={lineEditing}
-              warning={editor.getDroppedClaimsWarning(line)}
-            />
-          </View>
-        ) : (
-          <LineRow line={line} currency={values.currency} onOpen={lineEditing.openLine} />
-        )}
+      <CardSegment isFirst={index === 0} isHighlighted>
+        <View {...itemProps}>
+          <LineEditor
+            {...lineProps}
+            lineEditing={lineEditing}
+            warning={editor.getDroppedClaimsWarning(line)}
+          />
+        </View>
       </CardSegment>
     );
   }

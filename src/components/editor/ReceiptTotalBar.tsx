@@ -45,7 +45,13 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
       <FieldError message={inputProps.error} />
       <Row wrap gap={spacing.md}>
         <View style={styles.total}>
-          <AppText aria-hidden variant="secondary" color={hasMismatch ? 'negative' : 'textSecondary'} maxFontSizeMultiplier={1.3} style={styles.label}>
+          <AppText
+            aria-hidden
+            variant="secondary"
+            color={hasMismatch ? 'negative' : 'textSecondary'}
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
             {hasMismatch ? t('total.mismatchLabel') : label}
           </AppText>
           <View>
@@ -71,7 +77,7 @@ export function ReceiptTotalBar({ editor, onShowMismatch }: ReceiptTotalBarProps
             />
           </View>
         </View>
-<Button label={t('saveBill')} onPress={editor.saveBill} style={styles.saveButton} />
+        <Button label={t('saveBill')} onPress={editor.saveBill} style={styles.saveButton} />
       </Row>
     </>
   );
