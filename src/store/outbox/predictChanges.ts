@@ -64,6 +64,20 @@ function predictBillChanges(
   }
 }
 
+function predictNewBill(
+  { billsById }: TripDocuments,
+  command: CommandOfType<'createBill'>,
+  queuedAt: number,
+): TripChanges {
+  const { billId, content } = command;
+  const stored = billsById[billId];
+  return {
+    bills: stored?.bill ? [] : [buildBill(command, queuedAt)],
+    lines: stored?.lines.length ? [] : buildLines(billId, content, queuedAt),
+    shares: stored?.shares.length ? [] : buildShares(billId, content, queuedAt),
+  };
+}
+
 function predictPlaceholder(
   { members }: TripDocuments,
   { memberId, name }: CommandOfType<'addPlaceholder'>,
@@ -133,13 +147,7 @@ export function predictChanges(
       return payment?.status === 'paid' ? { settlements: [{ ...payment, status: 'undone' }] } : {};
     }
     case 'createBill':
-      return isBillData(documents.billsById[command.billId])
-        ? {}
-        : {
-            bills: [buildBill(command, queuedAt)],
-            lines: buildLines(command.billId, command.content, queuedAt),
-            shares: buildShares(command.billId, command.content, queuedAt),
-          };
+      return predictNewBill(documents, command, queuedAt);
     default: {
       const billData = documents.billsById[command.billId];
       return isBillData(billData) ? predictBillChanges(billData, command, queuedAt) : {};

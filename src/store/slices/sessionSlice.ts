@@ -9,6 +9,8 @@ export interface SessionState {
   isForeground: boolean;
   /** The trip on screen. It stays live even when it is archived. */
   viewedTripId: string | null;
+  /** How often the rules have refused a trip's listener. */
+  accessDenialCount: number;
 }
 
 const initialState: SessionState = {
@@ -17,6 +19,7 @@ const initialState: SessionState = {
   isOnline: true,
   isForeground: true,
   viewedTripId: null,
+  accessDenialCount: 0,
 };
 
 export const sessionSlice = createSlice({
@@ -28,6 +31,9 @@ export const sessionSlice = createSlice({
     },
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;
+    },
+    tripAccessDenied(state) {
+      state.accessDenialCount += 1;
     },
     tripViewed(state, action: PayloadAction<string>) {
       state.viewedTripId = action.payload;
@@ -46,4 +52,5 @@ export const sessionSlice = createSlice({
       }),
 });
 
-export const { connectivityChanged, foregroundChanged, tripViewed } = sessionSlice.actions;
+export const { connectivityChanged, foregroundChanged, tripAccessDenied, tripViewed } =
+  sessionSlice.actions;

@@ -7,6 +7,7 @@ export function listenWithBackoff<Value>(
   crashReporter: CrashReporter,
   subscribe: (observer: Observer<Value>) => Unsubscribe,
   onValue: (value: Value) => void,
+  onError?: Observer<Value>['onError'],
 ): Unsubscribe {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -25,10 +26,11 @@ export function listenWithBackoff<Value>(
         onValue(value);
       },
       onInvalidDocument: error => crashReporter.reportError(error),
-      onError() {
+      onError(error) {
         stopListener();
         failureCount += 1;
         retryTimer = setTimeout(startListener, getBackoffDelayMs(failureCount));
+        onError?.(error);
       },
     });
   }

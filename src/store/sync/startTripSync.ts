@@ -7,6 +7,7 @@ import { predictChanges } from '../outbox/predictChanges';
 import { isTripEntry } from '../selectors/outboxSelectors';
 import { selectOwnMemberId } from '../selectors/tripSelectors';
 import { commandsRemoved } from '../slices/outboxSlice';
+import { tripAccessDenied } from '../slices/sessionSlice';
 import { tripChangesReceived } from '../slices/syncedTripsSlice';
 import { getSyncStart } from '../trips/syncCursor';
 import { isEmptyChanges } from '../trips/tripDocuments';
@@ -63,6 +64,7 @@ export function startTripSync({ store, services }: SyncContext, tripId: string):
         return subscribeToTripChanges(services.firebase.firestore, tripId, updatedAfter, observer);
       },
       storeChanges,
+      error => error.code === 'permissionDenied' && store.dispatch(tripAccessDenied()),
     );
   }
 

@@ -15,7 +15,7 @@ import {
   userReceived,
 } from '../slices/userDataSlice';
 import { listenWithBackoff } from './listenWithBackoff';
-import { combineUnsubscribes, type SyncContext } from './syncContext';
+import { combineUnsubscribes, restartOnChange, type SyncContext } from './syncContext';
 
 type SubscribeByUser<Value> = (
   firestore: FirebaseClients['firestore'],
@@ -37,7 +37,12 @@ export function startUserDataSync({ store, services, userId }: SyncContext): Uns
 
   return combineUnsubscribes(
     startListener(subscribeToUser, userReceived),
-    startListener(subscribeToTrips, tripsReceived),
+    // A refused listener suggests a removal, and can keep the running query from reporting it.
+    restartOnChange(
+      store,
+      state => state.session.accessDenialCount,
+      () => startListener(subscribeToTrips, tripsReceived),
+    ),
     startListener(subscribeToScanDrafts, scanDraftsReceived),
     startListener(subscribeToPurchases, purchasesReceived),
   );

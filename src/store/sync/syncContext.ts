@@ -31,21 +31,30 @@ export function observeState<Value>(
   };
 }
 
+/** Calls `start` with each value of `select`, after stopping what the previous call started. */
+export function restartOnChange<Value>(
+  store: AppStore,
+  select: (state: RootState) => Value,
+  start: (value: Value) => Unsubscribe | undefined,
+): Unsubscribe {
+  let stop: Unsubscribe | undefined;
+  const unsubscribe = observeState(store, select, value => {
+    stop?.();
+    stop = start(value);
+  });
+  return () => {
+    unsubscribe();
+    stop?.();
+  };
+}
+
 /** Calls `start` each time `selectCondition` becomes true, and stops it when it becomes false. */
 export function runWhile(
   store: AppStore,
   selectCondition: (state: RootState) => boolean,
   start: () => Unsubscribe,
 ): Unsubscribe {
-  let stop: Unsubscribe | undefined;
-  const unsubscribe = observeState(store, selectCondition, shouldRun => {
-    stop?.();
-    stop = shouldRun ? start() : undefined;
-  });
-  return () => {
-    unsubscribe();
-    stop?.();
-  };
+  return restartOnChange(store, selectCondition, shouldRun => (shouldRun ? start() : undefined));
 }
 
 export function combineUnsubscribes(...unsubscribes: Unsubscribe[]): Unsubscribe {
