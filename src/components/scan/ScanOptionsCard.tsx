@@ -5,7 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Files from 'lucide-react-native/icons/files';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { canScan, useScanAllowance } from '../../hooks/scan/useScanAllowance';
 import { useIsOnline } from '../../hooks/useSession';
@@ -18,6 +18,9 @@ import { Illustration } from '../common/Illustration';
 import { Row } from '../common/Row';
 import { TileButton } from './TileButton';
 
+/** In a shorter window, the illustration would push the typing options out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
+
 const SECONDARY_SOURCES = [
   { source: 'pages', icon: Files },
   { source: 'library', icon: Images },
@@ -29,6 +32,8 @@ export function ScanOptionsCard({ tripId }: { tripId: string }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const allowance = useScanAllowance(tripId);
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration = isOnline && height >= MIN_ILLUSTRATED_HEIGHT * fontScale;
 
   function startScan(source: CaptureSource) {
     if (canScan(allowance)) {
@@ -40,14 +45,15 @@ export function ScanOptionsCard({ tripId }: { tripId: string }) {
 
   return (
     <Card style={styles.card}>
-      {isOnline ? (
+      {hasIllustration && (
         <>
           <Illustration name="receipt" />
           <AppText color="textSecondary" align="center">
             {t('addBill.scanMessage')}
           </AppText>
         </>
-      ) : (
+      )}
+      {!isOnline && (
         <Banner
           tone="attention"
           icon={CloudOff}
@@ -58,7 +64,6 @@ export function ScanOptionsCard({ tripId }: { tripId: string }) {
       <Button
         label={t('sources.camera')}
         icon={Camera}
-        variant="accent"
         disabled={!isOnline}
         onPress={() => startScan('camera')}
       />

@@ -53,7 +53,7 @@ export function ScanProgressView({ tripId, pages, progress }: ScanProgressViewPr
 }
 
 const styles = StyleSheet.create({
-  preview: { maxHeight: 400 },
+  preview: { maxHeight: 380, justifyContent: 'flex-end' },
   status: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.sm },
   steps: { maxWidth: '100%', gap: spacing.md },
 });

@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PACK_SCAN_COUNT } from '../../../domain/limits';
-import { type ErrorInfo, toErrorInfo } from '../../../domain/protocol/errors';
+import type { ErrorInfo } from '../../../domain/protocol/errors';
 import { buyProduct } from '../../store/purchases/buyProduct';
 import { redeemPassCredit } from '../../store/purchases/redeem';
 import type { BuyOutcome, Order } from '../../types/purchases';
 import { useAppDispatch } from '../useAppStore';
+import { useReportUnexpectedError } from '../useReportUnexpectedError';
 import { useToast } from '../useToast';
 
 /** The latest purchase on this screen. */
@@ -18,6 +19,7 @@ export function usePurchaseActions() {
   const { t } = useTranslation('purchases');
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
+  const reportUnexpectedError = useReportUnexpectedError('purchase');
   const [attempt, setAttempt] = useState<PurchaseAttempt | null>(null);
   // Two taps can arrive before the render that disables the button.
   const isRunning = useRef(false);
@@ -34,8 +36,8 @@ export function usePurchaseActions() {
       if (status === 'passActivated' || status === 'scansAdded') {
         showToast({ message: t(`delivered.${status}`, { scanCount: PACK_SCAN_COUNT }) });
       }
-    } catch (error) {
-      setAttempt({ ...order, status: 'failed', error: toErrorInfo(error) });
+    } catch (cause) {
+      setAttempt({ ...order, status: 'failed', error: reportUnexpectedError(cause) });
     } finally {
       isRunning.current = false;
     }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectPurchaseIntents } from '../../store/purchases/purchaseIntents';
 import { type RestoreResult, restorePurchases } from '../../store/purchases/restorePurchases';
-import { useAppDispatch } from '../useAppStore';
+import { useAppStore } from '../useAppStore';
 import { useToast } from '../useToast';
 
 export function useRestorePurchases() {
   const { t } = useTranslation('purchases');
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { showToast, showError } = useToast();
   const [isRestoring, setIsRestoring] = useState(false);
 
@@ -20,13 +21,15 @@ export function useRestorePurchases() {
     } else if (restoredCount > 0) {
       showToast({ message: t('restore.restored', { count: restoredCount }) });
     } else {
-      showToast({ message: t('restore.nothing'), tone: 'info' });
+      const intents = selectPurchaseIntents(store.getState());
+      const isPending = intents.some(intent => intent.status === 'pending');
+      showToast({ message: t(isPending ? 'restore.pending' : 'restore.nothing'), tone: 'info' });
     }
   }
 
   async function startRestore(): Promise<void> {
     setIsRestoring(true);
-    await dispatch(restorePurchases()).then(showResults, showError);
+    await store.dispatch(restorePurchases()).then(showResults, showError);
     setIsRestoring(false);
   }
 

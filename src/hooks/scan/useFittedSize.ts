@@ -9,6 +9,12 @@ export interface Size {
   height: number;
 }
 
+/** Returns the largest size with `aspectRatio` inside `frameSize`. */
+export function fitSize(aspectRatio: number, frameSize: Size): Size {
+  const width = Math.min(frameSize.width, frameSize.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
 /** Returns the largest size of the image at `imageUri` inside the view that gets `onFrameLayout`. */
 export function useFittedSize(imageUri: string | null) {
   const [frameSize, setFrameSize] = useState<Size>({ width: 0, height: 0 });
@@ -29,10 +35,8 @@ export function useFittedSize(imageUri: string | null) {
   }, [imageUri]);
 
   const aspectRatio = imageUri ? imageAspectRatio : DEFAULT_ASPECT_RATIO;
-  const fittedWidth = Math.min(frameSize.width, frameSize.height * aspectRatio);
   return {
-    frameSize,
-    fittedSize: { width: fittedWidth, height: fittedWidth / aspectRatio },
+    fittedSize: fitSize(aspectRatio, frameSize),
     onFrameLayout: (event: LayoutChangeEvent) => setFrameSize(event.nativeEvent.layout),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import type { ErrorInfo } from '../../../domain/protocol/errors';
 import { createId } from '../../services/createId';
 import { runScan, type ScanOutcome } from '../../store/scans/runScan';
@@ -29,7 +30,8 @@ export function useScanAttempt(tripId: string, currentPages: readonly ScanPage[]
     if (runningAttempt.current) {
       return;
     }
-    const nextInput = input?.pages === pages ? input : { tripId, scanId: createId(), pages };
+    const nextInput =
+      input && shallowEqual(input.pages, pages) ? input : { tripId, scanId: createId(), pages };
     if (input && input !== nextInput) {
       dispatch(abandonUpload(input.scanId));
     }
@@ -74,7 +76,7 @@ export function useScanAttempt(tripId: string, currentPages: readonly ScanPage[]
   return {
     progress,
     /** The failure of the last attempt, until the pages change. */
-    error: input?.pages === currentPages ? error : null,
+    error: shallowEqual(input?.pages, currentPages) ? error : null,
     doneScanId: isDone ? input?.scanId : undefined,
     readPages,
     clearError: () => setError(null),

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReceiptReading, Scan } from '../../../domain/documents/scan';
 import { selectScanDrafts } from '../../store/selectors/sessionSelectors';
+import { useBillDraftActions } from '../editor/useBillDrafts';
 import { useAppSelector } from '../useAppStore';
 import { useConfirm } from '../useConfirm';
 import { useSubmitCommand } from '../useOutbox';
@@ -27,6 +28,7 @@ export function useDiscardScanDraft(): (draft: ScanDraft) => Promise<void> {
   const confirm = useConfirm();
   const submitCommand = useSubmitCommand();
   const { showError } = useToast();
+  const { removeDraft: removeEdits } = useBillDraftActions();
 
   return async ({ id: scanId, source }) => {
     const isConfirmed = await confirm({
@@ -36,6 +38,7 @@ export function useDiscardScanDraft(): (draft: ScanDraft) => Promise<void> {
       destructive: true,
     });
     if (isConfirmed) {
+      removeEdits(scanId);
       await submitCommand({ type: 'resolveScanDraft', scanId, resolution: 'discarded' }).catch(
         showError,
       );

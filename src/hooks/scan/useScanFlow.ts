@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ErrorInfo, toErrorInfo } from '../../../domain/protocol/errors';
+import type { ErrorInfo } from '../../../domain/protocol/errors';
 import type { CaptureSource } from '../../types/navigation';
 import type { PageOrigin, ScanPage } from '../../types/scan';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { useReportUnexpectedError } from '../useReportUnexpectedError';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 import { useOpenEditor } from './useOpenEditor';
@@ -18,7 +19,8 @@ export function useScanFlow(tripId: string, source: CaptureSource) {
   const { t } = useTranslation('scan');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { operatingSystem, crashReporter } = useServices();
+  const { operatingSystem } = useServices();
+  const reportUnexpectedError = useReportUnexpectedError('capture');
   const { showError } = useToast();
   const openEditor = useOpenEditor();
   const scanPages = useScanPages();
@@ -49,10 +51,7 @@ export function useScanFlow(tripId: string, source: CaptureSource) {
   }
 
   function showCaptureError(cause: unknown): void {
-    const error = toErrorInfo(cause);
-    if (error.code === 'unknown' && cause instanceof Error) {
-      crashReporter.reportError(cause, { operation: 'capture' });
-    }
+    const error = reportUnexpectedError(cause);
     if (pages.length === 0) {
       setCaptureError(error);
     } else {

@@ -37,6 +37,7 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
       <StoreNotice prices={prices} />
       <PassCard trip={trip}>
         {trip && <PassAction tripId={trip.id} prices={prices} actions={actions} />}
+        <PassCreditNote />
         {!isInsideTrip && (
           <PassTripPicker
             hasSelection={trip !== undefined}
@@ -44,7 +45,6 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
             onSelect={setSelectedTripId}
           />
         )}
-        <PassCreditNote />
       </PassCard>
       <PackCard isPassActive={isPassActive} prices={prices} actions={actions} />
       {isInsideTrip && !isPassActive && (
