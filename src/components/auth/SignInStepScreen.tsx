@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Header } from '../common/Header';
 import { Illustration, type IllustrationName } from '../common/Illustration';
@@ -25,10 +26,11 @@ export function SignInStepScreen({
   children,
 }: SignInStepScreenProps) {
   const { t } = useTranslation('auth');
+  const isShortWindow = useIsShortWindow();
   useIosAnnouncement(title);
   return (
     <Screen header={<Header title={t('signIn')} />} footer={footer} contentStyle={styles.content}>
-      <Illustration name={illustration} />
+      {!isShortWindow && <Illustration name={illustration} />}
       <View aria-live="polite" style={styles.texts}>
         <AppText role="heading" variant="title" align="center">
           {title}

@@ -12,6 +12,7 @@ import { AvatarStack } from '../common/AvatarStack';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 
+const CARD_WIDTH = 296;
 const CURRENCY = 'EUR';
 const MEMBERS = ['A', 'M', 'S', 'J'].map((name, colorIndex) => ({ id: name, name, colorIndex }));
 
@@ -26,13 +27,19 @@ const LINES = [
 const OWN_PART = 1150;
 
 /** A printed receipt behind its translated, claimed lines. It is the same in both themes. */
-export function WelcomePicture() {
+export function WelcomePicture({ compact }: { compact: boolean }) {
   const { t } = useTranslation(['auth', 'common']);
   const { formatAmount, formatMoney, getLanguageName } = useFormat();
+  const lines = compact ? LINES.slice(0, 2) : LINES;
   return (
     <ThemeContext value={lightTheme}>
-      <View accessible role="img" aria-label={t('picture.label')} style={styles.frame}>
-        <PrintedReceipt />
+      <View
+        accessible
+        role="img"
+        aria-label={t('picture.label')}
+        style={[styles.frame, !compact && styles.tallFrame]}
+      >
+        {!compact && <PrintedReceipt />}
         <View aria-hidden style={styles.card}>
           <Row gap={6} style={styles.caption}>
             <Icon icon={Languages} color="accentText" size={14} />
@@ -40,7 +47,7 @@ export function WelcomePicture() {
               {t('common:translatedFrom', { language: getLanguageName('el') })}
             </PictureText>
           </Row>
-          {LINES.map(({ key, original, amount, memberIds }) => (
+          {lines.map(({ key, original, amount, memberIds }) => (
             <Row key={key} style={styles.line}>
               <View style={styles.lineTexts}>
                 <PictureText variant="label">{t(`picture.${key}`)}</PictureText>
@@ -92,11 +99,12 @@ function PrintedReceipt() {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 324, alignSelf: 'center', paddingTop: 52 },
+  frame: { width: '100%', maxWidth: CARD_WIDTH, alignSelf: 'center' },
+  tallFrame: { maxWidth: CARD_WIDTH + 28, paddingTop: 52 },
   paper: { position: 'absolute', top: 4, left: 4, transform: [{ rotate: '-8deg' }] },
   card: {
     width: '100%',
-    maxWidth: 296,
+    maxWidth: CARD_WIDTH,
     alignSelf: 'flex-end',
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,

@@ -5,7 +5,7 @@ import { Button, type ButtonAction } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 
 interface EmptyStateProps {
-  illustration: IllustrationName;
+  illustration?: IllustrationName;
   title: string;
   /** Says what to do next. */
   message?: string;
@@ -22,7 +22,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} />
+      {illustration && <Illustration name={illustration} />}
       <View style={styles.group}>
         <AppText role="heading" variant="total" align="center">
           {title}

@@ -8,23 +8,26 @@ import type { Trip } from '../../../domain/documents/trip';
 import { lightColors } from '../../constants/colors';
 import { radius, spacing } from '../../constants/layout';
 import { useInvitation } from '../../hooks/trips/useInvitation';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { HeroBackground } from '../common/HeroBackground';
 import { Row } from '../common/Row';
 
 const QR_SIZE = 160;
+const COMPACT_QR_SIZE = 124;
 const CODE_LETTER_SPACING = 5;
 
 export function InvitationCard({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips');
   const { link, copyCode, copyLink, shareInvitation } = useInvitation(trip);
+  const qrSize = useIsShortWindow() ? COMPACT_QR_SIZE : QR_SIZE;
   return (
     <View style={styles.card}>
       <HeroBackground />
       {/* Dark on white in both themes, with a quiet zone: scanners need both. */}
       <View accessible role="img" aria-label={t('invite.qrLabel')} style={styles.qrCode}>
-        <QRCode value={link} size={QR_SIZE} color={lightColors.header} />
+        <QRCode value={link} size={qrSize} color={lightColors.header} />
       </View>
       <View
         accessible

@@ -59,6 +59,17 @@ export function InvitationScanner({ onCode }: { onCode(joinCode: string): void }
   }
   return (
     <View style={styles.scanner}>
+      <Row style={styles.caption}>
+        <AppText aria-live="polite" variant="secondaryStrong" color="onDark" style={styles.hint}>
+          {t(scanner.hasSeenOtherCode ? 'scanner.notAnInvitation' : 'scanner.hint')}
+        </AppText>
+        <IconButton
+          icon={X}
+          label={t('scanner.stop')}
+          variant="textOnDark"
+          onPress={scanner.stopScanning}
+        />
+      </Row>
       <View style={styles.viewfinder}>
         <QrScanner onScan={scanner.handleScan} onError={scanner.handleCameraError} />
         <View aria-hidden style={styles.frame}>
@@ -73,17 +84,6 @@ export function InvitationScanner({ onCode }: { onCode(joinCode: string): void }
           </Svg>
         </View>
       </View>
-      <Row style={styles.caption}>
-        <AppText aria-live="polite" variant="secondaryStrong" color="onDark" style={styles.hint}>
-          {t(scanner.hasSeenOtherCode ? 'scanner.notAnInvitation' : 'scanner.hint')}
-        </AppText>
-        <IconButton
-          icon={X}
-          label={t('scanner.stop')}
-          variant="textOnDark"
-          onPress={scanner.stopScanning}
-        />
-      </Row>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ErrorInfo } from '../../../domain/protocol/errors';
@@ -8,6 +9,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Header } from '../common/Header';
+import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { InvitationScanner } from './InvitationScanner';
@@ -55,15 +57,15 @@ export function JoinCodeStep({
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1.5}
           returnKeyType="go"
           onSubmitEditing={submitInput}
           style={styles.code}
           trailing={
-            <Button
+            <IconButton
+              icon={ClipboardPaste}
               label={t('join.paste')}
               variant="tint"
-              size="small"
               onPress={pasteCode}
               style={styles.pasteButton}
             />

@@ -1,6 +1,6 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { EmailField } from '../../components/auth/EmailField';
 import { WelcomeHeader } from '../../components/auth/WelcomeHeader';
 import { WelcomePicture } from '../../components/auth/WelcomePicture';
@@ -9,11 +9,14 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconText } from '../../components/common/IconText';
 import { Screen } from '../../components/common/Screen';
-import { radius, spacing } from '../../constants/layout';
 import { useWelcome } from '../../hooks/auth/useWelcome';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { createThemedStyles } from '../../hooks/useTheme';
 
 export function WelcomeScreen() {
+  const styles = useStyles();
   const { t } = useTranslation('auth');
+  const isShortWindow = useIsShortWindow();
   const { control, submitEmail, isSubmitting, hasInvitation, sendErrorMessage, clearSendError } =
     useWelcome();
 
@@ -24,14 +27,6 @@ export function WelcomeScreen() {
       contentStyle={styles.content}
       footer={
         <Card style={styles.form}>
-          {hasInvitation && (
-            <IconText
-              icon={Ticket}
-              text={t('welcome.invited')}
-              variant="secondaryStrong"
-              color="accentText"
-            />
-          )}
           <EmailField
             control={control}
             error={sendErrorMessage}
@@ -43,17 +38,25 @@ export function WelcomeScreen() {
       }
     >
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" color="onDark" style={styles.title}>
+        {hasInvitation && (
+          <IconText icon={Ticket} text={t('welcome.invited')} variant="label" color="highlight" />
+        )}
+        <AppText
+          role="heading"
+          variant="title"
+          color="onDark"
+          style={!isShortWindow && styles.largeTitle}
+        >
           {t('welcome.title')}
         </AppText>
-        <AppText color="onDarkSecondary">{t('welcome.message')}</AppText>
+        {!isShortWindow && <AppText color="onDarkSecondary">{t('welcome.message')}</AppText>}
       </View>
-      <WelcomePicture />
+      <WelcomePicture compact={isShortWindow} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   content: {
     justifyContent: 'space-evenly',
     gap: spacing.lg,
@@ -62,6 +65,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   texts: { gap: spacing.sm },
-  title: { fontSize: 30, lineHeight: 35 },
-  form: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.sheet },
-});
+  largeTitle: { fontSize: 30, lineHeight: 35 },
+  form: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+    borderColor: colors.border,
+  },
+}));
