@@ -2,6 +2,9 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { toDecimalString } from '../../domain/money/decimalString';
 import { parseAmount } from '../../domain/money/parseAmount';
 
+/** Above the count of figures on the longest bill: a price and a discount for each line. */
+const MAX_CACHED_AMOUNTS = 1000;
+
 export interface AmountFormatter {
   formatAmountInput(amount: number, currency: string): string;
   formatDecimal(decimal: string): string;
@@ -11,10 +14,13 @@ export interface AmountFormatter {
  * Returns `text` in minor units of `currency`, or null unless it is an amount of zero or more.
  * Memoized, because each keystroke sums every line of the bill.
  */
-export const readAmount = weakMapMemoize((text: string, currency: string): number | null => {
-  const result = parseAmount(text, currency);
-  return result.ok ? result.amount : null;
-});
+export const readAmount = weakMapMemoize(
+  (text: string, currency: string): number | null => {
+    const result = parseAmount(text, currency);
+    return result.ok ? result.amount : null;
+  },
+  { maxSize: MAX_CACHED_AMOUNTS },
+);
 
 export function isBlankText(text: string): boolean {
   return text.trim() === '';

@@ -43,7 +43,7 @@ export function getField(page: Page, name: string | RegExp) {
 export async function answerSheet(page: Page, name: string) {
   const button = page.getByRole('dialog').getByRole('button', { name, exact: true });
   await button.click();
-  await expect(button).toBeHidden();
+  await button.waitFor({ state: 'hidden' });
 }
 
 /** Seeds a trip that Alex created, and opens it on Alex's phone. */
@@ -75,7 +75,7 @@ export async function openBillEditor(page: Page, merchant: RegExp) {
   await getButton(page, merchant).click();
   await getButton(page, 'More options').click();
   await answerSheet(page, 'Edit bill');
-  await expect(getButton(page, /^Paid by/)).toBeVisible();
+  await getButton(page, /^Paid by/).waitFor();
 }
 
 /** Types each text into the focused input, and presses the keyboard's next key after it. */
