@@ -21,16 +21,27 @@ export function DebtCauses({ ledger, entries, ...disclosureProps }: DebtCausesPr
   const { formatNameList } = useFormat();
   const getBillTitle = useBillTitle();
   const describeTransfer = useTransferText(ledger);
-  const billTitles = listEntryBills(entries).map(getBillTitle);
   const payments = listEntryPayments(entries);
   const [firstPayment] = payments;
 
+  function renderBills(messageKey: 'addingBills' | 'reducingBills', billEntries: DebtEntry[]) {
+    const titles = listEntryBills(billEntries).map(getBillTitle);
+    return titles.length > 0 ? (
+      <AppText variant="secondary" numberOfLines={3}>
+        {t(`causes.${messageKey}`, { bills: formatNameList(titles, MAX_NAMED_BILL_COUNT) })}
+      </AppText>
+    ) : null;
+  }
+
   return (
     <DisclosureRow {...disclosureProps}>
-      {billTitles.length > 0 && (
-        <AppText variant="secondary" numberOfLines={3}>
-          {t('causes.bills', { bills: formatNameList(billTitles, MAX_NAMED_BILL_COUNT) })}
-        </AppText>
+      {renderBills(
+        'addingBills',
+        entries.filter(entry => entry.amount > 0),
+      )}
+      {renderBills(
+        'reducingBills',
+        entries.filter(entry => entry.amount < 0),
       )}
       {firstPayment && (
         <AppText variant="secondary" color="textSecondary">

@@ -3,13 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { TripLedger } from '../../types/tripLedger';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
 import { ScanAllowanceNote } from '../scan/ScanAllowanceNote';
 import { OwnBalance } from './OwnBalance';
+
+/** In a narrower window, the three buttons fit on one line only without their icons. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 const ACTIONS = [
   { route: 'Balance', labelKey: 'actions.balance', icon: Scale, variant: 'translucent' },
@@ -21,6 +24,7 @@ const ACTIONS = [
 export function TripOverview({ ledger }: { ledger: TripLedger }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   const tripId = ledger.trip.id;
 
   return (
@@ -34,7 +38,7 @@ export function TripOverview({ ledger }: { ledger: TripLedger }) {
           <Button
             key={route}
             label={t(labelKey)}
-            icon={icon}
+            icon={hasIcons ? icon : undefined}
             variant={variant}
             size="small"
             onPress={() => navigation.navigate(route, { tripId })}
@@ -49,5 +53,5 @@ export function TripOverview({ ledger }: { ledger: TripLedger }) {
 const styles = StyleSheet.create({
   // The note's touch target is taller than its text.
   allowance: { marginTop: -spacing.sm, marginBottom: spacing.xs },
-  action: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
