@@ -53,6 +53,14 @@ module.exports = {
     },
     {
       ...nodeOptions,
+      displayName: 'reader',
+      testEnvironment: '<rootDir>/test/support/hostArraysEnvironment.js',
+      testMatch: ['<rootDir>/test/reader/**/*.test.ts'],
+      // Looking up a global through the sandbox is slow, and pixel loops call Math constantly.
+      sandboxInjectedGlobals: ['Math'],
+    },
+    {
+      ...nodeOptions,
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/(rules|functions|sync|contracts)/**/*.test.ts'],
       globalSetup: '<rootDir>/test/support/jestGlobalSetup.ts',

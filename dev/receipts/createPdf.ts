@@ -1,43 +1,33 @@
-import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
-import { resolveFontFile } from './fonts';
+import { loadImage, PDFDocument, type SKRSContext2D } from '@napi-rs/canvas';
+import { measureReceipt, paintReceipt } from './drawReceipt';
 import { layOutReceipt } from './receiptLayout';
 
-const FONT_SIZE = 12;
-const COLUMN_WIDTH = 0.602 * FONT_SIZE;
-const ROW_HEIGHT = 19;
-const MARGIN = 48;
+/** A5, in points. */
+const PAGE_WIDTH = 420;
+const PAGE_HEIGHT = 595;
 
-function writeMarkup(document: PDFKit.PDFDocument, markup: string): void {
-  const { rows, columnCount } = layOutReceipt(markup);
-  const getX = (column: number) =>
-    document.page.width / 2 + (column - columnCount / 2) * COLUMN_WIDTH;
-  document.fontSize(FONT_SIZE).lineWidth(0.4);
-  rows.forEach(({ cells, isBold, isRule }, rowIndex) => {
-    const top = MARGIN + rowIndex * ROW_HEIGHT;
-    if (isRule) {
-      const y = top + FONT_SIZE / 2;
-      document.moveTo(getX(0), y).lineTo(getX(columnCount), y).stroke();
+/** Creates a PDF. A page given as markup is digital text; one given as an image is a scan. */
+export async function createPdf(pages: (string | Buffer)[]): Promise<Buffer> {
+  const document = new PDFDocument();
+  for (const page of pages) {
+    const content = typeof page === 'string' ? layOutReceipt(page) : await loadImage(page);
+    const { width, height } = 'rows' in content ? measureReceipt(content) : content;
+    const scale = Math.min(PAGE_WIDTH / width, PAGE_HEIGHT / height);
+    const context = document.beginPage(PAGE_WIDTH, PAGE_HEIGHT) as SKRSContext2D;
+    context.scale(scale, scale);
+    if ('rows' in content) {
+      paintReceipt(context, content, 'mono');
+    } else {
+      context.drawImage(content, 0, 0);
     }
-    for (const { text, startColumn } of cells) {
-      document.text(text, getX(startColumn), top, { lineBreak: false, fill: true, stroke: isBold });
-    }
-  });
+    document.endPage();
+  }
+  return document.close();
 }
 
-/** Creates an A5 PDF. A page given as markup is digital text; one given as an image is a scan. */
-export function createPdf(pages: (string | Buffer)[], userPassword?: string): Promise<Buffer> {
-  const font = resolveFontFile('mono');
-  const document = new PDFDocument({ autoFirstPage: false, font, userPassword });
-  for (const page of pages) {
-    document.addPage({ size: 'A5', margin: 0 });
-    if (typeof page === 'string') {
-      writeMarkup(document, page);
-    } else {
-      const { width, height } = document.page;
-      document.image(page, 0, 0, { fit: [width, height], align: 'center' });
-    }
-  }
-  document.end();
-  return buffer(document);
+/** Declares `pdf` as encrypted with a password that nobody has, so that no reader opens it. */
+export function lockPdf(pdf: Buffer): Buffer {
+  const hash = `<${'ab'.repeat(32)}>`;
+  const encryption = `/Encrypt <</Filter /Standard /V 1 /R 2 /P -4 /O ${hash} /U ${hash}>>`;
+  return Buffer.from(pdf.toString('latin1').replace(/trailer\s*<</, `$& ${encryption}`), 'latin1');
 }

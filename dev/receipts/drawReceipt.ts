@@ -1,6 +1,6 @@
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { getFontFamilies, type FontName } from './fonts';
-import { layOutReceipt } from './receiptLayout';
+import { layOutReceipt, type ReceiptLayout } from './receiptLayout';
 
 const COLUMN_WIDTH = 17;
 const ROW_HEIGHT = 44;
@@ -16,14 +16,19 @@ const FONT_SIZES: Record<FontName, number> = {
   chinese: 33,
 };
 
-/** Draws `markup` (see `layOutReceipt`) as a flat till receipt, and returns a PNG. */
-export function drawReceipt(markup: string, fontName: FontName = 'mono'): Promise<Buffer> {
-  const { rows, columnCount } = layOutReceipt(markup);
-  const getX = (column: number) => MARGIN + column * COLUMN_WIDTH;
-  const canvas = createCanvas(getX(columnCount) + MARGIN, rows.length * ROW_HEIGHT + 2 * MARGIN);
-  const context = canvas.getContext('2d');
-  context.fillStyle = PAPER_COLOR;
-  context.fillRect(0, 0, canvas.width, canvas.height);
+function getX(column: number): number {
+  return MARGIN + column * COLUMN_WIDTH;
+}
+
+export function measureReceipt({ rows, columnCount }: ReceiptLayout) {
+  return { width: getX(columnCount) + MARGIN, height: rows.length * ROW_HEIGHT + 2 * MARGIN };
+}
+
+export function paintReceipt(
+  context: SKRSContext2D,
+  { rows, columnCount }: ReceiptLayout,
+  fontName: FontName,
+): void {
   context.fillStyle = INK_COLOR;
   context.strokeStyle = INK_COLOR;
   context.font = `${FONT_SIZES[fontName]}px ${getFontFamilies(fontName)}`;
@@ -49,5 +54,16 @@ export function drawReceipt(markup: string, fontName: FontName = 'mono'): Promis
       }
     }
   });
+}
+
+/** Draws `markup` (see `layOutReceipt`) as a flat till receipt, and returns a PNG. */
+export function drawReceipt(markup: string, fontName: FontName = 'mono'): Promise<Buffer> {
+  const layout = layOutReceipt(markup);
+  const { width, height } = measureReceipt(layout);
+  const canvas = createCanvas(width, height);
+  const context = canvas.getContext('2d');
+  context.fillStyle = PAPER_COLOR;
+  context.fillRect(0, 0, width, height);
+  paintReceipt(context, layout, fontName);
   return canvas.encode('png');
 }

@@ -11,14 +11,10 @@ const FONT_FILES = {
 
 export type FontName = keyof typeof FONT_FILES;
 
-export function resolveFontFile(fontName: FontName): string {
-  return require.resolve(FONT_FILES[fontName]);
-}
-
 function registerFont(fontName: FontName): string {
   const family = `receipt-${fontName}`;
   if (!GlobalFonts.has(family)) {
-    GlobalFonts.registerFromPath(resolveFontFile(fontName), family);
+    GlobalFonts.registerFromPath(require.resolve(FONT_FILES[fontName]), family);
   }
   return family;
 }

@@ -1,17 +1,20 @@
 import { AppError } from '../../../domain/protocol/errors';
 import type { ReceiptLanguage } from './languages/receiptLanguage';
 import { joinPages } from './layout/joinPages';
-import { layOutPage, toCells, type PageRow } from './layout/layOutPage';
+import { layOutPage, type PageRow } from './layout/layOutPage';
 import { findGrayLevels, type GrayImage } from './pages/grayImage';
 import { detectLanguage } from './parsing/detectLanguage';
 import { parseReceipt, type ParsedReceipt, type ParsingContext } from './parsing/parseReceipt';
 import { getRowText } from './parsing/row';
+import { createSpanRereader } from './recognition/createSpanRereader';
 import { detectScript } from './recognition/detectScript';
 import type { PaddleModels } from './recognition/paddleModels';
 import { recognizePage, type RecognizedPage } from './recognition/recognizePage';
-import { rereadSpan } from './recognition/rereadSpan';
+import { RAW_VIEW, VOTING_VIEWS } from './recognition/recognizeWithTesseract';
 import { straightenPage } from './recognition/straightenPage';
 import type { TesseractPool } from './recognition/tesseractPool';
+import { rereadFigures, rereadLabels, rereadNames } from './rereadRows';
+import { findMaxBy } from './statistics';
 
 export interface Engines {
   paddle: PaddleModels;
@@ -24,7 +27,10 @@ export interface PagesReading {
   rows: PageRow[];
 }
 
-/** With this much evidence for a language that PaddleOCR reads, no other script is tried. */
+/**
+ * With this much evidence, no script is tried. English and Chinese are exempt: receipts in every
+ * script print English words, and Japanese ones print ideographs.
+ */
 const CERTAIN_LANGUAGE_EVIDENCE = 2;
 const MAX_BLANK_CONTRAST = 60;
 
@@ -39,21 +45,21 @@ async function chooseLanguage(
   firstPage: RecognizedPage,
 ): Promise<ReceiptLanguage> {
   const { language, evidence } = detectLanguage(rows.map(getRowText));
-  if (evidence >= CERTAIN_LANGUAGE_EVIDENCE && language.code !== 'zh') {
+  if (evidence >= CERTAIN_LANGUAGE_EVIDENCE && language.tesseractModel !== null) {
     return language;
   }
   return (await detectScript(engines.tesseract, firstPage)) ?? language;
 }
 
-async function rereadRow(
-  engines: Engines,
-  row: PageRow,
-  language: ReceiptLanguage,
-): Promise<PageRow> {
-  const spans = await Promise.all(
-    row.spans.map(span => rereadSpan(engines.tesseract, row.frame.image, span, language)),
-  );
-  return { ...row, spans, cells: toCells(spans, row.frame) };
+/** Rows that repeat across a page break are an overlap, unless only both copies add up. */
+function chooseRows(rowsByPage: PageRow[][], context: ParsingContext): PageRow[] {
+  const allRows = rowsByPage.flat();
+  const joinedRows = joinPages(rowsByPage);
+  const isRepetition =
+    joinedRows.length < allRows.length &&
+    !parseReceipt(joinedRows, context).isBalanced &&
+    parseReceipt(allRows, context).isBalanced;
+  return isRepetition ? allRows : joinedRows;
 }
 
 /** Reads one receipt from its decoded pages. */
@@ -69,23 +75,23 @@ export async function readPages(
       pages.push(await recognizePage(engines.paddle, straightPage));
     }
   }
-  if (!pages[0]) {
+  if (pages.length === 0) {
     throw new AppError(images.every(isBlank) ? 'blankPage' : 'notAReceipt', 'no page has text');
   }
-  const firstRows = joinPages(pages.map(layOutPage));
-  const language = await chooseLanguage(engines, firstRows, pages[0]);
+  const rowsByPage = pages.map(layOutPage);
+  const fullestPage = findMaxBy(pages, page => page.spans.length)!;
+  const language = await chooseLanguage(engines, rowsByPage.flat(), fullestPage);
   const context = { ...hints, language };
-  const draft = parseReceipt(firstRows, context);
-  const nameRowIndexes = [
-    draft.merchant?.rowIndex,
-    ...draft.lines.flatMap(line => line.rowIndexes),
-  ];
-  const rows = await Promise.all(
-    firstRows.map((row, index) =>
-      language.script || nameRowIndexes.includes(index) ? rereadRow(engines, row, language) : row,
-    ),
-  );
-  const receipt = parseReceipt(rows, context);
+  const firstRows = chooseRows(rowsByPage, context);
+  const rereadSpan = createSpanRereader(engines.tesseract, language);
+  let rows = language.script ? await rereadLabels(rereadSpan, firstRows) : firstRows;
+  const nameViews = language.script ? VOTING_VIEWS : [RAW_VIEW];
+  rows = await rereadNames(rereadSpan, rows, parseReceipt(rows, context), nameViews);
+  let receipt = parseReceipt(rows, context);
+  if (!receipt.isBalanced && receipt.total !== null) {
+    rows = await rereadFigures(engines.paddle, rows);
+    receipt = parseReceipt(rows, context);
+  }
   if (receipt.total === null && receipt.lines.length === 0) {
     throw new AppError('notAReceipt', 'the text has neither a total nor a priced line');
   }

@@ -4,6 +4,7 @@ export const greek: ReceiptLanguage = {
   code: 'el',
   tesseractModel: 'ell',
   script: /\p{Script=Greek}/u,
+  resemblesLatin: true,
   // prettier-ignore
   lookAlikes: {
     A: 'ΑΛΔ', B: 'ΒΘ', E: 'ΕΣΞ', F: 'ΓΕ', H: 'Η', I: 'Ι', K: 'Κ', M: 'Μ', N: 'ΝΠ', O: 'ΟΘΩΦΔ',

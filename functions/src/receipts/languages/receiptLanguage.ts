@@ -32,8 +32,12 @@ export interface ReceiptLanguage {
   tesseractModel: string | null;
   /** Matches one letter of a script that PaddleOCR cannot read. */
   script?: RegExp;
-  /** For a character that PaddleOCR reads, the letters of `script` that it may be, likeliest first. */
+  /** True if PaddleOCR reads the script's letters as Latin ones instead of skipping them. */
+  resemblesLatin?: boolean;
+  /** Maps a character that PaddleOCR reads to those that it stands for, likeliest first. */
   lookAlikes?: Record<string, string>;
+  /** Replacements that undo the usual misreadings of the language's text. */
+  corrections?: [RegExp, string][];
   keywords: Partial<Record<KeywordRole, string>>;
   /** Words for "piece" that follow a quantity. */
   countUnits: string;

@@ -4,6 +4,12 @@ export const thai: ReceiptLanguage = {
   code: 'th',
   tesseractModel: 'tha',
   script: /\p{Script=Thai}/u,
+  corrections: [
+    // Tesseract emits SARA AM as its two parts, and loses its circle below a tone mark.
+    [/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33'],
+    [/^(?:น้า|นำ)/, 'น้ำ'],
+    [/เเ/g, 'แ'],
+  ],
   keywords: {
     total: `รวม, รวมทั้งสิ้น, ยอดรวม, ยอดสุทธิ, รวมสุทธิ, สุทธิ, ทั้งหมด, รวมทั้งหมด, ยอดชำระ,
       รวมเงิน, ยอดเงินสุทธิ, จำนวนเงินรวม`,

@@ -1,4 +1,4 @@
-import { joinGlyphs } from '../recognition/recognizeGlyphs';
+import { joinGlyphs } from '../recognition/glyph';
 import type { TextSpan } from '../recognition/recognizePage';
 import { getCenterY } from '../recognition/textRegion';
 import { computeMean, computeMedian, computeQuantile } from '../statistics';

@@ -1,8 +1,8 @@
 import type { GrayImage } from '../pages/grayImage';
 import type { Cell, Row } from '../parsing/row';
-import { joinGlyphs, type Glyph } from '../recognition/recognizeGlyphs';
+import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from '../recognition/glyph';
 import type { RecognizedPage, TextSpan } from '../recognition/recognizePage';
-import { computeConfidence } from '../recognition/rereadSpan';
+
 import { computeMedian, computeQuantile } from '../statistics';
 import { groupRows } from './groupRows';
 
@@ -25,7 +25,7 @@ const MIN_COLUMN_GAP = 1.15;
 const NOISE_CONFIDENCE = 0.45;
 
 function splitAtColumnGaps({ region, glyphs }: TextSpan): Glyph[][] {
-  const letters = glyphs.filter(glyph => glyph.character !== ' ');
+  const letters = omitSpaces(glyphs);
   const pitch = computeQuantile(
     letters.slice(1).map((glyph, index) => glyph.x - letters[index]!.x),
     0.4,

@@ -20,6 +20,22 @@ export function resizeImage(image: GrayImage, width: number, height: number): Pr
   return toGrayImage(toSharp(image).resize(width, height, { fit: 'fill' }));
 }
 
+/** Surrounds `image` with margins of the gray `level`. */
+export function padImage(
+  image: GrayImage,
+  { left, right, vertical }: { left: number; right: number; vertical: number },
+  level: number,
+): GrayImage {
+  const width = left + image.width + right;
+  const height = image.height + 2 * vertical;
+  const pixels = new Uint8Array(width * height).fill(level);
+  for (let row = 0; row < image.height; row++) {
+    const rowPixels = image.pixels.subarray(row * image.width, (row + 1) * image.width);
+    pixels.set(rowPixels, (row + vertical) * width + left);
+  }
+  return { pixels, width, height };
+}
+
 /** Returns the bilinear interpolation at (`x`, `y`). Outside the image the border repeats. */
 export function samplePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
   const clampedX = Math.min(Math.max(x, 0), width - 1.001);

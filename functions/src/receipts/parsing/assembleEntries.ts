@@ -1,8 +1,9 @@
 import { computeMedian } from '../statistics';
-import type { AnalyzedRow, RowAmount, RowName } from './analyzeRows';
+import type { AnalyzedRow, RowName } from './analyzeRows';
 import type { Label } from './classifyLabel';
 import type { QuantityMatch } from './findQuantity';
 import { countLetters } from './foldText';
+import type { RowAmount } from './locateAmounts';
 
 /** One printed amount with the rows that describe it: an item, a sum, a tax or a payment. */
 export interface Entry {
@@ -52,7 +53,8 @@ function isWrapped(upper: NamedRow, lower: NamedRow, columnRight: number): boole
   if (
     !areAdjacent(upper, lower) ||
     startsWithQuantity(lower) ||
-    /^[-+*>#•]/.test(lower.tokens[0]!.text)
+    /^[-+*>#•]/.test(lower.tokens[0]!.text) ||
+    lower.tokens.at(-1)!.text === ':'
   ) {
     return false;
   }
@@ -72,7 +74,14 @@ function findNameColumnRight(rows: AnalyzedRow[]): number {
   const figureLefts = itemRows.map(
     ({ cells, name, amount }) => cells.find(cell => cell.left > name.right)?.left ?? amount!.left,
   );
-  return Math.max(...itemRows.map(row => row.name.right), 0.72 * computeMedian(figureLefts));
+  return Math.max(...itemRows.map(row => row.name.right), 0.85 * computeMedian(figureLefts));
+}
+
+/** True if `row` follows another row that is as long: prose, not the start of a name. */
+function isParagraphEnd(previous: AnalyzedRow | undefined, row: NamedRow): boolean {
+  return (
+    isFreeText(previous) && areAdjacent(previous, row) && previous.name.right > 0.9 * row.name.right
+  );
 }
 
 /** Returns the rows above the amount row at `index` that hold its name or the start of it. */
@@ -106,11 +115,16 @@ function collectRowsAbove(
     if (!isFreeText(upper) || !hasName(lower) || startsWithQuantity(lower)) {
       break;
     }
-    const opensItem = startsWithQuantity(upper) && areAdjacent(upper, lower);
+    const opensItem =
+      startsWithQuantity(upper) &&
+      areAdjacent(upper, lower) &&
+      lower.cells[0]!.left > upper.cells[0]!.left + INDENT_TOLERANCE;
     const isFlush = Math.abs(upper.name.left - lower.name.left) < 2 * INDENT_TOLERANCE;
     const isHeaderText =
-      firstFreeIndex === 0 &&
-      (upper.label !== null || upper.cells.length > 1 || /:/.test(upper.name.text));
+      upper.label !== null ||
+      upper.cells.length > 1 ||
+      /[:#]|\d{3}/.test(upper.name.text) ||
+      isParagraphEnd(freeRows.at(-1), upper);
     if (!opensItem && (isHeaderText || !isFlush || !isWrapped(upper, lower, columnRight))) {
       break;
     }

@@ -2,6 +2,7 @@ import type { Adjustment } from '../../../../domain/documents/bill';
 import type { Entry } from './assembleEntries';
 import { computeSimilarity, countLetters } from './foldText';
 import type { Assignment } from './reconcileEntries';
+import { removeNameCodes } from './removeNameCodes';
 
 /** Amounts are in thousandths. */
 export interface ParsedLine {
@@ -22,14 +23,14 @@ function createLine({ entry, value }: Assignment): ParsedLine {
   const quantity = entry.quantity?.count ?? 1;
   const isAsRead = value === amount.value || value === quantity * amount.value;
   const hasDoubtfulCell = rows.some(({ cells }) =>
-    cells.some(({ text, confidence }) => text.length > 1 && confidence < MIN_CONFIDENCE),
+    cells.some(({ text, confidence }) => text.length > 2 && confidence < MIN_CONFIDENCE),
   );
   return {
     name,
     quantity,
     amount: value,
     discount: 0,
-    needsReview: !isAsRead || hasDoubtfulCell || countLetters(name) === 0,
+    needsReview: !isAsRead || amount.isDamaged || hasDoubtfulCell || countLetters(name) === 0,
     rowIndexes: rows.map(row => row.index),
   };
 }
@@ -99,5 +100,6 @@ export function buildLines(assignments: Assignment[]) {
       }
     }
   });
-  return { lines, adjustments };
+  const names = removeNameCodes(lines.map(line => line.name));
+  return { lines: lines.map((line, index) => ({ ...line, name: names[index]! })), adjustments };
 }

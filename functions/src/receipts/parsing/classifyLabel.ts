@@ -50,6 +50,9 @@ const ROLE_PRECEDENCE = [
 ] as const;
 
 function findFuzzyRole(text: string, { rolesByKeyword }: Vocabulary): KeywordRole | undefined {
+  if (text.length < MIN_FUZZY_LENGTH - 1) {
+    return undefined;
+  }
   for (const [keyword, role] of rolesByKeyword) {
     const maxDistance = keyword.length < TWO_EDIT_LENGTH ? 1 : 2;
     if (

@@ -1,4 +1,8 @@
-import { getDecimalCount, isCurrencyCode } from '../../../../domain/money/currencies';
+import {
+  getDecimalCount,
+  isCurrencyCode,
+  isSelectableCurrency,
+} from '../../../../domain/money/currencies';
 import { computeMedian, findMaxBy } from '../statistics';
 import { CURRENCY_PROFILES, type CurrencyProfile } from './currencyProfiles';
 import { foldPhrase } from './foldText';
@@ -10,11 +14,12 @@ export interface CurrencyEvidence {
   totalRowText: string;
   /** In thousandths. */
   amounts: number[];
+  isTaxAdded: boolean;
   languageCode: string;
   tripCurrencies: string[];
 }
 
-const MARK_PATTERN = /[A-Z]{1,2}\$|S\/(?=[ .\d])|\p{Sc}|[円元원]|[\p{L}\p{M}]+/gu;
+const MARK_PATTERN = /(?<![A-Z])[A-Z]{1,2}\$|S\/(?=[ .\d])|\p{Sc}|[円元원]|[\p{L}\p{M}]+/gu;
 
 function foldMark(mark: string): string {
   return /^[\p{L}\p{M}]+$/u.test(mark) ? foldPhrase(mark) : mark;
@@ -25,7 +30,8 @@ const CURRENCY_MARKS = new Set(
 );
 
 export function isCurrencyMark(text: string): boolean {
-  return CURRENCY_MARKS.has(foldMark(text));
+  const isOrdinaryWord = /^(?:[Rr]on|[Pp]en|[Mm]ad|[Tt]ry|[Bb]am|[Cc]op)$/.test(text);
+  return !isOrdinaryWord && CURRENCY_MARKS.has(foldMark(text));
 }
 
 /** Returns the words and signs of `text` that stand beside a number or end the row. */
@@ -34,7 +40,11 @@ function listMarks(text: string): string[] {
     .filter(({ 0: mark, index }) => {
       const before = text.slice(0, index);
       const after = text.slice(index + mark.length);
-      return /^[\s.:)]*(?:-?\d|$)/.test(after) || /\d[.,]\d+\s*$/.test(before);
+      // Two letters, such as "RM" or "Fr", also occur in ordinary text.
+      const amountPattern = /^[a-z]{1,2}$/i.test(mark)
+        ? /^[\s.:)]*-?\d+[.,][\d-]{1,3}/
+        : /^[\s.:)]*(?:-?\d|$)/;
+      return amountPattern.test(after) || /(?:\d[.,]\d+|\d{3})\s*$/.test(before);
     })
     .map(match => match[0]);
 }
@@ -42,7 +52,9 @@ function listMarks(text: string): string[] {
 /** Gives a profile to each ISO code that the trip uses or that stands beside the total. */
 function listProfiles({ totalRowText, tripCurrencies }: CurrencyEvidence): CurrencyProfile[] {
   const otherCodes = [
-    ...listMarks(totalRowText).filter(mark => !totalRowText.startsWith(mark)),
+    ...listMarks(totalRowText).filter(
+      mark => isSelectableCurrency(mark) && !totalRowText.startsWith(mark),
+    ),
     ...tripCurrencies,
   ].filter(code => !CURRENCY_PROFILES.some(profile => profile.code === code));
   return [
@@ -81,7 +93,12 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     const codeScore = marks.has(foldMark(code)) ? 3.5 : 0;
     const signScore = signs.some(sign => marks.has(foldMark(sign))) ? 2.5 : 0;
     const totalScore = [code, ...signs].some(mark => totalMarks.has(foldMark(mark))) ? 3 : 0;
-    const placeScore = 2 * placePatterns.filter(pattern => pattern.test(plainText)).length;
+    const places = placePatterns.flatMap(
+      pattern => plainText.match(new RegExp(pattern, `${pattern.flags}g`)) ?? [],
+    );
+    const placeScore = 2 * Math.min(new Set(places.map(place => place.toLowerCase())).size, 3);
+    const salesTaxScore =
+      evidence.isTaxAdded && signs.includes('$') && languageCode === 'en' ? 1 : 0;
     const tripIndex = tripCurrencies.indexOf(code);
     // Tills anywhere may print English, so English does not count against a trip's currency.
     const isLanguageExpected =
@@ -91,6 +108,7 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
       Math.max(codeScore, signScore) +
       totalScore +
       placeScore +
+      salesTaxScore +
       (isLanguageExpected ? languageWeight : 0) +
       (tripIndex >= 0 ? 0.9 / (tripIndex + 1) : 0) +
       scoreAmounts(profile, amounts)

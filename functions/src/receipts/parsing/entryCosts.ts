@@ -31,7 +31,7 @@ const TOTAL_COSTS: Partial<Record<LabelRole, number>> = {
   subtotal: 2,
   payment: 2,
   includedTax: 3,
-  columnHeader: 2.5,
+
   rounding: 3,
 };
 const UNLABELLED_TOTAL_COST = 3.5;
@@ -42,7 +42,7 @@ export function getRole({ label }: Entry): LabelRole | null {
   return label && label.coverage >= 0.3 ? label.role : null;
 }
 
-export function getItemCost({ name, label, quantity, amount, amountRow }: Entry): number {
+function computeItemCost({ name, label, quantity, amount, amountRow }: Entry): number {
   const quantityWeight = quantity ? 0.4 : 1;
   const labelCost = label ? ITEM_COSTS[label.role] * label.coverage ** 1.5 * quantityWeight : 0;
   const isVerified = quantity?.source === 'product';
@@ -52,6 +52,7 @@ export function getItemCost({ name, label, quantity, amount, amountRow }: Entry)
   const penalties: [boolean, number][] = [
     [countLetters(name) === 0, isVerified ? 1 : 3],
     [!amount.isAligned, 2],
+    [amount.isDamaged, 1.7],
     [amount.isParenthesized, 3],
     [hasDateOrTime, 2],
     [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
@@ -61,9 +62,38 @@ export function getItemCost({ name, label, quantity, amount, amountRow }: Entry)
   return penalties.reduce((cost, [applies, penalty]) => cost + (applies ? penalty : 0), labelCost);
 }
 
+const itemCostCache = new WeakMap<Entry, number>();
+
+/** Cached, because the search asks once for each of its states. */
+export function getItemCost(entry: Entry): number {
+  const cost = itemCostCache.get(entry) ?? computeItemCost(entry);
+  itemCostCache.set(entry, cost);
+  return cost;
+}
+
 /** The more an entry looks like an item, the more it costs to leave it out. */
 export function getSkipCost(entry: Entry): number {
   return Math.max(MAX_SKIP_COST - 1.5 * getItemCost(entry), 0);
+}
+
+/** The cost of ending the bill at `entry` although `nextTotal` follows after `entriesBetween`. */
+function getInterimCost(entry: Entry, entriesBetween: Entry[], nextTotal: Entry): number {
+  const getCurrencyMark = ({ amountRow }: Entry) =>
+    amountRow.tokens.find(token => token.kind === 'currency')?.text;
+  const nextMark = getCurrencyMark(nextTotal);
+  const isSecondCurrency =
+    nextMark !== undefined && /eur|€|usd/i.test(nextMark) && nextMark !== getCurrencyMark(entry);
+  if (nextTotal.amount.value === entry.amount.value) {
+    return 0;
+  }
+  if (entry.label?.role !== 'total') {
+    return MISMATCH_COST;
+  }
+  const hasSurcharge = entriesBetween.some(between =>
+    /^(?:tax|service|tip)$/.test(getRole(between) ?? ''),
+  );
+  const isNear = nextTotal.amount.value < 1.4 * entry.amount.value;
+  return isSecondCurrency ? 0 : hasSurcharge && isNear ? MISMATCH_COST + 1 : 2;
 }
 
 /** The cost of taking `entries[index]` as the total, and of ignoring the entries after it. */
@@ -76,20 +106,31 @@ export function getTotalCost(entries: Entry[], index: number): number {
   const isRepeated = laterEntries.some(later => Math.abs(later.amount.value) === value);
 
   // A larger total before any payment means that this entry is an item or an interim sum.
-  const paymentIndex = laterEntries.findIndex(later =>
-    /payment|change|counter/.test(getRole(later) ?? ''),
-  );
+  const paymentIndex = laterEntries.findIndex(later => /payment|change/.test(getRole(later) ?? ''));
   const billEntries = paymentIndex < 0 ? laterEntries : laterEntries.slice(0, paymentIndex);
   const nextTotal = billEntries.find(
     later => getRole(later) === 'total' && later.amount.value >= value,
   );
-  const isInterim = nextTotal !== undefined && nextTotal.amount.value > value;
-  const interimCost = isInterim ? (role === 'total' ? 2 : MISMATCH_COST) : 0;
+  const interimCost = nextTotal
+    ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
+    : 0;
 
   const followingItemCount = billEntries
     .slice(0, 3)
     .filter(later => getItemCost(later) === 0).length;
   const itemCost =
     role === null ? followingItemCount + (entry.quantity ? 3 : 0) : 0.2 * followingItemCount;
-  return labelCost + interimCost + itemCost - (isRepeated ? 0.3 : 0);
+  const hasOpenAdjustment =
+    role !== 'total' &&
+    !nextTotal &&
+    billEntries.slice(0, 2).some(later => /^(?:tax|service|discount)$/.test(getRole(later) ?? ''));
+  const damageCost = entry.amount.isDamaged ? 1 : 0;
+  return (
+    labelCost +
+    (hasOpenAdjustment && !isRepeated ? 2.5 : 0) +
+    damageCost +
+    interimCost +
+    itemCost -
+    (isRepeated ? 0.3 : 0)
+  );
 }

@@ -1,4 +1,3 @@
-import { countLetters } from './foldText';
 import { repairName } from './normalizeText';
 import { isNameWord, type Token } from './tokenizeRow';
 
@@ -14,9 +13,12 @@ function isArticleNumber({ kind, text }: Token): boolean {
 }
 
 /** True for a token that alone shows a name. One ideograph can be a whole name. */
-function isNameCore(token: Token, next: Token | undefined): boolean {
+function isNameCore(token: Token, index: number): boolean {
   const isIdeograph = token.kind === 'word' && /\p{Lo}/u.test(token.text);
-  return isNameWord(token) || (isIdeograph && !(next?.kind === 'number' && next.gap === 'none'));
+  const isStrayJamo = /^[\u1100-\u11ff]+$/.test(token.text);
+  return (
+    !isStrayJamo && (isNameWord(token) || (isIdeograph && (index === 0 || token.gap !== 'cell')))
+  );
 }
 
 function findNameStart(tokens: Token[], coreIndex: number, quantityIndexes: number[]): number {
@@ -85,7 +87,7 @@ export function extractName(
       token.gap === 'cell' &&
       /^[A-Z]{2}$/.test(token.text) &&
       !tokens.slice(index + 1).some(isNameWord);
-    return isNameCore(token, next) && !isCodePrefix && !isFlagColumn ? [index] : [];
+    return isNameCore(token, index) && !isCodePrefix && !isFlagColumn ? [index] : [];
   });
   if (coreIndexes.length === 0) {
     return null;
@@ -93,5 +95,7 @@ export function extractName(
   const start = tokens[findNameStart(tokens, coreIndexes[0]!, quantityIndexes)]!.start;
   const end = tokens[findNameEnd(tokens, coreIndexes.at(-1)!, quantityIndexes) - 1]!.end;
   const text = repairName(rowText.slice(start, end).replace(/\s+/g, ' '));
-  return countLetters(text) > 0 ? { text, start, end } : null;
+  // A row such as "MB41/2 - 12/144" or "FG-H00030" is a code.
+  const isCode = !/\p{L}{3}|\p{Lo}/u.test(text) && /\d{3}/.test(rowText.slice(start, end + 3));
+  return !isCode ? { text, start, end } : null;
 }

@@ -1,4 +1,4 @@
-import { parseAmount, type NumberFormat } from './parseNumber';
+import { AMOUNT_SCALE, parseAmount, type NumberFormat } from './parseNumber';
 import type { Token } from './tokenizeRow';
 
 export interface AmountMatch {
@@ -11,6 +11,8 @@ export interface AmountMatch {
 /** Tax letters and misread signs after an amount are at most this long. */
 const MAX_FLAG_LENGTH = 2;
 const MAX_FLAG_COUNT = 2;
+const DAMAGED_AMOUNT_PATTERN =
+  /^ -?[\p{Sc}*]? ?(?:(?<coded>\d{1,4}[.,]\d\d)\d|(?<faded>(?:\d{1,3}[ :'-]|\d{0,2})\d\d))-?(?: ?[A-Z€*]{1,2})?$/u;
 
 /** Returns the index of the first token of the signs before the number at `index`: "-$", "(*". */
 export function findSignStart(tokens: Token[], index: number): number {
@@ -79,11 +81,38 @@ export function findAmount(tokens: Token[], format: NumberFormat): AmountMatch |
       };
     }
     if (kind === 'word' || kind === 'number' || kind === 'identifier') {
-      if (text.length > MAX_FLAG_LENGTH) {
+      // A rate whose percent sign was not read, or a currency code that may be misread.
+      if (text.length > MAX_FLAG_LENGTH && !/^(?:\d\d[.,]\d|[A-Z]{3})$/.test(text)) {
         return null;
       }
       flagCount++;
     }
   }
   return null;
+}
+
+/**
+ * Finds a last cell that would be an amount with two decimals but for a common fault: a faded
+ * separator ("3 50", "88" for ".88"), or a tax code that touches it ("9,901").
+ */
+export function findDamagedAmount(tokens: Token[], format: NumberFormat): AmountMatch | null {
+  const numberIndex = tokens.findLastIndex(({ text }) => /\d\d/.test(text));
+  const cellIndex = tokens.findLastIndex(
+    ({ gap }, index) => index <= numberIndex && gap === 'cell',
+  );
+  const cellText = tokens
+    .slice(Math.max(cellIndex, 0))
+    .map(({ text, gap }) => (gap === 'none' ? text : ` ${text}`))
+    .join('');
+  const match = DAMAGED_AMOUNT_PATTERN.exec(cellText);
+  if (format.decimalCount !== 2 || !match) {
+    return null;
+  }
+  const digits = (match.groups!.coded ?? match.groups!.faded!).replace(/\D/g, '');
+  const value = (Number(digits) * AMOUNT_SCALE) / 100;
+  return {
+    value: /^ -|-\D*$/.test(cellText) ? -value : value,
+    tokenIndex: tokens.findIndex(({ text }, index) => index >= cellIndex && /\d/.test(text)),
+    isParenthesized: false,
+  };
 }

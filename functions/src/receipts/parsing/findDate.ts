@@ -1,6 +1,5 @@
 import { addDays, isCalendarDay, type CalendarDay } from '../../../../domain/calendarDay';
 import { findMaxBy } from '../statistics';
-import { foldPhrase } from './foldText';
 
 export interface DateContext {
   languageCode: string;
@@ -26,7 +25,8 @@ const BUDDHIST_ERA_OFFSET = -543;
 const END = String.raw`(?=\d\d?:\d\d|\D|$)`;
 const YEAR = String.raw`(?:20|25)\d\d|\d\d(?![:\d])|\d\d(?=\d\d?:)`;
 const NUMERIC_PATTERN = new RegExp(
-  String.raw`(?<![\d])(\d{1,4}) ?([-./,年년]) ?(\d\d?) ?([-./,月월]) ?'?((?:20|25)\d\d|\d\d?${END})`,
+  // The lookahead lets matches overlap, so that a number before a date cannot hide it.
+  String.raw`(?=(20[12]\d|(?<!\d)\d{1,4}) ?([-./,年년]) ?(\d\d?) ?([-./,月월]) ?'?((?:20|25)\d\d|\d\d?${END}))`,
   'g',
 );
 const MONTH = String.raw`(\p{L}[\p{L}\p{M}.]{1,11})`;
@@ -35,12 +35,22 @@ const DAY_FIRST_PATTERN = new RegExp(
   'giu',
 );
 const MONTH_FIRST_PATTERN = new RegExp(
-  String.raw`${MONTH}[-/ ]*(\d\d?)(?:st|nd|rd|th)?(?:[-/.,' ]+|(?=20\d\d))(${YEAR})`,
+  String.raw`${MONTH}[-/ ]*(\d\d?)(?:st|nd|rd|th)?(?: \d\d:\d\d:\d\d |[-/.,' ]+|(?=20\d\d))(${YEAR})`,
   'giu',
 );
 const WORDED_PATTERN =
   /(\d\d?) ?th[aá]ng ?(\d\d?) ?n[aă]m ?(\d{4})|(?<!\d)(\d\d) (\d\d) (20\d\d)\b/gi;
 const COMPACT_PATTERN = /(?<!\d)(20[12]\d)([01]\d)([0-3]\d)/g;
+
+/** A name with a digit, such as Vietnamese "tháng 3", is left to the other patterns. */
+function foldMonthName(name: string): string {
+  return /\d/.test(name)
+    ? ''
+    : name
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]|\./g, '');
+}
 
 /** Returns the folded full and short names of each month, January first. */
 function listMonthNames(languageCode: string): string[][] {
@@ -52,14 +62,14 @@ function listMonthNames(languageCode: string): string[][] {
   return Array.from({ length: 12 }, (_, monthIndex) =>
     formats.map(format => {
       const parts = format.formatToParts(Date.UTC(2020, monthIndex, 15));
-      return foldPhrase(parts.find(part => part.type === 'month')?.value ?? '');
+      return foldMonthName(parts.find(part => part.type === 'month')?.value ?? '');
     }),
   );
 }
 
 /** Returns the month from 1 to 12, or 0 if `text` names none. */
 function parseMonthName(text: string, monthNames: string[][]): number {
-  const word = foldPhrase(text);
+  const word = foldMonthName(text);
   const isMatch = (name: string) =>
     word.length >= 3 ? name.startsWith(word) : word !== '' && name === word;
   return monthNames.findIndex(names => names.some(isMatch)) + 1;
@@ -153,7 +163,14 @@ function listRowCandidates(
 export function findDate(rowTexts: string[], context: DateContext): CalendarDay | null {
   const monthNames = listMonthNames(context.languageCode);
   const candidatesByRow = rowTexts.map(text =>
-    listRowCandidates(text.replace(/ +/g, ' '), monthNames, context),
+    listRowCandidates(
+      text
+        .replace(/ +/g, ' ')
+        .replace(/\bJu[1I]/g, 'Jul')
+        .replace(/0ct/gi, 'Oct'),
+      monthNames,
+      context,
+    ),
   );
   const countRows = (day: CalendarDay) =>
     candidatesByRow.filter(candidates => candidates.some(other => other.day === day)).length;

@@ -1,8 +1,8 @@
 import { computeMean, findMaxBy } from '../statistics';
-import type { LabelledRow } from './analyzeRows';
+
 import { countLetters } from './foldText';
 import { repairName } from './normalizeText';
-import { getRowText } from './row';
+import { getRowText, type LabelledRow } from './row';
 
 export interface Merchant {
   name: string;

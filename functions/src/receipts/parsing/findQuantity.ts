@@ -13,6 +13,8 @@ export interface QuantityMatch {
   source: 'product' | 'marked' | 'leading' | 'trailing';
   /** The tokens of the quantity and the unit price, which are no part of the name. */
   tokenIndexes: number[];
+  /** The count if the two factors are the other way round, where that is possible: 4,00 × 2,00. */
+  swappedCount?: number;
 }
 
 /** A number of a row that may be a quantity or a unit price. */
@@ -71,7 +73,7 @@ export function listFactors(tokens: Token[], format: NumberFormat): Factor[] {
     const startsWord =
       next?.gap === 'none' &&
       (next.kind === 'word' || /[/"']/.test(next.text)) &&
-      !(index === 0 && /^[\p{Lu}\p{Lo}]\p{L}{2}/u.test(next.text));
+      !(index === 0 && /^\p{Lu}|^\p{Lo}{3}/u.test(next.text));
     const isFactor = token.kind === 'number' && !(isInteger && (endsWord || startsWord));
     return isFactor ? [toFactor(tokens, index, format)] : [];
   });
@@ -128,6 +130,11 @@ export function findProduct(factors: Factor[], amount: number): QuantityMatch | 
     count: isCount(quantity.quantity) && !quantity.isMeasure ? quantity.quantity : 1,
     source: 'product',
     tokenIndexes: [quantity.tokenIndex, price.tokenIndex],
+    swappedCount:
+      scoreFactorPair(quantity, price) - scoreFactorPair(price, quantity) < 1 &&
+      isCount(price.quantity)
+        ? price.quantity
+        : undefined,
   };
 }
 
@@ -185,7 +192,8 @@ export function findQuantities(
   const counts = factors.filter(
     factor =>
       isCount(factor.quantity) &&
-      !factor.isMeasure &&
+      // In "1 L Coke", the L is a size.
+      (!factor.isMeasure || (factor.tokenIndex === 0 && factor.position === 'leading')) &&
       !factor.isMarkedAsPrice &&
       factor.position !== 'inner',
   );

@@ -10,6 +10,8 @@ const FOLDED_CHARACTERS: Record<string, string> = {
   0: 'o', 1: 'l', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a', ς: 'σ',
   α: 'a', β: 'b', ε: 'e', ζ: 'z', η: 'h', ι: 'l', κ: 'k', μ: 'm', ν: 'n', ο: 'o', ρ: 'p', τ: 't',
   υ: 'y', χ: 'x',
+  // Hangul: ㅎ and ㅁ as ㅇ, initial and final, and ㅖ and ㅐ as ㅔ.
+  '\u1112': '\u110b', '\u1106': '\u110b', '\u11b7': '\u11bc', '\u1168': '\u1166', '\u1162': '\u1166',
 };
 
 /** Splits `text` into words without case, accents or the differences between look-alikes. */
@@ -18,11 +20,12 @@ export function foldWords(text: string): string[] {
     .toLowerCase()
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
-    .normalize('NFC')
+
     .replace(
       /\p{L}|(?<=[a-z])[01](?=[a-z])|(?<=[a-z]{3})[01](?![\d.,])/gu,
       character => FOLDED_CHARACTERS[character] ?? character,
-    );
+    )
+    .normalize('NFC');
   return folded.match(WORD_PATTERN) ?? [];
 }
 

@@ -17,7 +17,7 @@ export interface Move {
 }
 
 export const ALTERNATIVE_AMOUNT_COST = 1.5;
-const UNLABELLED_ADJUSTMENT_COST = 2;
+const UNLABELLED_ADJUSTMENT_COST = 1.6;
 /** No tax, tip or service charge exceeds this share of the sum before it. */
 const MAX_SURCHARGE_SHARE = 0.6;
 
@@ -89,10 +89,15 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
       : [];
   // Among the items, a keyword inside a longer name is weak evidence.
   const role = section === 'items' ? getRole(entry) : (entry.label?.role ?? null);
-  const itemEvidenceCost = section === 'items' && entry.quantity ? getSkipCost(entry) : 0;
+  const itemEvidenceCost =
+    section === 'items' ? getSkipCost(entry) * (entry.quantity ? 1 : 0.3) : 0;
   switch (role) {
     case 'tax':
-      return createMove('tax', Math.abs(value), 0.4 + itemEvidenceCost);
+      return createMove(
+        'tax',
+        Math.abs(value),
+        (section === 'subtotal' ? 0.01 : 0.4) + itemEvidenceCost,
+      );
     case 'includedTax':
       return createMove('tax', value, 2);
     case 'tip':
@@ -102,8 +107,12 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
       return createMove('discount', -Math.abs(value), section === 'items' ? 0.6 : 0);
     case 'rounding':
       return [...createMove('rounding', value, 0), ...createMove('rounding', -value, 0.6)];
-    case 'total':
     case 'subtotal':
+      // "Taxable @ 8%" may label the tax as well as its base.
+      return entry.amountRow.tokens.some(token => token.kind === 'percent')
+        ? createMove('tax', value, 2)
+        : [];
+    case 'total':
     case 'change':
       return [];
   }
@@ -134,7 +143,9 @@ function listSkipMoves(entry: Entry, section: Section, sum: number): Move[] {
   });
   const isSum = role === 'total' || role === 'subtotal';
   if (section === 'header') {
-    return [createMove(isSum ? 1.5 : skipCost, 'header')];
+    const isHeaderNumber =
+      entry.amount.isDamaged && /^\d+$/.test(entry.amount.text) && !entry.quantity;
+    return [createMove(isHeaderNumber ? 0 : isSum ? 1.5 : skipCost, 'header')];
   }
   if (entry.amount.value === sum) {
     const cost = isSum ? -0.3 : Math.min(skipCost, entry.quantity ? skipCost : 2);
@@ -142,7 +153,7 @@ function listSkipMoves(entry: Entry, section: Section, sum: number): Move[] {
       {
         use: 'subtotal',
         value: 0,
-        cost: section === 'subtotal' ? 0.1 : cost,
+        cost: { items: cost, subtotal: 0.1, summary: cost + 1.2 }[section],
         nextSection: 'subtotal',
       },
     ];

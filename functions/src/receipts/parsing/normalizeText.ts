@@ -24,6 +24,7 @@ export function normalizeText(text: string): string {
     text
       // Thai SARA AM has a compatibility decomposition that no keyboard types.
       .replace(/[^\u0e33]+/g, part => part.normalize('NFKC'))
+
       .replace(/[‘’´`]/g, "'")
       .replace(/[−–—]|[▲△](?= ?¥?\d)/g, '-')
       .replace(/\s+/g, ' ')
@@ -34,6 +35,9 @@ export function normalizeText(text: string): string {
       .replace(/(?<=\d[.,]) (?=\d{3}[.,]\d\d\b)|(?<=\b0[.,]) (?=\d)/g, '')
       // "12.5 0" at the end of a cell
       .replace(/(?<=^\D{0,3}\d+[.,]\d) (?=\d$)/, '')
+      .replace(/(?<=\d[.,]\d\d ?|\/ ?)[1I]b\b/g, 'lb')
+      // "Friesx2"
+      .replace(/(?<=\p{Ll}{3})(?=x\d\d?$)/u, ' ')
       // "12€50"
       .replace(/\b(\d+)€(\d\d)\b/g, '$1,$2 €')
       // "1O.5O"
@@ -49,11 +53,13 @@ export function normalizeText(text: string): string {
 export function repairName(name: string): string {
   return name
     .replace(/\b(0[.,](?:[1-5]|25|33|75|[1-5]0)|1[.,][05])[1I|](?![\p{L}\d])/gu, '$1l')
-    .replace(/(?<=\d ?[cm])[1I]\b/g, 'l')
+    .replace(/(?<=\d ?[cdm])[1I]\b/g, 'l')
     .replace(
-      /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,]\d)|(?<![\d.,])\b0(?=\p{L}{3})/gu,
+      /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,] ?\d)|(?<![\d.,])\b0(?=\p{L}{3})/gu,
       zeros => 'O'.repeat(zeros.length),
     )
-    .replace(/(?<=\p{Ll})0(?=\p{Ll})/gu, 'o')
+    .replace(/(?<=\p{Ll})0(?=\p{Ll})|(?<=\p{Ll}{2})0\b(?![.,]\d)/gu, 'o')
+    .replace(/(?<=\p{Ll}{2})11\b/gu, 'll')
+    .replace(/(?<=\p{Ll})I(?=\p{Ll})/gu, 'l')
     .replace(/(?<=\p{L})1(?=\p{Ll}{2})(?!kg|lb|pc|st|oz|lt)/gu, 'l');
 }

@@ -9,7 +9,7 @@ export interface NumberFormat {
   hasSpaceGrouping: boolean;
 }
 
-const INTEGER_PART = String.raw`(0|[1-9]\d{0,8}|[1-9]\d{0,2}(?:[.,' ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})`;
+const INTEGER_PART = String.raw`(0|[1-9]\d{0,8}|[1-9]\d{0,2}(?:[.,' ]\d{3}){1,2}|[1-9]\d?(?:,\d\d){1,2},\d{3})`;
 const AMOUNT_PATTERNS = {
   0: new RegExp(String.raw`^${INTEGER_PART}(?:[.,](\d{1,2})|[.,:]-+)?$`),
   2: new RegExp(String.raw`^${INTEGER_PART}?(?:[.,](\d{2})|[.,:]-+)$`),

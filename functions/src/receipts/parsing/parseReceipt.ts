@@ -3,7 +3,7 @@ import type { Adjustment } from '../../../../domain/documents/bill';
 import { getDecimalCount } from '../../../../domain/money/currencies';
 import type { ReceiptLanguage } from '../languages/receiptLanguage';
 import { computeSum, findMaxBy } from '../statistics';
-import { analyzeRows, type LabelledRow } from './analyzeRows';
+import { analyzeRows } from './analyzeRows';
 import { assembleEntries } from './assembleEntries';
 import { attachQuantityRows } from './attachQuantityRows';
 import { buildLines, type ParsedLine } from './buildLines';
@@ -14,7 +14,7 @@ import { findMerchant, type Merchant } from './findMerchant';
 import { normalizeText } from './normalizeText';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
-import { getRowText, type Row } from './row';
+import { getRowText, type LabelledRow, type Row } from './row';
 import { createVocabulary, type Vocabulary } from './vocabulary';
 
 export interface ParsingContext {
@@ -38,9 +38,14 @@ export interface ParsedReceipt {
 }
 
 function labelRow(row: Row, index: number, vocabulary: Vocabulary): LabelledRow {
+  const correctText = (text: string) =>
+    vocabulary.corrections.reduce(
+      (result, [pattern, replacement]) => result.replace(pattern, replacement),
+      text,
+    );
   const normalizedRow = {
     ...row,
-    cells: row.cells.map(cell => ({ ...cell, text: normalizeText(cell.text) })),
+    cells: row.cells.map(cell => ({ ...cell, text: normalizeText(correctText(cell.text)) })),
     alternativeTexts: row.alternativeTexts?.map(normalizeText),
   };
   const labelText = getRowText(normalizedRow).replace(/(?<=[\s\d])[\p{L}\p{M}]+/gu, word =>
@@ -79,7 +84,12 @@ export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceip
   const labelledRows = rows.map((row, index) => labelRow(row, index, vocabulary));
   const rowTexts = labelledRows.map(getRowText);
   const evidence = { rowTexts, languageCode: language.code, tripCurrencies };
-  const likelyCurrency = detectCurrency({ ...evidence, totalRowText: '', amounts: [] });
+  const likelyCurrency = detectCurrency({
+    ...evidence,
+    totalRowText: '',
+    amounts: [],
+    isTaxAdded: false,
+  });
 
   const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
     const analyzedRows = attachQuantityRows(analyzeRows(labelledRows, format, vocabulary));
@@ -93,6 +103,7 @@ export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceip
     ...evidence,
     totalRowText: total ? getRowText(total.entry.amountRow) : '',
     amounts: [...lines.map(line => line.amount), ...(total ? [total.value] : [])],
+    isTaxAdded: adjustments.some(adjustment => adjustment.kind === 'tax'),
   });
   const sum =
     computeSum(lines.map(line => line.amount - line.discount)) +

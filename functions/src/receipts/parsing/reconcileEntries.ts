@@ -1,6 +1,6 @@
 import { findMaxBy } from '../statistics';
 import type { Entry } from './assembleEntries';
-import { getRole, getTotalCost, MISMATCH_COST } from './entryCosts';
+import { getItemCost, getRole, getTotalCost, MISMATCH_COST } from './entryCosts';
 import { listAmountReadings, listMoves, type EntryUse, type Section } from './listMoves';
 
 export interface Assignment {
@@ -55,7 +55,8 @@ function advanceStates(states: SearchState[], entry: Entry): SearchState[] {
       }
     }
   }
-  return [...statesByKey.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
+  const beam = [...statesByKey.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
+  return beam.filter(state => state.cost < beam[0]!.cost + NO_TOTAL_COST);
 }
 
 function getDifferenceCost(entry: Entry, total: number, sum: number): number {
@@ -79,11 +80,26 @@ function listAssignments(state: SearchState): Assignment[] {
   return assignments.reverse();
 }
 
+/** Electronic receipts may print their only total above the lines. */
+function moveLeadingTotal([first, ...others]: Entry[]): Entry[] {
+  if (!first) {
+    return [];
+  }
+  const isOnlyTotal =
+    getRole(first) === 'total' && others.every(entry => getRole(entry) !== 'total');
+  const precedesItem =
+    others[0] !== undefined &&
+    getItemCost(others[0]) === 0 &&
+    others[0].amount.value < first.amount.value;
+  return isOnlyTotal && precedesItem ? [...others, first] : [first, ...others];
+}
+
 /**
  * Decides which entries are items, adjustments and the total: a beam search for the least unusual
  * assignment, in which a sum that differs from the total is one more cost.
  */
-export function reconcileEntries(entries: Entry[]): Reconciliation {
+export function reconcileEntries(printedEntries: Entry[]): Reconciliation {
+  const entries = moveLeadingTotal(printedEntries);
   let states: SearchState[] = [
     { section: 'header', sum: 0, cost: 0, assignment: null, previous: null },
   ];

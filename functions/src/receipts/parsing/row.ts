@@ -1,3 +1,5 @@
+import type { Label } from './classifyLabel';
+
 /** A run of text. `left` and `right` are in line heights from the left edge of the page's text. */
 export interface Cell {
   text: string;
@@ -14,6 +16,12 @@ export interface Row {
   height: number;
   /** Further readings of the row's last figures, from a second pass over the pixels. */
   alternativeTexts?: string[];
+}
+
+/** A row with what does not depend on the number format. */
+export interface LabelledRow extends Row {
+  index: number;
+  label: Label | null;
 }
 
 /** Two spaces separate cells, so that a column gap differs from a word gap. */

@@ -33,7 +33,7 @@ const NUMBER = String.raw`\d+(?:[.,']\d+)*(?:[.,:]-+)?|(?<![\p{L}\d.])\.\d\d(?!\
 
 function createTokenPattern(numberPattern: string): RegExp {
   return new RegExp(
-    String.raw`(?<identifier>${IDENTIFIER})|(?<percent>${PERCENT})|(?<number>${numberPattern})|(?<word>[\p{sc=Latin}\p{sc=Greek}]+|(?:(?!\p{sc=Latin})[\p{L}\p{M}])+)|\S`,
+    String.raw`(?<identifier>${IDENTIFIER})|(?<percent>${PERCENT})|(?<number>${numberPattern})|(?<=^\d\d?)x(?=\p{Lu})|(?<word>[\p{sc=Latin}\p{sc=Greek}]+|(?:(?!\p{sc=Latin})[\p{L}\p{M}])+)|\S`,
     'gu',
   );
 }

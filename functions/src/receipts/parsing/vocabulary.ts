@@ -11,6 +11,7 @@ import { foldPhrase } from './foldText';
 export interface Vocabulary {
   rolesByKeyword: Map<string, KeywordRole>;
   countUnits: Set<string>;
+  corrections: [RegExp, string][];
 }
 
 export function foldPhraseList(list: string): string[] {
@@ -27,6 +28,7 @@ export function createVocabulary(language: ReceiptLanguage): Vocabulary {
         ),
       ),
     ),
+    corrections: language.corrections ?? [],
     countUnits: new Set(languages.flatMap(({ countUnits }) => foldPhraseList(countUnits))),
   };
 }

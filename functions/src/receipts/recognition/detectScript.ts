@@ -1,37 +1,49 @@
 import type { ReceiptLanguage } from '../languages/receiptLanguage';
 import { RECEIPT_LANGUAGES } from '../languages/receiptLanguages';
 import { computeSum, findMaxBy } from '../statistics';
+import { computeConfidence, omitSpaces, type Glyph } from './glyph';
 import type { RecognizedPage, TextSpan } from './recognizePage';
-import { computeConfidence, recognizeWithTesseract } from './rereadSpan';
+import { recognizeWithTesseract } from './recognizeWithTesseract';
 import { measureUnreadWidth } from './splitSpan';
 import type { TesseractPool } from './tesseractPool';
+import { getRelativeWidth } from './textRegion';
 
 const SCRIPT_LANGUAGES = RECEIPT_LANGUAGES.filter(language => language.script);
-const SAMPLE_COUNT = 4;
+const SAMPLE_COUNT = 5;
 /** In line heights. */
-const MIN_SAMPLE_WIDTH = 2;
-const MAX_SAMPLE_WIDTH = 7;
-const LEGIBLE_CONFIDENCE = 0.9;
-/** A model that is given another script stays below this confidence on most characters. */
+const MIN_SAMPLE_WIDTH = 1.8;
+const MAX_SAMPLE_WIDTH = 6;
+const LEGIBLE_CONFIDENCE = 0.88;
+/** Logos and stains leave a smaller share of any receipt illegible. */
+const MIN_ILLEGIBLE_SHARE = 0.12;
+/** A model that is given another script stays below this confidence. */
 const CHANCE_CONFIDENCE = 0.72;
-const MIN_SCRIPT_SCORE = 0.8;
+const MIN_SCRIPT_SCORE = 1;
 
-function getRelativeWidth({ region }: TextSpan): number {
-  return (region.right - region.left) / region.height;
+function isIllegible(span: TextSpan): boolean {
+  const width = getRelativeWidth(span.region);
+  const letterCount = omitSpaces(span.glyphs).length;
+  // Double-width type fills its region with few characters, all of them confident.
+  const isWideType =
+    letterCount >= 0.8 * width && span.glyphs.every(({ character }) => character <= '~');
+  return (
+    computeConfidence(span.glyphs) < LEGIBLE_CONFIDENCE ||
+    (measureUnreadWidth(span) > 0.3 * width && !isWideType)
+  );
 }
 
-/** Returns the spans of a few words that PaddleOCR read badly, the worst first. */
-function listIllegibleSpans(spans: TextSpan[]): TextSpan[] {
-  const getUnreadShare = (span: TextSpan) => measureUnreadWidth(span) / getRelativeWidth(span);
-  const getIllegibility = (span: TextSpan) =>
-    Math.min(getRelativeWidth(span), MAX_SAMPLE_WIDTH) *
-    Math.min(getUnreadShare(span) + 1 - computeConfidence(span.glyphs), 0.5);
-  return spans
-    .filter(span => getRelativeWidth(span) >= MIN_SAMPLE_WIDTH)
-    .filter(
-      span => computeConfidence(span.glyphs) < LEGIBLE_CONFIDENCE || getUnreadShare(span) > 0.3,
-    )
-    .sort((a, b) => getIllegibility(b) - getIllegibility(a));
+function scoreReading(reading: Glyph[], script: RegExp): number {
+  const glyphs = omitSpaces(reading);
+  const letters = glyphs.filter(
+    ({ character }) => script.test(character) && /[\p{L}\p{M}]/u.test(character),
+  );
+  const ideographCount = glyphs.filter(({ character }) => /\p{sc=Han}/u.test(character)).length;
+  // A rule reads as one letter repeated, such as "ー".
+  const distinctCount = Math.max(new Set(letters.map(glyph => glyph.character)).size - 0.5, 0);
+  const purity = (letters.length + ideographCount) / Math.max(glyphs.length, 1);
+  return (
+    purity * Math.min(distinctCount, 6) * Math.max(computeConfidence(glyphs) - CHANCE_CONFIDENCE, 0)
+  );
 }
 
 /**
@@ -42,31 +54,38 @@ export async function detectScript(
   tesseract: TesseractPool,
   { image, spans }: RecognizedPage,
 ): Promise<ReceiptLanguage | null> {
-  const samples = listIllegibleSpans(spans)
+  const sumWidths = (selection: TextSpan[]) =>
+    computeSum(selection.map(span => getRelativeWidth(span.region)));
+  const illegibleSpans = spans.filter(
+    span => getRelativeWidth(span.region) >= MIN_SAMPLE_WIDTH && isIllegible(span),
+  );
+
+  if (sumWidths(illegibleSpans) < MIN_ILLEGIBLE_SHARE * sumWidths(spans)) {
+    return null;
+  }
+  // Long illegible spans are often rules and barcodes; short ones say little.
+  const getDeviation = ({ region }: TextSpan) =>
+    Math.abs(Math.log(getRelativeWidth(region) / MAX_SAMPLE_WIDTH));
+  const samples = illegibleSpans
+    .sort((a, b) => getDeviation(a) - getDeviation(b))
     .slice(0, SAMPLE_COUNT)
     .map(({ region }) => ({
       ...region,
       right: Math.min(region.right, region.left + MAX_SAMPLE_WIDTH * region.height),
     }));
-  if (samples.length < 2) {
-    return null;
-  }
   const results = await Promise.all(
     SCRIPT_LANGUAGES.map(async language => {
+      const worker = { model: language.tesseractModel!, workerIndex: 0 };
       const readings = await Promise.all(
-        samples.map(region =>
-          recognizeWithTesseract(tesseract, language.tesseractModel!, image, region),
-        ),
+        samples.map(region => recognizeWithTesseract(tesseract, worker, image, region)),
       );
-      const sampleScores = readings.map(glyphs => {
-        const letterCount = glyphs.filter(glyph => language.script!.test(glyph.character)).length;
-        return (
-          Math.min(letterCount, 6) * Math.max(computeConfidence(glyphs) - CHANCE_CONFIDENCE, 0)
-        );
-      });
-      return { language, score: computeSum(sampleScores) };
+      return {
+        language,
+        score: computeSum(readings.map(reading => scoreReading(reading, language.script!))),
+      };
     }),
   );
+
   const best = findMaxBy(results, result => result.score)!;
   return best.score >= MIN_SCRIPT_SCORE ? best.language : null;
 }

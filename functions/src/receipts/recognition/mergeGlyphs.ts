@@ -1,25 +1,26 @@
 import type { ReceiptLanguage } from '../languages/receiptLanguage';
-import type { Glyph } from './recognizeGlyphs';
+import { alignSequences, type AlignedPair } from './alignSequences';
+import type { Glyph } from './glyph';
 
-/** One position of an alignment. One side is missing where only one engine read a character. */
-interface GlyphPair {
-  paddle?: Glyph;
-  tesseract?: Glyph;
-}
+/** PaddleOCR's glyph, then Tesseract's. */
+type GlyphPair = AlignedPair<Glyph, Glyph>;
 
 const GAP_COST = 0.7;
-/** What PaddleOCR reads for the Latin letters that have no base letter in Unicode. */
+const HIGH_CONFIDENCE = 0.85;
+/** What PaddleOCR reads for the characters that have no base letter in Unicode. */
 // prettier-ignore
 const LATIN_LOOK_ALIKES: Record<string, string> = {
   ł: 'lt1ife', ß: 'b38β', ø: 'o0@ga', æ: 'ae', œ: 'oec', đ: 'd', ı: 'il1', '€': 'e6c', '£': 'fel',
 };
 
 function getBaseLetter(character: string): string {
-  return character.normalize('NFKD').charAt(0).toLowerCase();
+  return /\p{sc=Hangul}/u.test(character)
+    ? character
+    : character.normalize('NFKD').charAt(0).toLowerCase();
 }
 
 function isAccented({ character }: Glyph): boolean {
-  return /[^\0-~]/.test(character) && /[\p{sc=Latin}€£]/u.test(character);
+  return /[^ -~]/.test(character) && /[\p{sc=Latin}€£]/u.test(character);
 }
 
 function areAlike(paddle: Glyph, tesseract: Glyph, { lookAlikes }: ReceiptLanguage): boolean {
@@ -28,59 +29,31 @@ function areAlike(paddle: Glyph, tesseract: Glyph, { lookAlikes }: ReceiptLangua
   return (
     paddleLetter === tesseractLetter ||
     (LATIN_LOOK_ALIKES[tesseractLetter] ?? '').includes(paddleLetter) ||
-    (lookAlikes?.[paddle.character] ?? '').toLowerCase().includes(tesseractLetter)
+    (lookAlikes?.[paddle.character] ?? '').includes(tesseract.character)
   );
 }
 
-/** Needleman-Wunsch alignment. Of two candidates for a gap, the less confident glyph gets it. */
-function alignGlyphs(
-  paddleGlyphs: Glyph[],
-  tesseractGlyphs: Glyph[],
-  language: ReceiptLanguage,
-): GlyphPair[] {
-  type Path = { cost: number; pair?: GlyphPair; previous?: Path };
-  const extendPath = (previous: Path | undefined, pair: GlyphPair): Path => {
-    const { paddle, tesseract } = pair;
-    const hasOneSpace = (paddle?.character === ' ') !== (tesseract?.character === ' ');
-    const mismatchCost = hasOneSpace ? 2 : 1;
-    const cost =
-      paddle && tesseract
-        ? areAlike(paddle, tesseract, language)
-          ? 0
-          : mismatchCost
-        : GAP_COST + 0.1 * ((paddle ?? tesseract)?.confidence ?? 0);
-    return { cost: (previous?.cost ?? Infinity) + cost, pair, previous };
-  };
-  let paths: Path[] = [];
-  for (const paddle of [undefined, ...paddleGlyphs]) {
-    const row = [paddle ? extendPath(paths[0], { paddle }) : { cost: 0 }];
-    for (const [index, tesseract] of tesseractGlyphs.entries()) {
-      const candidates = [
-        extendPath(paths[index], { paddle, tesseract }),
-        extendPath(paths[index + 1], { paddle }),
-        extendPath(row[index], { tesseract }),
-      ];
-      row.push(candidates.reduce((a, b) => (b.cost < a.cost ? b : a)));
-    }
-    paths = row;
+function getPairCost({ first, second }: GlyphPair, language: ReceiptLanguage): number {
+  if (!first || !second) {
+    // Of two candidates for a gap, the less confident glyph gets it.
+    return GAP_COST + 0.1 * (first ?? second)!.confidence;
   }
-  const pairs: GlyphPair[] = [];
-  for (let path = paths.at(-1); path?.pair; path = path.previous) {
-    pairs.unshift(path.pair);
+  if (areAlike(first, second, language)) {
+    return 0;
   }
-  return pairs;
+  return first.character === ' ' || second.character === ' ' ? 2 : 1;
 }
 
-/** PaddleOCR leads. Tesseract adds accents and spaces, and replaces letters that PaddleOCR doubts. */
+/** PaddleOCR leads. Tesseract adds accents, and replaces letters that PaddleOCR doubts. */
 function chooseLatinGlyph(
-  { paddle, tesseract }: GlyphPair,
+  { first: paddle, second: tesseract }: GlyphPair,
   language: ReceiptLanguage,
 ): Glyph | undefined {
   if (!tesseract) {
     return paddle;
   }
   if (!paddle) {
-    return isAccented(tesseract) && tesseract.confidence > 0.85 ? tesseract : undefined;
+    return isAccented(tesseract) && tesseract.confidence > 0.7 ? tesseract : undefined;
   }
   if (areAlike(paddle, tesseract, language)) {
     const confidence = Math.max(paddle.confidence, tesseract.confidence);
@@ -89,7 +62,7 @@ function chooseLatinGlyph(
       confidence,
     };
   }
-  const margin = isAccented(tesseract) ? -0.1 : 0.12;
+  const margin = isAccented(tesseract) ? -0.1 : 0.05;
   const isBetter =
     /\p{L}/u.test(tesseract.character) && tesseract.confidence > paddle.confidence + margin;
   return isBetter ? tesseract : paddle;
@@ -97,30 +70,37 @@ function chooseLatinGlyph(
 
 /** Tesseract leads. PaddleOCR keeps the digits, letters and ideographs that it is sure of. */
 function chooseScriptGlyph(
-  { paddle, tesseract }: GlyphPair,
+  { first: paddle, second: tesseract }: GlyphPair,
   language: ReceiptLanguage,
 ): Glyph | undefined {
-  const { script, lookAlikes } = language;
   if (!paddle) {
-    // With look-alikes, PaddleOCR reads something for every letter, so Tesseract's extra is noise.
-    return lookAlikes && tesseract!.confidence < 0.85 ? undefined : tesseract;
+    // PaddleOCR reads something for each letter that resembles Latin, so an extra one is noise.
+    return language.resemblesLatin && tesseract!.confidence < HIGH_CONFIDENCE
+      ? undefined
+      : tesseract;
   }
-  const transliterated = {
-    ...paddle,
-    character: lookAlikes?.[paddle.character]?.[0] ?? paddle.character,
-  };
+  const nativeCharacter = language.lookAlikes?.[paddle.character]?.[0];
+  const transliterated = { ...paddle, character: nativeCharacter ?? paddle.character };
   if (!tesseract) {
-    return paddle.confidence > 0.85 || transliterated.character !== paddle.character
-      ? transliterated
-      : undefined;
+    return paddle.confidence > HIGH_CONFIDENCE || nativeCharacter ? transliterated : undefined;
   }
   if (areAlike(paddle, tesseract, language)) {
-    return { ...tesseract, confidence: Math.max(paddle.confidence, tesseract.confidence) };
+    const isPaddleSure = nativeCharacter && paddle.confidence > Math.max(tesseract.confidence, 0.9);
+    return isPaddleSure && tesseract.confidence < HIGH_CONFIDENCE
+      ? transliterated
+      : { ...tesseract, confidence: Math.max(paddle.confidence, tesseract.confidence) };
   }
-  const isBeyondPaddle =
-    script?.test(tesseract.character) && transliterated.character === paddle.character;
-  const margin = isBeyondPaddle && !/\d/.test(paddle.character) ? 0.35 : 0;
-  return paddle.confidence > tesseract.confidence + margin ? transliterated : tesseract;
+  const isInScript = language.script!.test(tesseract.character);
+  // These Tesseract models hardly know Latin letters, and read digits for them.
+  const latinBonus =
+    !isInScript && /[a-z%]/i.test(paddle.character) && !/\p{Lo}/u.test(tesseract.character)
+      ? 0.3
+      : 0;
+  const scriptBonus =
+    isInScript && !nativeCharacter && !/[\da-z#]/i.test(paddle.character) ? 0.35 : 0;
+  return paddle.confidence + latinBonus > tesseract.confidence + scriptBonus
+    ? transliterated
+    : tesseract;
 }
 
 /** Combines the two engines' readings of one strip, character by character. */
@@ -130,7 +110,7 @@ export function mergeGlyphs(
   language: ReceiptLanguage,
 ): Glyph[] {
   const chooseGlyph = language.script ? chooseScriptGlyph : chooseLatinGlyph;
-  return alignGlyphs(paddleGlyphs, tesseractGlyphs, language).flatMap(
+  return alignSequences(paddleGlyphs, tesseractGlyphs, pair => getPairCost(pair, language)).flatMap(
     pair => chooseGlyph(pair, language) ?? [],
   );
 }

@@ -1,100 +1,75 @@
-import type { GrayImage } from '../pages/grayImage';
-import { clampValue, computeMedian } from '../statistics';
+import { padImage, type GrayImage } from '../pages/grayImage';
+import { clampValue } from '../statistics';
 import { cropRegion } from './cropRegion';
-import { findInkRuns } from './findInkRuns';
+import type { Glyph } from './glyph';
 import { runModel, type PaddleModels } from './paddleModels';
-import type { TextRegion } from './textRegion';
+import { placeSpaces, type DecodedGlyph } from './placeSpaces';
+import { getRelativeWidth, type TextRegion } from './textRegion';
 
-export interface Glyph {
-  character: string;
-  /** From 0 to 1. */
-  confidence: number;
-  /** The horizontal center, in page pixels. */
-  x: number;
+export interface StripOptions {
+  /** Scales the strip's width. */
+  stretch?: number;
+  /** Pads the strip to this width with gray, as the model's training samples were padded. */
+  minWidth?: number;
 }
 
 const INPUT_HEIGHT = 48;
 const MAX_INPUT_WIDTH = 1600;
 /** The recognizer emits one class distribution for this many input columns. */
 const FRAME_WIDTH = 8;
-
-export function joinGlyphs(glyphs: Glyph[]): string {
-  return glyphs.map(glyph => glyph.character).join('');
-}
+const PADDING_LEVEL = 128;
 
 /** Greedy CTC decoding. Each `x` is in strip pixels. */
-function decodeFrames(
-  probabilities: Float32Array,
-  { alphabet, widthVariants }: PaddleModels,
-): Glyph[] {
-  const glyphs: Glyph[] = [];
+function decodeFrames(probabilities: Float32Array, models: PaddleModels): DecodedGlyph[] {
+  const { alphabet, widthVariants } = models;
+  const spaceClass = alphabet.length - 1;
+  const glyphs: DecodedGlyph[] = [];
   let previousClass = 0;
+  let spaceProbability = 0;
   for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
+    const frame = probabilities.subarray(offset, offset + alphabet.length);
     for (const [variantClass, plainClass] of widthVariants) {
-      probabilities[offset + plainClass]! += probabilities[offset + variantClass]!;
-      probabilities[offset + variantClass] = 0;
+      frame[plainClass]! += frame[variantClass]!;
+      frame[variantClass] = 0;
     }
     let bestClass = 0;
-    let confidence = probabilities[offset]!;
-    for (let classIndex = 1; classIndex < alphabet.length && confidence < 0.5; classIndex++) {
-      if (probabilities[offset + classIndex]! > confidence) {
-        bestClass = classIndex;
-        confidence = probabilities[offset + classIndex]!;
-      }
+    for (let classIndex = 1; classIndex < frame.length && frame[bestClass]! < 0.5; classIndex++) {
+      bestClass = frame[classIndex]! > frame[bestClass]! ? classIndex : bestClass;
     }
+    const confidence = frame[bestClass]!;
+    const isCharacter = bestClass !== 0 && bestClass !== spaceClass;
     const lastGlyph = glyphs.at(-1);
-    if (bestClass !== 0 && bestClass === previousClass && lastGlyph) {
+    if (isCharacter && bestClass === previousClass && lastGlyph) {
       lastGlyph.confidence = Math.max(lastGlyph.confidence, confidence);
       lastGlyph.x += FRAME_WIDTH / 2;
-    } else if (bestClass !== 0) {
+    } else if (isCharacter) {
       const x = (offset / alphabet.length + 0.5) * FRAME_WIDTH;
-      glyphs.push({ character: alphabet[bestClass]!, confidence, x });
+      glyphs.push({ character: alphabet[bestClass]!, confidence, x, spaceProbability });
     }
+    spaceProbability = isCharacter ? 0 : Math.max(spaceProbability, frame[spaceClass]!);
     previousClass = bestClass;
   }
   return glyphs;
 }
 
-/** The recognizer, trained mostly on Chinese, drops spaces. Wide gaps in the ink restore them. */
-function restoreSpaces(glyphs: Glyph[], strip: GrayImage): Glyph[] {
-  const advances = glyphs.slice(1).map((glyph, index) => glyph.x - glyphs[index]!.x);
-  const pitch = clampValue(computeMedian(advances), 0.3 * strip.height, 0.7 * strip.height);
-  const inkRuns = findInkRuns(strip, 0.75 * pitch);
-  const gaps = inkRuns.slice(1).map(({ start }, index) => {
-    const width = start - inkRuns[index]!.end;
-    return { x: start - width / 2, width };
-  });
-  return glyphs.flatMap((glyph, index) => {
-    const previous = glyphs[index - 1];
-    if (!previous || previous.character === ' ' || glyph.character === ' ') {
-      return [glyph];
-    }
-    const isNarrow = /[.,:;'!|il1I]/.test(previous.character + glyph.character);
-    const hasGap = gaps.some(
-      ({ x, width }) => x > previous.x && x < glyph.x && (!isNarrow || width > 1.1 * pitch),
-    );
-    return hasGap
-      ? [{ character: ' ', confidence: 1, x: (previous.x + glyph.x) / 2 }, glyph]
-      : [glyph];
-  });
-}
-
-/** Reads `region` with PaddleOCR. `stretch` scales the strip's width. */
+/** Reads `region` with PaddleOCR. */
 export async function recognizeGlyphs(
   models: PaddleModels,
   image: GrayImage,
   region: TextRegion,
-  stretch = 1,
+  { stretch = 1, minWidth = 0 }: StripOptions = {},
 ): Promise<Glyph[]> {
-  const regionWidth = region.right - region.left;
-  const frameCount = Math.round(
-    (stretch * regionWidth * INPUT_HEIGHT) / region.height / FRAME_WIDTH,
-  );
+  const frameCount = Math.round((stretch * getRelativeWidth(region) * INPUT_HEIGHT) / FRAME_WIDTH);
   const width = clampValue(frameCount * FRAME_WIDTH, 2 * FRAME_WIDTH, MAX_INPUT_WIDTH);
   const strip = cropRegion(image, region, width, INPUT_HEIGHT);
-  const glyphs = decodeFrames(await runModel(models.recognizer, strip), models);
-  return restoreSpaces(glyphs, strip).map(glyph => ({
+  const input = padImage(
+    strip,
+    { left: 0, right: Math.max(minWidth - width, 0), vertical: 0 },
+    PADDING_LEVEL,
+  );
+  const glyphs = decodeFrames(await runModel(models.recognizer, input), models);
+  return placeSpaces(glyphs, strip).map(glyph => ({
     ...glyph,
-    x: region.left + (glyph.x * regionWidth) / width,
+    x: region.left + (Math.min(glyph.x, width) * (region.right - region.left)) / width,
   }));
 }

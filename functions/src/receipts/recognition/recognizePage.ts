@@ -1,11 +1,12 @@
 import type { GrayImage } from '../pages/grayImage';
 import { computeMean, computeSum } from '../statistics';
 import { detectTextMask } from './detectTextMask';
+import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from './glyph';
 import type { PaddleModels } from './paddleModels';
-import { recognizeGlyphs, type Glyph } from './recognizeGlyphs';
-import { addLoneDigits, joinTouchingRegions } from './refineRegions';
+import { recognizeGlyphs } from './recognizeGlyphs';
+import { addLoneDigits, isNarrowRegion, joinTouchingRegions } from './refineRegions';
 import type { StraightPage } from './straightenPage';
-import { flipRegion, toTextRegion, type TextRegion } from './textRegion';
+import { flipRegion, getRelativeWidth, toTextRegion, type TextRegion } from './textRegion';
 
 export interface TextSpan {
   region: TextRegion;
@@ -46,10 +47,7 @@ function flipPage({ image, regions }: DetectedPage): DetectedPage {
 }
 
 function listConfidences(spans: TextSpan[]): number[] {
-  return spans
-    .flatMap(span => span.glyphs)
-    .filter(glyph => glyph.character !== ' ')
-    .map(glyph => glyph.confidence);
+  return spans.flatMap(span => omitSpaces(span.glyphs)).map(glyph => glyph.confidence);
 }
 
 function scoreLegibility(spans: TextSpan[]): number {
@@ -58,8 +56,7 @@ function scoreLegibility(spans: TextSpan[]): number {
 
 /** Sorts first the regions of about eight characters: cheap to read, and often amounts. */
 function sortBySampleValue(regions: TextRegion[]): TextRegion[] {
-  const getDeviation = ({ left, right, height }: TextRegion) =>
-    Math.abs(Math.log((right - left) / height / 3.5));
+  const getDeviation = (region: TextRegion) => Math.abs(Math.log(getRelativeWidth(region) / 3.5));
   return regions.toSorted((a, b) => getDeviation(a) - getDeviation(b));
 }
 
@@ -73,6 +70,19 @@ async function orientPage(models: PaddleModels, page: DetectedPage) {
   return scoreLegibility(flippedSpans) > scoreLegibility(sampleSpans)
     ? { page: flippedPage, sampleSpans: flippedSpans }
     : { page, sampleSpans };
+}
+
+/** A lone character needs padding to be read reliably. Padding is slow, so it is added on doubt. */
+async function recognizeRegion(
+  models: PaddleModels,
+  image: GrayImage,
+  region: TextRegion,
+): Promise<TextSpan> {
+  const glyphs = await recognizeGlyphs(models, image, region);
+  const isDoubtful = joinGlyphs(glyphs) === '7' || computeConfidence(glyphs) < 0.9;
+  return isNarrowRegion(region) && isDoubtful
+    ? { region, glyphs: await recognizeGlyphs(models, image, region, { minWidth: 160 }) }
+    : { region, glyphs };
 }
 
 /** Detects and reads the text of `page`, turning the page over if it reads better that way. */
@@ -90,7 +100,7 @@ export async function recognizePage(
   const spans: TextSpan[] = [];
   for (const region of addLoneDigits(page.image, page.regions)) {
     const sampleSpan = sampleSpans.find(span => span.region === region);
-    spans.push(sampleSpan ?? { region, glyphs: await recognizeGlyphs(models, page.image, region) });
+    spans.push(sampleSpan ?? (await recognizeRegion(models, page.image, region)));
   }
   return { image: page.image, spans };
 }

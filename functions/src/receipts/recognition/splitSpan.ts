@@ -2,6 +2,7 @@ import type { GrayImage } from '../pages/grayImage';
 import { computeSum, findMaxBy } from '../statistics';
 import { cropRegion } from './cropRegion';
 import { findInkRuns } from './findInkRuns';
+import { createSpace } from './glyph';
 import type { TextSpan } from './recognizePage';
 
 const STRIP_HEIGHT = 32;
@@ -47,10 +48,7 @@ export function measureUnreadWidth({ region, glyphs }: TextSpan): number {
 
 /** Joins neighboring parts of one span, with one space between them. */
 export function joinSpans(parts: TextSpan[]): TextSpan {
-  const glyphs = parts.flatMap(part => [
-    { character: ' ', confidence: 1, x: part.region.left },
-    ...part.glyphs,
-  ]);
+  const glyphs = parts.flatMap(part => [createSpace(part.region.left), ...part.glyphs]);
   const isRedundantSpace = (index: number) =>
     glyphs[index]!.character === ' ' && (glyphs[index + 1]?.character ?? ' ') === ' ';
   return {

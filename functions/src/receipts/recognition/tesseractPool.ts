@@ -1,14 +1,21 @@
 import path from 'node:path';
-import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
 import type { GrayImage } from '../pages/grayImage';
-import type { Glyph } from './recognizeGlyphs';
+import { createSpace, type Glyph } from './glyph';
+
+export interface TesseractJob {
+  model: string;
+  /** Jobs of one model run in parallel if their indexes differ. */
+  workerIndex: number;
+  /** One line of text. */
+  strip: GrayImage;
+  /** True to skip Tesseract's own search for the line in `strip`. */
+  isRawLine: boolean;
+}
 
 /** Tesseract workers by model. The least recently used ends when there are too many. */
 export interface TesseractPool {
-  /** Starts the worker of `model`, so that it is ready when a strip arrives. */
-  preload(model: string): void;
-  /** Reads one line of text. Each `x` is in strip pixels. */
-  recognize(model: string, strip: GrayImage): Promise<Glyph[]>;
+  recognize(job: TesseractJob): Promise<Glyph[]>;
   close(): Promise<void>;
 }
 
@@ -26,7 +33,7 @@ async function startWorker(model: string): Promise<Worker> {
     createWorker(model, OEM.LSTM_ONLY, options, 'debug_file /dev/null').then(resolve, reject);
   });
   await worker.setParameters({
-    tessedit_pageseg_mode: PSM.RAW_LINE,
+    preserve_interword_spaces: '1',
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
   });
@@ -35,6 +42,26 @@ async function startWorker(model: string): Promise<Worker> {
 
 function encodePgm({ pixels, width, height }: GrayImage): Buffer {
   return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
+}
+
+/** Words of Japanese, Korean and Thai are often printed without a space, which only `text` shows. */
+function toGlyphs({ blocks, text }: Page): Glyph[] {
+  const symbols = (blocks ?? [])
+    .flatMap(block => block.paragraphs)
+    .flatMap(paragraph => paragraph.lines)
+    .flatMap(line => line.words)
+    .flatMap(word => word.symbols);
+  let textOffset = 0;
+  return symbols.flatMap(({ text: character, confidence, bbox }) => {
+    const hasSpace = textOffset > 0 && text[textOffset] === ' ';
+    textOffset = text.indexOf(character, textOffset) + character.length;
+    const glyph = {
+      character,
+      confidence: Math.max((confidence - GUESS_CONFIDENCE) / (100 - GUESS_CONFIDENCE), 0),
+      x: (bbox.x0 + bbox.x1) / 2,
+    };
+    return hasSpace ? [createSpace(bbox.x0), glyph] : [glyph];
+  });
 }
 
 async function stopWorker(workerStart: Promise<Worker>): Promise<void> {
@@ -47,11 +74,12 @@ async function stopWorker(workerStart: Promise<Worker>): Promise<void> {
 export function createTesseractPool(): TesseractPool {
   const workerStarts = new Map<string, Promise<Worker>>();
 
-  function acquireWorker(model: string): Promise<Worker> {
-    const workerStart = workerStarts.get(model) ?? startWorker(model);
-    workerStart.catch(() => workerStarts.delete(model));
-    workerStarts.delete(model);
-    workerStarts.set(model, workerStart);
+  function acquireWorker({ model, workerIndex }: TesseractJob): Promise<Worker> {
+    const key = `${model} ${workerIndex}`;
+    const workerStart = workerStarts.get(key) ?? startWorker(model);
+    workerStart.catch(() => workerStarts.delete(key));
+    workerStarts.delete(key);
+    workerStarts.set(key, workerStart);
     const [oldest] = workerStarts;
     if (oldest && workerStarts.size > MAX_WORKER_COUNT) {
       workerStarts.delete(oldest[0]);
@@ -61,24 +89,12 @@ export function createTesseractPool(): TesseractPool {
   }
 
   return {
-    preload(model) {
-      acquireWorker(model);
-    },
-    async recognize(model, strip) {
-      const worker = await acquireWorker(model);
-      const { data } = await worker.recognize(encodePgm(strip), {}, { text: false, blocks: true });
-      const words = (data.blocks ?? [])
-        .flatMap(block => block.paragraphs)
-        .flatMap(paragraph => paragraph.lines)
-        .flatMap(line => line.words);
-      return words.flatMap((word, wordIndex) => [
-        ...(wordIndex > 0 ? [{ character: ' ', confidence: 1, x: word.bbox.x0 }] : []),
-        ...word.symbols.map(({ text, confidence, bbox }) => ({
-          character: text,
-          confidence: Math.max((confidence - GUESS_CONFIDENCE) / (100 - GUESS_CONFIDENCE), 0),
-          x: (bbox.x0 + bbox.x1) / 2,
-        })),
-      ]);
+    async recognize(job) {
+      const worker = await acquireWorker(job);
+      const parameters = { tessedit_pageseg_mode: job.isRawLine ? PSM.RAW_LINE : PSM.SINGLE_LINE };
+      const options = { rotateAuto: false, ...parameters };
+      const { data } = await worker.recognize(encodePgm(job.strip), options, { blocks: true });
+      return toGlyphs(data);
     },
     async close() {
       const stops = [...workerStarts.values()].map(stopWorker);

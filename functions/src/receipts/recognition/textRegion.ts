@@ -21,6 +21,11 @@ const UNCLIP_RATIO = 1.6;
 /** In multiples of the mask's thickness. */
 const SEGMENT_LENGTH = 5;
 
+/** Returns the width in line heights. */
+export function getRelativeWidth({ left, right, height }: TextRegion): number {
+  return (right - left) / height;
+}
+
 /** Returns the y of the center line at `x`, extrapolating beyond its ends. */
 export function getCenterY({ centerLine }: TextRegion, x: number): number {
   if (centerLine.length === 1) {

@@ -1,0 +1,169 @@
+import type { Factor, QuantityMatch } from './findQuantity';
+import type { RowAmount, TokenizedRow } from './locateAmounts';
+import { AMOUNT_SCALE } from './parseNumber';
+
+export interface QuantityEvidence {
+  row: TokenizedRow;
+  amount: RowAmount | null;
+  /** The numbers before the amount. */
+  factors: Factor[];
+  quantities: QuantityMatch[];
+}
+
+export interface QuantityChoice {
+  quantity: QuantityMatch | null;
+  /** The tokens that are no part of the name: the quantity, the unit price and a line's code. */
+  excludedIndexes: number[];
+}
+
+type ColumnKind = 'quantity' | 'code' | 'none';
+type Columns = Record<'leading' | 'trailing', ColumnKind>;
+
+const MAX_USUAL_COUNT = 12;
+const MIN_COLUMN_SHARE = 0.4;
+const MIN_PLAUSIBLE_SHARE = 0.6;
+
+function dividesAmount(count: number, amount: RowAmount | null): boolean {
+  const hasDecimals =
+    amount !== null && (/[.,]\d\d?$/.test(amount.text) || amount.value % AMOUNT_SCALE !== 0);
+  const smallestUnit = hasDecimals ? AMOUNT_SCALE / 100 : AMOUNT_SCALE;
+  return amount !== null && amount.value % (count * smallestUnit) === 0;
+}
+
+/** A lone "1" is often read as "7". Seven pieces cost a multiple of seven. */
+function correctCount(count: number, amount: RowAmount | null): number {
+  return count === 7 && amount !== null && !dividesAmount(count, amount) ? 1 : count;
+}
+
+/** Tells a column of quantities from one of line numbers, article numbers or department codes. */
+function classifyColumn(itemRows: QuantityEvidence[], position: keyof Columns): ColumnKind {
+  const cells = itemRows.flatMap(({ factors, quantities, amount }) => {
+    const positioned = factors.filter(
+      factor => factor.position === position && Number.isInteger(factor.quantity),
+    );
+    const isQuantity = (factor: Factor) =>
+      quantities.some(match => match.tokenIndexes[0] === factor.tokenIndex);
+    const factor = positioned.find(isQuantity) ?? positioned.find(({ isMeasure }) => !isMeasure);
+    if (!factor) {
+      return [];
+    }
+    const count = correctCount(factor.quantity!, amount);
+    return [
+      {
+        count,
+        isPlausible: isQuantity(factor) && count <= MAX_USUAL_COUNT && dividesAmount(count, amount),
+      },
+    ];
+  });
+  if (cells.length === 0 || cells.length < MIN_COLUMN_SHARE * itemRows.length) {
+    return 'none';
+  }
+  const hasOtherColumn = itemRows.every(({ quantities }) =>
+    quantities.some(match => match.source !== position),
+  );
+  const isNumbering =
+    position === 'leading' &&
+    cells.length >= (hasOtherColumn ? 2 : 4) &&
+    cells.every(({ count }, index) => count === index + 1);
+  const plausibleCount = cells.filter(cell => cell.isPlausible).length;
+  if (!isNumbering && plausibleCount >= MIN_PLAUSIBLE_SHARE * cells.length) {
+    return 'quantity';
+  }
+  return cells.length >= 2 ? 'code' : 'none';
+}
+
+function chooseQuantity({ row, amount, factors, quantities }: QuantityEvidence, columns: Columns) {
+  const getFactor = (match: QuantityMatch) =>
+    factors.find(factor => factor.tokenIndex === match.tokenIndexes[0])!;
+  const getColumn = (match: QuantityMatch) =>
+    columns[getFactor(match).position === 'leading' ? 'leading' : 'trailing'];
+  const isInColumn = (match: QuantityMatch) =>
+    getColumn(match) === 'quantity' &&
+    (dividesAmount(match.count, amount) ||
+      (match.count <= MAX_USUAL_COUNT && getFactor(match).startsCell));
+  const isMarked = (match: QuantityMatch) => {
+    const { position, startsCell, tokenIndex } = getFactor(match);
+    if (match.source !== 'marked' || position === 'leading') {
+      return (
+        match.source === 'marked' &&
+        !(columns.leading === 'code' && /^0|\d\d/.test(getFactor(match).text))
+      );
+    }
+    // "Eggs 6 pcs" names a package; a count stands apart or after a multiplication sign.
+    const followsTimes = row.tokens[tokenIndex - 1]?.kind === 'times';
+    return startsCell || (followsTimes && (amount === null || dividesAmount(match.count, amount)));
+  };
+  // Some tills print a count only when it is more than one.
+  const isLoneCount = (match: QuantityMatch) => {
+    const { startsCell, isMeasure } = getFactor(match);
+    return (
+      getColumn(match) === 'none' &&
+      startsCell &&
+      !isMeasure &&
+      match.count < 10 &&
+      dividesAmount(match.count, amount)
+    );
+  };
+  return (
+    quantities.find(match => match.source === 'product') ??
+    quantities.find(match => isInColumn(match) && match.source !== 'marked') ??
+    quantities.find(isMarked) ??
+    quantities.find(isLoneCount)
+  );
+}
+
+function isCountFirst({ tokenIndexes: [countIndex = 0, priceIndex = 0] }: QuantityMatch): boolean {
+  return countIndex < priceIndex;
+}
+
+/** Returns the count of `match`, with its factors in the order that the clear rows have. */
+function resolveCount(
+  match: QuantityMatch,
+  amount: RowAmount | null,
+  itemRows: QuantityEvidence[],
+): number {
+  if (match.source === 'leading' || match.source === 'trailing') {
+    return correctCount(match.count, amount);
+  }
+  const clearMatches = itemRows
+    .flatMap(row => row.quantities)
+    .filter(
+      ({ source, count, swappedCount }) => source === 'product' && (count === 1 || !swappedCount),
+    );
+  const agreeingCount = clearMatches.filter(
+    other => isCountFirst(other) === isCountFirst(match),
+  ).length;
+  return match.swappedCount && agreeingCount < clearMatches.length / 2
+    ? match.swappedCount
+    : match.count;
+}
+
+/** Picks each row's quantity, in the light of the columns that the item rows have in common. */
+export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
+  const sumIndex = rows.findIndex(
+    ({ row, amount }) => amount && /total/.test(row.label?.role ?? ''),
+  );
+  const itemRows = rows
+    .slice(0, sumIndex > 0 ? sumIndex : undefined)
+    .filter(
+      ({ row, amount }) =>
+        amount?.isAligned && !amount.isDamaged && (row.label?.coverage ?? 0) < 0.5,
+    );
+  const columns = {
+    leading: classifyColumn(itemRows, 'leading'),
+    trailing: classifyColumn(itemRows, 'trailing'),
+  };
+  return rows.map(evidence => {
+    const match = chooseQuantity(evidence, columns);
+    const code = evidence.factors.find(
+      ({ position, isMeasure }) => position === 'leading' && !isMeasure,
+    );
+    const codeIndexes =
+      code && (columns.leading === 'code' || /^0\d$/.test(code.text)) ? [code.tokenIndex] : [];
+
+    return {
+      quantity: match ? { ...match, count: resolveCount(match, evidence.amount, itemRows) } : null,
+      excludedIndexes: [...codeIndexes, ...(match?.tokenIndexes ?? [])],
+    };
+  });
+}
