@@ -5,6 +5,42 @@ import { closeClients, createAccount } from './clients';
 import { seedTrip } from './seedTrip';
 import type { BillSeed } from './tripSeed';
 
+export const SAMPLE_LUNCH: BillSeed = {
+  merchant: 'Berghaus Alpenblick',
+  currency: 'CHF',
+  language: 'de',
+  payer: 'Alex',
+  adjustments: [{ kind: 'tip', amount: 710 }],
+  lines: [
+    {
+      text: 'Käsefondue',
+      translation: 'Cheese fondue',
+      amount: 5800,
+      claimedBy: ['Alex', 'Mia', 'Sam'],
+    },
+    {
+      text: 'Kaffee Crème',
+      translation: 'Coffee with cream',
+      qty: 3,
+      amount: 1440,
+      claimedBy: ['Alex'],
+      splits: [['Alex', 'Sam']],
+    },
+    {
+      text: 'Gemischter Salat',
+      translation: 'Mixed salad',
+      qty: 2,
+      amount: 1900,
+      claimedBy: ['Mia', 'Jo'],
+    },
+    {
+      text: 'Apfelstrudel m. Vanillesauce',
+      translation: 'Apple strudel with vanilla sauce',
+      amount: 1150,
+    },
+  ],
+};
+
 function listAlpsBills(today: CalendarDay): BillSeed[] {
   return [
     {
@@ -15,42 +51,7 @@ function listAlpsBills(today: CalendarDay): BillSeed[] {
       total: 3600,
     },
     { merchant: 'Cable car', date: today, currency: 'CHF', payer: 'Mia', total: 12800 },
-    {
-      merchant: 'Berghaus Alpenblick',
-      date: today,
-      currency: 'CHF',
-      language: 'de',
-      payer: 'Alex',
-      adjustments: [{ kind: 'tip', amount: 710 }],
-      lines: [
-        {
-          text: 'Käsefondue',
-          translation: 'Cheese fondue',
-          amount: 5800,
-          claimedBy: ['Alex', 'Mia', 'Sam'],
-        },
-        {
-          text: 'Kaffee Crème',
-          translation: 'Coffee with cream',
-          qty: 3,
-          amount: 1440,
-          claimedBy: ['Alex'],
-          splits: [['Alex', 'Sam']],
-        },
-        {
-          text: 'Gemischter Salat',
-          translation: 'Mixed salad',
-          qty: 2,
-          amount: 1900,
-          claimedBy: ['Mia', 'Jo'],
-        },
-        {
-          text: 'Apfelstrudel m. Vanillesauce',
-          translation: 'Apple strudel with vanilla sauce',
-          amount: 1150,
-        },
-      ],
-    },
+    { ...SAMPLE_LUNCH, date: today },
   ];
 }
 

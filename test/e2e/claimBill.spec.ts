@@ -106,3 +106,16 @@ test('a bill with no rate leads its payer to the editor', async ({ openPhone }) 
 
   await expect(getButton(page, /^Save/)).toBeVisible();
 });
+
+test('a bill whose rate is still loading does not ask for one', async ({ openPhone }) => {
+  const { alex } = await seedClaimTrip([{ ...CAFE, currency: 'CHF' }]);
+  const phone = await openPhone({ user: null });
+  // The handler never answers, so the request stays pending.
+  await phone.page.route('**/getRates', () => {});
+  await phone.signIn(alex);
+
+  await openBill(phone.page, 'Café');
+
+  await expect(getCard(phone.page, 'Coffee')).toBeVisible();
+  await expect(getVisibleText(phone.page, 'No exchange rate for CHF')).toBeHidden();
+});

@@ -1,3 +1,4 @@
+import { SAMPLE_LUNCH } from '../../dev/seed/sampleData';
 import { sendCommand } from '../../dev/seed/sendCommand';
 import type { BillSeed } from '../../dev/seed/tripSeed';
 import {
@@ -11,41 +12,6 @@ import {
   sendClaim,
 } from '../e2e/support/claiming';
 import { expect, test } from '../e2e/support/fixtures';
-
-const LUNCH: BillSeed = {
-  merchant: 'Berghaus Alpenblick',
-  currency: 'CHF',
-  language: 'de',
-  adjustments: [{ kind: 'tip', amount: 710 }],
-  lines: [
-    {
-      text: 'Käsefondue',
-      translation: 'Cheese fondue',
-      amount: 5800,
-      claimedBy: ['Alex', 'Mia', 'Sam'],
-    },
-    {
-      text: 'Kaffee Crème',
-      translation: 'Coffee with cream',
-      qty: 3,
-      amount: 1440,
-      claimedBy: ['Alex'],
-      splits: [['Alex', 'Sam']],
-    },
-    {
-      text: 'Gemischter Salat',
-      translation: 'Mixed salad',
-      qty: 2,
-      amount: 1900,
-      claimedBy: ['Mia', 'Jo'],
-    },
-    {
-      text: 'Apfelstrudel m. Vanillesauce',
-      translation: 'Apple strudel with vanilla sauce',
-      amount: 1150,
-    },
-  ],
-};
 
 // prettier-ignore
 const LARGE_GROUP = [
@@ -90,10 +56,10 @@ const BANQUET: BillSeed = {
 };
 
 test('claiming a bill', async ({ openPhone, takeScreenshot }) => {
-  const { alex } = await seedClaimTrip([LUNCH]);
+  const { alex } = await seedClaimTrip([SAMPLE_LUNCH]);
   const phone = await openPhone({ user: alex });
   const { page } = phone;
-  await openBill(page, LUNCH.merchant);
+  await openBill(page, SAMPLE_LUNCH.merchant);
   await expect(getPart(page)).toContainText('EUR');
   await takeScreenshot(phone, 'claim-01-lines');
 
@@ -125,12 +91,12 @@ test('claiming a bill', async ({ openPhone, takeScreenshot }) => {
 });
 
 test('a second member on the bill', async ({ openPhone, takeScreenshot }) => {
-  const { alex, mia, trip } = await seedClaimTrip([LUNCH]);
+  const { alex, mia, trip } = await seedClaimTrip([SAMPLE_LUNCH]);
   const [bill] = trip.bills;
   const billKey = { tripId: trip.id, billId: bill.id };
   const phone = await openPhone({ user: mia });
   const { page } = phone;
-  await openBill(page, LUNCH.merchant);
+  await openBill(page, SAMPLE_LUNCH.merchant);
   await expect(getPart(page)).toContainText('EUR');
 
   await phone.goOffline();
@@ -175,7 +141,7 @@ test('not picked yet', async ({ openPhone, takeScreenshot }) => {
     payer: 'Mia',
     lines: [{ text: 'Croissant', qty: 4, amount: 720 }],
   };
-  const { alex, mia, trip } = await seedClaimTrip([LUNCH, bakery]);
+  const { alex, mia, trip } = await seedClaimTrip([SAMPLE_LUNCH, bakery]);
   const phone = await openPhone({ user: alex });
   const { page } = phone;
   await openTrip(page);

@@ -1,19 +1,16 @@
-import { useEffect, useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { listBillRateQueries } from '../../../domain/rates/conversion';
+import { useGetRatesQuery } from '../../store/api/ratesApi';
 import { useIsOnline } from '../useSession';
 import { useBillScope } from './useBillScope';
 
-const RATE_FETCH_TIMEOUT_MS = 4000;
-
-/** True when the bill has no conversion. A bill that was just saved first waits for its rate. */
+/** True when the bill has no conversion, and no request for its rates is under way. */
 export function useIsRateMissing(): boolean {
-  const { bill, conversion } = useBillScope();
+  const { bill, homeCurrency, conversion } = useBillScope();
   const isOnline = useIsOnline();
-  const [isAwaitingRate, setIsAwaitingRate] = useState(
-    () => isOnline && Date.now() - bill.updatedAt < RATE_FETCH_TIMEOUT_MS,
+  const shouldFetch = isOnline && conversion === null;
+  const { isFetching } = useGetRatesQuery(
+    shouldFetch ? { queries: listBillRateQueries(bill, homeCurrency) } : skipToken,
   );
-  useEffect(() => {
-    const timer = setTimeout(() => setIsAwaitingRate(false), RATE_FETCH_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return conversion === null && !isAwaitingRate;
+  return conversion === null && !isFetching;
 }
