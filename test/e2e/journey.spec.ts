@@ -1,7 +1,8 @@
 import { createUniqueEmail } from '../support/clients';
 import { expect, test } from './support/fixtures';
 import { type Phone, waitForSignInLink } from './support/phone';
-import { getButton, getVisibleText, waitForScannedBill } from './support/scanSteps';
+import { getButton, getVisibleText } from './support/accountFlows';
+import { waitForScannedBill } from './support/scanSteps';
 
 async function signUp(phone: Phone, displayName: string) {
   const { page } = phone;

@@ -1,12 +1,11 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
-import { getUserCounters } from '../support/admin';
+import { getUserCounters, setUserCounters } from '../support/admin';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/accountFlows';
 import {
   BUY_PACK_LABEL,
   BUY_PASS_LABEL,
   failRequests,
-  getButton,
-  getVisibleText,
   holdRequests,
   openAddBill,
   openPurchases,
@@ -79,6 +78,23 @@ test("someone else's pass leads straight back to the scan", async ({ openPhone }
   await getButton(buyer.page, BUY_PASS_LABEL).click();
 
   await expect(getButton(scanner.page, 'Read this page')).toBeVisible();
+});
+
+test('captured pages survive a purchase when the last scan is used elsewhere', async ({
+  openPhone,
+}) => {
+  const { alex } = await seedScanTrip();
+  const { page } = await openPhone({ user: alex, settings: { sampleReceiptName: 'berghaus.jpg' } });
+  await openAddBill(page);
+  await getButton(page, 'Several pages').click();
+  await getButton(page, 'Add page').click();
+  await expect(page.getByText('Page 2 of 2')).toBeVisible();
+
+  await setUserCounters(alex, NO_SCANS);
+  await getButton(page, 'Get more scans').click();
+  await getButton(page, BUY_PACK_LABEL).click();
+
+  await expect(getButton(page, 'Read 2 pages')).toBeEnabled();
 });
 
 test('the second of two simultaneous passes is used on another trip', async ({ openPhone }) => {
@@ -154,7 +170,7 @@ test('a refund ends the pass and shows in the past purchases', async ({ openPhon
 
   await phone.refundLastPurchase();
 
-  await expect(getVisibleText(page, 'Refunded')).toBeVisible();
+  await expect(getVisibleText(page, /^Refunded/)).toBeVisible();
   await expect(getButton(page, BUY_PASS_LABEL)).toBeEnabled();
 });
 

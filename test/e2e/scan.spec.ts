@@ -6,9 +6,8 @@ import { adminFirestore, getUserCounters, setReaderFault } from '../support/admi
 import { createUser } from '../support/clients';
 import { emulatorAddress } from '../support/emulators';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/accountFlows';
 import {
-  getButton,
-  getVisibleText,
   holdRequests,
   openAddBill,
   openTrip,
@@ -169,6 +168,27 @@ test('a reading whose answer never arrived is a draft after a restart', async ({
   await openTrip(page);
   await expect(getButton(page, '2 free scans left')).toBeVisible();
   await getButton(page, /5 lines · 109.50\sEUR/).click();
+  await expect(getVisibleText(page, 'Tarte aux pommes')).toBeVisible();
+});
+
+test('a reading opens by itself when a lost connection returns', async ({ openPhone }) => {
+  const { alex } = await seedScanTrip({ freeScansLeft: 1 });
+  const phone = await openPhone({ user: alex });
+  const { page } = phone;
+  const serverResponse = new Promise(resolve => {
+    page.route(/\/readReceipt/, async route => {
+      await phone.goOffline();
+      resolve(await route.fetch({ timeout: 120_000 }));
+    });
+  });
+
+  await openAddBill(page);
+  await getButton(page, 'PDF').click();
+  await phone.chooseSamples('bistro.pdf');
+  await serverResponse;
+  await expect(page.getByText('Your pages are still here.')).toBeVisible();
+  await phone.goOnline();
+
   await expect(getVisibleText(page, 'Tarte aux pommes')).toBeVisible();
 });
 

@@ -1,10 +1,10 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton } from '../e2e/support/accountFlows';
 import {
   BUY_PACK_LABEL,
   BUY_PASS_LABEL,
   failRequests,
-  getButton,
   openPurchases,
   seedScanTrip,
 } from '../e2e/support/scanSteps';
@@ -40,7 +40,10 @@ test('purchases in a trip', async ({ openPhone, takeScreenshot }) => {
   await expect(page.getByText('You bought the Trip Pass')).toBeVisible();
   await takeScreenshot(phone, 'purchases-active');
   await getButton(page, 'Dismiss').waitFor({ state: 'hidden' });
-  await page.getByText('Paid', { exact: true }).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^Paid ·/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await takeScreenshot(phone, 'purchases-history');
 });
 

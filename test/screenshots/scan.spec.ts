@@ -1,19 +1,20 @@
-import { setReaderFault } from '../support/admin';
+import { listSampleReceipts } from '../../dev/receipts/sampleReceipts';
+import { seedBill } from '../../dev/seed/seedBill';
+import { createLocalMediaStore } from '../../dev/standIns/localMediaStore';
+import { formatPageKey } from '../../domain/media';
+import { openSeededTrip } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
-import {
-  getButton,
-  holdRequests,
-  openAddBill,
-  seedScanTrip,
-  waitForScannedBill,
-} from '../e2e/support/scanSteps';
+import { getButton } from '../e2e/support/accountFlows';
+import { holdRequests, openAddBill, openTrip, seedScanTrip } from '../e2e/support/scanSteps';
+import { setReaderFault } from '../support/admin';
+import { emulatorAddress } from '../support/emulators';
 
-test('a scan from the photo to its pictures', async ({ openPhone, takeScreenshot }) => {
+test('a scan in progress', async ({ openPhone, takeScreenshot }) => {
   const { alex } = await seedScanTrip({}, { passBuyer: 'Mia' });
   const phone = await openPhone({ user: alex });
   const { page } = phone;
   const releaseUploads = await holdRequests(page, 'devMedia');
-  const releaseReading = await holdRequests(page, 'readReceipt');
+  await holdRequests(page, 'readReceipt');
 
   await openAddBill(page);
   await takeScreenshot(phone, 'scan-add-bill');
@@ -24,21 +25,56 @@ test('a scan from the photo to its pictures', async ({ openPhone, takeScreenshot
   releaseUploads();
   await expect(page.getByText('Reading…')).toBeVisible();
   await takeScreenshot(phone, 'scan-reading');
-  releaseReading();
-  await waitForScannedBill(page);
+});
+
+test('a scan draft', async ({ openPhone, takeScreenshot }) => {
+  const { phone, page } = await openSeededTrip(openPhone, {
+    reading: { currency: 'VND', total: 12_345_678 },
+  });
+
+  await getButton(page, 'Add bill').first().click();
+  await takeScreenshot(phone, 'scan-draft');
+  await getButton(page, /^Discard the scan/).click();
+  await takeScreenshot(phone, 'scan-draft-discard');
+});
+
+test("a bill's pictures", async ({ openPhone, takeScreenshot }) => {
+  const { alex, trip } = await seedScanTrip();
+  const imageKeys = ['photo', 'pdf', 'missing'].map(pageId =>
+    formatPageKey({ tripId: trip.id, scanId: 'scan-1', pageId }),
+  );
+  const mediaStore = createLocalMediaStore(alex.auth, emulatorAddress);
+  for (const [index, sampleName] of ['trattoria.jpg', 'bistro.pdf'].entries()) {
+    const sample = listSampleReceipts().find(({ name }) => name === sampleName);
+    await mediaStore.put(imageKeys[index], await sample.render(), sample.mime);
+  }
+  await seedBill(trip, {
+    merchant: 'Trattoria',
+    imageKeys,
+    lines: [{ text: 'Pizza', amount: 900 }],
+  });
+  const phone = await openPhone({ user: alex });
+  const { page } = phone;
+  await openTrip(page);
+  await getButton(page, /Trattoria/).click();
+  await getButton(page, 'More options').click();
 
   await phone.goOffline();
-  await getButton(page, 'Show the receipt').click();
+  await getButton(page, 'See the receipt').click();
+  await expect(page.getByText('Pictures need internet')).toBeVisible();
   await takeScreenshot(phone, 'scan-picture-offline');
   await phone.goOnline();
   await expect(getButton(page, 'Zoom in')).toBeVisible();
   await takeScreenshot(phone, 'scan-picture');
-  await page.mouse.dblclick(100, 300, { delay: 30 });
+  await getButton(page, 'Zoom in').click();
   await takeScreenshot(phone, 'scan-picture-zoomed');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
-  await takeScreenshot(phone, 'scan-draft');
+  await getButton(page, 'Next page').click();
+  await expect(getButton(page, 'Open PDF')).toBeVisible();
+  await takeScreenshot(phone, 'scan-picture-pdf');
+  await getButton(page, 'Next page').click();
+  await expect(page.getByText('This picture is gone')).toBeVisible();
+  await takeScreenshot(phone, 'scan-picture-missing');
 });
 
 test('page review and failures', async ({ openPhone, takeScreenshot }) => {

@@ -43,12 +43,13 @@ export function PastPurchases() {
             <ListRow
               accessible
               title={getTitle(purchase)}
-              subtitle={formatDateTime(purchase.createdAt)}
-              value={t(`history.status.${purchase.status}`)}
+              subtitle={t(`history.status.${purchase.status}`, {
+                time: formatDateTime(purchase.createdAt),
+              })}
               leading={
                 <IconTile
                   icon={purchase.product === 'tripPass' ? Ticket : ScanLine}
-                  tone="neutral"
+                  tone={purchase.status === 'paid' ? 'accent' : 'neutral'}
                   size={36}
                 />
               }

@@ -5,9 +5,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Files from 'lucide-react-native/icons/files';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { canScan, useScanAllowance } from '../../hooks/scan/useScanAllowance';
+import { useScanDrafts } from '../../hooks/scan/useScanDrafts';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useIsOnline } from '../../hooks/useSession';
 import type { CaptureSource } from '../../types/navigation';
 import { AppText } from '../common/AppText';
@@ -17,9 +19,6 @@ import { Card } from '../common/Card';
 import { Illustration } from '../common/Illustration';
 import { Row } from '../common/Row';
 import { TileButton } from './TileButton';
-
-/** In a shorter window, the illustration would push the typing options out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 780;
 
 const SECONDARY_SOURCES = [
   { source: 'pages', icon: Files },
@@ -32,8 +31,10 @@ export function ScanOptionsCard({ tripId }: { tripId: string }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const allowance = useScanAllowance(tripId);
-  const { height, fontScale } = useWindowDimensions();
-  const hasIllustration = isOnline && height >= MIN_ILLUSTRATED_HEIGHT * fontScale;
+  const isWindowShort = useIsWindowShort();
+  const hasDrafts = useScanDrafts(tripId).length > 0;
+  // The illustration must not push the typing options out of view.
+  const hasIllustration = isOnline && !isWindowShort && !hasDrafts;
 
   function startScan(source: CaptureSource) {
     if (canScan(allowance)) {

@@ -15,6 +15,7 @@ import { usePurchaseActions } from '../../hooks/purchases/usePurchaseActions';
 import { useResumeScan } from '../../hooks/purchases/useResumeScan';
 import { useStorePrices } from '../../hooks/purchases/useStorePrices';
 import { useOpenEditor } from '../../hooks/scan/useOpenEditor';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useTrips } from '../../hooks/useTripData';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -28,11 +29,23 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
   const resumeScan = useResumeScan(params, actions.attempt);
   const isInsideTrip = trip !== undefined && trip.id === params.tripId;
   const isPassActive = trip?.passActive ?? false;
+  const isWindowShort = useIsWindowShort();
+
+  const resumeButton = resumeScan && <Button label={t('resumeScan')} onPress={resumeScan} />;
+  const typeButton = isInsideTrip && !isPassActive && (
+    <Button
+      label={t('typeInstead')}
+      icon={Keyboard}
+      variant="text"
+      size={isWindowShort ? 'small' : 'large'}
+      onPress={() => openEditor({ tripId: trip.id })}
+    />
+  );
 
   return (
     <Screen
       header={<PurchasesHeader storeStatus={prices.status} isPassActive={isPassActive} />}
-      footer={resumeScan && <Button label={t('resumeScan')} onPress={resumeScan} />}
+      footer={resumeButton ?? (isWindowShort && typeButton)}
     >
       <StoreNotice prices={prices} />
       <PassCard trip={trip}>
@@ -47,14 +60,7 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
         )}
       </PassCard>
       <PackCard isPassActive={isPassActive} prices={prices} actions={actions} />
-      {isInsideTrip && !isPassActive && (
-        <Button
-          label={t('typeInstead')}
-          icon={Keyboard}
-          variant="text"
-          onPress={() => openEditor({ tripId: trip.id })}
-        />
-      )}
+      {!isWindowShort && typeButton}
       <PastPurchases />
     </Screen>
   );

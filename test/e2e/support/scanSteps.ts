@@ -3,6 +3,7 @@ import { seedTrip } from '../../../dev/seed/seedTrip';
 import type { TripSeed } from '../../../dev/seed/tripSeed';
 import { setUserCounters, type UserCounters } from '../../support/admin';
 import { createUser } from '../../support/clients';
+import { getButton } from './accountFlows';
 
 export const TRIP_NAME = 'Swiss Alps';
 export const BUY_PASS_LABEL = 'Buy for everyone · 4.99 EUR';
@@ -19,15 +20,6 @@ export async function seedScanTrip(counters: UserCounters = {}, seed: Partial<Tr
   );
   const trip = await seedTrip({ name: TRIP_NAME, members: [alex, mia, 'Sam', 'Jo'], ...seed });
   return { alex, mia, trip };
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Covered screens stay in the DOM, so a text can be there twice. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export async function openTrip(page: Page, tripName = TRIP_NAME) {
