@@ -23,27 +23,24 @@ import { BillClaimScreen } from './BillClaimScreen';
 import { NotPickedScreen } from './NotPickedScreen';
 
 const Stack = createNativeStackNavigator();
-const ROUTES = ['Trips', 'TripHome', 'NotPicked', 'BillClaim'].map(name => ({
-  name,
-  params: BILL_KEY,
-}));
-const LINES = Array.from({ length: 100 }, (_, index) => ({
-  textOriginal: `Item ${index + 1}`,
-  qty: 3,
-  amount: 900,
-}));
 
 const renderCard = jest.spyOn(cardModule, 'Card');
 const renderHeader = jest.spyOn(headerModule, 'Header');
 const renderList = jest.spyOn(screenListModule, 'ScreenList');
 const renderProgressBar = jest.spyOn(progressBarModule, 'ProgressBar');
 
-/** Renders the screen above the screens that lead to it, then resets the render counts. */
-async function renderBill(claims = []) {
-  const { store, receiveClaims } = createClaimStore(buildBillData({ lines: LINES, claims }));
+/** Renders the screen above the screens `coveredRouteNames`, then resets the render counts. */
+async function renderBill({ lineCount = 3, claims = [], coveredRouteNames = [] } = {}) {
+  const lines = Array.from({ length: lineCount }, (_, index) => ({
+    textOriginal: `Item ${index + 1}`,
+    qty: 3,
+    amount: 900,
+  }));
+  const routes = [...coveredRouteNames, 'BillClaim'].map(name => ({ name, params: BILL_KEY }));
+  const { store, receiveClaims } = createClaimStore(buildBillData({ lines, claims }));
   renderInterface(
     <Provider store={store}>
-      <NavigationContainer initialState={{ routes: ROUTES }}>
+      <NavigationContainer initialState={{ routes }}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Trips" component={TripsScreen} />
           <Stack.Screen name="TripHome" component={TripHomeScreen} />
@@ -81,7 +78,7 @@ beforeEach(() => {
 
 describe('rendering', () => {
   test('a tap redraws its card and the totals, and nothing on the screens beneath', async () => {
-    await renderBill();
+    await renderBill({ lineCount: 100, coveredRouteNames: ['Trips', 'TripHome', 'NotPicked'] });
     await pressButton('Add Item 2');
     expect(countRenders()).toEqual({ cards: ['Item 2'], totals: 1, lists: 0, headers: 0 });
   });
@@ -93,10 +90,10 @@ describe('rendering', () => {
   });
 
   test('the screen beneath catches up on going back', async () => {
-    await renderBill();
+    await renderBill({ coveredRouteNames: ['NotPicked'] });
     await pressButton('Add Item 2');
     await pressButton('Back');
-    expect(screen.getByText('299 items')).toBeOnTheScreen();
+    expect(screen.getByText('8 items')).toBeOnTheScreen();
   });
 });
 
@@ -141,7 +138,7 @@ describe('announcements', () => {
 });
 
 test('"Not mine" keeps the units that the user tapped', async () => {
-  await renderBill([{ memberId: 'alex', byMemberId: 'mia' }, { memberId: 'alex' }]);
+  await renderBill({ claims: [{ memberId: 'alex', byMemberId: 'mia' }, { memberId: 'alex' }] });
   await pressButton('Not mine');
   const card = within(screen.getByLabelText('Item 1'));
   expect(card.getByLabelText('You have 1')).toBeOnTheScreen();
