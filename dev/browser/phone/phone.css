@@ -28,3 +28,12 @@ textarea {
 body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With the web stack's `display: none`, a FlashList
+ * measures its rows as zero high and renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
