@@ -1,0 +1,61 @@
+import { translateLines } from './translateLines';
+
+test.each([
+  ['sv', 'KÖTTBULLAR M. POTATISMOS', 'Meatballs with mashed potato'],
+  ['sv', 'STOR STARK 50CL', 'Draught beer 50CL'],
+  ['sv', 'RAKMACKA', 'Open prawn sandwich'],
+  ['sv', 'Fisksoppa m aioli', 'Fish soup with aioli'],
+  ['sv', 'Renfilé', 'Reindeer fillet'],
+  ['sv', 'APELSINJUIC', 'Orange juice'],
+  ['sv', 'Enkelbiljett vuxen', 'Adult single ticket'],
+  ['da', 'FADØL STOR', 'Large draught beer'],
+  ['da', 'Frikadeller m rødkål', 'Meatballs with red cabbage'],
+  ['da', 'RUGBROED', 'Rye bread'],
+  ['da', 'HK. OKSEKØD 8-12%', 'Minced beef 8-12%'],
+  ['da', 'Rødspættefilet', 'Plaice fillet'],
+  ['da', 'Opvaskemid', 'Washing-up liquid'],
+  ['da', 'Lettmelk 1L', 'Semi-skimmed milk 1L'],
+  ['fi', 'Poronkäristys ja perunamuusi', 'Sautéed reindeer and mashed potato'],
+  ['fi', 'ISO TUOPPI', 'Large draught beer'],
+  ['fi', 'Paistettua kuhaa', 'Fried pike-perch'],
+  ['fi', 'Savulohisalaatti', 'Smoked salmon salad'],
+  ['fi', 'LAKTON MAITOJUOMA', 'Lactose-free milk'],
+  ['fi', 'RUISLEIPA', 'Rye bread'],
+  ['fi', 'HERNEKEITT', 'Pea soup'],
+  ['hu', 'GULYASLEVES', 'Goulash soup'],
+  ['hu', 'Fogasfilé roston', 'Grilled pike-perch fillet'],
+  ['hu', 'Meggyes rétes', 'Sour cherry strudel'],
+  ['hu', 'Kávé tej nélkül', 'Coffee without milk'],
+  ['hu', 'Szénsavmentes ásványvíz', 'Still mineral water'],
+  ['hu', 'VISSZAVALTASI DIJ', 'Deposit'],
+  ['hu', 'Szervizdíj 12%', 'Service charge 12%'],
+  ['id', 'NASI GORENG AYAM', 'Chicken fried rice'],
+  ['id', 'NASGOR SEAFOOD', 'Fried rice with seafood'],
+  ['id', 'ES TEH MANIS', 'Sweet iced tea'],
+  ['id', 'CAH KANGKUNG', 'Stir-fried water spinach'],
+  ['id', 'SOP BUNTUT', 'Oxtail soup'],
+  ['id', 'TIKET MASUK DEWASA', 'Adult admission'],
+  ['id', 'NASI LEMAK AYAM', 'Coconut rice with chicken'],
+])('from %s, translates "%s" as "%s"', (sourceLanguage, line, expected) => {
+  expect(translateLines([line], { sourceLanguage, targetLanguage: 'en' })).toEqual([expected]);
+});
+
+test.each([
+  ['sv', 'Grilled prawns', 'Grillade räkor'],
+  ['sv', 'Fresh bread', 'Färskt bröd'],
+  ['sv', 'Strawberry ice cream', 'Jordgubbsglass'],
+  ['da', 'Grilled prawns', 'Grillede rejer'],
+  ['da', 'Salmon salad', 'Laksesalat'],
+  ['da', 'Tuna sandwich', 'Sandwich med tun'],
+  ['fi', 'Grilled prawns', 'Grillatut katkaravut'],
+  ['fi', 'Organic milk', 'Luomumaito'],
+  ['fi', 'Mushroom risotto', 'Sienirisotto'],
+  ['hu', 'Coffee without sugar', 'Kávé cukor nélkül'],
+  ['hu', 'Tuna sandwich', 'Tonhalas szendvics'],
+  ['hu', 'Mango juice', 'Mangólé'],
+  ['id', 'Iced latte', 'Es latte'],
+  ['id', 'Spicy chicken wings', 'Sayap ayam pedas'],
+  ['id', 'Mango juice', 'Jus mangga'],
+])('into %s, translates "%s" as "%s"', (targetLanguage, line, expected) => {
+  expect(translateLines([line], { sourceLanguage: 'en', targetLanguage })).toEqual([expected]);
+});
