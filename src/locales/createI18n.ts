@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { resolveInterfaceLanguage } from '../../domain/languages';
+import { de } from './de/messages';
 import { en } from './en/messages';
 
 declare module 'i18next' {
@@ -11,7 +12,7 @@ declare module 'i18next' {
   }
 }
 
-export const resources = { en };
+export const resources = { en, de };
 
 export function createI18n(languageTag: string): I18n {
   const i18n = createInstance({
