@@ -12,6 +12,7 @@ test.each([
   ['android', 'android.keystorePath', { android: { ...android, keystorePath: '' } }],
   ['ios', 'firebase.apiKey', { firebase: { ...firebase, apiKey: '' } }],
   ['ios', 'linkDomain', { linkDomain: 'https://links.example.com' }],
+  ['ios', 'privacyPolicyUrl', { privacyPolicyUrl: 'example.com/privacy' }],
   ['ios', 'ios.teamId', { ios: { teamId: '' } }],
   ['hosting', 'android.certificateFingerprints', { android: { certificateFingerprints: [] } }],
 ])('the error for %s names an invalid %s', (target, path, overrides) => {

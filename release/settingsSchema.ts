@@ -30,6 +30,7 @@ const appEntries = {
     appId: createFormatSchema(/^\d+:\d+:web:\w+$/, 'the appId of the Firebase web app'),
   }),
   linkDomain: linkDomainSchema,
+  privacyPolicyUrl: createFormatSchema(/^(https:\/\/\S+)?$/, 'an https URL or an empty string'),
   bugsnagApiKey: createFormatSchema(/^[0-9a-f]{32}$/, '32 hexadecimal digits'),
 };
 

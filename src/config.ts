@@ -7,4 +7,5 @@ export const BUGSNAG_API_KEY = releaseSettings.bugsnagApiKey;
 export const APP_SETTINGS: AppSettings = {
   linkOrigin: `https://${releaseSettings.linkDomain}`,
   applicationId: releaseSettings.applicationId,
+  privacyPolicyUrl: releaseSettings.privacyPolicyUrl,
 };

@@ -11,6 +11,7 @@ export const EMULATOR_FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'demo-
 export const DEV_APP_SETTINGS = {
   linkOrigin: `https://${PROJECT_ID}.firebaseapp.com`,
   applicationId: 'app.tabaway',
+  privacyPolicyUrl: '',
 };
 
 export interface EmulatorAddress {

@@ -26,6 +26,8 @@ export interface AppSettings {
   linkOrigin: string;
   /** The iOS bundle id and the Android package name. */
   applicationId: string;
+  /** When empty, Settings shows no link. */
+  privacyPolicyUrl: string;
 }
 
 /** Everything outside the app. An entry point builds it and passes it to `App`. */

@@ -83,4 +83,6 @@ export interface OperatingSystem {
   /** Calls `listener` when the app enters or leaves the foreground. */
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
   openAppSettings(): Promise<void>;
+  /** Opens `url` in the browser. */
+  openUrl(url: string): Promise<void>;
 }

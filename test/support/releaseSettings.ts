@@ -4,6 +4,7 @@ export const COMPLETE_SETTINGS = {
   buildNumber: 1,
   firebase: { projectId: 'tabaway-example', apiKey: 'example-key', appId: '1:2:web:3a' },
   linkDomain: 'links.example.com',
+  privacyPolicyUrl: 'https://example.com/privacy',
   bugsnagApiKey: 'a'.repeat(32),
   android: {
     keystorePath: 'upload.keystore',

@@ -86,6 +86,9 @@ export function createOperatingSystem(
     async openAppSettings() {
       log.appSettingsOpenCount += 1;
     },
+    async openUrl(url) {
+      window.open(url, '_blank', 'noopener');
+    },
   };
 }
 

@@ -1,13 +1,13 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { useTheme } from '../../hooks/useTheme';
 import type { IconComponent } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { ListRow, type ListRowProps } from '../common/ListRow';
+import { Spinner } from '../common/Spinner';
 
 interface SettingsRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'value' | 'trailing' | 'onPress'
+  'role' | 'title' | 'subtitle' | 'value' | 'trailing' | 'onPress'
 > {
   icon: IconComponent;
   destructive?: boolean;
@@ -21,16 +21,14 @@ export function SettingsRow({
   trailing,
   ...rowProps
 }: SettingsRowProps) {
-  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
       accessible
-      aria-busy={loading}
       disabled={loading}
       titleColor={destructive ? 'negative' : 'text'}
       leading={<IconTile icon={icon} tone={destructive ? 'negative' : 'accent'} size={34} />}
-      trailing={loading ? <ActivityIndicator aria-hidden color={colors.accentText} /> : trailing}
+      trailing={loading ? <Spinner /> : trailing}
       style={styles.row}
     />
   );

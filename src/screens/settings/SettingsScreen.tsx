@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { DeleteAccountSheet } from '../../components/settings/DeleteAccountSheet';
+import { PrivacyPolicyRow } from '../../components/settings/PrivacyPolicyRow';
 import { ProfileSettings } from '../../components/settings/ProfileSettings';
 import { RowGroup } from '../../components/settings/RowGroup';
 import { SettingsHeader } from '../../components/settings/SettingsHeader';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { useSignOut } from '../../hooks/settings/useSignOut';
+import { useServices } from '../../hooks/useServices';
 import { useAccount, useUser } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../types/navigation';
 
@@ -19,6 +21,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
   const user = useUser();
   const account = useAccount();
+  const { privacyPolicyUrl } = useServices().settings;
   const confirmSignOut = useSignOut();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // The navigator replaces this screen as soon as the session ends.
@@ -41,6 +44,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
       </RowGroup>
       <SectionTitle title={t('sections.account')} />
       <RowGroup>
+        {privacyPolicyUrl !== '' && <PrivacyPolicyRow url={privacyPolicyUrl} />}
         <SettingsRow
           icon={LogOut}
           title={t('signOut.action')}

@@ -32,4 +32,6 @@ export const operatingSystem: OperatingSystem = {
   },
 
   openAppSettings: () => Linking.openSettings(),
+
+  openUrl: url => Linking.openURL(url),
 };
