@@ -1,65 +1,70 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { HeroBackground } from '../components/common/HeroBackground';
-import { Logo } from '../components/common/Logo';
+import { LiveRegion } from '../components/common/LiveRegion';
+import { Spinner } from '../components/common/Spinner';
+import { lightColors } from '../constants/colors';
 import { spacing } from '../constants/layout';
 import { useLaunchStatus } from '../hooks/auth/useLaunchStatus';
 import { useSignOut } from '../hooks/settings/useSignOut';
 import { useAccount } from '../hooks/useSession';
-import { useTheme } from '../hooks/useTheme';
+import { LaunchMark } from './LaunchMark';
 
 /** Shown while the stored session is read, and until an account's user document first arrives. */
 export function LaunchScreen() {
-  const { t } = useTranslation(['auth', 'settings', 'common']);
-  const { colors } = useTheme();
+  const { t } = useTranslation(['auth', 'settings']);
+  const insets = useSafeAreaInsets();
   const status = useLaunchStatus();
   const account = useAccount();
   const confirmSignOut = useSignOut();
+  // Equal padding centres the mark in the window, where the native launch screens draw it.
+  const paddingVertical = Math.max(insets.top, insets.bottom);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <HeroBackground />
-      <SafeAreaView style={styles.fill}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Logo size={34} />
-          {account && status !== 'offline' && (
-            <ActivityIndicator aria-label={t('common:loading')} color={colors.highlight} />
-          )}
-          {status !== 'loading' && (
-            <View role="status" aria-live="polite" style={styles.texts}>
-              <AppText role="heading" variant="total" color="onDark" align="center">
-                {t(`launch.${status}.title`)}
-              </AppText>
-              <AppText color="onDarkSecondary" align="center">
-                {t(`launch.${status}.message`)}
-              </AppText>
-            </View>
-          )}
-          {account && status !== 'loading' && (
-            <Button
-              label={t('settings:signOut.action')}
-              variant="translucent"
-              onPress={confirmSignOut}
-            />
-          )}
-        </ScrollView>
-      </SafeAreaView>
+
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingVertical }]}
+      >
+        <View>
+          <LaunchMark />
+          {account && status !== 'offline' && <Spinner color="highlight" style={styles.spinner} />}
+        </View>
+        {status !== 'loading' && (
+          <LiveRegion role="status" style={styles.texts}>
+            <AppText role="heading" variant="total" color="onDark" align="center">
+              {t(`launch.${status}.title`)}
+            </AppText>
+            <AppText color="onDarkSecondary" align="center">
+              {t(`launch.${status}.message`)}
+            </AppText>
+          </LiveRegion>
+        )}
+        {account && status !== 'loading' && (
+          <Button
+            label={t('settings:signOut.action')}
+            variant="translucent"
+            onPress={confirmSignOut}
+          />
+        )}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  screen: { flex: 1, backgroundColor: lightColors.header },
   content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxl,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
   },
+  spinner: { position: 'absolute', right: 0, bottom: -spacing.xl, left: 0 },
   texts: { gap: spacing.sm },
 });
