@@ -14,7 +14,13 @@ export interface ConfirmOptions {
 export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 export const ConfirmContext = createContext<Confirm | null>(null);
+export const CancelConfirmationContext = createContext<(() => void) | null>(null);
 
 export function useConfirm(): Confirm {
   return useRequiredContext(ConfirmContext, 'ConfirmProvider');
+}
+
+/** Returns a function that removes the open confirmation, if any, and resolves it to false. */
+export function useCancelConfirmation(): () => void {
+  return useRequiredContext(CancelConfirmationContext, 'ConfirmProvider');
 }

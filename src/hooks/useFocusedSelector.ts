@@ -1,24 +1,7 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import type { RootState } from '../store/createStore';
 import { useAppSelector, useAppStore } from './useAppStore';
-
-/** Unlike `useIsFocused`, it also works outside a screen, where nothing is ever covered. */
-function useIsCovered(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() === false);
-}
+import { useIsCovered } from './useIsCovered';
 
 /**
  * A `useAppSelector` that pauses while another screen covers the caller's. Covered screens stay

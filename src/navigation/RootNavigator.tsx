@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { useIncomingLinks } from '../hooks/auth/useIncomingLinks';
 import { useIsDeletingAccount } from '../hooks/settings/useDeleteAccount';
+import { useCancelConfirmation } from '../hooks/useConfirm';
 import { useSessionStatus } from '../hooks/useSession';
 import { useStartSession } from '../hooks/useStartSession';
 import { useSyncInterfaceLanguage } from '../hooks/useSyncInterfaceLanguage';
@@ -16,6 +17,7 @@ export function RootNavigator() {
   const links = useIncomingLinks();
   const isDeletingAccount = useIsDeletingAccount();
   const sessionStatus = useSessionStatus();
+  const cancelConfirmation = useCancelConfirmation();
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -28,7 +30,8 @@ export function RootNavigator() {
     return <LaunchScreen />;
   }
   return (
-    <NavigationContainer theme={navigationTheme}>
+    // A link or a finished scan can replace the screen that an open confirmation refers to.
+    <NavigationContainer theme={navigationTheme} onStateChange={cancelConfirmation}>
       {sessionStatus === 'ready' ? (
         <AppStack />
       ) : (

@@ -1,6 +1,11 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Confirm, ConfirmContext, type ConfirmOptions } from '../../hooks/useConfirm';
+import {
+  CancelConfirmationContext,
+  type Confirm,
+  ConfirmContext,
+  type ConfirmOptions,
+} from '../../hooks/useConfirm';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -26,6 +31,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     [],
   );
 
+  const cancelConfirmation = useCallback(() => {
+    latestRequest.current?.resolve(false);
+    setRequest(null);
+  }, []);
+
   function resolveRequest(isConfirmed: boolean) {
     request?.resolve(isConfirmed);
     setRequest(null);
@@ -33,7 +43,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <CancelConfirmationContext value={cancelConfirmation}>{children}</CancelConfirmationContext>
       {request && <ConfirmSheet key={request.id} {...request.options} onResult={resolveRequest} />}
     </ConfirmContext>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ANIMATION_DURATION_MS } from '../../constants/motion';
+import { useIsCovered } from '../../hooks/useIsCovered';
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -17,6 +18,7 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps) {
   const { visible, title, onClose } = panelProps;
   const [isMounted, setIsMounted] = useState(false);
 
+  const isCovered = useIsCovered();
   const finishClosing = useEffectEvent(() => {
     setIsMounted(false);
     onClosed?.();
@@ -36,7 +38,9 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps) {
     return () => clearTimeout(timer);
   }, [visible, isMounted]);
 
-  return isMounted ? (
+  // An overlay belongs to the window, and would stay above a screen that a link has opened.
+  const isSuspended = visible && isCovered;
+  return isMounted && !isSuspended ? (
     <Overlay label={title} onRequestClose={() => onClose()}>
       <SheetPanel {...panelProps} />
     </Overlay>
