@@ -26,6 +26,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The layouts hold up to 200% text, which is Android's maximum. iOS goes up to 357%. */
+export const MAX_BODY_FONT_SCALE = 2;
+
 /** Display sizes scale less than body text, as the system's own large titles do. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   balance: 1.25,

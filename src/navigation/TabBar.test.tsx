@@ -51,16 +51,16 @@ function renderNavigators() {
   return navigation;
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
   await finishAnimations();
 }
 
 test('inside a trip, the centre button adds a bill to it', async () => {
   const navigation = renderNavigators();
 
-  await pressControl('button', 'Swiss Alps');
-  await pressControl('button', 'Add bill');
+  await pressButton('Swiss Alps');
+  await pressButton('Add bill');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'AddBill',
@@ -71,9 +71,9 @@ test('inside a trip, the centre button adds a bill to it', async () => {
 test('in Settings, the centre button starts a trip even while another is open', async () => {
   const navigation = renderNavigators();
 
-  await pressControl('button', 'Swiss Alps');
-  await pressControl('tab', 'Settings');
-  await pressControl('button', 'New trip');
+  await pressButton('Swiss Alps');
+  await pressButton('Settings');
+  await pressButton('New trip');
 
   expect(navigation.getCurrentRoute().name).toBe('NewTrip');
 });
@@ -81,8 +81,8 @@ test('in Settings, the centre button starts a trip even while another is open', 
 test('pressing the selected Trips tab returns to the list', async () => {
   const navigation = renderNavigators();
 
-  await pressControl('button', 'Swiss Alps');
-  await pressControl('tab', 'Trips');
+  await pressButton('Swiss Alps');
+  await pressButton('Trips');
 
   expect(navigation.getCurrentRoute().name).toBe('Trips');
 });

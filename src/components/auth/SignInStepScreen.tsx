@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Header } from '../common/Header';
 import { Illustration, type IllustrationName } from '../common/Illustration';
+import { LiveRegion } from '../common/LiveRegion';
 import { Screen } from '../common/Screen';
 
 interface SignInStepScreenProps {
@@ -31,7 +32,7 @@ export function SignInStepScreen({
   return (
     <Screen header={<Header title={t('signIn')} />} footer={footer} contentStyle={styles.content}>
       {!isShortWindow && <Illustration name={illustration} />}
-      <View aria-live="polite" style={styles.texts}>
+      <LiveRegion style={styles.texts}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
@@ -40,7 +41,7 @@ export function SignInStepScreen({
             {message}
           </AppText>
         )}
-      </View>
+      </LiveRegion>
       {children}
     </Screen>
   );

@@ -1,6 +1,11 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { MAX_FONT_SCALES, type TextVariant, typography } from '../../constants/typography';
+import {
+  MAX_BODY_FONT_SCALE,
+  MAX_FONT_SCALES,
+  type TextVariant,
+  typography,
+} from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -10,6 +15,7 @@ export interface AppTextProps extends TextProps {
   /** Gives all digits one width, for amounts in a column. */
   tabular?: boolean;
   strikethrough?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -24,7 +30,9 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE}
+      // Unlike View, Text does not pass `aria-live` on to Android.
+      accessibilityLiveRegion={textProps['aria-live']}
       {...textProps}
       style={[
         styles[variant],

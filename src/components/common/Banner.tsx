@@ -11,6 +11,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconComponent } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
@@ -87,9 +88,9 @@ export function Banner({
       <Icon icon={ChevronRight} color={color} size={18} />
     </Touchable>
   ) : (
-    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={bannerStyle}>
+    <LiveRegion role={tone === 'error' ? 'alert' : 'status'} style={bannerStyle}>
       {content}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,10 +1,11 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { BUTTON_HEIGHT } from '../../constants/layout';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconComponent } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** A button described as data, for components that lay out their own buttons. */
@@ -61,7 +62,7 @@ export function Button({
       ]}
     >
       {/* The label stays in the layout while loading, so the button keeps its width. */}
-      <View style={[styles.content, loading && styles.invisible]}>
+      <View collapsable={false} style={[styles.content, loading && styles.invisible]}>
         {icon && <Icon icon={icon} color={color} size={iconSize} />}
         <AppText
           variant={size === 'large' ? 'button' : 'label'}
@@ -74,7 +75,7 @@ export function Button({
         {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
       </View>
       {loading && (
-        <ActivityIndicator aria-hidden color={colors[color]} style={StyleSheet.absoluteFill} />
+        <Spinner decorative color={color} style={[StyleSheet.absoluteFill, styles.content]} />
       )}
     </Touchable>
   );

@@ -78,7 +78,9 @@ export function Calendar({ selectedDay, today, onSelect }: CalendarProps) {
               onPress={() => onSelect(day)}
               style={styles.cell}
             >
+              {/* On Android, a flattened view that gains a background loses its radius. */}
               <View
+                collapsable={false}
                 style={[
                   styles.day,
                   day === today && styles.today,

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { Button, type ButtonAction } from './Button';
 import { IconText } from './IconText';
+import { LiveRegion } from './LiveRegion';
 import { Row } from './Row';
 
 interface FieldErrorProps {
@@ -18,7 +19,7 @@ export function FieldError({ message, actions = [] }: FieldErrorProps) {
     return null;
   }
   return (
-    <View role="alert" aria-live="polite" style={styles.container}>
+    <LiveRegion role="alert" style={styles.container}>
       <IconText icon={CircleAlert} text={message} color="negative" />
       {actions.length > 0 && (
         <Row wrap>
@@ -27,7 +28,7 @@ export function FieldError({ message, actions = [] }: FieldErrorProps) {
           ))}
         </Row>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -17,7 +17,12 @@ interface OverlayProps {
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
   const content = (
-    <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={styles.fill}>
+    // A flattened view would not receive the escape gesture.
+    <GestureHandlerRootView
+      collapsable={false}
+      onAccessibilityEscape={onRequestClose}
+      style={styles.fill}
+    >
       {children}
     </GestureHandlerRootView>
   );

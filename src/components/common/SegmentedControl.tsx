@@ -30,7 +30,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* On Android, a flattened view that gains a background loses its radius. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               <AppText
                 variant="label"
                 color={isSelected ? 'text' : 'textOnTrack'}

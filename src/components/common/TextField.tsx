@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE } from '../../constants/layout';
-import { fonts, typography } from '../../constants/typography';
+import { fonts, MAX_BODY_FONT_SCALE, typography } from '../../constants/typography';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -67,6 +67,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.accentBorder}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -15,7 +16,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({ role = 'button', style, ...pressableProps }: TouchableProps) {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for `tab`, so VoiceOver would not announce it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...pressableProps}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getMemberBalance } from '../../../domain/balances/balances';
 import type { Member } from '../../../domain/documents/trip';
 import { isActiveMember, isPlaceholder, isTripCreator } from '../../../domain/permissions';
@@ -10,12 +10,12 @@ import { isSameName } from '../../hooks/members/memberNames';
 import { useFormat } from '../../hooks/useFormat';
 import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { useSyncStatus } from '../../hooks/useOutbox';
-import { useTheme } from '../../hooks/useTheme';
 import type { TripLedger } from '../../types/tripLedger';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
 import { SyncMarker } from '../sync/SyncMarker';
 
@@ -42,7 +42,6 @@ function getMemberStatus(ledger: TripLedger, member: Member) {
 
 export function MemberRow({ ledger, member, isBusy = false, onPress }: MemberRowProps) {
   const { t } = useTranslation('members');
-  const { colors } = useTheme();
   const getMemberLabel = useMemberLabel(ledger.ownMemberId);
   const syncStatus = useSyncStatus(
     command => command.type === 'addPlaceholder' && command.memberId === member.id,
@@ -64,14 +63,14 @@ export function MemberRow({ ledger, member, isBusy = false, onPress }: MemberRow
         )}
       </Row>
       <View style={styles.indicator}>
-        {isBusy && <ActivityIndicator aria-hidden color={colors.accentText} />}
+        {isBusy && <Spinner />}
         {!isBusy && onPress && <Icon icon={EllipsisVertical} color="textSecondary" size={18} />}
       </View>
     </>
   );
 
   return onPress ? (
-    <Touchable aria-busy={isBusy} disabled={isBusy} onPress={() => onPress()} style={styles.row}>
+    <Touchable disabled={isBusy} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   ) : (

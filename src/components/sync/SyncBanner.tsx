@@ -7,6 +7,7 @@ import { spacing } from '../../constants/layout';
 import { type SyncScope, useRemovedTrips, useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { Banner } from '../common/Banner';
 import { IconText } from '../common/IconText';
+import { LiveRegion } from '../common/LiveRegion';
 
 /** Renders nothing while all is well. Without a `tripId` it also reports removals from trips. */
 export function SyncBanner(scope: SyncScope) {
@@ -24,9 +25,9 @@ export function SyncBanner(scope: SyncScope) {
   return (
     <View style={styles.container}>
       {!isOnline && (
-        <View role="status" aria-live="polite" style={styles.offlineNote}>
+        <LiveRegion role="status" style={styles.offlineNote}>
           <IconText icon={WifiOff} text={offlineText} />
-        </View>
+        </LiveRegion>
       )}
       {rejectedCount > 0 && (
         <Banner

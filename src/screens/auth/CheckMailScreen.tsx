@@ -1,18 +1,16 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { ConfirmEmailStep } from '../../components/auth/ConfirmEmailStep';
 import { Recipient } from '../../components/auth/Recipient';
 import { SignInStepScreen } from '../../components/auth/SignInStepScreen';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { Spinner } from '../../components/common/Spinner';
 import { useLinkSignIn } from '../../hooks/auth/useLinkSignIn';
 import { usePasteSignInLink } from '../../hooks/auth/usePasteSignInLink';
-import { useTheme } from '../../hooks/useTheme';
 
 export function CheckMailScreen() {
   const { t } = useTranslation(['auth', 'common']);
-  const { colors } = useTheme();
   const pasteSignInLink = usePasteSignInLink();
   const { step, email, errorMessage, isResending, confirmEmail, resendLink, retrySignIn } =
     useLinkSignIn();
@@ -54,7 +52,7 @@ export function CheckMailScreen() {
     case 'signingIn':
       return (
         <SignInStepScreen illustration="mail" title={t('checkMail.signingIn')}>
-          <ActivityIndicator aria-label={t('common:loading')} color={colors.accentText} />
+          <Spinner />
         </SignInStepScreen>
       );
     case 'requestFailed':
