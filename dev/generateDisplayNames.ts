@@ -18,7 +18,8 @@ const NON_TENDER_CODES = new Set([
 ]);
 
 function getNamesByCode(language: string, type: 'language' | 'currency', codes: string[]) {
-  const names = new Intl.DisplayNames(language, { type });
+  // In the CLDR, `pt` is Brazilian Portuguese. The interface is in European Portuguese.
+  const names = new Intl.DisplayNames(language === 'pt' ? 'pt-PT' : language, { type });
   return Object.fromEntries(codes.map(code => [code, names.of(code)]));
 }
 

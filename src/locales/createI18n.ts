@@ -2,24 +2,21 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { resolveInterfaceLanguage } from '../../domain/languages';
-import { de } from './de/messages';
-import { en } from './en/messages';
+import { type Messages, resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: Messages;
   }
 }
-
-export const resources = { en, de };
 
 export function createI18n(languageTag: string): I18n {
   const i18n = createInstance({
     resources,
     lng: resolveInterfaceLanguage(languageTag),
     fallbackLng: 'en',
-    ns: Object.keys(en),
+    ns: Object.keys(resources.en),
     defaultNS: 'common',
     initAsync: false,
     // Messages are rendered as text, never as HTML.

@@ -42,7 +42,7 @@ export const LOCALE_FORMATS: Record<InterfaceLanguage, LocaleFormats> = {
   fr: { ...DEFAULT_FORMATS, groupSeparator: NO_BREAK_SPACE },
   es: IBERIAN_FORMATS,
   it: DEFAULT_FORMATS,
-  pt: IBERIAN_FORMATS,
+  pt: { ...IBERIAN_FORMATS, groupSeparator: NO_BREAK_SPACE },
   nl: DEFAULT_FORMATS,
-  pl: { ...DEFAULT_FORMATS, groupSeparator: NO_BREAK_SPACE },
+  pl: { ...DEFAULT_FORMATS, groupSeparator: NO_BREAK_SPACE, fullDay: 'dddd, D MMMM YYYY' },
 };

@@ -13,6 +13,11 @@ test.each([
   ['en', Number.MAX_SAFE_INTEGER, 'EUR', '90,071,992,547,409.91 EUR'],
   ['de', 123450, 'CHF', '1.234,50 CHF'],
   ['fr', 123450, 'EUR', '1\u00A0234,50 EUR'],
+  ['es', 1234550, 'EUR', '12.345,50 EUR'],
+  ['it', 1234550, 'EUR', '12.345,50 EUR'],
+  ['pt', 1234550, 'EUR', '12\u00A0345,50 EUR'],
+  ['nl', 1234550, 'EUR', '12.345,50 EUR'],
+  ['pl', 1234550, 'PLN', '12\u00A0345,50 PLN'],
 ])('formats in %s %d %s as %s', (language, amount, currency, expected) => {
   expect(createAmountFormatter(language).formatMoney(amount, currency)).toBe(expected);
 });

@@ -39,3 +39,16 @@ test.each([
 ])('formats a day in %s as %s', (language, expected) => {
   expect(createDateFormatter(language, t).formatDay('2027-03-07')).toBe(expected);
 });
+
+test.each([
+  ['en', 'Sunday 7 March 2027'],
+  ['de', 'Sonntag, 7. März 2027'],
+  ['fr', 'dimanche 7 mars 2027'],
+  ['es', 'domingo, 7 de marzo de 2027'],
+  ['it', 'domenica 7 marzo 2027'],
+  ['pt', 'domingo, 7 de março de 2027'],
+  ['nl', 'zondag 7 maart 2027'],
+  ['pl', 'niedziela, 7 marca 2027'],
+])('formats a full day in %s as %s', (language, expected) => {
+  expect(createDateFormatter(language, t).formatFullDay('2027-03-07')).toBe(expected);
+});
