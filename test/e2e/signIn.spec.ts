@@ -128,7 +128,7 @@ test('a sign-in link does not switch a signed-in phone to another account', asyn
   openPhone,
 }) => {
   const mia = await createUser({ displayName: 'Mia' });
-  await sendSignInLink(mia.auth, DEV_APP_SETTINGS, mia.email);
+  await sendSignInLink(mia.auth, DEV_APP_SETTINGS, mia.email, 'en');
 
   const { page, user } = await openPhone({ link: await waitForSignInLink(mia.email) });
 

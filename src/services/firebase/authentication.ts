@@ -6,6 +6,7 @@ import {
   signInWithEmailLink,
   signOut,
 } from 'firebase/auth';
+import { resolveInterfaceLanguage } from '../../../domain/languages';
 import { AppError } from '../../../domain/protocol/errors';
 import type { Unsubscribe } from '../../types/device';
 import type { Account } from '../../types/session';
@@ -26,7 +27,10 @@ export async function sendSignInLink(
   auth: Auth,
   settings: AppSettings,
   email: string,
+  languageTag: string,
 ): Promise<void> {
+  // Firebase writes the mail in `languageCode`, or else in the project's default language.
+  auth.languageCode = resolveInterfaceLanguage(languageTag);
   const request = sendSignInLinkToEmail(auth, email, {
     url: settings.linkOrigin,
     handleCodeInApp: true,

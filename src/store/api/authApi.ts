@@ -9,8 +9,8 @@ import { baseApi, defineRequest } from './baseApi';
 export const authApi = baseApi.injectEndpoints({
   endpoints: build => ({
     sendSignInLink: build.mutation(
-      defineRequest(async ({ firebase, settings }, email: string) => {
-        await sendSignInLink(firebase.auth, settings, email);
+      defineRequest(async ({ firebase, settings, operatingSystem }, email: string) => {
+        await sendSignInLink(firebase.auth, settings, email, operatingSystem.getLanguageTag());
         return null;
       }),
     ),
