@@ -1,4 +1,5 @@
 import { sendCommand } from '../../dev/seed/sendCommand';
+import { callFunction } from '../support/clients';
 import {
   getButton,
   getPart,
@@ -111,4 +112,15 @@ test('on a connection that answers nothing, the app starts and takes claims', as
   await getButton(phone.page, 'Add Coffee').tap();
 
   await expect(getPart(phone.page)).toContainText('3.00 EUR');
+});
+
+test('a member who is removed while the trip is open is told', async ({ openPhone }) => {
+  const { alex, mia, trip } = await seedCafe();
+  const { page } = await openPhone({ user: mia });
+  await openTrip(page);
+
+  const action = { type: 'removeMember', memberId: trip.memberIds.Mia } as const;
+  await callFunction(alex, 'manageTrip', { tripId: trip.id, action });
+
+  await expect(getVisibleText(page, "You're no longer on this trip")).toBeVisible();
 });
