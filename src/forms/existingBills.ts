@@ -1,17 +1,14 @@
 import type { Bill, BillInput } from '../../domain/documents/bill';
+import { isSameText } from '../utils/isSameText';
 
 type BillIdentity = Pick<BillInput, 'merchant' | 'date' | 'currency' | 'total'>;
-
-function normalizeMerchant(merchant: string): string {
-  return merchant.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
-}
 
 function isSamePurchase(left: BillIdentity, right: BillIdentity): boolean {
   return (
     left.total === right.total &&
     left.currency === right.currency &&
     left.date === right.date &&
-    normalizeMerchant(left.merchant) === normalizeMerchant(right.merchant)
+    isSameText(left.merchant, right.merchant)
   );
 }
 

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_TALL_WINDOW_HEIGHT = 700;
+const DEFAULT_MIN_HEIGHT = 700;
 
-/** True on a small phone and with large text, where decoration would push actions out of view. */
-export function useIsShortWindow(): boolean {
+/** True on a small phone and with large text. `minHeight` is what the layout needs at 100% text. */
+export function useIsShortWindow(minHeight = DEFAULT_MIN_HEIGHT): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height / Math.max(fontScale, 1) < MIN_TALL_WINDOW_HEIGHT;
+  return height / Math.max(fontScale, 1) < minHeight;
 }

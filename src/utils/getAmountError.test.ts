@@ -19,7 +19,6 @@ test.each([
   ['15,38', {}],
   ['', { allowEmpty: true }],
   ['0', { allowZero: true }],
-  ['-5', { allowNegative: true }],
 ])('accepts "%s" with the rules %j', (text, rules) => {
   expect(getAmountError('en', t, text, { currency: 'EUR', ...rules })).toBeUndefined();
 });

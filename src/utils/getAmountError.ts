@@ -9,7 +9,6 @@ export interface AmountRules {
   currency: string;
   allowEmpty?: boolean;
   allowZero?: boolean;
-  allowNegative?: boolean;
 }
 
 /** Returns the message that says why `text` breaks `rules`, or undefined if it is valid. */
@@ -19,9 +18,9 @@ export function getAmountError(
   text: string,
   rules: AmountRules,
 ): string | undefined {
-  const { currency, allowEmpty, allowZero, allowNegative } = rules;
+  const { currency, allowEmpty, allowZero } = rules;
   const { formatAmount, formatAmountInput, formatMoney } = createAmountFormatter(language);
-  const result = parseAmount(text, currency, { allowNegative });
+  const result = parseAmount(text, currency);
   if (result.ok) {
     return result.amount === 0 && !allowZero ? t('amountErrors.zero') : undefined;
   }

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import type { TextVariant } from '../../constants/typography';
+import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from '../common/AppText';
 
 const MIN_TITLE_WIDTH = 100;
@@ -25,7 +26,7 @@ export function AmountColumns({
   amountColor,
   variant = 'bodyStrong',
 }: AmountColumnsProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>

@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transfer } from '../../../domain/documents/settlement';
-import { parseAmount } from '../../../domain/money/parseAmount';
 import { spacing } from '../../constants/layout';
+import { readAmount } from '../../forms/amountText';
 import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
 import { useFormat } from '../../hooks/useFormat';
 import type { TripLedger } from '../../types/tripLedger';
@@ -43,8 +43,7 @@ export function PartPaymentSheet({
   const maxAmount = isVisible ? openAmount : debt.amount;
 
   function parseAmountOrZero(text: string): number {
-    const result = parseAmount(text, currency);
-    return result.ok ? result.amount : 0;
+    return readAmount(text, currency) ?? 0;
   }
 
   function validateAmount(text: string): string | undefined {

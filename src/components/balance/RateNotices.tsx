@@ -11,7 +11,7 @@ import { Banner } from '../common/Banner';
 import { IconText } from '../common/IconText';
 import { MissingRateSheet } from './MissingRateSheet';
 
-/** Reports the bills that are left out for want of a rate, and rates that are out of date. */
+/** Reports the bills that are excluded because a rate is missing, and stale rates. */
 export function RateNotices({ ledger }: { ledger: TripLedger }) {
   const { t } = useTranslation('balance');
   const areRatesStale = useAreRatesStale();

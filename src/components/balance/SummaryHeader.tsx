@@ -4,8 +4,8 @@ import { getTripDates, type TripSummary } from '../../../domain/balances/tripSum
 import { useFormat } from '../../hooks/useFormat';
 import type { TripLedger } from '../../types/tripLedger';
 import { AppText } from '../common/AppText';
+import { HeroAmount } from '../common/HeroAmount';
 import { HeroHeader } from '../common/HeroHeader';
-import { HeroAmount } from '../home/HeroAmount';
 
 interface SummaryHeaderProps {
   ledger: TripLedger;

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Transfer } from '../../../domain/documents/settlement';
 import { canManagePayment } from '../../../domain/permissions';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/layout';
 import { type TransferPhrase, useTransferText } from '../../hooks/balance/useTransferText';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import type { TripLedger } from '../../types/tripLedger';
 import { AppText } from '../common/AppText';
@@ -34,7 +35,7 @@ interface TransferRowProps {
 
 export function TransferRow({ ledger, transfer, phrase, actions, isLocked }: TransferRowProps) {
   const { formatMoney } = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const describeTransfer = useTransferText(ledger);
   const title = describeTransfer(phrase, transfer);
   const amountText = formatMoney(transfer.amount, ledger.trip.homeCurrency);

@@ -4,6 +4,7 @@ import type { Bill } from '../../../domain/documents/bill';
 import { spacing } from '../../constants/layout';
 import { summarizeAdjustments } from '../../hooks/claim/summarizeAdjustments';
 import { usePayerCaption } from '../../hooks/claim/usePayerCaption';
+import { useBillTitle } from '../../hooks/home/useBillTitle';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../common/AppText';
 import { AmountRow } from './AmountRow';
@@ -18,6 +19,7 @@ interface NotPickedBillHeaderProps {
 export function NotPickedBillHeader({ tripId, bill, amount }: NotPickedBillHeaderProps) {
   const { t } = useTranslation('claim');
   const { formatMoney } = useFormat();
+  const getBillTitle = useBillTitle();
   const payerCaption = usePayerCaption(tripId, bill);
   const adjustmentKind = summarizeAdjustments(bill.adjustments).kind;
   return (
@@ -26,7 +28,7 @@ export function NotPickedBillHeader({ tripId, bill, amount }: NotPickedBillHeade
       label={
         <>
           <AppText role="heading" variant="heading" numberOfLines={2}>
-            {bill.merchant.trim() || t('untitledBill')}
+            {getBillTitle(bill)}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
             {payerCaption}

@@ -7,7 +7,7 @@ import { ScaleIn } from '../common/ScaleIn';
 import { SyncBanner } from '../sync/SyncBanner';
 import { LostUnitBanner } from './LostUnitBanner';
 
-/** Notices that arrive unasked. Beneath the list they are always in view, and move no line. */
+/** Sync and conflict notices. Beneath the list they stay in view and cause no layout shift. */
 export function PinnedNotices() {
   const styles = useStyles();
   const { billKey } = useBillScope();

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useSession';
-import { useMembers, useTrips } from '../../hooks/useTripData';
+import { useMembers, useTrip } from '../../hooks/useTripData';
 import { useTripNavigation } from '../../hooks/useTripNavigation';
 import { EmptyState } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
 import { Header } from '../common/Header';
-import { LoadingState } from '../common/LoadingState';
 import { Screen } from '../common/Screen';
+import { TripUnavailable } from '../home/TripUnavailable';
 
-/** Stands in for a screen whose trip or bill is still loading, or is gone. */
+/** The fallback for a screen whose trip or bill is loading or was deleted. */
 export function UnavailableScreen({ tripId, title }: { tripId: string; title?: string }) {
   return (
     <Screen header={<Header title={title} />}>
@@ -19,23 +17,12 @@ export function UnavailableScreen({ tripId, title }: { tripId: string; title?: s
 
 function UnavailableReason({ tripId }: { tripId: string }) {
   const { t } = useTranslation('claim');
-  const trips = useTrips();
+  const trip = useTrip(tripId);
   const hasSynced = useMembers(tripId).length > 0;
-  const isOnline = useIsOnline();
-  const { openTrips, openTripHome } = useTripNavigation();
+  const { openTripHome } = useTripNavigation();
 
-  if (trips && !trips.some(trip => trip.id === tripId)) {
-    return (
-      <EmptyState
-        illustration="trips"
-        title={t('missing.tripTitle')}
-        message={t('missing.tripMessage')}
-        primaryAction={{ label: t('missing.backToTrips'), onPress: openTrips }}
-      />
-    );
-  }
-  if (!hasSynced) {
-    return isOnline ? <LoadingState /> : <ErrorState error={{ code: 'offline' }} />;
+  if (!trip || !hasSynced) {
+    return <TripUnavailable tripId={tripId} />;
   }
   return (
     <EmptyState

@@ -79,7 +79,7 @@ export function AvatarStack({
   );
 }
 
-/** Only avatars that arrive later pay for an animated view, which keeps long lists cheap. */
+/** Only avatars added after mount get an animated view, which keeps long lists fast. */
 function StackItem({ animateOnMount, children }: { animateOnMount: boolean; children: ReactNode }) {
   const [isAnimated] = useState(animateOnMount);
   return isAnimated ? <ScaleIn>{children}</ScaleIn> : children;

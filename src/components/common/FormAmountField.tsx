@@ -21,12 +21,10 @@ export function FormAmountField<Values extends FieldValues, Name extends FieldPa
   ...fieldProps
 }: Omit<FormInputOptions<Values, Name>, 'rules'> & FormAmountFieldProps) {
   const getAmountError = useAmountValidator();
-  const { currency, allowNegative } = fieldProps;
+  const { currency } = fieldProps;
 
   function validateText(text: string) {
-    return (
-      getAmountError(text, { currency, allowEmpty, allowZero, allowNegative }) ?? validate?.(text)
-    );
+    return getAmountError(text, { currency, allowEmpty, allowZero }) ?? validate?.(text);
   }
 
   const inputProps = useFormInput(

@@ -1,4 +1,5 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { isSameText } from '../../utils/isSameText';
 import { AppText } from './AppText';
 
 interface LineTextProps {
@@ -9,10 +10,6 @@ interface LineTextProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function normalizeText(text: string): string {
-  return text.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
 /** Shows the translation above the original, or one text if they differ only in case or spacing. */
 export function LineText({ original, translation, numberOfLines, style }: LineTextProps) {
   const primaryText = translation?.trim() || original;
@@ -21,7 +18,7 @@ export function LineText({ original, translation, numberOfLines, style }: LineTe
       <AppText variant="bodyStrong" numberOfLines={numberOfLines}>
         {primaryText}
       </AppText>
-      {normalizeText(primaryText) !== normalizeText(original) && (
+      {!isSameText(primaryText, original) && (
         <AppText variant="secondary" color="textSecondary" numberOfLines={numberOfLines}>
           {original}
         </AppText>

@@ -16,8 +16,6 @@ interface MultiMemberPickerSheetProps extends SheetControlProps {
   /** This member's name is marked "(you)". */
   ownMemberId?: string | null;
   initialMemberIds: readonly string[];
-  /** The button is disabled while fewer members are selected. Defaults to 1. */
-  minCount?: number;
   /** Defaults to "Done". */
   getConfirmLabel?(selectedCount: number): string;
   /** Receives the ids in the order of `members`. */
@@ -28,7 +26,6 @@ export function MultiMemberPickerSheet({
   members,
   ownMemberId,
   initialMemberIds,
-  minCount = 1,
   getConfirmLabel,
   onConfirm,
   ...sheetProps
@@ -55,7 +52,7 @@ export function MultiMemberPickerSheet({
       footer={
         <Button
           label={getConfirmLabel?.(selectedIds.length) ?? t('actions.done')}
-          disabled={selectedIds.length < minCount}
+          disabled={selectedIds.length === 0}
           onPress={confirmSelection}
         />
       }

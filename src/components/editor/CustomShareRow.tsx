@@ -1,10 +1,11 @@
 import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Member } from '../../../domain/documents/trip';
 import { spacing } from '../../constants/layout';
 import type { AmountBillValues } from '../../forms/amountBillForm';
 import { useNextKeyProps } from '../../hooks/editor/useNextKeyProps';
+import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { FieldError } from '../common/FieldError';
@@ -25,7 +26,7 @@ interface CustomShareRowProps {
 export function CustomShareRow(props: CustomShareRowProps) {
   const { form, currency, member, isOwnShare, nextMemberId } = props;
   const { t } = useTranslation(['editor', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const nextKeyProps = useNextKeyProps();
   const { errors } = useFormState({ control: form.control });
 

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getUnitPrice } from '../../../domain/bills/checkTotal';
 import { spacing } from '../../constants/layout';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../../forms/lineForm';
 import type { LineEditing } from '../../hooks/editor/useLineEditing';
 import { useLineInputs } from '../../hooks/editor/useLineInputs';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { AmountField } from '../common/AmountField';
 import { AppText } from '../common/AppText';
@@ -39,7 +40,7 @@ interface LineEditorProps {
 export function LineEditor({ line, currency, lineEditing, warning }: LineEditorProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { formatAmountInput } = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { getInputProps, errorMessage } = useLineInputs(line, currency, lineEditing);
   const { updateLine } = lineEditing;
   const [discountLineId, setDiscountLineId] = useState<string | null>(null);

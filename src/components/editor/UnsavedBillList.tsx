@@ -1,5 +1,4 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Trash from 'lucide-react-native/icons/trash';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +7,7 @@ import { type BillDraft, getFormTotal } from '../../forms/billDraft';
 import { useBillDraftActions, useTypedBillDrafts } from '../../hooks/editor/useBillDrafts';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
-import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
-import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
+import { DraftCard } from '../common/DraftCard';
 
 /** The trip's typed bills and edits that were never saved. Renders nothing if there are none. */
 export function UnsavedBillList({ tripId }: { tripId: string }) {
@@ -49,27 +45,17 @@ function UnsavedBillCard({ draft }: { draft: BillDraft }) {
   }
 
   return (
-    <Card padding="none" style={styles.card}>
-      <ListRow
-        leading={<IconTile icon={PencilLine} tone="attention" />}
-        title={merchant}
-        subtitle={t(baseRevision === null ? 'drafts.newBill' : 'drafts.editedBill', { total })}
-        trailing={null}
-        onPress={() => navigation.navigate(routeName, { tripId, billId })}
-        style={styles.row}
-      />
-      <IconButton
-        icon={Trash}
-        label={t('drafts.discardNamed', { merchant })}
-        color="textSecondary"
-        onPress={discardDraft}
-      />
-    </Card>
+    <DraftCard
+      icon={PencilLine}
+      title={merchant}
+      subtitle={t(baseRevision === null ? 'drafts.newBill' : 'drafts.editedBill', { total })}
+      discardLabel={t('drafts.discardNamed', { merchant })}
+      onOpen={() => navigation.navigate(routeName, { tripId, billId })}
+      onDiscard={discardDraft}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: spacing.cardGap },
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  row: { flex: 1, paddingVertical: spacing.gutter, paddingLeft: spacing.gutter },
 });

@@ -7,9 +7,9 @@ import { getBalanceStatus } from '../../hooks/balance/ledgerQueries';
 import { useFormat } from '../../hooks/useFormat';
 import type { TripLedger } from '../../types/tripLedger';
 import { AppText } from '../common/AppText';
+import { HeroAmount } from '../common/HeroAmount';
 import { IconText } from '../common/IconText';
 import { Row } from '../common/Row';
-import { HeroAmount } from './HeroAmount';
 
 export function OwnBalance({ ledger }: { ledger: TripLedger }) {
   const { t } = useTranslation('home');

@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useLeaveTrip } from '../../hooks/members/useLeaveTrip';
 import type { TripLedger } from '../../types/tripLedger';
-import { RowGroup } from '../settings/RowGroup';
+import { RowGroup } from '../common/RowGroup';
 import { SettingsRow } from '../settings/SettingsRow';
 
 export function LeaveTripRow({ ledger }: { ledger: TripLedger }) {

@@ -6,11 +6,11 @@ import type { Member } from '../../../domain/documents/trip';
 import { isActiveMember, isPlaceholder, isTripCreator } from '../../../domain/permissions';
 import { spacing } from '../../constants/layout';
 import { getBalanceStatus } from '../../hooks/balance/ledgerQueries';
-import { isSameName } from '../../hooks/members/memberNames';
 import { useFormat } from '../../hooks/useFormat';
 import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { useSyncStatus } from '../../hooks/useOutbox';
 import type { TripLedger } from '../../types/tripLedger';
+import { isSameText } from '../../utils/isSameText';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
@@ -37,7 +37,7 @@ function getMemberStatus(ledger: TripLedger, member: Member) {
   if (isTripCreator(ledger, member.id)) {
     return 'creator';
   }
-  return isSameName(member.placeholderName ?? member.name, member.name) ? 'joined' : 'joinedAs';
+  return isSameText(member.placeholderName ?? member.name, member.name) ? 'joined' : 'joinedAs';
 }
 
 export function MemberRow({ ledger, member, isBusy = false, onPress }: MemberRowProps) {

@@ -10,9 +10,9 @@ import { useNameValidators } from '../../hooks/members/useNameValidators';
 import { useTripSettings } from '../../hooks/members/useTripSettings';
 import type { TripLedger } from '../../types/tripLedger';
 import { CurrencyPickerSheet } from '../common/CurrencyPickerSheet';
+import { RowGroup } from '../common/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { RenameSheet } from '../settings/RenameSheet';
-import { RowGroup } from '../settings/RowGroup';
 import { SectionNote } from '../settings/SectionNote';
 import { SettingsRow } from '../settings/SettingsRow';
 

@@ -1,16 +1,14 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Purchase } from '../../../domain/documents/purchase';
 import { PACK_SCAN_COUNT } from '../../../domain/limits';
 import { usePastPurchases } from '../../hooks/purchases/usePurchases';
 import { useFormat } from '../../hooks/useFormat';
 import { useTrips } from '../../hooks/useTripData';
-import { Card } from '../common/Card';
-import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 
 export function PastPurchases() {
@@ -36,27 +34,25 @@ export function PastPurchases() {
   return (
     <>
       <SectionTitle title={t('history.title')} />
-      <Card padding="horizontal">
-        {purchases.map((purchase, index) => (
-          <Fragment key={purchase.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              accessible
-              title={getTitle(purchase)}
-              subtitle={t(`history.status.${purchase.status}`, {
-                time: formatDateTime(purchase.createdAt),
-              })}
-              leading={
-                <IconTile
-                  icon={purchase.product === 'tripPass' ? Ticket : ScanLine}
-                  tone={purchase.status === 'paid' ? 'accent' : 'neutral'}
-                  size={36}
-                />
-              }
-            />
-          </Fragment>
+      <RowGroup>
+        {purchases.map(purchase => (
+          <ListRow
+            key={purchase.id}
+            accessible
+            title={getTitle(purchase)}
+            subtitle={t(`history.status.${purchase.status}`, {
+              time: formatDateTime(purchase.createdAt),
+            })}
+            leading={
+              <IconTile
+                icon={purchase.product === 'tripPass' ? Ticket : ScanLine}
+                tone={purchase.status === 'paid' ? 'accent' : 'neutral'}
+                size={36}
+              />
+            }
+          />
         ))}
-      </Card>
+      </RowGroup>
     </>
   );
 }

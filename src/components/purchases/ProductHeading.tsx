@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
+import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from '../common/AppText';
 import type { IconComponent } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -18,7 +19,7 @@ interface ProductHeadingProps {
 }
 
 export function ProductHeading({ icon, tone, title, subtitle, trailing }: ProductHeadingProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row wrap gap={spacing.md}>
       <IconTile icon={icon} tone={tone} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconComponent } from '../common/Icon';
+import { LiveRegion } from '../common/LiveRegion';
 
 interface DarkNoticeProps {
   icon: IconComponent;
@@ -20,14 +21,14 @@ export function DarkNotice({ icon, title, message, children }: DarkNoticeProps) 
       <View style={styles.circle}>
         <Icon icon={icon} color="highlight" size={40} strokeWidth={1.75} />
       </View>
-      <View aria-live="polite" style={styles.texts}>
+      <LiveRegion style={styles.texts}>
         <AppText role="heading" variant="total" color="onDark" align="center">
           {title}
         </AppText>
         <AppText color="onDarkSecondary" align="center">
           {message}
         </AppText>
-      </View>
+      </LiveRegion>
       {children}
     </View>
   );

@@ -3,7 +3,6 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Images from 'lucide-react-native/icons/images';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import type { ErrorInfo } from '../../../domain/protocol/errors';
@@ -14,6 +13,7 @@ import { Row } from '../common/Row';
 import { DarkNotice } from './DarkNotice';
 import { ScanLayout } from './ScanLayout';
 import { TileButton } from './TileButton';
+import { TypeLinesButton } from './TypeLinesButton';
 
 const ORIGINS = [
   { origin: 'camera', icon: Camera, labelKey: 'capture.takePhoto' },
@@ -43,17 +43,7 @@ export function NoPagesView({ flow }: { flow: ScanFlow }) {
   const reason = getReason(flow.captureError);
 
   return (
-    <ScanLayout
-      footer={
-        <Button
-          label={t('actions.typeLines')}
-          icon={Keyboard}
-          variant="textOnDark"
-          size="small"
-          onPress={flow.typeLines}
-        />
-      }
-    >
+    <ScanLayout footer={<TypeLinesButton onPress={flow.typeLines} />}>
       <DarkNotice
         icon={ICONS[reason]}
         title={t(`capture.titles.${reason}`)}

@@ -1,16 +1,15 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 import type { ScanFlow } from '../../hooks/scan/useScanFlow';
 import { useIsOnline } from '../../hooks/useSession';
 import type { ScanPage } from '../../types/scan';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { PagePreview } from './PagePreview';
 import { PageStrip } from './PageStrip';
 import { PageTools } from './PageTools';
 import { ReadButton } from './ReadButton';
 import { ScanFailure } from './ScanFailure';
 import { ScanLayout } from './ScanLayout';
+import { TypeLinesButton } from './TypeLinesButton';
 
 /** The captured pages, before a reading and after a failed one. `page` is the selected one. */
 export function PageReviewView({ flow, page }: { flow: ScanFlow; page: ScanPage }) {
@@ -23,15 +22,7 @@ export function PageReviewView({ flow, page }: { flow: ScanFlow; page: ScanPage 
       footer={
         <>
           <ReadButton flow={flow} origin={page.origin} />
-          {(error !== null || !isOnline) && (
-            <Button
-              label={t('actions.typeLines')}
-              icon={Keyboard}
-              variant="textOnDark"
-              size="small"
-              onPress={flow.typeLines}
-            />
-          )}
+          {(error !== null || !isOnline) && <TypeLinesButton onPress={flow.typeLines} />}
         </>
       }
     >

@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { canScan, useScanAllowance } from '../../hooks/scan/useScanAllowance';
 import { useScanDrafts } from '../../hooks/scan/useScanDrafts';
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsOnline } from '../../hooks/useSession';
 import type { CaptureSource } from '../../types/navigation';
 import { AppText } from '../common/AppText';
@@ -19,6 +19,8 @@ import { Card } from '../common/Card';
 import { Illustration } from '../common/Illustration';
 import { Row } from '../common/Row';
 import { TileButton } from './TileButton';
+
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 780;
 
 const SECONDARY_SOURCES = [
   { source: 'pages', icon: Files },
@@ -31,10 +33,10 @@ export function ScanOptionsCard({ tripId }: { tripId: string }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const allowance = useScanAllowance(tripId);
-  const isWindowShort = useIsWindowShort();
+  const isShortWindow = useIsShortWindow(MIN_ILLUSTRATED_WINDOW_HEIGHT);
   const hasDrafts = useScanDrafts(tripId).length > 0;
   // The illustration must not push the typing options out of view.
-  const hasIllustration = isOnline && !isWindowShort && !hasDrafts;
+  const hasIllustration = isOnline && !isShortWindow && !hasDrafts;
 
   function startScan(source: CaptureSource) {
     if (canScan(allowance)) {

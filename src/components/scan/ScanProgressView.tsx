@@ -5,6 +5,7 @@ import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import type { ScanPage, ScanProgress } from '../../types/scan';
 import { AppText } from '../common/AppText';
+import { LiveRegion } from '../common/LiveRegion';
 import { PagePreview } from './PagePreview';
 import { ScanCostNote } from './ScanCostNote';
 import { ScanLayout } from './ScanLayout';
@@ -36,7 +37,7 @@ export function ScanProgressView({ tripId, pages, progress }: ScanProgressViewPr
       <AppText variant="secondary" color="onDarkSecondary" align="center">
         {page?.origin === 'pdf' ? t('sources.pdf') : caption}
       </AppText>
-      <View aria-live="polite" style={styles.status}>
+      <LiveRegion style={styles.status}>
         <AppText role="heading" variant="title" color="onDark" align="center">
           {title}
         </AppText>
@@ -47,7 +48,7 @@ export function ScanProgressView({ tripId, pages, progress }: ScanProgressViewPr
           />
           <ScanStep label={t('progress.readingStep')} status={isReading ? 'running' : 'waiting'} />
         </View>
-      </View>
+      </LiveRegion>
     </ScanLayout>
   );
 }

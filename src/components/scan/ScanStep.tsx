@@ -1,11 +1,11 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+import { Spinner } from '../common/Spinner';
 
 interface ScanStepProps {
   label: string;
@@ -13,11 +13,10 @@ interface ScanStepProps {
 }
 
 export function ScanStep({ label, status }: ScanStepProps) {
-  const { colors } = useTheme();
   return (
     <Row gap={spacing.md}>
       {status === 'waiting' && <Icon icon={Circle} color="onDarkSecondary" />}
-      {status === 'running' && <ActivityIndicator aria-hidden color={colors.highlight} />}
+      {status === 'running' && <Spinner decorative color="highlight" />}
       {status === 'done' && <Icon icon={CircleCheck} color="highlight" />}
       <AppText color={status === 'waiting' ? 'onDarkSecondary' : 'onDark'} style={styles.label}>
         {label}

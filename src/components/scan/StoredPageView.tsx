@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { type StoredPageState, useStoredPage } from '../../hooks/scan/useStoredPage';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../common/Button';
+import { Spinner } from '../common/Spinner';
 import { DarkNotice } from './DarkNotice';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -24,14 +24,11 @@ export function StoredPageView({ pageKey }: { pageKey: string }) {
 
 function StoredPageNotice({ page }: { page: Exclude<StoredPageState, { status: 'image' }> }) {
   const { t } = useTranslation(['scan', 'common']);
-  const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
 
   switch (page.status) {
     case 'loading':
-      return (
-        <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.highlight} />
-      );
+      return <Spinner size="large" color="highlight" />;
     case 'pdf':
       return (
         <DarkNotice

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, spacing } from '../../constants/layout';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { BUTTON_VARIANTS, type ButtonVariant } from '../common/buttonVariants';
@@ -19,7 +20,7 @@ interface TileButtonProps {
 /** An icon above a label. The tiles of a `<Row wrap>` share its width equally. */
 export function TileButton({ icon, label, variant, disabled, onPress }: TileButtonProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { foreground, background } = BUTTON_VARIANTS[variant];
   return (
     <Touchable

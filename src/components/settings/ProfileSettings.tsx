@@ -10,9 +10,9 @@ import { useTranslationLanguage } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { getLanguageEndonym } from '../../utils/displayNames';
 import { LanguagePickerSheet } from '../common/LanguagePickerSheet';
+import { RowGroup } from '../common/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { RenameSheet } from './RenameSheet';
-import { RowGroup } from './RowGroup';
 import { SectionNote } from './SectionNote';
 import { SettingsRow } from './SettingsRow';
 

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ErrorInfo } from '../../../domain/protocol/errors';
 import { spacing } from '../../constants/layout';
-import { isSameName } from '../../hooks/members/memberNames';
 import type { Invitation, JoinRequest } from '../../hooks/trips/useJoinFlow';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useUser } from '../../hooks/useSession';
+import { isSameText } from '../../utils/isSameText';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { AvatarStack } from '../common/AvatarStack';
@@ -15,8 +15,8 @@ import { EmptyState } from '../common/EmptyState';
 import { FieldError } from '../common/FieldError';
 import { HeroHeader } from '../common/HeroHeader';
 import { Row } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
 import { Screen } from '../common/Screen';
-import { RowGroup } from '../settings/RowGroup';
 
 interface PickNameStepProps {
   invitation: Invitation;
@@ -78,7 +78,7 @@ export function PickNameStep({ invitation, pendingRequest, error, onJoin }: Pick
                   {...getJoinButtonProps(placeholder.id)}
                   label={t('pickName.thatsMe')}
                   aria-label={t('pickName.thatsMeLabel', { name: placeholder.name })}
-                  variant={isSameName(placeholder.name, ownName) ? 'accent' : 'tint'}
+                  variant={isSameText(placeholder.name, ownName) ? 'accent' : 'tint'}
                   size="small"
                   style={styles.pickButton}
                 />

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useOpenBill } from '../home/useOpenBill';
 import { useConfirm } from '../useConfirm';
 import { useSubmitCommand } from '../useOutbox';
 import { useToast } from '../useToast';
@@ -10,14 +10,14 @@ import { useBillScope } from './useBillScope';
 export function useBillActions() {
   const { t } = useTranslation('claim');
   const { bill, billKey, title } = useBillScope();
-  const navigation = useNavigation();
+  const { openBillEditor } = useOpenBill(billKey.tripId);
   const { openTripHome } = useTripNavigation();
   const submitCommand = useSubmitCommand();
   const confirm = useConfirm();
   const { showToast, showError } = useToast();
 
   function editBill(): void {
-    navigation.navigate(bill.kind === 'amount' ? 'AmountBill' : 'BillEditor', billKey);
+    openBillEditor(bill);
   }
 
   /** An empty `unclaimedSharedBy` leaves the unclaimed units with the payer. */

@@ -7,6 +7,7 @@ import { canManageBill, canRemoveClaim, isActiveMember } from '../../../domain/p
 import { type Conversion, findConversion } from '../../../domain/rates/conversion';
 import { selectBillData } from '../../store/selectors/tripSelectors';
 import type { BillKey } from '../../types/claim';
+import { useBillTitle } from '../home/useBillTitle';
 import { useAppSelector } from '../useAppStore';
 import { useRateTable } from '../useRates';
 import { useRequiredContext } from '../useRequiredContext';
@@ -45,6 +46,7 @@ export function useBillScopeValue({ tripId, billId }: BillKey): BillScope | null
   const members = useMembers(tripId);
   const ownMemberId = useOwnMemberId(tripId);
   const rateTable = useRateTable();
+  const getBillTitle = useBillTitle();
   const bill = useAppSelector(state => selectBillData(state, tripId, billId)?.bill);
 
   return useMemo(() => {
@@ -59,7 +61,7 @@ export function useBillScopeValue({ tripId, billId }: BillKey): BillScope | null
     return {
       billKey: { tripId: trip.id, billId: bill.id },
       bill,
-      title: bill.merchant.trim() || t('untitledBill'),
+      title: getBillTitle(bill),
       homeCurrency: trip.homeCurrency,
       conversion: findConversion(bill, trip.homeCurrency, rateTable),
       ownMemberId,
@@ -69,5 +71,5 @@ export function useBillScopeValue({ tripId, billId }: BillKey): BillScope | null
       activeMemberIds: activeMembers.map(member => member.id),
       getMember: id => membersById.get(id) ?? { id, name: t('unknownMember'), colorIndex: 0 },
     };
-  }, [trip, bill, members, ownMemberId, rateTable, t]);
+  }, [trip, bill, members, ownMemberId, rateTable, getBillTitle, t]);
 }

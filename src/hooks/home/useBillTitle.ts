@@ -5,5 +5,8 @@ import type { Bill } from '../../../domain/documents/bill';
 /** Returns a function that gives a bill's merchant, or a generic title if that is empty. */
 export function useBillTitle() {
   const { t } = useTranslation('home');
-  return useCallback(({ merchant }: Pick<Bill, 'merchant'>) => merchant || t('bill.untitled'), [t]);
+  return useCallback(
+    ({ merchant }: Pick<Bill, 'merchant'>) => merchant.trim() || t('bill.untitled'),
+    [t],
+  );
 }

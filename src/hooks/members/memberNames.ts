@@ -1,3 +1,5 @@
+import { isSameText } from '../../utils/isSameText';
+
 const NAME_SEPARATORS = /[,;\n，、；]/;
 
 /** Splits typed or pasted text such as "Sam, Jo" into names. */
@@ -8,20 +10,12 @@ export function splitNames(text: string): string[] {
     .filter(name => name !== '');
 }
 
-function normalizeName(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
-export function isSameName(left: string, right: string): boolean {
-  return normalizeName(left) === normalizeName(right);
-}
-
 /** Returns the first of `newNames` that repeats an earlier one or one of `existingNames`. */
 export function findDuplicateName(
   newNames: readonly string[],
   existingNames: readonly string[],
 ): string | undefined {
   return newNames.find((name, index) =>
-    [...existingNames, ...newNames.slice(0, index)].some(other => isSameName(name, other)),
+    [...existingNames, ...newNames.slice(0, index)].some(other => isSameText(name, other)),
   );
 }

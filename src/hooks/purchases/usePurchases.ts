@@ -7,7 +7,10 @@ import { useAppSelector } from '../useAppStore';
 /** Returns the user's purchases, the newest first. */
 export function usePastPurchases(): Purchase[] {
   const purchases = useAppSelector(state => state.userData.purchases);
-  return useMemo(() => [...purchases].sort((a, b) => b.createdAt - a.createdAt), [purchases]);
+  return useMemo(
+    () => [...purchases].sort((left, right) => right.createdAt - left.createdAt),
+    [purchases],
+  );
 }
 
 export function useUnfinishedStatus({ product, tripId }: Order): UnfinishedStatus | undefined {

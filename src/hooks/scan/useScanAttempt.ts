@@ -10,7 +10,7 @@ import type { ScanInput, ScanPage, ScanProgress } from '../../types/scan';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useToast } from '../useToast';
 
-/** Has `currentPages` read. A retry keeps the scan id, and so is never charged twice. */
+/** Sends `currentPages` to the reader. A retry keeps the scan id, so it is never charged twice. */
 export function useScanAttempt(tripId: string, currentPages: readonly ScanPage[]) {
   const { t } = useTranslation('scan');
   const dispatch = useAppDispatch();

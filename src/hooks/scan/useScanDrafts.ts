@@ -17,7 +17,7 @@ export function useScanDrafts(tripId: string): ScanDraft[] {
     () =>
       scans
         .filter((scan): scan is ScanDraft => scan.tripId === tripId && scan.reading !== null)
-        .sort((a, b) => b.createdAt - a.createdAt),
+        .sort((left, right) => right.createdAt - left.createdAt),
     [scans, tripId],
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { HeroHeader } from '../../components/common/HeroHeader';
 import { Screen } from '../../components/common/Screen';
 import { BillList } from '../../components/home/BillList';
@@ -11,6 +10,7 @@ import { TripNotices } from '../../components/home/TripNotices';
 import { TripOverview } from '../../components/home/TripOverview';
 import { TripUnavailable } from '../../components/home/TripUnavailable';
 import { useTripLedger } from '../../hooks/balance/useTripLedger';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useLiveTrip, useTrip } from '../../hooks/useTripData';
 import type { TripsScreenProps } from '../../types/navigation';
 
@@ -28,8 +28,7 @@ function TripHome({ tripId }: { tripId: string }) {
   const trip = useTrip(tripId);
   const ledger = useTripLedger(tripId);
   const [isSearching, setIsSearching] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
-  const isOverviewPinned = height / fontScale >= MIN_PINNED_OVERVIEW_HEIGHT;
+  const isOverviewPinned = !useIsShortWindow(MIN_PINNED_OVERVIEW_HEIGHT);
 
   if (!ledger) {
     return (

@@ -15,9 +15,11 @@ import { usePurchaseActions } from '../../hooks/purchases/usePurchaseActions';
 import { useResumeScan } from '../../hooks/purchases/useResumeScan';
 import { useStorePrices } from '../../hooks/purchases/useStorePrices';
 import { useOpenEditor } from '../../hooks/scan/useOpenEditor';
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTrips } from '../../hooks/useTripData';
 import type { RootScreenProps } from '../../types/navigation';
+
+const MIN_UNSCROLLED_WINDOW_HEIGHT = 780;
 
 export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Purchases'>) {
   const { t } = useTranslation('purchases');
@@ -29,7 +31,7 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
   const resumeScan = useResumeScan(params, actions.attempt);
   const isInsideTrip = trip !== undefined && trip.id === params.tripId;
   const isPassActive = trip?.passActive ?? false;
-  const isWindowShort = useIsWindowShort();
+  const isShortWindow = useIsShortWindow(MIN_UNSCROLLED_WINDOW_HEIGHT);
 
   const resumeButton = resumeScan && <Button label={t('resumeScan')} onPress={resumeScan} />;
   const typeButton = isInsideTrip && !isPassActive && (
@@ -37,7 +39,7 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
       label={t('typeInstead')}
       icon={Keyboard}
       variant="text"
-      size={isWindowShort ? 'small' : 'large'}
+      size={isShortWindow ? 'small' : 'large'}
       onPress={() => openEditor({ tripId: trip.id })}
     />
   );
@@ -45,7 +47,7 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
   return (
     <Screen
       header={<PurchasesHeader storeStatus={prices.status} isPassActive={isPassActive} />}
-      footer={resumeButton ?? (isWindowShort && typeButton)}
+      footer={resumeButton ?? (isShortWindow && typeButton)}
     >
       <StoreNotice prices={prices} />
       <PassCard trip={trip}>
@@ -60,7 +62,7 @@ export function PurchasesScreen({ route: { params = {} } }: RootScreenProps<'Pur
         )}
       </PassCard>
       <PackCard isPassActive={isPassActive} prices={prices} actions={actions} />
-      {!isWindowShort && typeButton}
+      {!isShortWindow && typeButton}
       <PastPurchases />
     </Screen>
   );

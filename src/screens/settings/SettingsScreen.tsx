@@ -1,14 +1,14 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Ticket from 'lucide-react-native/icons/ticket';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { DeleteAccountSheet } from '../../components/settings/DeleteAccountSheet';
 import { PrivacyPolicyRow } from '../../components/settings/PrivacyPolicyRow';
 import { ProfileSettings } from '../../components/settings/ProfileSettings';
-import { RowGroup } from '../../components/settings/RowGroup';
 import { SettingsHeader } from '../../components/settings/SettingsHeader';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         />
         <SettingsRow
           destructive
-          icon={Trash2}
+          icon={Trash}
           title={t('deleteAccount.action')}
           trailing={null}
           onPress={() => setIsDeleteSheetOpen(true)}

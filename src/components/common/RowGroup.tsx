@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Card } from '../common/Card';
-import { Divider } from '../common/Divider';
+import { Card } from './Card';
+import { Divider } from './Divider';
 
 /** A card of rows with a divider between each two. */
 export function RowGroup({ children }: { children: ReactNode }) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { AppText } from '../common/AppText';
-import { Row } from '../common/Row';
+import { AppText } from './AppText';
+import { Row } from './Row';
 
 /** A large amount with its currency code, for a HeroHeader. */
 export function HeroAmount({ amount, currency }: { amount: number; currency: string }) {
