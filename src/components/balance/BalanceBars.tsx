@@ -93,7 +93,7 @@ export function BalanceBars({ ledger }: { ledger: TripLedger }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: spacing.lg },
   figures: { flex: 1, rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   inlineName: { flex: 3 },
   inlineBar: { flex: 4 },
 });

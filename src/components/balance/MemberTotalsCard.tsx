@@ -57,7 +57,7 @@ export function MemberTotalsCard({ ledger, totals, maxAmount }: MemberTotalsCard
       <Row wrap>
         <Row style={styles.label}>
           <Avatar member={member} />
-          <AppText role="heading" variant="bodyStrong" style={styles.label}>
+          <AppText role="heading" variant="bodyStrong" style={styles.name}>
             {getMemberLabel(member)}
           </AppText>
         </Row>
@@ -95,7 +95,8 @@ function AmountBar({ ratio, color }: { ratio: number; color: ColorName }) {
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   card: { gap: spacing.cardGap },
   figure: { rowGap: 0 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
+  name: { flexShrink: 1 },
   track: { marginTop: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.muted },
   bar: { height: 6, borderRadius: radius.pill },
 }));

@@ -86,7 +86,7 @@ export function TransferRow({ ledger, transfer, phrase, actions, isLocked }: Tra
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', columnGap: spacing.xs },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, maxWidth: '100%' },
   texts: { flex: 1 },
   actions: { flexShrink: 1, marginLeft: 'auto' },
   undimmed: { opacity: 1 },

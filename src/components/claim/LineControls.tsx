@@ -88,6 +88,6 @@ export function LineControls({
 
 const styles = StyleSheet.create({
   claimers: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
-  fullWidth: { width: '100%' },
+  fullWidth: { width: '100%', flexShrink: 0 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, marginBottom: -6 },
 });

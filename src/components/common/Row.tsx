@@ -4,7 +4,10 @@ import { spacing } from '../../constants/layout';
 interface RowProps extends ViewProps {
   gap?: number;
   justify?: ViewStyle['justifyContent'];
-  /** Moves children that do not fit to the next line, as large text requires. */
+  /**
+   * Moves children that do not fit to the next line, as large text requires. Limit a growing child
+   * with `maxWidth`: with `flexShrink`, Yoga can set its flex basis to 0, and the row never wraps.
+   */
   wrap?: boolean;
 }
 

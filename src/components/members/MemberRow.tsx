@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.cardGap,
   },
   details: { flex: 1, rowGap: spacing.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  names: { flexGrow: 1, flexBasis: '50%' },
   balance: { maxWidth: '100%', marginLeft: 'auto' },
   indicator: { width: 20, alignItems: 'center', marginHorizontal: -6 },
 });

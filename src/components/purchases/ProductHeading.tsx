@@ -37,5 +37,5 @@ export function ProductHeading({ icon, tone, title, subtitle, trailing }: Produc
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
   joinedMembers: { marginTop: spacing.md },
   question: { gap: 2, padding: spacing.xs },
   placeholder: { paddingVertical: spacing.cardGap },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  name: { flexGrow: 1, flexBasis: '35%' },
   pickButton: { marginLeft: 'auto' },
 });

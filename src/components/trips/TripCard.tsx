@@ -52,6 +52,6 @@ export function TripCard({ trip, stripeColor, onPress }: TripCardProps) {
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  details: { flexGrow: 1, flexBasis: 130 },
   members: { minHeight: 30, marginTop: spacing.xs, alignItems: 'flex-start' },
 });

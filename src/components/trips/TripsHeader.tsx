@@ -42,6 +42,6 @@ export function TripsHeader({ actions }: TripsHeaderProps) {
 
 const styles = StyleSheet.create({
   titleRow: { marginTop: spacing.lg, alignItems: 'flex-end' },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: spacing.xs },
+  titles: { flexGrow: 1, flexBasis: 150, gap: spacing.xs },
   buttons: { maxWidth: '100%' },
 });
