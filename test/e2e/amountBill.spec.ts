@@ -1,8 +1,6 @@
 import {
   answerSheet,
   fetchDocuments,
-  getButton,
-  getField,
   openBillEditor,
   openNewBill,
   openSeededTrip,
@@ -10,6 +8,7 @@ import {
   typeFields,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 
 const TRIP_WITH_TAXI = { otherMembers: ['Mia', 'Sam'], bills: [{ merchant: 'Taxi', total: 3000 }] };
 

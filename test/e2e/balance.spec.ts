@@ -4,14 +4,9 @@ import { seedTrip } from '../../dev/seed/seedTrip';
 import { sumBy } from '../../domain/money/arithmetic';
 import { adminFirestore } from '../support/admin';
 import { createUser } from '../support/clients';
-import {
-  findButton,
-  findHeading,
-  findRow,
-  openBalance,
-  openTripSummary,
-} from './support/balanceScreens';
+import { openBalance, openTripSummary } from './support/balanceScreens';
 import { expect, test } from './support/fixtures';
+import { getButton, getGroup, getHeading } from './support/locators';
 import type { Phone } from './support/phone';
 
 /** Paid by the trip's creator and split equally. */
@@ -23,7 +18,7 @@ async function waitForSync(page: Page) {
 
 async function submitPartPayment(page: Page, amountText: string) {
   await page.getByRole('textbox', { name: 'Amount paid in EUR' }).fill(amountText);
-  await findButton(page, 'Mark part paid').click();
+  await getButton(page, 'Mark part paid').click();
 }
 
 test('acceptance 6: Simplified shows exactly two transfers to the creditor', async ({
@@ -37,10 +32,10 @@ test('acceptance 6: Simplified shows exactly two transfers to the creditor', asy
 
   await openBalance(page, 'Simplified');
 
-  await expect(findRow(page, 'You are owed 10.00 EUR')).toBeVisible();
-  await expect(findRow(page, 'Ben pays you, 5.00 EUR')).toBeVisible();
-  await expect(findRow(page, 'Cleo pays you, 5.00 EUR')).toBeVisible();
-  await expect(findRow(page, / pays? /)).toHaveCount(2);
+  await expect(getGroup(page, 'You are owed 10.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Ben pays you, 5.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Cleo pays you, 5.00 EUR')).toBeVisible();
+  await expect(getGroup(page, / pays? /)).toHaveCount(2);
 });
 
 test('acceptance 7: Undo brings the debt back and reverts the balances', async ({ openPhone }) => {
@@ -48,14 +43,14 @@ test('acceptance 7: Undo brings the debt back and reverts the balances', async (
   await seedTrip({ members: [alex, 'Sam', 'Jo'], bills: [TAXI_BILL] });
   await openBalance(page);
 
-  await findButton(page, 'Mark paid: Sam pays you, 5.00 EUR').click();
+  await getButton(page, 'Mark paid: Sam pays you, 5.00 EUR').click();
   await expect(page.getByText('Sam paid you')).toHaveCSS('text-decoration-line', 'line-through');
-  await expect(findRow(page, 'You are owed 5.00 EUR')).toBeVisible();
-  await findButton(page, 'Undo: Sam paid you, 5.00 EUR').click();
+  await expect(getGroup(page, 'You are owed 5.00 EUR')).toBeVisible();
+  await getButton(page, 'Undo: Sam paid you, 5.00 EUR').click();
 
-  await expect(findRow(page, 'Sam pays you, 5.00 EUR')).toBeVisible();
-  await expect(findRow(page, 'You are owed 10.00 EUR')).toBeVisible();
-  await expect(findRow(page, 'Sam owes 5.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Sam pays you, 5.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'You are owed 10.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Sam owes 5.00 EUR')).toBeVisible();
 });
 
 test("acceptance 12: a CHF bill on a EUR trip is converted at its date's rate", async ({
@@ -68,10 +63,10 @@ test("acceptance 12: a CHF bill on a EUR trip is converted at its date's rate", 
   });
 
   await openBalance(page, 'Direct');
-  await findButton(page, 'For Cable car').click();
-  await findButton(page, /^Cable car .* 54.81 EUR 50.00 CHF/).click();
+  await getButton(page, 'For Cable car').click();
+  await getButton(page, /^Cable car .* 54.81 EUR 50.00 CHF/).click();
 
-  await expect(findRow(page, 'Sam owes you, 54.81 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Sam owes you, 54.81 EUR')).toBeVisible();
   await expect(page.getByText(/0\.9123|1\.0961/).first()).toBeVisible();
 });
 
@@ -87,8 +82,8 @@ test('Direct opens down to the lines and adjustments of a bill', async ({ openPh
   });
   await openBalance(page, 'Direct');
 
-  await findButton(page, 'For Diner').click();
-  await findButton(page, "Diner Today · Sam's part 94.50 EUR").click();
+  await getButton(page, 'For Diner').click();
+  await getButton(page, "Diner Today · Sam's part 94.50 EUR").click();
 
   await expect(page.getByText('Steak')).toBeVisible();
   await expect(page.getByText('85.91')).toBeVisible();
@@ -105,8 +100,8 @@ test('Direct names a payment on each debt that it reduces', async ({ openPhone }
 
   await openBalance(page, 'Direct');
 
-  await expect(findRow(page, 'Ben owes you, 6.00 EUR')).toBeVisible();
-  await expect(findRow(page, 'Cleo owes Ben, 6.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Ben owes you, 6.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Cleo owes Ben, 6.00 EUR')).toBeVisible();
   await expect(page.getByText('After Cleo paid you 4.00 EUR')).toHaveCount(2);
 });
 
@@ -115,11 +110,11 @@ test('a double tap on Mark paid makes one payment', async ({ openPhone }) => {
   await seedTrip({ members: [alex, 'Sam', 'Jo'], bills: [TAXI_BILL] });
   await openBalance(page);
 
-  await findButton(page, 'Mark paid: Sam pays you, 5.00 EUR').dblclick();
+  await getButton(page, 'Mark paid: Sam pays you, 5.00 EUR').dblclick();
 
-  await expect(findButton(page, 'Undo: Sam paid you, 5.00 EUR')).toBeEnabled();
-  await expect(findRow(page, 'Jo pays you, 5.00 EUR')).toBeVisible();
-  await expect(findRow(page, 'You are owed 5.00 EUR')).toBeVisible();
+  await expect(getButton(page, 'Undo: Sam paid you, 5.00 EUR')).toBeEnabled();
+  await expect(getGroup(page, 'Jo pays you, 5.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'You are owed 5.00 EUR')).toBeVisible();
 });
 
 test('both parties marking the same row make one payment', async ({ openPhone }) => {
@@ -131,15 +126,15 @@ test('both parties marking the same row make one payment', async ({ openPhone })
   for (const phone of phones) {
     await openBalance(phone.page);
     await phone.goOffline();
-    await findButton(phone.page, /^Mark paid/).click();
+    await getButton(phone.page, /^Mark paid/).click();
     await expect(phone.page.getByText('Not synced')).toBeVisible();
   }
   await Promise.all(phones.map(phone => phone.goOnline()));
 
   for (const { page } of phones) {
     await waitForSync(page);
-    await expect(findRow(page, 'You are settled')).toBeVisible();
-    await expect(findButton(page, /^Undo/)).toHaveCount(1);
+    await expect(getGroup(page, 'You are settled')).toBeVisible();
+    await expect(getButton(page, /^Undo/)).toHaveCount(1);
   }
   expect((await adminFirestore.collection(`trips/${trip.id}/settlements`).get()).size).toBe(1);
 });
@@ -156,9 +151,9 @@ test('the recipient undoes a payment that the sender marked', async ({ openPhone
   await openBalance(miaPhone.page);
   await expect(page.getByText(/^Marked by Mia · Today, \d\d:\d\d$/)).toBeVisible();
 
-  await findButton(page, 'Undo: Mia paid you, 7.50 EUR').click();
+  await getButton(page, 'Undo: Mia paid you, 7.50 EUR').click();
 
-  await expect(findRow(miaPhone.page, 'You pay Alex, 7.50 EUR')).toBeVisible();
+  await expect(getGroup(miaPhone.page, 'You pay Alex, 7.50 EUR')).toBeVisible();
 });
 
 test('an archived trip can be settled', async ({ openPhone }) => {
@@ -166,11 +161,11 @@ test('an archived trip can be settled', async ({ openPhone }) => {
   await seedTrip({ members: [alex, 'Sam'], bills: [TAXI_BILL], isArchived: true });
   await openBalance(page);
 
-  await findButton(page, /^Mark paid/).click();
+  await getButton(page, /^Mark paid/).click();
   await waitForSync(page);
-  await findButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
-  await expect(findHeading(page, 'All settled')).toBeVisible();
+  await expect(getHeading(page, 'All settled')).toBeVisible();
   await expect(page.getByText('This trip is archived')).toBeVisible();
 });
 
@@ -179,21 +174,21 @@ test('a part payment leaves the rest open', async ({ openPhone }) => {
   await seedTrip({ members: [alex, 'Sam', 'Jo'], bills: [TAXI_BILL] });
   await openBalance(page);
 
-  await findButton(page, 'Part payment: Sam pays you, 5.00 EUR').click();
+  await getButton(page, 'Part payment: Sam pays you, 5.00 EUR').click();
   await submitPartPayment(page, '1,50');
 
-  await expect(findRow(page, 'Sam paid you, 1.50 EUR')).toBeVisible();
-  await expect(findRow(page, 'Sam pays you, 3.50 EUR')).toBeVisible();
-  await expect(findRow(page, 'Jo pays you, 5.00 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Sam paid you, 1.50 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Sam pays you, 3.50 EUR')).toBeVisible();
+  await expect(getGroup(page, 'Jo pays you, 5.00 EUR')).toBeVisible();
 });
 
 test('the summary is shared as text', async ({ openPhone }) => {
   const phone = await openPhone();
   await seedTrip({ members: [phone.user, 'Sam'], bills: [TAXI_BILL] });
   await openTripSummary(phone.page);
-  await expect(findHeading(phone.page, 'Total spent 15.00 EUR')).toBeVisible();
+  await expect(getHeading(phone.page, 'Total spent 15.00 EUR')).toBeVisible();
 
-  await findButton(phone.page, 'Share as text').click();
+  await getButton(phone.page, 'Share as text').click();
 
   const text = await phone.getSharedText();
   expect(text).toContain('Alex paid 15.00 EUR and used 7.50 EUR');
@@ -203,8 +198,8 @@ test('the summary is shared as text', async ({ openPhone }) => {
 test.describe('the exported CSV', () => {
   async function exportCsvRows(phone: Phone) {
     await openTripSummary(phone.page);
-    await expect(findButton(phone.page, /counted yet/)).toBeHidden();
-    await findButton(phone.page, 'Export CSV').click();
+    await expect(getButton(phone.page, /counted yet/)).toBeHidden();
+    await getButton(phone.page, 'Export CSV').click();
     const { bytes } = await phone.getSharedFile();
     return Papa.parse<Record<string, string>>(bytes.toString('utf8'), { header: true }).data;
   }

@@ -1,13 +1,6 @@
-import {
-  getButton,
-  getCard,
-  getPart,
-  getVisibleText,
-  openBill,
-  seedClaimTrip,
-  sendClaim,
-} from './support/claiming';
+import { getPart, openBill, seedClaimTrip, sendClaim } from './support/claiming';
 import { expect, test } from './support/fixtures';
+import { getButton, getGroup, getVisibleText } from './support/locators';
 
 const COFFEE = { text: 'Coffee', qty: 3, amount: 900 };
 
@@ -26,7 +19,7 @@ function openCafeOnPhones(openPhone, users) {
 }
 
 function getAvatars(page, lineName, names) {
-  return getCard(page, lineName).getByRole('img', { name: names, exact: true });
+  return getGroup(page, lineName).getByRole('img', { name: names, exact: true });
 }
 
 test('acceptance 3: the fourth + on a line of three is disabled', async ({ openPhone }) => {
@@ -96,8 +89,8 @@ test('two members who tap "Split one" at once share one unit', async ({ openPhon
   await Promise.all(phones.map(phone => phone.goOnline()));
 
   for (const { page } of phones) {
-    await expect(getVisibleText(page, 'share one · 1.50 each')).toBeVisible();
-    await expect(getVisibleText(page, '2 left')).toBeVisible();
+    await expect(getVisibleText(page, 'share one · 1.50 each', { exact: true })).toBeVisible();
+    await expect(getVisibleText(page, '2 left', { exact: true })).toBeVisible();
   }
 });
 
@@ -109,16 +102,16 @@ test('a member who loses the last unit is told who got it, and shares it', async
   const { page } = phone;
   await phone.goOffline();
   await getButton(page, 'Add Coffee').tap();
-  await expect(getCard(page, 'Coffee').getByLabel('Not synced')).toBeVisible();
+  await expect(getGroup(page, 'Coffee').getByLabel('Not synced')).toBeVisible();
 
   await sendClaim(trip, { lineIndex: 0, memberName: 'Alex' });
   await phone.goOnline();
-  await expect(getVisibleText(page, 'Alex got the last Coffee')).toBeVisible();
+  await expect(getVisibleText(page, 'Alex got the last Coffee', { exact: true })).toBeVisible();
   await expect(getPart(page)).toContainText('0.00 EUR');
 
   await getButton(page, 'Share it').click();
   await expect(getPart(page)).toContainText('1.50 EUR');
-  await expect(getVisibleText(page, 'Alex got the last Coffee')).toBeHidden();
+  await expect(getVisibleText(page, 'Alex got the last Coffee', { exact: true })).toBeHidden();
 });
 
 test('a member joins a split, starts another and leaves the first', async ({ openPhone }) => {
@@ -141,7 +134,7 @@ test('two bottles are shared among chosen people in one action', async ({ openPh
   await page.getByRole('checkbox', { name: 'Jo' }).click();
   await getButton(page, 'Share among 3 · 20.00 each').click();
 
-  await expect(getVisibleText(page, 'share 2 · 20.00 each')).toBeVisible();
+  await expect(getVisibleText(page, 'share 2 · 20.00 each', { exact: true })).toBeVisible();
   await expect(getAvatars(page, 'Wine', /Jo/)).toBeHidden();
   await expect(getPart(page)).toContainText('20.00 EUR');
 });
@@ -151,10 +144,10 @@ test('a member sees who claimed for them, and removes it', async ({ openPhone })
   const [{ page: alexPage }, { page: miaPage }] = await openCafeOnPhones(openPhone, [alex, mia]);
 
   await alexPage.getByRole('radio', { name: 'Mia' }).click();
-  await expect(getVisibleText(alexPage, "You're claiming for Mia")).toBeVisible();
+  await expect(getVisibleText(alexPage, "You're claiming for Mia", { exact: true })).toBeVisible();
   await getButton(alexPage, 'Add Coffee for Mia').tap();
-  await expect(getVisibleText(miaPage, 'Alex picked this for you')).toBeVisible();
+  await expect(getVisibleText(miaPage, 'Alex picked this for you', { exact: true })).toBeVisible();
 
   await getButton(miaPage, 'Not mine').click();
-  await expect(getVisibleText(alexPage, '3 left')).toBeVisible();
+  await expect(getVisibleText(alexPage, '3 left', { exact: true })).toBeVisible();
 });

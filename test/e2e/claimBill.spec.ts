@@ -1,14 +1,7 @@
-import {
-  chooseMenuAction,
-  getButton,
-  getCard,
-  getPart,
-  getVisibleText,
-  openBill,
-  openTrip,
-  seedClaimTrip,
-} from './support/claiming';
+import { chooseMenuAction, getPart, openBill, seedClaimTrip } from './support/claiming';
 import { expect, test } from './support/fixtures';
+import { getButton, getGroup, getVisibleText } from './support/locators';
+import { openTrip } from './support/openTrip';
 
 const CAFE = {
   merchant: 'Café',
@@ -30,7 +23,9 @@ test('a closed bill shares its rest and takes no claims until reopened', async (
   const [alexPage, miaPage] = await openOnBothPhones(openPhone, CAFE);
 
   await getButton(alexPage, 'Close bill').click();
-  await expect(getVisibleText(alexPage, "2 items aren't picked yet")).toBeVisible();
+  await expect(
+    getVisibleText(alexPage, "2 items aren't picked yet", { exact: true }),
+  ).toBeVisible();
   await getButton(alexPage, /^Share it equally/).click();
   await expect(getPart(miaPage)).toContainText('4.50 EUR');
   await expect(getButton(miaPage, 'Add Coffee')).toBeHidden();
@@ -57,8 +52,8 @@ test('deleting an amount bill tells a member who has it open', async ({ openPhon
   await chooseMenuAction(alexPage, 'Delete bill');
   await getButton(alexPage.getByRole('dialog', { name: 'Delete Taxi?' }), 'Delete bill').click();
 
-  await expect(getVisibleText(alexPage, 'No bills yet')).toBeVisible();
-  await expect(getVisibleText(miaPage, 'This bill was deleted')).toBeVisible();
+  await expect(getVisibleText(alexPage, 'No bills yet', { exact: true })).toBeVisible();
+  await expect(getVisibleText(miaPage, 'This bill was deleted', { exact: true })).toBeVisible();
 });
 
 test('the breakdown explains a total by lines, tip, rounding and rate', async ({ openPhone }) => {
@@ -75,7 +70,7 @@ test('the breakdown explains a total by lines, tip, rounding and rate', async ({
 
   await getButton(page, 'Your part, with 2.00 tip 21.34 CHF ≈ 23.39 EUR').click();
 
-  const card = getCard(page, 'Alex (you)');
+  const card = getGroup(page, 'Alex (you)');
   await expect(card).toContainText(['Fondue', '⅓ of 58.00', '19.33'].join(''));
   await expect(card).toContainText(['Tip', 'Share of 6.00', '2.00'].join(''));
   await expect(card).toContainText(['Rounding', 'Goes to whoever paid', '0.01'].join(''));
@@ -94,8 +89,8 @@ test('"Not picked yet" opens a long bill at the tapped line', async ({ openPhone
 
   await getButton(page, 'Dish 10, 1 left, 5.00 EUR').click();
 
-  await expect(getCard(page, 'Dish 10')).toBeInViewport({ ratio: 1 });
-  await expect(getCard(page, 'Dish 10')).toHaveCSS('box-shadow', /0px 0px 0px 2px/);
+  await expect(getGroup(page, 'Dish 10')).toBeInViewport({ ratio: 1 });
+  await expect(getGroup(page, 'Dish 10')).toHaveCSS('box-shadow', /0px 0px 0px 2px/);
 });
 
 test('a bill with no rate leads its payer to the editor', async ({ openPhone }) => {
@@ -116,6 +111,8 @@ test('a bill whose rate is still loading does not ask for one', async ({ openPho
 
   await openBill(phone.page, 'Café');
 
-  await expect(getCard(phone.page, 'Coffee')).toBeVisible();
-  await expect(getVisibleText(phone.page, 'No exchange rate for CHF')).toBeHidden();
+  await expect(getGroup(phone.page, 'Coffee')).toBeVisible();
+  await expect(
+    getVisibleText(phone.page, 'No exchange rate for CHF', { exact: true }),
+  ).toBeHidden();
 });

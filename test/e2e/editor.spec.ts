@@ -3,8 +3,6 @@ import { createUser } from '../support/clients';
 import {
   answerSheet,
   fetchDocuments,
-  getButton,
-  getField,
   openBillEditor,
   openNewBill,
   openScanDraft,
@@ -13,6 +11,7 @@ import {
   typeFields,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 
 const SCREEN_ABOVE_KEYBOARD = { width: 390, height: 500 };
 const CAFE_BILL = {

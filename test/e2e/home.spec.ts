@@ -1,8 +1,9 @@
 import { seedBill } from '../../dev/seed/seedBill';
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { createUser } from '../support/clients';
-import { findButton, findHeading, openTripHome } from './support/balanceScreens';
+import { openTripHome } from './support/balanceScreens';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 
 const FOUR_DAYS_MS = 4 * 24 * 60 * 60 * 1000;
 /** Neither rate feed publishes it. */
@@ -12,15 +13,15 @@ test('the balance and the list follow a bill that another member adds', async ({
   const { page, user: alex } = await openPhone();
   const trip = await seedTrip({ members: [alex, await createUser({ displayName: 'Mia' })] });
   await openTripHome(page);
-  await expect(findHeading(page, 'All settled')).toBeVisible();
-  await expect(findHeading(page, 'No bills yet')).toBeVisible();
+  await expect(getHeading(page, 'All settled')).toBeVisible();
+  await expect(getHeading(page, 'No bills yet')).toBeVisible();
 
   await seedBill(trip, { merchant: 'Taxi', payer: 'Mia', total: 3600 });
 
-  await expect(findHeading(page, 'You owe 18.00 EUR')).toBeVisible();
-  await expect(findHeading(page, 'Today')).toBeVisible();
+  await expect(getHeading(page, 'You owe 18.00 EUR')).toBeVisible();
+  await expect(getHeading(page, 'Today')).toBeVisible();
   await expect(
-    findButton(page, 'Taxi Mia paid · split by 2 36.00 EUR your part 18.00'),
+    getButton(page, 'Taxi Mia paid · split by 2 36.00 EUR your part 18.00'),
   ).toBeVisible();
 });
 
@@ -34,9 +35,9 @@ test("unclaimed lines are nobody's debt and show beside the balance", async ({ o
 
   await openTripHome(page);
 
-  await expect(findHeading(page, 'You are owed 60.00 EUR')).toBeVisible();
+  await expect(getHeading(page, 'You are owed 60.00 EUR')).toBeVisible();
   await expect(page.getByText('40.00 not picked yet')).toBeVisible();
-  await expect(findButton(page, 'Not picked yet 2')).toBeVisible();
+  await expect(getButton(page, 'Not picked yet 2')).toBeVisible();
 });
 
 test('trip home shows a claim after returning from the bill', async ({ openPhone }) => {
@@ -44,13 +45,13 @@ test('trip home shows a claim after returning from the bill', async ({ openPhone
   const lines = [{ text: 'Coffee', qty: 3, amount: 900 }];
   await seedTrip({ members: [alex, 'Sam'], bills: [{ merchant: 'Café', payer: 'Sam', lines }] });
   await openTripHome(page);
-  await findButton(page, /^Café/).click();
+  await getButton(page, /^Café/).click();
 
-  await findButton(page, /^Add.*Coffee/).click();
-  await findButton(page, 'Back').click();
+  await getButton(page, /^Add.*Coffee/).click();
+  await getButton(page, 'Back').click();
 
-  await expect(findHeading(page, 'You owe 3.00 EUR')).toBeVisible();
-  await expect(findButton(page, 'Not picked yet 2')).toBeVisible();
+  await expect(getHeading(page, 'You owe 3.00 EUR')).toBeVisible();
+  await expect(getButton(page, 'Not picked yet 2')).toBeVisible();
 });
 
 test('a closed bill with a mismatch carries both markers', async ({ openPhone }) => {
@@ -63,7 +64,7 @@ test('a closed bill with a mismatch carries both markers', async ({ openPhone })
 
   await openTripHome(page);
 
-  await expect(findButton(page, /^Da Mario/)).toHaveAccessibleName(/Doesn't add up Closed/);
+  await expect(getButton(page, /^Da Mario/)).toHaveAccessibleName(/Doesn't add up Closed/);
 });
 
 test('a long trip is searched by the translation of a line', async ({ openPhone }) => {
@@ -73,11 +74,11 @@ test('a long trip is searched by the translation of a line', async ({ openPhone 
   await seedTrip({ members: [alex], bills: [{ merchant: 'Berghaus', lines }, ...taxis] });
   await openTripHome(page);
 
-  await findButton(page, 'Search bills').click();
+  await getButton(page, 'Search bills').click();
   await page.getByRole('searchbox', { name: 'Search bills' }).fill('cheese');
 
-  await expect(findButton(page, /^Taxi/)).toHaveCount(0);
-  await expect(findButton(page, /^Berghaus/)).toBeVisible();
+  await expect(getButton(page, /^Taxi/)).toHaveCount(0);
+  await expect(getButton(page, /^Berghaus/)).toBeVisible();
 });
 
 test('a bill without a rate is left out until its charged amount is entered', async ({
@@ -92,18 +93,18 @@ test('a bill without a rate is left out until its charged amount is entered', as
     ],
   });
   await openTripHome(page);
-  await expect(findHeading(page, 'You are owed 10.00 EUR')).toBeVisible();
-  await expect(findButton(page, /^Bazaar/)).toContainText('No rate');
+  await expect(getHeading(page, 'You are owed 10.00 EUR')).toBeVisible();
+  await expect(getButton(page, /^Bazaar/)).toContainText('No rate');
 
-  await findButton(page, /^1 bill isn't counted yet/).click();
-  await findButton(page, /^Bazaar .* Enter what the card charged/).click();
-  await findButton(page, 'Enter what the card charged').click();
+  await getButton(page, /^1 bill isn't counted yet/).click();
+  await getButton(page, /^Bazaar .* Enter what the card charged/).click();
+  await getButton(page, 'Enter what the card charged').click();
   await page.getByRole('textbox', { name: 'Charged in EUR' }).fill('12.00');
-  await findButton(page, 'Done').click();
-  await findButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
 
-  await expect(findHeading(page, 'You are owed 16.00 EUR')).toBeVisible();
-  await expect(findButton(page, /isn't counted yet/)).toBeHidden();
+  await expect(getHeading(page, 'You are owed 16.00 EUR')).toBeVisible();
+  await expect(getButton(page, /isn't counted yet/)).toBeHidden();
 });
 
 test('cached rates still convert after four days offline, with the stale notice', async ({
@@ -117,14 +118,14 @@ test('cached rates still convert after four days offline, with the stale notice'
     bills: [{ currency: 'CHF', date: '2026-02-10', total: 10_000 }],
   });
   await openTripHome(page);
-  await expect(findHeading(page, 'You are owed 54.81 EUR')).toBeVisible();
+  await expect(getHeading(page, 'You are owed 54.81 EUR')).toBeVisible();
   await expect(staleNotice).toBeHidden();
-  await findButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
   await phone.goOffline();
   await page.clock.setSystemTime(Date.now() + FOUR_DAYS_MS);
   await openTripHome(page);
 
   await expect(staleNotice).toBeVisible();
-  await expect(findHeading(page, 'You are owed 54.81 EUR')).toBeVisible();
+  await expect(getHeading(page, 'You are owed 54.81 EUR')).toBeVisible();
 });

@@ -2,14 +2,9 @@ import { seedTrip } from '../../dev/seed/seedTrip';
 import type { TripSeed } from '../../dev/seed/tripSeed';
 import { formatInvitationLink } from '../../domain/trips/joinCode';
 import { callFunction, createUser } from '../support/clients';
-import {
-  getButton,
-  getHeading,
-  getVisibleText,
-  openTripScreen,
-  submitJoinCode,
-} from './support/accountFlows';
+import { openTripScreen, submitJoinCode } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getVisibleText } from './support/locators';
 import { PREVIEW_ORIGIN } from './support/phone';
 
 const UNUSED_CODE = 'ZZZZZZ';

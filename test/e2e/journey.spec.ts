@@ -1,7 +1,7 @@
 import { createUniqueEmail } from '../support/clients';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 import { type Phone, waitForSignInLink } from './support/phone';
-import { getButton, getVisibleText } from './support/accountFlows';
 import { waitForScannedBill } from './support/scanSteps';
 
 async function signUp(phone: Phone, displayName: string) {

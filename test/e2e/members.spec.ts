@@ -1,15 +1,9 @@
 import { seedBill } from '../../dev/seed/seedBill';
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { callFunction, createUser } from '../support/clients';
-import {
-  getButton,
-  getField,
-  getHeading,
-  getSheet,
-  getVisibleText,
-  openTripScreen,
-} from './support/accountFlows';
+import { openTripScreen } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getSheet, getVisibleText } from './support/locators';
 
 async function seedAlexAndMia() {
   const [alex, mia] = await Promise.all([createUser(), createUser({ displayName: 'Mia' })]);

@@ -1,15 +1,10 @@
 import { sendCommand } from '../../dev/seed/sendCommand';
 import { callFunction } from '../support/clients';
-import {
-  getButton,
-  getPart,
-  getVisibleText,
-  openBill,
-  openTrip,
-  seedClaimTrip,
-} from './support/claiming';
+import { getPart, openBill, seedClaimTrip } from './support/claiming';
 import { answerSheet, fetchDocuments, openNewBill, typeFields } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
+import { openTrip } from './support/openTrip';
 import { PREVIEW_ORIGIN } from './support/phone';
 
 function seedCafe(claimedBy = []) {
@@ -70,7 +65,9 @@ test('of two offline phones that take the last unit, the first to reconnect gets
   await expect.poll(() => fetchDocuments(trip, 'claims')).toHaveLength(3);
   await alexPhone.goOnline();
 
-  await expect(getVisibleText(alexPhone.page, 'Mia got the last Coffee')).toBeVisible();
+  await expect(
+    getVisibleText(alexPhone.page, 'Mia got the last Coffee', { exact: true }),
+  ).toBeVisible();
   await expect(getPart(alexPhone.page)).toContainText('0.00 EUR');
   await expect(getPart(miaPhone.page)).toContainText('3.00 EUR');
 });
@@ -84,7 +81,7 @@ test('a claim that arrives after the closing shows that reason, and can be disca
   await getButton(page, 'Discard').click();
   await answerSheet(page, 'Discard');
 
-  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  await expect(getVisibleText(page, 'Everything is synced', { exact: true })).toBeVisible();
 });
 
 test('a rejected claim counts after Retry', async ({ openPhone }) => {
@@ -92,7 +89,7 @@ test('a rejected claim counts after Retry', async ({ openPhone }) => {
   await reopenBill();
 
   await getButton(page, 'Retry').click();
-  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  await expect(getVisibleText(page, 'Everything is synced', { exact: true })).toBeVisible();
 
   await getButton(page, 'Back').click();
   await expect(getPart(page)).toContainText('3.00 EUR');
@@ -122,5 +119,7 @@ test('a member who is removed while the trip is open is told', async ({ openPhon
   const action = { type: 'removeMember', memberId: trip.memberIds.Mia } as const;
   await callFunction(alex, 'manageTrip', { tripId: trip.id, action });
 
-  await expect(getVisibleText(page, "You're no longer on this trip")).toBeVisible();
+  await expect(
+    getVisibleText(page, "You're no longer on this trip", { exact: true }),
+  ).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { getUserCounters, setUserCounters } from '../support/admin';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/accountFlows';
+import { getButton, getVisibleText } from './support/locators';
+import { openTrip } from './support/openTrip';
 import {
   BUY_PACK_LABEL,
   BUY_PASS_LABEL,
@@ -9,7 +10,6 @@ import {
   holdRequests,
   openAddBill,
   openPurchases,
-  openTrip,
   seedScanTrip,
   waitForScannedBill,
 } from './support/scanSteps';

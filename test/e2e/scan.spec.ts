@@ -6,15 +6,9 @@ import { adminFirestore, getUserCounters, setReaderFault } from '../support/admi
 import { createUser } from '../support/clients';
 import { emulatorAddress } from '../support/emulators';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/accountFlows';
-import {
-  holdRequests,
-  openAddBill,
-  openTrip,
-  seedScanTrip,
-  TRIP_NAME,
-  waitForScannedBill,
-} from './support/scanSteps';
+import { getButton, getVisibleText } from './support/locators';
+import { openTrip, TRIP_NAME } from './support/openTrip';
+import { holdRequests, openAddBill, seedScanTrip, waitForScannedBill } from './support/scanSteps';
 
 const FAILURE_MESSAGE = "Couldn't read – retry or type lines";
 

@@ -2,17 +2,9 @@ import type { Page } from '@playwright/test';
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { adminAuth } from '../support/admin';
 import { createUser } from '../support/clients';
-import {
-  getButton,
-  getField,
-  getHeading,
-  getSheet,
-  getVisibleText,
-  openSettings,
-  openTripScreen,
-  requestSignInLink,
-} from './support/accountFlows';
+import { openSettings, openTripScreen, requestSignInLink } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getSheet, getVisibleText } from './support/locators';
 import { waitForSignInLink } from './support/phone';
 
 async function changeDisplayName(page: Page, displayName: string) {

@@ -4,16 +4,9 @@ import { DEV_APP_SETTINGS } from '../../dev/standIns/emulatorAddress';
 import { sendSignInLink } from '../../src/services/firebase/authentication';
 import { adminAuth } from '../support/admin';
 import { createSignedOutClient, createUniqueEmail, createUser } from '../support/clients';
-import {
-  blockFirestore,
-  failNextSignIn,
-  getButton,
-  getField,
-  getHeading,
-  getSheet,
-  requestSignInLink,
-} from './support/accountFlows';
+import { blockFirestore, failNextSignIn, requestSignInLink } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getSheet } from './support/locators';
 import { waitForSignInLink } from './support/phone';
 
 test('a first sign-in takes a name and defaults to the language of the phone', async ({

@@ -1,7 +1,8 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { createUser } from '../support/clients';
-import { getButton, getField, getHeading, getSheet, openTripScreen } from './support/accountFlows';
+import { openTripScreen } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getSheet } from './support/locators';
 
 test('a first trip is created from the empty list and leads to its invitation', async ({
   openPhone,

@@ -2,14 +2,11 @@ import { seedTrip } from '../../dev/seed/seedTrip';
 import {
   blockFirestore,
   failNextSignIn,
-  getButton,
-  getField,
-  getHeading,
-  getSheet,
   openSettings,
   requestSignInLink,
 } from '../e2e/support/accountFlows';
 import { test } from '../e2e/support/fixtures';
+import { getButton, getField, getHeading, getSheet } from '../e2e/support/locators';
 import { waitForSignInLink } from '../e2e/support/phone';
 import { createUniqueEmail, createUser } from '../support/clients';
 

@@ -3,8 +3,9 @@ import { seedBill } from '../../dev/seed/seedBill';
 import { seedTrip } from '../../dev/seed/seedTrip';
 import type { BillSeed } from '../../dev/seed/tripSeed';
 import { addDays, toLocalCalendarDay } from '../../domain/calendarDay';
-import { findButton, findHeading, openTripHome } from '../e2e/support/balanceScreens';
+import { openTripHome } from '../e2e/support/balanceScreens';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getHeading } from '../e2e/support/locators';
 import { callFunction, createUser } from '../support/clients';
 
 const FOUR_DAYS_MS = 4 * 24 * 60 * 60 * 1000;
@@ -58,7 +59,7 @@ async function scrollDown(page: Page, distance: number) {
 }
 
 async function waitForRates(page: Page) {
-  await expect(findButton(page, /counted yet/)).toBeHidden();
+  await expect(getButton(page, /counted yet/)).toBeHidden();
 }
 
 test('a typical trip', async ({ openPhone, takeScreenshot }) => {
@@ -76,35 +77,35 @@ test('a typical trip', async ({ openPhone, takeScreenshot }) => {
   await scrollDown(page, 2000);
   await takeScreenshot(phone, 'home-scrolled');
 
-  await findButton(page, 'Balance').click();
+  await getButton(page, 'Balance').click();
   await takeScreenshot(phone, 'balance-simplified');
 
-  await findButton(page, /^Part payment/)
+  await getButton(page, /^Part payment/)
     .first()
     .click();
   await page.getByRole('textbox').fill('5');
   await takeScreenshot(phone, 'balance-part-payment');
-  await findButton(page, 'Mark part paid').click();
+  await getButton(page, 'Mark part paid').click();
 
   await page.getByRole('radio', { name: 'Direct' }).click();
   await scrollDown(page, 250);
   await takeScreenshot(phone, 'balance-direct');
 
-  await findButton(page, /^For Taxi/)
+  await getButton(page, /^For Taxi/)
     .first()
     .click();
-  await findButton(page, /^Berghaus Alpenblick/).click();
-  await findButton(page, 'Open bill').scrollIntoViewIfNeeded();
+  await getButton(page, /^Berghaus Alpenblick/).click();
+  await getButton(page, 'Open bill').scrollIntoViewIfNeeded();
   await takeScreenshot(phone, 'balance-direct-expanded');
 
   await page.getByRole('radio', { name: 'Simplified' }).click();
-  await findButton(page, /^Mark paid/)
+  await getButton(page, /^Mark paid/)
     .first()
     .click();
   await scrollDown(page, 2000);
   await takeScreenshot(phone, 'balance-paid');
 
-  await findButton(page, 'Share or export').click();
+  await getButton(page, 'Share or export').click();
   await takeScreenshot(phone, 'summary');
 });
 
@@ -129,13 +130,13 @@ test('twelve members, long names and large amounts', async ({ openPhone, takeScr
   await openTripHome(page, name);
   await takeScreenshot(phone, 'home-large');
 
-  await findButton(page, 'Balance').click();
+  await getButton(page, 'Balance').click();
   await takeScreenshot(phone, 'balance-large');
   await page.getByRole('radio', { name: 'Simplified' }).scrollIntoViewIfNeeded();
   await scrollDown(page, 350);
   await takeScreenshot(phone, 'balance-large-transfers');
 
-  await findButton(page, 'Share or export').click();
+  await getButton(page, 'Share or export').click();
   await takeScreenshot(phone, 'summary-large');
 });
 
@@ -158,18 +159,18 @@ test('notices, markers and search', async ({ openPhone, takeScreenshot }) => {
     isArchived: true,
   });
   await openTripHome(page);
-  await findButton(page, /^1 bill isn't counted yet/).click();
+  await getButton(page, /^1 bill isn't counted yet/).click();
   await takeScreenshot(phone, 'home-missing-rate');
-  await findButton(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
-  await findButton(page, 'Search bills').click();
+  await getButton(page, 'Search bills').click();
   await takeScreenshot(phone, 'home-search');
   await page.getByRole('searchbox').fill('sushi');
   await takeScreenshot(phone, 'home-search-empty');
 
   await phone.goOffline();
   await page.clock.setSystemTime(Date.now() + FOUR_DAYS_MS);
-  await findButton(page, 'Close').click();
+  await getButton(page, 'Close').click();
   await takeScreenshot(phone, 'home-notices');
 });
 
@@ -190,15 +191,15 @@ test('unsynced changes and a circle of debt', async ({ openPhone, takeScreenshot
   });
   await openTripHome(page);
   await phone.goOffline();
-  await findButton(page, /^Café/).click();
-  await findButton(page, 'Add Cake').click();
-  await findButton(page, 'Back').click();
+  await getButton(page, /^Café/).click();
+  await getButton(page, 'Add Cake').click();
+  await getButton(page, 'Back').click();
   await takeScreenshot(phone, 'home-not-synced');
 
-  await findButton(page, 'Balance').click();
+  await getButton(page, 'Balance').click();
   await page.getByRole('radio', { name: 'Direct' }).click();
-  await findButton(page, /^Mark paid: Ben/).click();
-  await findButton(page, /^For Café/).click();
+  await getButton(page, /^Mark paid: Ben/).click();
+  await getButton(page, /^For Café/).click();
   await scrollDown(page, 300);
   await takeScreenshot(phone, 'balance-circle');
 });
@@ -209,17 +210,17 @@ test('an empty, a settled and a departed trip', async ({ openPhone, takeScreensh
   const trip = await seedTrip({ members: [await createUser({ displayName: 'Mia' }), phone.user] });
   await openTripHome(page);
   await takeScreenshot(phone, 'home-empty');
-  await findButton(page, 'Balance').click();
+  await getButton(page, 'Balance').click();
   await takeScreenshot(phone, 'balance-empty');
 
   await seedBill(trip, { merchant: 'Taxi', total: 3000 });
-  await findButton(page, /^Mark paid/).click();
+  await getButton(page, /^Mark paid/).click();
   await expect(page.getByText('Syncing')).toBeHidden();
   await takeScreenshot(phone, 'balance-settled');
 
   await phone.goOffline();
   await callFunction(phone.user, 'manageTrip', { tripId: trip.id, action: { type: 'leaveTrip' } });
   await phone.goOnline();
-  await expect(findHeading(page, "You're no longer on this trip")).toBeVisible();
+  await expect(getHeading(page, "You're no longer on this trip")).toBeVisible();
   await takeScreenshot(phone, 'balance-not-member');
 });

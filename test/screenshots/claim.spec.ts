@@ -1,17 +1,10 @@
 import { SAMPLE_LUNCH } from '../../dev/seed/sampleData';
 import { sendCommand } from '../../dev/seed/sendCommand';
 import type { BillSeed } from '../../dev/seed/tripSeed';
-import {
-  getButton,
-  getCard,
-  getPart,
-  getVisibleText,
-  openBill,
-  openTrip,
-  seedClaimTrip,
-  sendClaim,
-} from '../e2e/support/claiming';
+import { getPart, openBill, seedClaimTrip, sendClaim } from '../e2e/support/claiming';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getGroup, getVisibleText } from '../e2e/support/locators';
+import { openTrip } from '../e2e/support/openTrip';
 
 // prettier-ignore
 const LARGE_GROUP = [
@@ -113,7 +106,7 @@ test('a second member on the bill', async ({ openPhone, takeScreenshot }) => {
   await takeScreenshot(phone, 'claim-12-claimed-for-you');
 
   await sendCommand(alex, { type: 'deleteBill', ...billKey });
-  await expect(getVisibleText(page, 'This bill was deleted')).toBeVisible();
+  await expect(getVisibleText(page, 'This bill was deleted', { exact: true })).toBeVisible();
   await takeScreenshot(phone, 'claim-13-deleted');
 });
 
@@ -128,7 +121,7 @@ test('twelve members, long names and large amounts', async ({ openPhone, takeScr
   await getButton(page, 'Claim for…').click();
   await takeScreenshot(phone, 'claim-15-member-list');
   await page.getByRole('dialog').getByRole('radio', { name: LARGE_GROUP[0] }).click();
-  await getCard(page, 'Saigon beer').evaluate(card => card.scrollIntoView());
+  await getGroup(page, 'Saigon beer').evaluate(card => card.scrollIntoView());
   await takeScreenshot(phone, 'claim-16-large-for-another');
 
   await getPart(page).click();
@@ -155,7 +148,7 @@ test('not picked yet', async ({ openPhone, takeScreenshot }) => {
   await getButton(page, 'Done').click();
 
   await sendCommand(mia, { type: 'deleteBill', tripId: trip.id, billId: trip.bills[1].id });
-  await expect(getVisibleText(page, 'Everything is picked')).toBeVisible();
+  await expect(getVisibleText(page, 'Everything is picked', { exact: true })).toBeVisible();
   await takeScreenshot(phone, 'claim-20-all-picked');
 });
 
@@ -165,6 +158,8 @@ test('an amount bill without a rate', async ({ openPhone, takeScreenshot }) => {
   ]);
   const phone = await openPhone({ user: alex });
   await openBill(phone.page, 'Cable car');
-  await expect(getVisibleText(phone.page, 'No exchange rate for KPW')).toBeVisible();
+  await expect(
+    getVisibleText(phone.page, 'No exchange rate for KPW', { exact: true }),
+  ).toBeVisible();
   await takeScreenshot(phone, 'claim-21-amount-bill');
 });

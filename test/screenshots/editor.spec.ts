@@ -1,8 +1,6 @@
 import { sendCommand } from '../../dev/seed/sendCommand';
 import {
   answerSheet,
-  getButton,
-  getField,
   openBillEditor,
   openNewBill,
   openScanDraft,
@@ -11,6 +9,7 @@ import {
   typeFields,
 } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getField } from '../e2e/support/locators';
 
 const LONG_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';
 const TEN_NAMES = ['Mia', 'Sam', 'Jo', 'Noor', 'Luca', 'Ines', 'Kai', 'Ravi', 'Elif', 'Tom'];

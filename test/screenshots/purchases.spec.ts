@@ -1,6 +1,6 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/accountFlows';
+import { getButton } from '../e2e/support/locators';
 import {
   BUY_PACK_LABEL,
   BUY_PASS_LABEL,

@@ -4,8 +4,9 @@ import { createLocalMediaStore } from '../../dev/standIns/localMediaStore';
 import { formatPageKey } from '../../domain/media';
 import { openSeededTrip } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/accountFlows';
-import { holdRequests, openAddBill, openTrip, seedScanTrip } from '../e2e/support/scanSteps';
+import { getButton } from '../e2e/support/locators';
+import { openTrip } from '../e2e/support/openTrip';
+import { holdRequests, openAddBill, seedScanTrip } from '../e2e/support/scanSteps';
 import { setReaderFault } from '../support/admin';
 import { emulatorAddress } from '../support/emulators';
 

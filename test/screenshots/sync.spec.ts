@@ -1,7 +1,8 @@
 import { sendCommand } from '../../dev/seed/sendCommand';
-import { getButton, getVisibleText, openBill, seedClaimTrip } from '../e2e/support/claiming';
+import { openBill, seedClaimTrip } from '../e2e/support/claiming';
 import { answerSheet } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getVisibleText } from '../e2e/support/locators';
 
 test('unsynced changes', async ({ openPhone, takeScreenshot }) => {
   const lines = [{ text: 'Coffee', qty: 3, amount: 900 }];
@@ -21,6 +22,6 @@ test('unsynced changes', async ({ openPhone, takeScreenshot }) => {
 
   await getButton(page, 'Discard').click();
   await answerSheet(page, 'Discard');
-  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  await expect(getVisibleText(page, 'Everything is synced', { exact: true })).toBeVisible();
   await takeScreenshot(phone, 'sync-empty');
 });

@@ -1,14 +1,8 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { addDays, toLocalCalendarDay } from '../../domain/calendarDay';
-import {
-  getButton,
-  getField,
-  getHeading,
-  getSheet,
-  openTripScreen,
-  submitJoinCode,
-} from '../e2e/support/accountFlows';
+import { openTripScreen, submitJoinCode } from '../e2e/support/accountFlows';
 import { test } from '../e2e/support/fixtures';
+import { getButton, getField, getHeading, getSheet } from '../e2e/support/locators';
 import { callFunction, createUser } from '../support/clients';
 
 const LONG_TRIP_NAME = 'Three weeks from Hà Nội to Hồ Chí Minh City by night train';

@@ -1,26 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-
-/** A string matches the whole name. */
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function getSheet(page: Page, title: string): Locator {
-  return page.getByRole('dialog', { name: title });
-}
-
-export function getField(scope: Page | Locator, label: string): Locator {
-  return scope.getByRole('textbox', { name: label, exact: true });
-}
-
-/** Skips the screens beneath the current one, which stay in the document. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
+import { expect, type Page } from '@playwright/test';
+import { getButton, getField, getHeading } from './locators';
+import { openTrip } from './openTrip';
 
 /** Starts on Welcome. */
 export async function requestSignInLink(page: Page, typedEmail: string) {
@@ -37,7 +17,7 @@ export async function submitJoinCode(page: Page, input: string) {
 
 /** Starts on Trips. */
 export async function openTripScreen(page: Page, tripName: string, screen: 'Invite' | 'Members') {
-  await page.getByRole('button', { name: tripName }).click();
+  await openTrip(page, tripName);
   await getButton(page, screen).first().click();
   await expect(getHeading(page, screen)).toBeVisible();
 }

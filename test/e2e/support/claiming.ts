@@ -4,8 +4,8 @@ import { sendCommand } from '../../../dev/seed/sendCommand';
 import type { BillSeed, SeededTrip } from '../../../dev/seed/tripSeed';
 import { createId } from '../../../src/services/createId';
 import { createUser } from '../../support/clients';
-
-const TRIP_NAME = 'Swiss Alps';
+import { getButton } from './locators';
+import { openTrip, TRIP_NAME } from './openTrip';
 
 /** Seeds a trip that Alex creates and Mia joins. The other members are placeholders. */
 export async function seedClaimTrip(bills: BillSeed[], placeholderNames = ['Sam', 'Jo']) {
@@ -33,27 +33,9 @@ export function sendClaim(trip: SeededTrip, { lineIndex, memberName }) {
   });
 }
 
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-/** Returns the card of a line on Bill claim, or of a member on the breakdown. */
-export function getCard(page: Page, name: string): Locator {
-  return page.getByRole('group', { name, exact: true });
-}
-
 /** Returns the pinned total of the acting member. */
 export function getPart(page: Page): Locator {
   return getButton(page, /^(Your|.+'s) part/);
-}
-
-/** Screens beneath the current one stay in the document, hidden. */
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-export async function openTrip(page: Page): Promise<void> {
-  await page.getByRole('button', { name: TRIP_NAME }).click();
 }
 
 /** Opens a bill, starting from the list of trips. */

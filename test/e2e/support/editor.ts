@@ -6,6 +6,8 @@ import { createId } from '../../../src/services/createId';
 import { adminFirestore } from '../../support/admin';
 import { buildScan } from '../../support/billForms';
 import { type Account, createUser } from '../../support/clients';
+import { getButton } from './locators';
+import { openTrip } from './openTrip';
 import type { Phone } from './phone';
 import type { PhoneOptions } from './phonePool';
 
@@ -31,14 +33,6 @@ async function seedScanDraft(trip: SeededTrip, readingOverrides: object) {
   });
 }
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string | RegExp) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 /** Taps a button of the open sheet, and waits until that sheet has closed. */
 export async function answerSheet(page: Page, name: string) {
   const button = page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -57,7 +51,7 @@ export async function openSeededTrip(
     await seedScanDraft(trip, reading);
   }
   const phone = await openPhone({ user: alex });
-  await getButton(phone.page, /Swiss Alps/).click();
+  await openTrip(phone.page);
   return { trip, phone, page: phone.page };
 }
 

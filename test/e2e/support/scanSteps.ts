@@ -3,9 +3,9 @@ import { seedTrip } from '../../../dev/seed/seedTrip';
 import type { TripSeed } from '../../../dev/seed/tripSeed';
 import { setUserCounters, type UserCounters } from '../../support/admin';
 import { createUser } from '../../support/clients';
-import { getButton } from './accountFlows';
+import { getButton } from './locators';
+import { openTrip, TRIP_NAME } from './openTrip';
 
-export const TRIP_NAME = 'Swiss Alps';
 export const BUY_PASS_LABEL = 'Buy for everyone · 4.99 EUR';
 export const BUY_PACK_LABEL = 'Buy · 1.99 EUR';
 
@@ -20,10 +20,6 @@ export async function seedScanTrip(counters: UserCounters = {}, seed: Partial<Tr
   );
   const trip = await seedTrip({ name: TRIP_NAME, members: [alex, mia, 'Sam', 'Jo'], ...seed });
   return { alex, mia, trip };
-}
-
-export async function openTrip(page: Page, tripName = TRIP_NAME) {
-  await page.getByRole('button', { name: tripName }).click();
 }
 
 export async function openAddBill(page: Page) {
