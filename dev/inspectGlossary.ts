@@ -30,7 +30,12 @@ function findCollisions({ entries }: Glossary, getKey: (text: string) => string)
   const conceptIdsByKey = new Map<string, string>();
   const collisions: string[] = [];
   for (const [conceptId, entry] of Object.entries(entries)) {
-    for (const [index, { text }] of parseSurfaceForms(entry).entries()) {
+    const variantCount = parseDisplayForm(entry).variants.length;
+    // An adjective's inflected display variants may also be nouns: "tostada".
+    const forms = parseSurfaceForms(entry).filter(
+      (_, index) => index === 0 || index >= variantCount,
+    );
+    for (const [index, { text }] of forms.entries()) {
       const firstId = conceptIdsByKey.get(getKey(text)) ?? conceptId;
       conceptIdsByKey.set(getKey(text), firstId);
       // A speciality's display form is an explanation, which may repeat a common word.

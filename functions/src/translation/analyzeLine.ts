@@ -1,4 +1,3 @@
-import brands from './brands.json';
 import { getWordClass } from './concepts';
 import {
   findCompletedForm,
@@ -6,10 +5,11 @@ import {
   findInflectedForm,
   findMisreadForm,
   findShortenedPhrase,
+  type Shortening,
 } from './findForm';
 import type { IndexedLine, Span } from './indexLine';
 import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
-import { createKey, foldLetters } from './normalizeText';
+import { matchBrand } from './matchBrand';
 import { SOLE_WORD_MARKER } from './parseEntry';
 import { segmentRun } from './segmentRun';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
@@ -20,10 +20,20 @@ const MAX_WORD_LENGTH = 40;
 const MIN_LOANWORD_LENGTH = 5;
 /** Languages whose single words appear within lines of any other. */
 const LOANWORD_LANGUAGES = ['en', 'it'] as const;
-const BRAND_KEYS = new Set(brands.map(brand => foldLetters(createKey(brand))));
+/** No till cuts its names to fewer characters. */
+const MIN_TILL_WIDTH = 12;
 
 function toTerms({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
   return form && [{ start, end, form }];
+}
+
+function toGuess({ start, end }: Token, form: Form | undefined): Term[] | undefined {
+  return form && [{ start, end, form, isGuess: true }];
+}
+
+/** Whether `span` is two words with one symbol and no space between them: "N/GAZ". */
+function isSlashedAbbreviation({ tokens: [first, symbol, last, ...rest] }: Span): boolean {
+  return rest.length === 0 && symbol?.folded === '' && last?.start === (first?.end ?? 0) + 1;
 }
 
 /** Keys ignore spaces, but short words do not merge into another word: "con i" is not "coni". */
@@ -31,6 +41,7 @@ function findSpanForm(lexicon: Lexicon, span: Span): Form | undefined {
   const form = findFormByKey(lexicon, span.key, span.foldedKey);
   const words = form ? span.tokens.filter(token => token.kind === 'word') : [];
   const mergesShortWord =
+    !isSlashedAbbreviation(span) &&
     words.length > (form?.words.length ?? 0) &&
     words.some(word => word.folded.length <= MAX_CODE_LENGTH);
   return mergesShortWord ? undefined : form;
@@ -40,8 +51,9 @@ function matchLongestPhrase(lexicon: Lexicon, spans: Span[]): Term[] | undefined
   for (const span of spans) {
     const isPhrase = span.tokens.length > 1 && span.tokens.every(token => token.kind === 'word');
     const form = findSpanForm(lexicon, span);
-    if (!form && BRAND_KEYS.has(span.foldedKey)) {
-      return [{ start: span.start, end: span.end, isLiteral: true }];
+    const brand = form ? undefined : matchBrand(span);
+    if (brand) {
+      return [brand];
     }
     const match =
       form ??
@@ -82,6 +94,15 @@ function mayBeCutOff(line: IndexedLine, token: Token): boolean {
   );
 }
 
+function getShortening({ text }: IndexedLine, token: Token): Shortening {
+  if (token.isDotted) {
+    return 'dotted';
+  }
+  const endsTillLine =
+    token.end === text.length && text.length >= MIN_TILL_WIDTH && text === text.toUpperCase();
+  return endsTillLine ? 'lineEnd' : 'unmarked';
+}
+
 function collectTerms(
   line: IndexedLine,
   lexicon: Lexicon,
@@ -119,14 +140,17 @@ export function analyzeLineStrictly(line: IndexedLine, lexicon: Lexicon): Term[]
 /** Matches a line in the lexicon's language, trying the most reliable kind of match first. */
 export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
   return collectTerms(line, lexicon, (token, spans) => {
-    const completion = toTerms(token, findCompletedForm(lexicon, token.folded, token.isDotted));
+    const completion = toGuess(
+      token,
+      findCompletedForm(lexicon, token.folded, getShortening(line, token)),
+    );
     return (
       (token.isDotted ? completion : undefined) ??
-      toTerms(token, findInflectedForm(lexicon, token.folded)) ??
+      toGuess(token, findInflectedForm(lexicon, token.folded)) ??
       matchLoanword(spans) ??
       (mayBeCutOff(line, token) ? completion : undefined) ??
       splitCompound(lexicon, token) ??
-      toTerms(token, findMisreadForm(lexicon, token.folded)) ??
+      toGuess(token, findMisreadForm(lexicon, token.folded)) ??
       splitPartlyKnownCompound(lexicon, line.text, token)
     );
   });

@@ -6,6 +6,7 @@ export const OF_CONNECTOR = 'link_of';
 /** "alla", "à la": means "with" before an ingredient and nothing before an adjective. */
 export const STYLE_CONNECTOR = 'link_style';
 export const WITH_CONNECTOR = 'link_with';
+export const WITHOUT_CONNECTOR = 'link_without';
 export const AND_CONNECTOR = 'link_and';
 export const ARTICLE = 'link_the';
 
@@ -15,6 +16,14 @@ export const TOPPED_DISHES = new Set([
   'pizza', 'sandwich', 'toasted_sandwich', 'toast', 'bread_roll', 'baguette', 'bagel', 'wrap',
   'croissant', 'burger', 'cheeseburger', 'omelette', 'pancakes', 'crepe', 'waffle', 'pasta',
   'spaghetti', 'noodles', 'rice', 'fried_rice', 'risotto', 'fries', 'nachos', 'caesar_salad',
+]);
+
+/** Nouns that the next noun qualifies even within a list of ingredients: "sauce citron". */
+// prettier-ignore
+export const QUALIFIED_NOUNS = new Set([
+  'sauce', 'dip', 'dressing', 'cream', 'oil', 'juice', 'syrup', 'jam', 'puree', 'flavour', 'seeds',
+  'leaves', 'fillet', 'steak', 'loin', 'breast', 'leg', 'wings', 'ribs', 'chop', 'escalope',
+  'medallions', 'skewer', 'tartare', 'carpaccio', 'meat', 'fish', 'ice_cream', 'sorbet', 'mousse',
 ]);
 
 const SPECIALITY_PREFIX = /^[a-z]{2}_/;

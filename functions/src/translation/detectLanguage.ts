@@ -3,9 +3,16 @@ import { analyzeLineStrictly } from './analyzeLine';
 import { GLOSSARIES } from './glossaries';
 import type { IndexedLine } from './indexLine';
 import { getLexicon } from './lexicon';
+import { foldLetters } from './normalizeText';
 import { countKnownCharacters, countUnknownCharacters } from './term';
 
-const MIN_KNOWN_SHARE = 0.35;
+const MIN_KNOWN_SHARE = 0.25;
+/** The share that another language must cover to replace the one that the caller stated. */
+const MIN_OVERRIDE_SHARE = 0.6;
+/** Fewer lines match an unrelated language by chance too often. */
+const MIN_OVERRIDE_LINE_COUNT = 2;
+const MAX_CANDIDATE_COUNT = 2;
+const MIN_WORD_LENGTH = 3;
 const MAX_SAMPLE_LINE_COUNT = 20;
 
 const SCRIPT_PATTERNS = new Map(
@@ -19,27 +26,81 @@ export function containsScript(text: string, language: TranslationLanguage): boo
   return SCRIPT_PATTERNS.get(language)?.test(text) ?? false;
 }
 
+const vocabularies = new Map<TranslationLanguage, string>();
+
+/** Returns all forms of `language` as one text, which is far cheaper to build than a lexicon. */
+function getVocabulary(language: TranslationLanguage): string {
+  const vocabulary =
+    vocabularies.get(language) ??
+    foldLetters(Object.values(GLOSSARIES[language].entries).join('|').toLowerCase());
+  vocabularies.set(language, vocabulary);
+  return vocabulary;
+}
+
+/** Lists the languages in Latin script whose forms contain most of the words of `sample`. */
+function listLatinCandidates(sample: IndexedLine[]): TranslationLanguage[] {
+  const words = sample
+    .flatMap(line => line.tokens.map(token => token.folded))
+    .filter(word => word.length >= MIN_WORD_LENGTH && /^[a-z]+$/.test(word));
+  if (words.length === 0) {
+    return [];
+  }
+  const pattern = new RegExp(`\\b(?:${[...new Set(words)].join('|')})\\b`, 'g');
+  return TRANSLATION_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script === 'Latin')
+    .map(language => ({
+      language,
+      letterCount: [...new Set(getVocabulary(language).match(pattern))].join('').length,
+    }))
+    .filter(({ letterCount }) => letterCount > 0)
+    .sort((first, second) => second.letterCount - first.letterCount)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ language }) => language);
+}
+
+/** Returns the share of the letters of `sample`, numbers and brands aside, that `language` knows. */
+function measureKnownShare(sample: IndexedLine[], language: TranslationLanguage): number {
+  if (!sample.some(line => containsScript(line.text, language))) {
+    return 0;
+  }
+  const terms = sample.flatMap(line => analyzeLineStrictly(line, getLexicon(language)));
+  const knownCount = countKnownCharacters(terms);
+  return knownCount / Math.max(1, knownCount + countUnknownCharacters(terms));
+}
+
 /**
- * Returns the language whose glossary covers most of `lines`, or null if none covers enough.
- * `preferredLanguage` wins a tie.
+ * Returns the language whose glossary covers most of `lines`, or null if none covers more than
+ * `minShare`. `preferredLanguage` wins a tie.
  */
 export function detectLanguage(
   lines: IndexedLine[],
   preferredLanguage: TranslationLanguage,
+  minShare = MIN_KNOWN_SHARE,
 ): TranslationLanguage | null {
   const sample = lines.slice(0, MAX_SAMPLE_LINE_COUNT);
+  const candidates = new Set([
+    preferredLanguage,
+    ...listLatinCandidates(sample),
+    ...TRANSLATION_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script !== 'Latin'),
+  ]);
   let bestLanguage: TranslationLanguage | null = null;
-  let bestShare = MIN_KNOWN_SHARE;
-  for (const language of new Set([preferredLanguage, ...TRANSLATION_LANGUAGES])) {
-    if (bestShare < 1 && sample.some(line => containsScript(line.text, language))) {
-      const terms = sample.flatMap(line => analyzeLineStrictly(line, getLexicon(language)));
-      const knownCount = countKnownCharacters(terms);
-      const share = knownCount / (knownCount + countUnknownCharacters(terms));
-      if (share > bestShare) {
-        bestLanguage = language;
-        bestShare = share;
-      }
+  let bestShare = minShare;
+  for (const language of candidates) {
+    const share = measureKnownShare(sample, language);
+    if (share > bestShare) {
+      bestLanguage = language;
+      bestShare = share;
     }
   }
   return bestLanguage;
+}
+
+/** Returns `statedLanguage`, unless it knows little of `lines` and another language knows most. */
+export function verifyLanguage(
+  lines: IndexedLine[],
+  statedLanguage: TranslationLanguage,
+): TranslationLanguage {
+  const share = measureKnownShare(lines.slice(0, MAX_SAMPLE_LINE_COUNT), statedLanguage);
+  return share > MIN_KNOWN_SHARE || lines.length < MIN_OVERRIDE_LINE_COUNT
+    ? statedLanguage
+    : (detectLanguage(lines, statedLanguage, MIN_OVERRIDE_SHARE) ?? statedLanguage);
 }

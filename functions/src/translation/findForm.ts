@@ -4,13 +4,20 @@ import { createKey, foldLetters } from './normalizeText';
 import type { Token } from './tokenizeLine';
 
 const MIN_STEM_LENGTH = 4;
-const MIN_DOTTED_LENGTH = 4;
-const MIN_TRUNCATED_LENGTH = 5;
-const MIN_TRUNCATED_SHARE = 0.6;
 const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
 const MIN_LOOKALIKE_LENGTH = 6;
 const MIN_ANY_LETTER_LENGTH = 9;
+
+/** The evidence that a word is incomplete: a dot, the end of a till's line, or none. */
+export type Shortening = 'dotted' | 'lineEnd' | 'unmarked';
+
+/** How many letters, and what share of the complete word, must be printed. */
+const COMPLETION_LIMITS: Record<Shortening, { minLength: number; minShare: number }> = {
+  dotted: { minLength: 4, minShare: 0 },
+  lineEnd: { minLength: 4, minShare: 0.5 },
+  unmarked: { minLength: 5, minShare: 0.6 },
+};
 
 /** What text recognition returned, and the letters that it may have been. */
 // prettier-ignore
@@ -87,15 +94,16 @@ function selectCompletion(forms: Form[]): Form | undefined {
 export function findCompletedForm(
   lexicon: Lexicon,
   word: string,
-  isDotted: boolean,
+  shortening: Shortening,
 ): Form | undefined {
-  if (word.length < (isDotted ? MIN_DOTTED_LENGTH : MIN_TRUNCATED_LENGTH)) {
+  const { minLength, minShare } = COMPLETION_LIMITS[shortening];
+  if (word.length < minLength) {
     return undefined;
   }
   const form = selectCompletion(
     listFormsByInitials(lexicon, [word]).filter(({ words }) => words[0]?.startsWith(word)),
   );
-  if (!form || isDotted) {
+  if (!form || shortening === 'dotted') {
     return form;
   }
   const completeWord = form.words.join('');
@@ -103,7 +111,7 @@ export function findCompletedForm(
   // A whole missing word means another thing: "Leberknödel" is not "Leberknödelsuppe".
   const lacksWord =
     missingText.length >= MIN_STEM_LENGTH && lexicon.formsByFoldedKey.has(missingText);
-  return !lacksWord && word.length / completeWord.length >= MIN_TRUNCATED_SHARE ? form : undefined;
+  return !lacksWord && word.length / completeWord.length >= minShare ? form : undefined;
 }
 
 function matchesWord(token: Token, word: string, endings: string[]): boolean {

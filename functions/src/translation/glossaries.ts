@@ -29,6 +29,7 @@ export interface Grammar {
   hasToneMarks: boolean;
   spellings: Record<string, string>;
   endings: string[];
+  connectorEndings?: Record<string, string[]>;
   compoundLinks: string[];
   isHeadFirst: boolean;
   joinsSeparateNouns: boolean;
@@ -37,6 +38,7 @@ export interface Grammar {
   adjectiveTemplate: string;
   compoundTemplate: string;
   portionTemplate: string;
+  elisions?: Record<string, string>;
   genders: string[];
   genderEndings: Record<string, string>;
 }

@@ -15,7 +15,7 @@ export interface Span {
 /** A line prepared once for lookups in several lexicons. */
 export interface IndexedLine {
   printedText: string;
-  /** `printedText` with normalized widths. All offsets refer to this text. */
+  /** `printedText` with corrected letters and normalized widths. All offsets refer to this text. */
   text: string;
   tokens: Token[];
   /** For each token, the spans that begin with it, longest first. */
@@ -36,8 +36,8 @@ function listSpans(text: string, upcomingTokens: Token[]): Span[] {
   return spans;
 }
 
-export function indexLine(printedText: string): IndexedLine {
-  const text = normalizeWidth(printedText);
+export function indexLine(printedText: string, correctedText = printedText): IndexedLine {
+  const text = normalizeWidth(correctedText);
   const tokens = tokenizeLine(text);
   const spansByToken = tokens.map((_, index) =>
     listSpans(text, tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT)),

@@ -1,5 +1,5 @@
 import type { TranslationLanguage } from '../../../domain/languages';
-import { getSpecialityName } from './concepts';
+import { getSpecialityName, getWordClass } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { createKey, foldLetters, splitWords } from './normalizeText';
 import { parseSurfaceForms } from './parseEntry';
@@ -9,12 +9,16 @@ export interface Form {
   /** The form's words in lower case, without accents. */
   words: string[];
   isPostposition: boolean;
+  /** Set on a form of three letters or fewer and a dot, which begins many unrelated words. */
+  isAbbreviation?: boolean;
+  /** The adjective that this noun's form also inflects. */
+  adjectiveId?: string;
 }
 
 /** The lookup indexes of one glossary. */
 export interface Lexicon {
   grammar: Grammar;
-  /** Keys keep their accents. Where concepts share a form, the first in the file has it. */
+  /** Keys keep their accents. */
   formsByKey: Map<string, Form>;
   /** Keys without accents. Null marks a key that only accents tell apart: "bò" and "bơ". */
   formsByFoldedKey: Map<string, Form | null>;
@@ -54,6 +58,14 @@ function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
   lexicon.formsByInitials.set(initials, forms);
 }
 
+/** Where concepts share a form, the lowest rank has it: "tostada" is toast before it is toasted. */
+function getRank(conceptId: string): number {
+  if (getSpecialityName(conceptId) !== null) {
+    return 2;
+  }
+  return getWordClass(conceptId) === 'adjective' ? 1 : 0;
+}
+
 export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
   const lexicon: Lexicon = {
     grammar,
@@ -62,15 +74,21 @@ export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
     formsByInitials: new Map(),
   };
   const substitutions = Object.entries(grammar.spellings);
-  for (const [conceptId, entry] of Object.entries(entries)) {
+  const rankedEntries = Object.entries(entries)
+    .map(([conceptId, entry]) => ({ conceptId, entry, rank: getRank(conceptId) }))
+    .sort((first, second) => first.rank - second.rank);
+  for (const { conceptId, entry } of rankedEntries) {
     for (const { text, isPostposition } of parseSurfaceForms(entry)) {
       const key = createKey(text);
-      if (lexicon.formsByKey.has(key)) {
+      const existing = lexicon.formsByKey.get(key);
+      if (existing) {
+        existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
         continue;
       }
+      const isAbbreviation = /^.{1,3}\.$/.test(text);
       const lowercaseText = text.toLowerCase();
       for (const spelling of listSpellings(lowercaseText, substitutions)) {
-        const form = { conceptId, words: splitWords(spelling), isPostposition };
+        const form = { conceptId, words: splitWords(spelling), isPostposition, isAbbreviation };
         lexicon.formsByKey.set(key, form);
         addForm(lexicon, spelling === lowercaseText ? key : createKey(spelling), form);
       }

@@ -1,9 +1,13 @@
+import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
+
 /** Stands for the noun that a form attaches to: "~ nélkül", "Birnen~", "~ z łososia". */
 export const NOUN_PLACEHOLDER = '~';
 /** Marks a form that has this meaning only as the sole word of a line: "=Super". */
 export const SOLE_WORD_MARKER = '=';
 /** Marks the case that a noun takes after "with": ">Pilzen". */
 const WITH_CASE_MARKER = '>';
+/** Marks the case that a noun takes after "without": "<cukru". */
+const WITHOUT_CASE_MARKER = '<';
 
 export interface SurfaceForm {
   /** Keeps the sole-word marker, and the placeholder that marks the first part of a compound. */
@@ -17,7 +21,8 @@ export interface DisplayForm {
   gender?: string;
   /** How the noun qualifies another, which the placeholder stands for. */
   modifierPattern?: string;
-  withCase?: string;
+  /** The noun's form after a connector, by the connector's id. */
+  cases: Record<string, string | undefined>;
 }
 
 export function parseSurfaceForms(entry: string): SurfaceForm[] {
@@ -25,7 +30,7 @@ export function parseSurfaceForms(entry: string): SurfaceForm[] {
     .replace(/#\w+/, '')
     .split(/[|/]/)
     .map(form => ({
-      text: form.replace(/^[>~]|~(?<!\p{sc=Latin}~)$/u, '').trim(),
+      text: form.replace(/^[<>~]|~(?<!\p{sc=Latin}~)$/u, '').trim(),
       isPostposition: form.startsWith(NOUN_PLACEHOLDER),
     }));
 }
@@ -33,10 +38,14 @@ export function parseSurfaceForms(entry: string): SurfaceForm[] {
 export function parseDisplayForm(entry: string): DisplayForm {
   const [displayForm = '', ...otherForms] = entry.split('|');
   const [text = '', gender] = displayForm.split('#');
+  const findCase = (marker: string) => otherForms.find(form => form.startsWith(marker))?.slice(1);
   return {
     variants: text.split('/'),
     gender,
     modifierPattern: otherForms.find(form => form.includes(NOUN_PLACEHOLDER)),
-    withCase: otherForms.find(form => form.startsWith(WITH_CASE_MARKER))?.slice(1),
+    cases: {
+      [WITH_CONNECTOR]: findCase(WITH_CASE_MARKER),
+      [WITHOUT_CONNECTOR]: findCase(WITHOUT_CASE_MARKER),
+    },
   };
 }

@@ -1,13 +1,7 @@
-import {
-  AND_CONNECTOR,
-  ARTICLE,
-  getSpecialityName,
-  OF_CONNECTOR,
-  STYLE_CONNECTOR,
-  WITH_CONNECTOR,
-} from './concepts';
+import { AND_CONNECTOR, ARTICLE, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR } from './concepts';
 import type { Grammar } from './glossaries';
-import { createPhrase, type Phrase } from './phrase';
+import { groupNouns, joinNouns } from './groupNouns';
+import { addModifier, createPhrase, type Phrase } from './phrase';
 import type { Term } from './term';
 
 const MAX_RULE_LENGTH = 4;
@@ -63,15 +57,6 @@ function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
   };
 }
 
-function addModifier(head: Phrase, modifier: Phrase): Phrase {
-  return { ...head, kind: 'noun', modifiers: [...head.modifiers, modifier] };
-}
-
-function joinNouns(first: Phrase, second: Phrase, grammar: Grammar): Phrase {
-  const joined = grammar.isHeadFirst ? addModifier(first, second) : addModifier(second, first);
-  return { ...joined, separator: first.separator };
-}
-
 /** Joins the parts of one printed word: "Lachsfilet", "Lachs-Filet", "Schw. Schnitzel". */
 function createCompoundRule(grammar: Grammar): Rule {
   return ([first, second]) => {
@@ -118,64 +103,36 @@ const movePostposition: Rule = ([noun, connector]) =>
     ? { count: 2, replacement: [{ ...connector, isPostposition: false }, noun] }
     : undefined;
 
-function isSpeciality(phrase: Phrase | undefined): boolean {
-  return getSpecialityName(phrase?.conceptId ?? '') !== null;
-}
+/** "Cerveza lata" is a can of beer. */
+const attachTrailingPortion: Rule = ([noun, portion, next]) =>
+  noun?.kind === 'noun' && !noun.portion && portion?.kind === 'portion' && next === undefined
+    ? { count: 2, replacement: [{ ...noun, portion }] }
+    : undefined;
 
-/** Restores the "with" that menus omit: "gnocchi burro e salvia", "pad thai chicken". */
-function insertOmittedWith(phrases: Phrase[]): Phrase[] {
-  const index = phrases.findIndex(phrase => phrase.kind === 'noun');
-  const [dish, ingredient, next] = phrases.slice(index);
-  const startsList = next?.kind === 'noun' || next?.conceptId === AND_CONNECTOR;
-  return ingredient?.kind === 'noun' &&
-    !isSpeciality(ingredient) &&
-    (startsList || isSpeciality(dish))
-    ? phrases.toSpliced(index + 1, 0, createPhrase(WITH_CONNECTOR))
-    : phrases;
-}
-
-function markIngredientList(phrases: Phrase[], grammar: Grammar): Phrase[] {
-  if (grammar.isHeadFirst) {
-    return insertOmittedWith(phrases);
-  }
+function markLeadingToppings(phrases: Phrase[], grammar: Grammar): Phrase[] {
   const isMarked = phrases.some(phrase => phrase.conceptId === WITH_CONNECTOR);
-  return isMarked ? phrases : applyRule(phrases, moveToppingsBehindDish);
-}
-
-/**
- * Joins two nouns in a row ("succo arancia"). Three or more may be a list, and the explanation of
- * a speciality is too long to qualify a noun, so both keep their order.
- */
-function joinNounPairs(phrases: Phrase[], grammar: Grammar): Phrase[] {
-  const isNounAt = (index: number) => phrases[index]?.kind === 'noun';
-  const startsPair = (index: number) =>
-    !isNounAt(index - 1) &&
-    isNounAt(index) &&
-    isNounAt(index + 1) &&
-    !isNounAt(index + 2) &&
-    !isSpeciality(phrases[grammar.isHeadFirst ? index + 1 : index]);
-  return phrases.flatMap((phrase, index) => {
-    const next = phrases[index + 1];
-    if (next && startsPair(index)) {
-      return [joinNouns(phrase, next, grammar)];
-    }
-    return startsPair(index - 1) ? [] : [phrase];
-  });
+  return grammar.isHeadFirst || isMarked ? phrases : applyRule(phrases, moveToppingsBehindDish);
 }
 
 /** Connectors are short and occur in names, so one is translated only beside a known word. */
-function resolveConnector(phrase: Phrase, index: number, phrases: Phrase[]): Phrase {
-  if (phrase.kind !== 'connector') {
-    return phrase;
+function isTranslatable(connector: Phrase, previous?: Phrase, next?: Phrase): boolean {
+  // A capital with a dot may abbreviate any word: "C. POLLO" is "caldo de pollo".
+  if (/^[A-Z]\.$/.test(connector.printedText)) {
+    return previous !== undefined && previous.kind !== 'connector' && isNominal(next);
   }
-  const [previous, next] = [phrases[index - 1], phrases[index + 1]];
   const needsBothSides =
-    [OF_CONNECTOR, STYLE_CONNECTOR, ARTICLE].includes(phrase.conceptId) ||
-    /^[a-z]{1,2}$/i.test(phrase.printedText);
-  const isTranslated = needsBothSides
+    [OF_CONNECTOR, STYLE_CONNECTOR, ARTICLE].includes(connector.conceptId) ||
+    /^[a-z]{1,2}$/i.test(connector.printedText);
+  return needsBothSides
     ? previous !== undefined && isContentWord(next)
     : isContentWord(next) || (isContentWord(previous) && next !== undefined);
-  if (!isTranslated) {
+}
+
+function resolveConnector(phrase: Phrase, index: number, phrases: Phrase[]): Phrase {
+  if (
+    phrase.kind === 'connector' &&
+    !isTranslatable(phrase, phrases[index - 1], phrases[index + 1])
+  ) {
     return { ...phrase, kind: 'printed' };
   }
   return phrase.conceptId === STYLE_CONNECTOR ? { ...phrase, conceptId: WITH_CONNECTOR } : phrase;
@@ -198,8 +155,10 @@ export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phr
     createAdjectiveRule('portion', grammar.isAdjectiveFirst),
     createAdjectiveRule('portion', !grammar.isAdjectiveFirst),
   ].reduce(applyRule, words);
-  const paired = grammar.joinsSeparateNouns
-    ? joinNounPairs(markIngredientList(nounPhrases, grammar), grammar)
+  const ordered = grammar.joinsSeparateNouns
+    ? markLeadingToppings(nounPhrases, grammar)
     : nounPhrases;
-  return [joinAcrossOf, attachPortion].reduce(applyRule, paired).map(resolveConnector);
+  return [joinAcrossOf, attachPortion, attachTrailingPortion]
+    .reduce(applyRule, groupNouns(ordered, grammar))
+    .map(resolveConnector);
 }

@@ -27,3 +27,7 @@ export function createPhrase(conceptId: string): Phrase {
     modifiers: [],
   };
 }
+
+export function addModifier(head: Phrase, modifier: Phrase): Phrase {
+  return { ...head, kind: 'noun', modifiers: [...head.modifiers, modifier] };
+}

@@ -1,8 +1,8 @@
 import type { TranslationLanguage } from '../../../domain/languages';
 import { AND_CONNECTOR, WITH_CONNECTOR } from './concepts';
-import { GLOSSARIES, type Grammar } from './glossaries';
+import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { NOUN_PLACEHOLDER } from './parseEntry';
-import type { Phrase } from './phrase';
+import { createPhrase, type Phrase } from './phrase';
 import { renderPhrase } from './renderPhrase';
 
 function getSeparator(previous: Phrase, phrase: Phrase, grammar: Grammar): string {
@@ -10,44 +10,69 @@ function getSeparator(previous: Phrase, phrase: Phrase, grammar: Grammar): strin
     const hasConnector = previous.kind === 'connector' || phrase.kind === 'connector';
     return hasConnector ? grammar.wordSeparator : ' ';
   }
-  const printedPhrases = [previous, phrase].filter(({ kind }) => kind === 'printed');
-  const keepsSeparator =
-    printedPhrases.length === 2 || !/[\p{L}\d]/u.test(printedPhrases[0]?.printedText ?? '');
-  return keepsSeparator ? phrase.separator : ' ';
+  if (previous.kind === 'printed' && phrase.kind === 'printed') {
+    return phrase.separator;
+  }
+  const needsSpace =
+    phrase.kind === 'printed'
+      ? /[\p{L}\d(]/u.test(phrase.printedText)
+      : /[\p{L}\d).]/u.test(previous.printedText);
+  return needsSpace ? ' ' : phrase.separator;
 }
 
-/** Whether the last connector in `precedingPhrases`, "and" aside, is "with". */
-function isGovernedByWith(precedingPhrases: Phrase[]): boolean {
-  const connector = precedingPhrases.findLast(
-    ({ kind, conceptId }) => kind === 'connector' && conceptId !== AND_CONNECTOR,
-  );
-  return connector?.conceptId === WITH_CONNECTOR;
+/** Renders each phrase in the case of the last connector before it, "and" aside. */
+function renderPhrases(phrases: Phrase[], glossary: Glossary): string[] {
+  const texts: string[] = [];
+  let connectorId = '';
+  for (const phrase of phrases) {
+    const text =
+      phrase.kind === 'printed' ? phrase.printedText : renderPhrase(phrase, glossary, connectorId);
+    // "Burger with beef and fries", not "with beef with fries".
+    const repeatsWith = phrase.conceptId === WITH_CONNECTOR && texts.at(-1)?.includes(` ${text} `);
+    texts.push(repeatsWith ? renderPhrase(createPhrase(AND_CONNECTOR), glossary) : text);
+    if (phrase.kind === 'connector' && phrase.conceptId !== AND_CONNECTOR) {
+      connectorId = phrase.conceptId;
+    }
+  }
+  return texts;
 }
 
-/** Writes `phrases` in the word order and casing of `language`. */
-export function renderLine(phrases: Phrase[], language: TranslationLanguage): string {
-  const glossary = GLOSSARIES[language];
+function joinPhrases(phrases: Phrase[], texts: string[], grammar: Grammar): string {
   let line = '';
   let pendingPostposition = '';
   for (const [index, phrase] of phrases.entries()) {
-    const previous = phrases[index - 1];
-    const text =
-      phrase.kind === 'printed'
-        ? phrase.printedText
-        : renderPhrase(phrase, glossary, isGovernedByWith(phrases.slice(0, index)));
+    const [previous, next] = [phrases[index - 1], phrases[index + 1]];
+    const text = texts[index] ?? '';
     if (phrase.kind === 'connector' && text.startsWith(NOUN_PLACEHOLDER)) {
       line += `${pendingPostposition} `;
       pendingPostposition = text.slice(NOUN_PLACEHOLDER.length);
       continue;
     }
-    if (previous && !pendingPostposition) {
-      line += getSeparator(previous, phrase, glossary.grammar);
+    if (previous && !line.endsWith(' ')) {
+      line += getSeparator(previous, phrase, grammar);
     }
     line += phrase.kind === 'printed' ? text : text.replace(NOUN_PLACEHOLDER, '').trim();
-    line += pendingPostposition;
-    pendingPostposition = '';
+    // A postposition follows the last item of a list.
+    if (phrase.conceptId !== AND_CONNECTOR && next?.conceptId !== AND_CONNECTOR) {
+      line += pendingPostposition;
+      pendingPostposition = '';
+    }
   }
-  line = (line + pendingPostposition).trim();
+  return (line + pendingPostposition).trim();
+}
+
+function applyElisions(line: string, { elisions = {} }: Grammar): string {
+  return Object.entries(elisions).reduce(
+    (text, [pattern, replacement]) => text.replace(new RegExp(pattern, 'g'), replacement),
+    line,
+  );
+}
+
+/** Writes `phrases` in the word order and casing of `language`. */
+export function renderLine(phrases: Phrase[], language: TranslationLanguage): string {
+  const glossary = GLOSSARIES[language];
+  const texts = renderPhrases(phrases, glossary);
+  const line = applyElisions(joinPhrases(phrases, texts, glossary.grammar), glossary.grammar);
   return phrases[0]?.kind === 'printed'
     ? line
     : line.charAt(0).toLocaleUpperCase(language) + line.slice(1);

@@ -3,6 +3,9 @@ import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { NOUN_PLACEHOLDER, parseDisplayForm, type DisplayForm } from './parseEntry';
 import { createPhrase, type Phrase } from './phrase';
 
+/** A longer chain of "of" is unreadable, and is written as a list. */
+const MAX_NESTED_MODIFIER_COUNT = 2;
+
 /** The master list orders adjectives from outermost to innermost: "large hot grilled". */
 const ADJECTIVE_ORDER = Object.keys(GLOSSARIES.en.entries).filter(conceptId =>
   conceptId.startsWith(ADJECTIVE_PREFIX),
@@ -37,7 +40,7 @@ function fillPattern(pattern: string, noun: string): string {
 }
 
 function containsWords(text: string, words: string): boolean {
-  return ` ${text} `.includes(` ${words} `);
+  return ` ${text.replace(/[()]/g, '')} `.includes(` ${words} `);
 }
 
 /** Uses the target's own word for a combination where it has one: `orange` + `juice`. */
@@ -82,10 +85,18 @@ function splitMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
 
 function addTopping(dish: string, topping: Phrase, glossary: Glossary): string {
   const connector = getDisplayForm(WITH_CONNECTOR, glossary).variants[0];
-  return [dish, connector, renderPhrase(topping, glossary, true)].join(' ');
+  return [dish, connector, renderPhrase(topping, glossary, WITH_CONNECTOR)].join(' ');
+}
+
+function flattenModifiers(phrase: Phrase): Phrase[] {
+  return [...phrase.modifiers.flatMap(flattenModifiers), { ...phrase, modifiers: [] }];
 }
 
 function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string {
+  const chain = flattenModifiers(modifier);
+  if (glossary.grammar.isHeadFirst && chain.length > MAX_NESTED_MODIFIER_COUNT) {
+    return `${noun} (${chain.map(item => renderPhrase(item, glossary)).join(', ')})`;
+  }
   const text = renderPhrase(modifier, glossary);
   // "Birra Pils" is "pilsner beer", not "pilsner beer beer".
   if (containsWords(noun, text) || containsWords(text, noun)) {
@@ -109,15 +120,18 @@ function addAdjective(noun: string, adjective: string, grammar: Grammar): string
   return containsWords(noun, adjective) ? noun : fillPattern(pattern, noun);
 }
 
-/** Writes a word with its dependents in the word order, gender and case of `glossary`. */
-export function renderPhrase(source: Phrase, glossary: Glossary, followsWith = false): string {
+/**
+ * Writes a word with its dependents in the word order and gender of `glossary`, and in the case
+ * that `connectorId` governs.
+ */
+export function renderPhrase(source: Phrase, glossary: Glossary, connectorId = ''): string {
   const { grammar } = glossary;
   const phrase = splitMissingConcept(mergeConcepts(source, glossary), glossary);
   const noun = getDisplayForm(phrase.conceptId, glossary);
   const baseForm = noun.variants[0] || phrase.printedText;
   const genderIndex = grammar.genders.indexOf(noun.gender ?? inferGender(baseForm, grammar) ?? '');
 
-  let text = (followsWith && noun.withCase) || baseForm;
+  let text = noun.cases[connectorId] ?? baseForm;
   for (const modifier of phrase.modifiers) {
     text =
       grammar.usesWithForToppings && TOPPED_DISHES.has(phrase.conceptId)

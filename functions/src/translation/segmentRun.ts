@@ -1,3 +1,4 @@
+import { isFood } from './categories';
 import { findFormByKey } from './findForm';
 import type { Lexicon } from './lexicon';
 import { foldLetters } from './normalizeText';
@@ -8,6 +9,7 @@ const MAX_FORM_LENGTH = 24;
 const KNOWN_WORD_COST = 1;
 const UNKNOWN_LETTER_COST = 3;
 const MIN_ISOLATED_WEIGHT = 3;
+const MIN_LOANWORD_PREFIX_LENGTH = 3;
 
 /** The cheapest way to segment the rest of a run, given by its first term. */
 interface Segmentation {
@@ -45,19 +47,31 @@ function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token):
   return terms;
 }
 
-/**
- * Segments a run of a script without spaces into the fewest known words. A short match beside
- * unknown letters is probably part of another word ("パン" in "パンダ") and stays as printed.
- */
-export function segmentRun(lexicon: Lexicon, line: string, token: Token): Term[] {
-  const segments = findCheapestSegmentation(lexicon, line, token);
+function isKatakana(text: string): boolean {
+  return /^[\p{sc=Kana}ー]+$/u.test(text);
+}
+
+/** Whether the match at `index` is probably part of an unknown word: "パン" in "パンダ". */
+function isFragment(line: string, segments: Term[], index: number): boolean {
+  const [previous, segment, next] = [segments[index - 1], segments[index], segments[index + 1]];
+  const text = line.slice(segment?.start, segment?.end);
+  // A loanword that continues in unknown letters is another word: "ホワイト" in "ホワイトニング".
+  if (next && !next.form && isKatakana(text + line[next.start])) {
+    return text.length < MIN_LOANWORD_PREFIX_LENGTH || !isFood(segment?.form?.conceptId ?? '');
+  }
+  const isBesideUnknown = [previous, next].some(neighbor => neighbor && !neighbor.form);
+  return isBesideUnknown && getWeight(text) < MIN_ISOLATED_WEIGHT;
+}
+
+/** Leaves as printed the segments for which `isRejected` holds, and joins unknown neighbors. */
+function rejectSegments(
+  segments: Term[],
+  isRejected: (conceptId: string, index: number) => boolean,
+): Term[] {
   const terms: Term[] = [];
   for (const [index, { start, end, form }] of segments.entries()) {
-    const isBesideUnknown = [segments[index - 1], segments[index + 1]].some(
-      neighbor => neighbor && !neighbor.form,
-    );
     const previous = terms.at(-1);
-    if (form && (!isBesideUnknown || getWeight(line.slice(start, end)) >= MIN_ISOLATED_WEIGHT)) {
+    if (form && !isRejected(form.conceptId, index)) {
       terms.push({ start, end, form });
     } else if (previous && !previous.form) {
       previous.end = end;
@@ -66,4 +80,15 @@ export function segmentRun(lexicon: Lexicon, line: string, token: Token): Term[]
     }
   }
   return terms;
+}
+
+/** Segments a run of a script without spaces into the fewest known words. */
+export function segmentRun(lexicon: Lexicon, line: string, token: Token): Term[] {
+  const segments = findCheapestSegmentation(lexicon, line, token);
+  const terms = rejectSegments(segments, (_, index) => isFragment(line, segments, index));
+  // A rejected fragment takes its qualifier along: "大" in "大排档".
+  return rejectSegments(
+    terms,
+    (conceptId, index) => !isFood(conceptId) && isFragment(line, terms, index),
+  );
 }

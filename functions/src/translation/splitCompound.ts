@@ -1,5 +1,6 @@
+import { getCategory, isFood } from './categories';
 import { getWordClass } from './concepts';
-import { findCompletedForm, findExactForm, findInflectedForm } from './findForm';
+import { findCompletedForm, findExactForm, findInflectedForm, type Shortening } from './findForm';
 import type { Form, Lexicon } from './lexicon';
 import { foldLetters } from './normalizeText';
 import { NOUN_PLACEHOLDER } from './parseEntry';
@@ -7,10 +8,12 @@ import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 
 const MIN_PART_LENGTH = 3;
-const MIN_COMPOUND_LENGTH = 7;
-const MAX_PART_COUNT = 3;
-const MIN_UNKNOWN_PART_LENGTH = 5;
-const MIN_KNOWN_HEAD_LENGTH = 5;
+const SHORT_HEAD_LENGTH = 2;
+const MIN_COMPOUND_LENGTH = 6;
+const MIN_UNKNOWN_PART_LENGTH = 4;
+const MIN_KNOWN_HEAD_LENGTH = 4;
+/** Shorter words for anything but food end too many place names and surnames. */
+const MIN_NON_FOOD_HEAD_LENGTH = 6;
 const MIN_KNOWN_MODIFIER_LENGTH = 7;
 
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
@@ -19,25 +22,28 @@ function findModifier(lexicon: Lexicon, text: string): Form | undefined {
     .map(link => text.slice(0, text.length - link.length))
     .flatMap(stem => [stem + NOUN_PLACEHOLDER, stem])
     .map(key => lexicon.formsByFoldedKey.get(key))
-    .find((form): form is Form => !!form && getWordClass(form.conceptId) !== 'connector');
+    .find(
+      (form): form is Form =>
+        !!form && !form.isAbbreviation && getWordClass(form.conceptId) !== 'connector',
+    );
 }
 
 function findParts(
   lexicon: Lexicon,
   word: string,
   partCount: number,
-  isDotted: boolean,
+  shortening: Shortening,
 ): Form[] | undefined {
   if (partCount === 1) {
     const head =
       lexicon.formsByFoldedKey.get(word) ??
       findInflectedForm(lexicon, word) ??
-      findCompletedForm(lexicon, word, isDotted);
+      findCompletedForm(lexicon, word, shortening);
     return head && getWordClass(head.conceptId) !== 'connector' ? [head] : undefined;
   }
   for (let index = word.length - MIN_PART_LENGTH; index >= MIN_PART_LENGTH; index--) {
     const modifier = findModifier(lexicon, word.slice(0, index));
-    const rest = modifier && findParts(lexicon, word.slice(index), partCount - 1, isDotted);
+    const rest = modifier && findParts(lexicon, word.slice(index), partCount - 1, shortening);
     if (modifier && rest) {
       return [modifier, ...rest];
     }
@@ -45,19 +51,27 @@ function findParts(
   return undefined;
 }
 
+/** Splits off a head of two letters, which only a flavour may precede: "mangólé", "Nussöl". */
+function findPartsWithShortHead(lexicon: Lexicon, word: string): Form[] | undefined {
+  const head = lexicon.formsByFoldedKey.get(word.slice(-SHORT_HEAD_LENGTH));
+  const modifier = head && findModifier(lexicon, word.slice(0, -SHORT_HEAD_LENGTH));
+  return modifier && isFood(head.conceptId) && getCategory(modifier.conceptId) === 'flavour'
+    ? [modifier, head]
+    : undefined;
+}
+
 /** Splits `token` into the fewest known parts. The first part's term spans the whole token. */
 export function splitCompound(lexicon: Lexicon, token: Token): Term[] | undefined {
-  if (lexicon.grammar.compoundLinks.length === 0 || token.folded.length < MIN_COMPOUND_LENGTH) {
+  const { start, end, folded } = token;
+  if (lexicon.grammar.compoundLinks.length === 0 || folded.length < MIN_COMPOUND_LENGTH) {
     return undefined;
   }
-  for (let partCount = 2; partCount <= MAX_PART_COUNT; partCount++) {
-    const parts = findParts(lexicon, token.folded, partCount, token.isDotted);
-    if (parts) {
-      const { start, end } = token;
-      return parts.map((form, index) => ({ start: index === 0 ? start : end, end, form }));
-    }
-  }
-  return undefined;
+  const shortening = token.isDotted ? 'dotted' : 'unmarked';
+  const parts =
+    findParts(lexicon, folded, 2, shortening) ??
+    findPartsWithShortHead(lexicon, folded) ??
+    findParts(lexicon, folded, 3, shortening);
+  return parts?.map((form, index) => ({ start: index === 0 ? start : end, end, form }));
 }
 
 function findNoun(lexicon: Lexicon, text: string): Form | undefined {
@@ -77,7 +91,7 @@ export function splitPartlyKnownCompound(
   const lastHeadStart = isDotted ? start : end - MIN_KNOWN_HEAD_LENGTH;
   for (let index = start + MIN_UNKNOWN_PART_LENGTH; index <= lastHeadStart; index++) {
     const form = findNoun(lexicon, line.slice(index, end));
-    if (form) {
+    if (form && (isFood(form.conceptId) || end - index >= MIN_NON_FOOD_HEAD_LENGTH)) {
       return [
         { start, end: index },
         { start: index, end, form },

@@ -10,6 +10,15 @@ export interface Term {
   form?: Form;
   /** Set on a number, a symbol or a brand, which no language is expected to translate. */
   isLiteral?: boolean;
+  /** Set where the printed word is not listed, and was completed, inflected or corrected. */
+  isGuess?: boolean;
+  /** On a brand, the concept that it sells, if it sells only one. */
+  productId?: string;
+}
+
+/** Creates a term for a concept that the line implies at `offset` without printing it. */
+export function createImpliedTerm(conceptId: string, offset: number): Term {
+  return { start: offset, end: offset, form: { conceptId, words: [], isPostposition: false } };
 }
 
 function sumLengths(terms: Term[]): number {

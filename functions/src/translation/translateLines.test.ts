@@ -64,6 +64,17 @@ describe('word order and agreement', () => {
     ['writes a German compound as one word', 'it', 'de', 'Succo di pera', 'Birnensaft'],
     ['uses the case that "with" governs', 'it', 'de', 'Risotto ai funghi', 'Risotto mit Pilzen'],
     ['joins a topping with "with"', 'en', 'it', 'Tuna pizza', 'Pizza con tonno'],
+    ['uses the case that "without" governs', 'en', 'pl', 'Coffee without sugar', 'Kawa bez cukru'],
+    ['adapts a connector to the next word', 'en', 'cs', 'Rice with cheese', 'Rýže se sýrem'],
+    ['inflects an adjective that is also a noun', 'en', 'es', 'Toasted almond', 'Almendra tostada'],
+    ['does not repeat "with"', 'en', 'it', 'Tuna pizza with onion', 'Pizza con tonno e cipolla'],
+    [
+      'puts a postposition after a whole list',
+      'en',
+      'hu',
+      'Tea without milk and sugar',
+      'Tea tej és cukor nélkül',
+    ],
     ['moves a list of fillings', 'en', 'it', 'Tuna & egg sandwich', 'Panino con tonno e uovo'],
   ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {
     expect(translateLine(text, sourceLanguage, targetLanguage)).toBe(expected);
@@ -74,11 +85,61 @@ describe('word order and agreement', () => {
   });
 });
 
+describe('menu and till shorthand', () => {
+  test.each([
+    [
+      'lists toppings printed without connectors',
+      'fr',
+      'CREPE BEURRE SUCRE',
+      'Crêpe with butter and sugar',
+    ],
+    [
+      'keeps a qualified noun together in a list',
+      'es',
+      'FILETE SALMON ESPINACAS',
+      'Salmon fillet with spinach',
+    ],
+    [
+      'restores "with" in a language of compounds',
+      'nl',
+      'BROODJE KROKET',
+      'Bread roll with croquettes',
+    ],
+    ['reads a noun that agrees as an adjective', 'es', 'AVELLANA TOSTADA', 'Toasted hazelnut'],
+    ['starts no compound with an abbreviation', 'de', 'Tomsuppe', 'Tomsuppe'],
+    ['attaches a portion that follows its noun', 'es', 'CERVEZA LATA', 'Can of beer'],
+    ['drops a noun that the next one implies', 'es', 'VINO VERDEJO', 'Verdejo white wine'],
+    ['says what a brand sells', 'nl', 'Jupiler 25cl', 'Jupiler beer 25cl'],
+    ['adds no product where the line names one', 'de', 'Paulaner Limonade', 'Paulaner lemonade'],
+    ['drops a guess that does not fit the line', 'de', 'TOMATE MUSE.', 'Tomato MUSE.'],
+    ['does not read a leading capital as a connector', 'es', 'C. POLLO', 'C. chicken'],
+    ['reads a connector that ends in a slash', 'da', 'Kaffe m/mælk', 'Coffee with milk'],
+    ['reads a case ending as "with"', 'hu', 'Csirke rizzsel', 'Chicken with rice'],
+    ['does not read a base form as a case ending', 'fi', 'Iso tortilla', 'Large tortilla'],
+    ['reads a case ending as "without"', 'tr', 'Salata soğansız', 'Salad without onion'],
+    ['splits capitalised words without spaces', 'pl', 'JogPitTrusk', 'Strawberry drinking yoghurt'],
+    [
+      'completes four letters at the end of a till line',
+      'de',
+      'BIO SAFT HIMB',
+      'Organic juice raspberry',
+    ],
+    ['splits off a head of two letters', 'hu', 'Mangólé', 'Mango juice'],
+    ['reads Latin lookalikes as Greek', 'el', 'NEPO', 'Water'],
+    ['reads a word of mixed scripts as Greek', 'el', 'ΣAΛATA', 'Salad'],
+    ['keeps the start of an unknown loanword', 'ja', 'ホワイトニング', 'ホワイトニング'],
+    ['keeps the qualifier of an unknown word', 'zh', '大排档', '大排档'],
+    ['puts a space before a bracket', 'ja', 'ビール(大)', 'Beer (large)'],
+  ])('%s', (_, sourceLanguage, text, expected) => {
+    expect(translateLine(text, sourceLanguage)).toBe(expected);
+  });
+});
+
 describe('text that stays as printed', () => {
   test.each([
     ['a size', 'it', 'Acqua nat. 0,75', 'Still water 0,75'],
     ['a unit', 'de', 'Apfelsaft 0,5L', 'Apple juice 0,5L'],
-    ['a brand made of known words', 'de', 'KINDER RIEGEL', 'KINDER RIEGEL'],
+    ['a brand made of known words', 'de', 'GRÜNER PUNKT', 'GRÜNER PUNKT'],
     ['an unknown word', 'de', 'XYLORIX Käse', 'XYLORIX cheese'],
     ['a connector before an unknown word', 'it', 'Pollo alla Zorro', 'Chicken alla Zorro'],
     ['a word that only begins like a known one', 'de', 'Hammelsprung', 'Hammelsprung'],
@@ -116,6 +177,12 @@ describe('languages', () => {
     const texts = ['Coperto', 'Pollo con patate', 'Pane'];
     const translations = translateLines(texts, { sourceLanguage: null, targetLanguage: 'en' });
     expect(translations).toEqual(['Cover charge', 'Chicken with potatoes', 'Bread']);
+  });
+
+  test('replaces a source language that the lines are not in', () => {
+    const texts = ['Appeltaart', 'Koffie verkeerd'];
+    const translations = translateLines(texts, { sourceLanguage: 'de', targetLanguage: 'en' });
+    expect(translations).toEqual(['Apple pie', 'Coffee with milk']);
   });
 
   test('leaves an unsupported language as printed', () => {

@@ -4,13 +4,15 @@ import {
   type TranslationLanguage,
 } from '../../../domain/languages';
 import { analyzeLine, analyzeLineStrictly } from './analyzeLine';
-import { containsScript, detectLanguage } from './detectLanguage';
+import { applyContext } from './applyContext';
+import { containsScript, detectLanguage, verifyLanguage } from './detectLanguage';
 import { GLOSSARIES } from './glossaries';
 import { indexLine, type IndexedLine } from './indexLine';
 import { getLexicon, getSpecialityLexicon } from './lexicon';
 import { splitWords } from './normalizeText';
 import { parsePhrases } from './parsePhrases';
 import { renderLine } from './renderLine';
+import { restoreGreekLetters } from './restoreGreekLetters';
 import { countKnownCharacters, countUnknownCharacters, MAX_CODE_LENGTH, type Term } from './term';
 
 /** Languages whose words appear on menus and packaging in every country. */
@@ -19,7 +21,7 @@ const MENU_LANGUAGES: TranslationLanguage[] = ['en', 'it', 'fr', 'es'];
 const MIN_FOREIGN_LINE_LENGTH = 6;
 
 export interface TranslationOptions {
-  /** A language tag, or null if unknown. An unknown or unsupported language is detected. */
+  /** A language tag, or null if unknown. The language is detected if the lines are not in it. */
   sourceLanguage: string | null;
   /** A language tag. An unsupported language resolves to English. */
   targetLanguage: string;
@@ -86,12 +88,22 @@ function findSupportedLanguage(languageTag: string | null): TranslationLanguage 
  */
 export function translateLines(texts: string[], options: TranslationOptions): string[] {
   const target = resolveTranslationLanguage(options.targetLanguage);
-  const lines = texts.map(indexLine);
-  const source = findSupportedLanguage(options.sourceLanguage) ?? detectLanguage(lines, target);
+  const printedLines = texts.map(text => indexLine(text));
+  const stated = findSupportedLanguage(options.sourceLanguage);
+  const source = stated
+    ? verifyLanguage(printedLines, stated)
+    : detectLanguage(printedLines, target);
+  const lines =
+    source === 'el' ? texts.map(text => indexLine(text, restoreGreekLetters(text))) : printedLines;
 
   return lines.map(line => {
     const { language, terms } = selectAnalysis(line, source, target);
-    const phrases = parsePhrases(line.text, terms, GLOSSARIES[language ?? 'en'].grammar);
+    const glossary = GLOSSARIES[language ?? 'en'];
+    const phrases = parsePhrases(
+      line.text,
+      applyContext(line.text, terms, glossary),
+      glossary.grammar,
+    );
     if (language === target || phrases.every(phrase => phrase.kind === 'printed')) {
       return line.printedText;
     }

@@ -1,0 +1,81 @@
+import { getCategory, isFood } from './categories';
+import { getWordClass } from './concepts';
+import type { Glossary } from './glossaries';
+import { foldLetters } from './normalizeText';
+import { parseDisplayForm } from './parseEntry';
+import { createImpliedTerm, type Term } from './term';
+
+const MIN_STEM_LENGTH = 2;
+const FEMININE_ENDING = /as?$/;
+
+/** Whether `guessedId` is improbable on a line that certainly names `knownId`. */
+function conflictsWith(guessedId: string, knownId: string): boolean {
+  const guessedCategory = getCategory(guessedId);
+  if (getCategory(knownId) === 'household') {
+    return ['dish', 'ingredient', 'other'].includes(guessedCategory);
+  }
+  return isFood(knownId) && guessedCategory === 'other';
+}
+
+/** "KONZ." beside a tomato is not a concert. */
+function dropImprobableGuesses(terms: Term[]): Term[] {
+  const knownIds = terms.flatMap(({ form, productId, isGuess }) =>
+    isGuess ? [] : (form?.conceptId ?? productId ?? []),
+  );
+  return terms.map(term => {
+    const { start, end, form, isGuess } = term;
+    const isImprobable =
+      isGuess && form && knownIds.some(knownId => conflictsWith(form.conceptId, knownId));
+    return isImprobable ? { start, end } : term;
+  });
+}
+
+function namesProduct({ form }: Term): boolean {
+  return (
+    !!form && getWordClass(form.conceptId) === 'noun' && getCategory(form.conceptId) !== 'flavour'
+  );
+}
+
+/** Adds what a brand sells if no other word says so: "Jupiler" becomes "Jupiler beer". */
+function explainBrand(terms: Term[]): Term[] {
+  const index = terms.findIndex(term => term.productId);
+  const brand = terms[index];
+  return brand?.productId && !terms.some(namesProduct)
+    ? terms.toSpliced(index + 1, 0, createImpliedTerm(brand.productId, brand.end))
+    : terms;
+}
+
+/** Reads a noun as an adjective after a noun with the same ending: "avellana tostada". */
+function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Term {
+  const { form } = term;
+  const previousForm = terms[index - 1]?.form;
+  if (!form?.adjectiveId || !previousForm || !isFood(previousForm.conceptId)) {
+    return term;
+  }
+  const ending = form.words[0]?.match(FEMININE_ENDING)?.[0];
+  return ending && previousForm.words[0]?.endsWith(ending)
+    ? { ...term, form: { ...form, conceptId: form.adjectiveId } }
+    : term;
+}
+
+/** Restores the connector that a noun's ending stands for: "burgonyával" is "with potato". */
+function addEndingConnector(line: string, term: Term, { grammar, entries }: Glossary): Term[] {
+  if (!grammar.connectorEndings || !term.form || getWordClass(term.form.conceptId) !== 'noun') {
+    return [term];
+  }
+  const word = foldLetters(line.slice(term.start, term.end).toLowerCase());
+  const [baseForm = ''] = parseDisplayForm(entries[term.form.conceptId] ?? '').variants;
+  const isCaseEnding = (ending: string) =>
+    word.slice(MIN_STEM_LENGTH).endsWith(ending) && !baseForm.endsWith(ending);
+  const [connectorId] =
+    Object.entries(grammar.connectorEndings).find(([, endings]) => endings.some(isCaseEnding)) ??
+    [];
+  return connectorId ? [createImpliedTerm(connectorId, term.start), term] : [term];
+}
+
+/** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
+export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
+  return explainBrand(dropImprobableGuesses(terms))
+    .map(resolveAgreeingAdjective)
+    .flatMap(term => addEndingConnector(line, term, glossary));
+}
