@@ -1,9 +1,11 @@
-import type { CalendarDay } from '../calendarDay';
+import { addDays, type CalendarDay } from '../calendarDay';
 import type { Rate } from '../documents/rate';
 import { groupBy } from '../groupBy';
 import { compareStrings } from '../ordering';
 
-const MAX_RATE_AGE_MS = 3 * 24 * 60 * 60 * 1000;
+/** Excludes a rate that a phone cached on an earlier trip, or of a currency that the banks dropped. */
+const MAX_RATE_AGE_DAY_COUNT = 31;
+const MAX_REFRESH_AGE_MS = 3 * 24 * 60 * 60 * 1000;
 
 /** The rates of each quote currency, newest first. */
 export type RateTable = ReadonlyMap<string, readonly Rate[]>;
@@ -13,9 +15,19 @@ export function createRateTable(rates: readonly Rate[]): RateTable {
   return groupBy(newestFirst, rate => rate.quote);
 }
 
-/** Returns the latest rate of `currency` on or before `day`. */
+/** Returns the date of the oldest rate that may convert a bill of `day`. */
+export function getOldestRateDate(day: CalendarDay): CalendarDay {
+  return addDays(day, -MAX_RATE_AGE_DAY_COUNT);
+}
+
+export function isRateDateUsable(rateDate: CalendarDay, day: CalendarDay): boolean {
+  return rateDate === day || (rateDate < day && rateDate >= getOldestRateDate(day));
+}
+
+/** Returns the latest usable rate of `currency` on or before `day`. */
 export function findRate(rateTable: RateTable, currency: string, day: CalendarDay): Rate | null {
-  return rateTable.get(currency)?.find(rate => rate.date <= day) ?? null;
+  const latestRate = rateTable.get(currency)?.find(rate => rate.date <= day);
+  return latestRate && isRateDateUsable(latestRate.date, day) ? latestRate : null;
 }
 
 /**
@@ -23,5 +35,5 @@ export function findRate(rateTable: RateTable, currency: string, day: CalendarDa
  * With a `refreshedAt` of null, rates are missing and not stale.
  */
 export function areRatesStale(refreshedAt: number | null, now: number): boolean {
-  return refreshedAt !== null && now - refreshedAt > MAX_RATE_AGE_MS;
+  return refreshedAt !== null && now - refreshedAt > MAX_REFRESH_AGE_MS;
 }

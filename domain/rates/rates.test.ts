@@ -29,6 +29,7 @@ function buildTripWithBills(homeCurrency, bills) {
 test.each([
   ["the rate of the bill's date", {}, 'EUR', 10961],
   ["Friday's rate on a weekend", { date: SUNDAY }, 'EUR', 12500],
+  ['a rate that is 31 days old', { date: '2026-03-13' }, 'EUR', 10961],
   ['a pinned rate', { pinnedRateDates: { CHF: FRIDAY } }, 'EUR', 12500],
   ['no pin after the bill', { date: SUNDAY, pinnedRateDates: { CHF: TUESDAY } }, 'EUR', 12500],
   ['the charged amount', { chargedAmount: 11200 }, 'EUR', 11200],
@@ -44,6 +45,7 @@ test.each([
 test.each([
   ["the bill's currency has no rate", { currency: 'USD' }, 'EUR'],
   ['the home currency has no rate', {}, 'USD'],
+  ['the latest rate is 32 days old', { date: '2026-03-14' }, 'EUR'],
   ['every rate is later than the bill', { date: '2026-02-05' }, 'EUR'],
 ])('finds no conversion when %s', (_, bill, homeCurrency) => {
   expect(findBillConversion(bill, homeCurrency)).toBeNull();

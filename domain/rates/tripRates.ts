@@ -1,9 +1,9 @@
-import type { RateDates } from '../documents/bill';
+import type { Bill, RateDates } from '../documents/bill';
 import type { TripData } from '../documents/tripData';
 import { compareStrings } from '../ordering';
 import type { RateQuery } from '../protocol/callables';
 import { findConversion, listBillRateQueries } from './conversion';
-import type { RateTable } from './rateTable';
+import { isRateDateUsable, type RateTable } from './rateTable';
 
 type TripBills = Pick<TripData, 'trip' | 'bills'>;
 
@@ -32,4 +32,17 @@ export function getRateDatesToPin(
     }
   }
   return rateDatesByBillId;
+}
+
+/** False if `bill` was pinned, or edited so that `rateDates` no longer fits, after the phone saw it. */
+export function canPinBill(bill: Bill, homeCurrency: string, rateDates: RateDates): boolean {
+  const queries = listBillRateQueries(bill, homeCurrency);
+  return (
+    !bill.deleted &&
+    bill.pinnedRateDates === null &&
+    queries.length > 0 &&
+    queries.length === Object.keys(rateDates).length &&
+    queries.every(({ currency }) => currency in rateDates) &&
+    Object.values(rateDates).every(rateDate => isRateDateUsable(rateDate, bill.date))
+  );
 }

@@ -1,8 +1,8 @@
 import { getFirestore } from 'firebase-admin/firestore';
-import { addDays } from '../../../domain/calendarDay';
 import { BASE_CURRENCY, getRateId, type Rate, rateSchema } from '../../../domain/documents/rate';
 import type { CallableResponse, RateQuery } from '../../../domain/protocol/callables';
 import { AppError } from '../../../domain/protocol/errors';
+import { getOldestRateDate } from '../../../domain/rates/rateTable';
 import { getCollection } from '../common/collections';
 import { decodeAll, decodeIfExists } from '../common/documents';
 import { getLatestWeekday, getUtcToday } from './bankDays';
@@ -10,14 +10,12 @@ import type { RateFeed } from './rateFeed';
 import { type FeedSyncResult, syncFeed } from './syncFeed';
 
 const FEED_TIMEOUT_MS = 15_000;
-/** Keeps the last rate of a currency that the banks have dropped off much later bills. */
-const MAX_RATE_AGE_DAY_COUNT = 31;
 
 async function queryLatestRate({ currency, date }: RateQuery): Promise<Rate[]> {
   const rates = await getCollection('rates')
     .where('quote', '==', currency)
     .where('date', '<=', date)
-    .where('date', '>=', addDays(date, -MAX_RATE_AGE_DAY_COUNT))
+    .where('date', '>=', getOldestRateDate(date))
     .orderBy('date', 'desc')
     .limit(1)
     .get();
