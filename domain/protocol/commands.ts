@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import { billContentSchema, memberIdsSchema, rateDatesSchema } from '../documents/bill';
 import { claimInputSchema } from '../documents/claim';
-import { countSchema, idSchema, memberNameSchema, tripNameSchema } from '../documents/fields';
+import {
+  countSchema,
+  currencySchema,
+  idSchema,
+  memberNameSchema,
+  tripNameSchema,
+} from '../documents/fields';
 import { transferSchema } from '../documents/settlement';
 import { tripStatusSchema } from '../documents/trip';
 import { profileSchema } from '../documents/user';
@@ -10,9 +16,13 @@ import { MAX_MEMBERS_PER_TRIP } from '../limits';
 const tripEntries = { tripId: idSchema };
 const billEntries = { ...tripEntries, billId: idSchema };
 const lineEntries = { ...billEntries, lineId: idSchema };
+const homeCurrencyEntries = {
+  /** The currency of `chargedAmount` or `transfer`. The outbox sets it when it queues the command. */
+  homeCurrency: v.optional(currencySchema),
+};
 
 /** Commands that touch only the sender's own documents. They are sent as Firestore writes. */
-export const directCommandSchema = v.variant('type', [
+const directCommandSchema = v.variant('type', [
   v.object({ type: v.literal('updateProfile'), changes: v.partial(profileSchema) }),
   v.object({
     type: v.literal('updateTrip'),
@@ -22,6 +32,7 @@ export const directCommandSchema = v.variant('type', [
   v.object({
     type: v.literal('createBill'),
     ...billEntries,
+    ...homeCurrencyEntries,
     createdBy: idSchema,
     content: billContentSchema,
   }),
@@ -45,6 +56,7 @@ export const serverCommandSchema = v.variant('type', [
   v.object({
     type: v.literal('editBill'),
     ...billEntries,
+    ...homeCurrencyEntries,
     baseRevision: countSchema,
     content: billContentSchema,
   }),
@@ -55,6 +67,7 @@ export const serverCommandSchema = v.variant('type', [
   v.object({
     type: v.literal('recordPayment'),
     ...tripEntries,
+    ...homeCurrencyEntries,
     transfer: transferSchema,
     /** How many payments from this payer to this payee the phone had seen, undone ones included. */
     priorPaymentCount: countSchema,

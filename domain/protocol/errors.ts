@@ -24,6 +24,7 @@ export const ERROR_CODES = [
   'balanceNotZero',
   'rateMissing',
   'homeCurrencyFixed',
+  'homeCurrencyChanged',
   // Bills, claims and payments
   'billNotFound',
   'billClosed',
@@ -35,7 +36,6 @@ export const ERROR_CODES = [
   'paymentNotFound',
   // Scans
   'noScansLeft',
-  'scanInProgress',
   'tooManyFailedScans',
   'tooManyPages',
   'fileTooLarge',

@@ -67,6 +67,13 @@ describe('recordPayment', () => {
     ).toBe('memberNotFound');
   });
 
+  test('refuses an amount in a former home currency', async () => {
+    await manageTrip(alex, tripId, { type: 'setHomeCurrency', homeCurrency: 'JPY' });
+    expect(await getErrorCode(sendCommand(mia, { ...payment, homeCurrency: 'EUR' }))).toBe(
+      'homeCurrencyChanged',
+    );
+  });
+
   test('refuses a payment to oneself', async () => {
     expect(
       await getErrorCode(sendCommand(mia, buildPayment(tripId, mia.memberId, mia.memberId))),
@@ -126,7 +133,7 @@ describe('the rate dates that the phone showed', () => {
     expect(await readPinnedRateDates()).toEqual({ CHF: '2026-02-10' });
   });
 
-  test.each([{ currency: 'USD' }, { date: '2026-02-05' }])(
+  test.each([{ currency: 'USD' }, { date: '2026-02-05' }, { date: '2026-08-10' }])(
     'are not pinned on a bill changed to %j',
     async changes => {
       await payBill(changes);

@@ -6,6 +6,7 @@ import type { BillData } from '../../../domain/documents/tripData';
 import { parsePageKey } from '../../../domain/media';
 import type { CommandOfType } from '../../../domain/protocol/commands';
 import { AppError } from '../../../domain/protocol/errors';
+import { removeStaleCharge } from '../../../domain/trips/homeCurrency';
 import { getTripCollection } from '../common/collections';
 import { deleteSynced, setSynced, updateSynced } from '../common/documents';
 import type { TripPages } from '../scans/pages';
@@ -69,8 +70,8 @@ export async function editBill(
   context: TripContext,
   command: CommandOfType<'editBill'>,
 ): Promise<TripPages> {
-  const { transaction } = context;
-  const { tripId, billId, baseRevision, content } = command;
+  const { transaction, trip } = context;
+  const { tripId, billId, baseRevision, content } = removeStaleCharge(command, trip.homeCurrency);
   const bill = await loadManagedBill(context, billId);
   if (bill.revision !== baseRevision) {
     throw new AppError(

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
-import { type Bill, billSchema, type RateDates } from '../../../domain/documents/bill';
+import { billSchema, type RateDates } from '../../../domain/documents/bill';
 import { idSchema } from '../../../domain/documents/fields';
 import { settlementSchema, type Transfer } from '../../../domain/documents/settlement';
 import { MAX_BILLS_PER_TRIP } from '../../../domain/limits';
 import { canManagePayment } from '../../../domain/permissions';
 import { type CommandOfType, getSettlementId } from '../../../domain/protocol/commands';
 import { AppError } from '../../../domain/protocol/errors';
-import { listBillRateQueries } from '../../../domain/rates/conversion';
+import { canPinBill } from '../../../domain/rates/tripRates';
+import { hasHomeCurrencyChanged } from '../../../domain/trips/homeCurrency';
 import { getTripCollection } from '../common/collections';
 import { decodeIfExists, isLive, SERVER_TIME, setSynced, updateSynced } from '../common/documents';
 import { assertMemberIds, type TripContext } from '../trips/tripContext';
@@ -18,19 +19,6 @@ function assertPaymentParty(context: TripContext, transfer: Transfer): void {
       `member ${context.memberId} is not a party to the payment`,
     );
   }
-}
-
-/** False if the bill was pinned, or edited so that `rateDates` no longer fits, after the phone saw it. */
-function canPinBill(bill: Bill, homeCurrency: string, rateDates: RateDates): boolean {
-  const queries = listBillRateQueries(bill, homeCurrency);
-  return (
-    isLive(bill) &&
-    bill.pinnedRateDates === null &&
-    queries.length > 0 &&
-    queries.length === Object.keys(rateDates).length &&
-    queries.every(({ currency }) => currency in rateDates) &&
-    Object.values(rateDates).every(rateDate => rateDate <= bill.date)
-  );
 }
 
 /** Reads and then writes. */
@@ -56,7 +44,7 @@ export async function recordPayment(
   context: TripContext,
   command: CommandOfType<'recordPayment'>,
 ): Promise<void> {
-  const { transaction, members, memberId } = context;
+  const { transaction, trip, members, memberId } = context;
   const { tripId, transfer, rateDatesByBillId } = command;
   const settlementId = getSettlementId(command);
   if (transfer.fromMemberId === transfer.toMemberId || !v.is(idSchema, settlementId)) {
@@ -68,6 +56,12 @@ export async function recordPayment(
   const memberIds = members.filter(isLive).map(member => member.id);
   assertMemberIds([transfer.fromMemberId, transfer.toMemberId], memberIds);
   assertPaymentParty(context, transfer);
+  if (hasHomeCurrencyChanged(command, trip.homeCurrency)) {
+    throw new AppError(
+      'homeCurrencyChanged',
+      `transfer is in ${command.homeCurrency}, homeCurrency is ${trip.homeCurrency}`,
+    );
+  }
 
   const settlementRef = getTripCollection(tripId, 'settlements').doc(settlementId);
   if ((await transaction.get(settlementRef)).exists) {

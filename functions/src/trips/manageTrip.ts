@@ -1,8 +1,10 @@
+import { settlementSchema } from '../../../domain/documents/settlement';
 import type { CallableRequest, TripAction } from '../../../domain/protocol/callables';
 import { AppError } from '../../../domain/protocol/errors';
+import { isHomeCurrencyFixed } from '../../../domain/trips/homeCurrency';
 import { getTripCollection, getTripRef } from '../common/collections';
 import type { Caller } from '../common/defineCallable';
-import { runTransaction, updateSynced } from '../common/documents';
+import { decodeAll, runTransaction, updateSynced } from '../common/documents';
 import type { RateFeed } from '../rates/rateFeed';
 import { releaseJoinCode, reserveJoinCode } from './joinCodes';
 import { renamePlaceholder, undoPlaceholderPick } from './placeholders';
@@ -22,14 +24,11 @@ async function replaceJoinCode(context: TripContext): Promise<void> {
 async function setHomeCurrency(context: TripContext, homeCurrency: string): Promise<void> {
   const { transaction, trip } = context;
   assertTripCreator(context);
-  // Payments are in the home currency too, and they outlive deleted bills.
-  const [bills, payments] = await Promise.all([
+  const [bills, settlements] = await Promise.all([
     transaction.get(getTripCollection(trip.id, 'bills').where('deleted', '==', false).limit(1)),
-    transaction.get(
-      getTripCollection(trip.id, 'settlements').where('status', '==', 'paid').limit(1),
-    ),
+    transaction.get(getTripCollection(trip.id, 'settlements')),
   ]);
-  if (!bills.empty || !payments.empty) {
+  if (isHomeCurrencyFixed(bills.size, decodeAll(settlementSchema, settlements))) {
     throw new AppError('homeCurrencyFixed', `trip ${trip.id} has bills or payments`);
   }
   updateSynced(transaction, getTripRef(trip.id), { homeCurrency });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CommandOfType } from '../../../domain/protocol/commands';
+import { isHomeCurrencyFixed } from '../../../domain/trips/homeCurrency';
 import type { TripLedger } from '../../types/tripLedger';
 import { useConfirm } from '../useConfirm';
 import { useSubmitCommand } from '../useOutbox';
@@ -7,7 +8,7 @@ import { useToast } from '../useToast';
 import { useManageTrip } from './useManageTrip';
 
 /** The creator's actions on a trip. Renaming and archiving also work offline. */
-export function useTripSettings({ trip, bills, balances }: TripLedger) {
+export function useTripSettings({ trip, bills, settlements }: TripLedger) {
   const { t } = useTranslation('members');
   const confirm = useConfirm();
   const { showToast, showError } = useToast();
@@ -40,7 +41,7 @@ export function useTripSettings({ trip, bills, balances }: TripLedger) {
   }
 
   return {
-    isHomeCurrencyFixed: bills.length > 0 || balances.payments.length > 0,
+    isHomeCurrencyFixed: isHomeCurrencyFixed(bills.length, settlements),
     pendingActionType: pendingAction?.type,
     renameTrip: (name: string) => updateTrip({ name }),
     archiveTrip: () => reportOutcome(updateTrip({ status: 'archived' }), t('archive.archived')),

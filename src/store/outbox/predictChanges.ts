@@ -1,3 +1,4 @@
+import { getBillEditChanges } from '../../../domain/bills/billEdit';
 import type { Claim } from '../../../domain/documents/claim';
 import {
   buildBill,
@@ -6,7 +7,6 @@ import {
   buildShares,
 } from '../../../domain/documents/newDocuments';
 import type { BillData } from '../../../domain/documents/tripData';
-import { getBillEditChanges } from '../../../domain/bills/billEdit';
 import {
   type Command,
   type CommandOfType,

@@ -2,21 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Command } from '../../../domain/protocol/commands';
 import type { ErrorInfo } from '../../../domain/protocol/errors';
 import type { OutboxEntry } from '../../types/outbox';
+import { listDependentEntries } from '../outbox/dependentEntries';
 import { isUserDataCommand } from '../outbox/userDataOverlay';
 import { sessionClosed, sessionOpened } from '../session/sessionActions';
-
-/**
- * A later edit names the revision that the rejected edit would have made. Another member's edit
- * can have that revision number, and sending the later edit would then overwrite it.
- */
-function isDependentEdit(entry: OutboxEntry, rejected: OutboxEntry): boolean {
-  return (
-    entry.status === 'pending' &&
-    entry.command.type === 'editBill' &&
-    rejected.command.type === 'editBill' &&
-    entry.command.billId === rejected.command.billId
-  );
-}
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -32,11 +20,16 @@ export const outboxSlice = createSlice({
         : state.map(entry => (entry.id === sent.id ? { ...sent, status: 'sent' as const } : entry));
     },
     commandRejected(state, action: PayloadAction<{ entry: OutboxEntry; error: ErrorInfo }>) {
-      const { entry: rejected, error } = action.payload;
-      for (const entry of state) {
-        if (entry.id === rejected.id || isDependentEdit(entry, rejected)) {
-          entry.status = 'rejected';
-          entry.error = error;
+      const rejected = state.find(({ id }) => id === action.payload.entry.id);
+      if (!rejected) {
+        return;
+      }
+      for (const entry of [rejected, ...listDependentEntries(state, rejected, 'pending')]) {
+        entry.status = 'rejected';
+        entry.error = action.payload.error;
+        // Another member's edit can take the revision number that the rejected edit would have made.
+        if (entry.command.type === 'editBill' && rejected.command.type === 'editBill') {
+          entry.command.baseRevision = rejected.command.baseRevision;
         }
       }
     },
