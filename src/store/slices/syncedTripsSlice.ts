@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { TripChanges } from '../../types/tripChanges';
 import { sessionClosed, sessionOpened } from '../session/sessionActions';
-import { advanceCursor, type SyncCursor } from '../trips/syncCursor';
+import { advanceCursor, INITIAL_CURSOR, type SyncCursor } from '../trips/syncCursor';
 import { EMPTY_TRIP_DOCUMENTS, mergeChanges, type TripDocuments } from '../trips/tripDocuments';
 import { tripsReceived } from './userDataSlice';
 
@@ -17,6 +17,8 @@ interface ReceivedChanges {
   tripId: string;
   changes: TripChanges;
   receivedAt: number;
+  /** True if `changes` may lack a changed document. The cursor then stays where it is. */
+  isPartial?: boolean;
 }
 
 export const syncedTripsSlice = createSlice({
@@ -24,7 +26,7 @@ export const syncedTripsSlice = createSlice({
   initialState: {} as SyncedTripsState,
   reducers: {
     tripChangesReceived(draft, action: PayloadAction<ReceivedChanges>) {
-      const { tripId, changes, receivedAt } = action.payload;
+      const { tripId, changes, receivedAt, isPartial } = action.payload;
       // Reading through the draft would create a proxy for every bill of the trip.
       const state = original(draft) ?? draft;
       const previous = state[tripId];
@@ -32,7 +34,9 @@ export const syncedTripsSlice = createSlice({
         ...state,
         [tripId]: {
           documents: mergeChanges(previous?.documents ?? EMPTY_TRIP_DOCUMENTS, changes),
-          cursor: advanceCursor(previous?.cursor, changes, receivedAt),
+          cursor: isPartial
+            ? (previous?.cursor ?? INITIAL_CURSOR)
+            : advanceCursor(previous?.cursor, changes, receivedAt),
         },
       };
     },

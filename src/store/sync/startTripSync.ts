@@ -1,3 +1,4 @@
+import { isDirectCommand } from '../../../domain/protocol/commands';
 import { subscribeToTripChanges } from '../../services/firebase/listeners';
 import type { Unsubscribe } from '../../types/device';
 import type { OutboxEntry } from '../../types/outbox';
@@ -18,6 +19,17 @@ const CONFIRMATION_TIMEOUT_MS = 3000;
 
 function listSentEntries(state: RootState, tripId: string): OutboxEntry[] {
   return state.outbox.filter(entry => entry.status === 'sent' && isTripEntry(entry, tripId));
+}
+
+/**
+ * The SDK hides the server's copy of a document while its own write to it is unanswered, as after a
+ * lost reply. A cursor that advanced meanwhile would skip that document once the listener restarts.
+ */
+function hasUnansweredWrite(state: RootState, tripId: string): boolean {
+  return state.outbox.some(
+    entry =>
+      entry.status === 'pending' && isTripEntry(entry, tripId) && isDirectCommand(entry.command),
+  );
 }
 
 /** Returns the id of the trip's oldest sent entry if the server's documents reflect it. */
@@ -47,7 +59,8 @@ export function startTripSync({ store, services }: SyncContext, tripId: string):
 
   function storeChanges(changes: TripChanges): void {
     hasDelivered = true;
-    store.dispatch(tripChangesReceived({ tripId, changes, receivedAt: Date.now() }));
+    const isPartial = hasUnansweredWrite(store.getState(), tripId);
+    store.dispatch(tripChangesReceived({ tripId, changes, receivedAt: Date.now(), isPartial }));
     if (entryIdsSentBeforeStart.length > 0) {
       store.dispatch(commandsRemoved(entryIdsSentBeforeStart.splice(0)));
     }

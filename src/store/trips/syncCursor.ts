@@ -12,6 +12,13 @@ export interface SyncCursor {
   isOverlapComplete: boolean;
 }
 
+/** Reads every document of a trip. */
+export const INITIAL_CURSOR: SyncCursor = {
+  newestUpdatedAt: 0,
+  receivedAt: 0,
+  isOverlapComplete: true,
+};
+
 export function advanceCursor(
   cursor: SyncCursor | undefined,
   changes: TripChanges,
