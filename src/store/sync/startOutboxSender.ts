@@ -9,9 +9,9 @@ import type { SyncContext } from './syncContext';
 /** After this many retries, a command that crashes the server stops blocking the queue. */
 const MAX_RETRIES_AFTER_UNKNOWN_ERROR = 4;
 
-function shouldRetry({ code }: ErrorInfo, failureCount: number): boolean {
+function shouldRetry({ code }: ErrorInfo, unknownErrorCount: number): boolean {
   if (code === 'unknown') {
-    return failureCount < MAX_RETRIES_AFTER_UNKNOWN_ERROR;
+    return unknownErrorCount <= MAX_RETRIES_AFTER_UNKNOWN_ERROR;
   }
   // A call goes out unauthenticated when the ID token could not be refreshed.
   return code === 'unavailable' || code === 'unauthenticated';
@@ -19,16 +19,22 @@ function shouldRetry({ code }: ErrorInfo, failureCount: number): boolean {
 
 /** Sends the pending commands in order, each after the previous one was answered. */
 export function startOutboxSender({ store, services, userId }: SyncContext): Unsubscribe {
+  let unknownErrorCount = 0;
+
   /** Resolves to the reason of a final refusal, or to null on success. */
-  async function sendEntry(entry: OutboxEntry, failureCount: number): Promise<ErrorInfo | null> {
+  async function sendEntry(entry: OutboxEntry): Promise<ErrorInfo | null> {
     try {
       await sendCommand(services.firebase, userId, entry.id, entry.command);
       return null;
     } catch (error) {
-      if (shouldRetry(toErrorInfo(error), failureCount)) {
+      const errorInfo = toErrorInfo(error);
+      if (errorInfo.code === 'unknown') {
+        unknownErrorCount += 1;
+      }
+      if (shouldRetry(errorInfo, unknownErrorCount)) {
         throw error;
       }
-      return toErrorInfo(error);
+      return errorInfo;
     }
   }
 
@@ -36,6 +42,7 @@ export function startOutboxSender({ store, services, userId }: SyncContext): Uns
     findTask: state => state.outbox.find(entry => entry.status === 'pending'),
     runTask: sendEntry,
     onResult(error, entry) {
+      unknownErrorCount = 0;
       store.dispatch(error ? commandRejected({ entry, error }) : commandSent(entry));
     },
   });

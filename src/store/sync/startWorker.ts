@@ -6,7 +6,7 @@ interface Worker<Task, Result> {
   /** Runs on every state change while the worker is idle, so it must be cheap. */
   findTask(state: RootState): Task | undefined;
   /** A rejection makes the worker back off and then look for a task again. */
-  runTask(task: Task, failureCount: number): Promise<Result>;
+  runTask(task: Task): Promise<Result>;
   /** Not called once the worker has stopped, when the state may be another account's. */
   onResult(result: Result, task: Task): void;
 }
@@ -32,7 +32,7 @@ export function startWorker<Task, Result>(
       return;
     }
     isBusy = true;
-    runTask(task, failureCount).then(
+    runTask(task).then(
       result => {
         if (!isStopped) {
           failureCount = 0;
