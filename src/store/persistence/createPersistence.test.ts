@@ -99,6 +99,16 @@ test('keeps the outbox when the storage cannot read the cache', async () => {
   expect((await getReopenedState(storage)).outbox).toHaveLength(1);
 });
 
+test('keeps a command that was rejected with an error code of another release', async () => {
+  const { storage } = await storeTripAndClaim();
+  const key = findKey(storage, '/outbox/');
+  const entry = JSON.parse(storage.values.get(key));
+  const error = { code: 'retiredCode' };
+  storage.values.set(key, JSON.stringify({ ...entry, status: 'rejected', error }));
+
+  expect((await getReopenedState(storage)).outbox).toMatchObject([{ error: { code: 'unknown' } }]);
+});
+
 test('reports a command that cannot be stored, and stores it with the next one', async () => {
   const { store, storage } = await openOfflineStore();
   jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));

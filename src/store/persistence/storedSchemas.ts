@@ -18,7 +18,8 @@ export const outboxEntrySchema = v.object({
   status: v.picklist(['pending', 'sent', 'rejected']),
   error: v.nullable(
     v.object({
-      code: v.picklist(ERROR_CODES),
+      // A code that a later release has retired must not cost the command.
+      code: v.fallback(v.picklist(ERROR_CODES), 'unknown'),
       params: v.optional(v.record(v.string(), v.union([v.string(), v.number()]))),
     }),
   ),
