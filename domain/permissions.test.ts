@@ -1,5 +1,11 @@
 import { buildMember, buildMembers, buildTripData } from '../test/support/builders';
-import { canManageBill, canManagePayment, canRemoveClaim, isPlaceholder } from './permissions';
+import {
+  canManageBill,
+  canManagePayment,
+  canRemoveClaim,
+  canRemoveMember,
+  isPlaceholder,
+} from './permissions';
 
 const tripData = buildTripData({
   members: [
@@ -50,6 +56,18 @@ test.each([
 ])('a payment from %s to %s is managed by %j', (fromMemberId, toMemberId, expected) => {
   const transfer = { fromMemberId, toMemberId };
   expect(listAllowedActors(actorId => canManagePayment(tripData, actorId, transfer))).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  ['mia', ['creator', 'mia']],
+  ['creator', ['creator']],
+  ['placeholder', ACCOUNT_MEMBER_IDS],
+  ['former', []],
+])('the member %s is removable by %j', (memberId, expected) => {
+  const member = tripData.members.find(({ id }) => id === memberId);
+  expect(listAllowedActors(actorId => canRemoveMember(tripData, actorId, member))).toEqual(
     expected,
   );
 });

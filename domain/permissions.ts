@@ -37,6 +37,35 @@ export function isTripCreator(membership: Membership, memberId: string): boolean
   return findUserId(membership, memberId) === membership.trip.creatorId;
 }
 
+/** Anyone may remove themselves or a placeholder; only the creator may remove another account. */
+export function canRemoveMember(
+  membership: Membership,
+  actorMemberId: string,
+  member: Member,
+): boolean {
+  return (
+    hasAccount(membership, actorMemberId) &&
+    isActiveMember(member) &&
+    (member.id === actorMemberId ||
+      isPlaceholder(member) ||
+      isTripCreator(membership, actorMemberId))
+  );
+}
+
+/** The creator may not undo their own pick: that would leave the trip without a balance check. */
+export function canUndoPick(
+  membership: Membership,
+  actorMemberId: string,
+  member: Member,
+): boolean {
+  return (
+    isActiveMember(member) &&
+    member.placeholderName !== null &&
+    member.id !== actorMemberId &&
+    isTripCreator(membership, actorMemberId)
+  );
+}
+
 /** Whether the actor may edit, close, reopen or delete `bill`. */
 export function canManageBill(
   membership: Membership,

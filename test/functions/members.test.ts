@@ -155,6 +155,24 @@ describe('undoPlaceholderPick', () => {
     });
   });
 
+  test('lets a user who had left return to their former member', async () => {
+    const { tripId, joinCode, alex, mia } = await createTrip('Mia');
+    await addPlaceholder(alex, tripId);
+    await manageTrip(mia, tripId, LEAVE);
+    await joinTrip(mia, joinCode, 'sam');
+    await manageTrip(alex, tripId, { type: 'undoPlaceholderPick', memberId: 'sam' });
+    expect((await joinTrip(mia, joinCode)).memberId).toBe(mia.memberId);
+  });
+
+  test('refuses the creator’s own pick, which would be leaving with a balance', async () => {
+    const { tripId, joinCode, alex } = await createTrip();
+    await addPlaceholder(alex, tripId);
+    const sam = await joinTrip(await createUser('Sam'), joinCode, 'sam');
+    await manageTrip(alex, tripId, LEAVE);
+    const action = { type: 'undoPlaceholderPick', memberId: 'sam' };
+    expect(await getErrorCode(manageTrip(sam, tripId, action))).toBe('permissionDenied');
+  });
+
   test('refuses a member who joined as new', async () => {
     const { tripId, alex, mia } = await createTrip('Mia');
     const action = { type: 'undoPlaceholderPick', memberId: mia.memberId };

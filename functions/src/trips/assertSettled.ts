@@ -1,5 +1,5 @@
 import { computeBalances, getMemberBalance } from '../../../domain/balances/balances';
-import { getBillBreakdown } from '../../../domain/bills/billBreakdown';
+import { getBillTotals } from '../../../domain/bills/billTotals';
 import type { BillData, TripData } from '../../../domain/documents/tripData';
 import { AppError } from '../../../domain/protocol/errors';
 import { createRateTable } from '../../../domain/rates/rateTable';
@@ -10,8 +10,8 @@ import type { RateFeed } from '../rates/rateFeed';
 /** True if `memberId` owes the bill's payer, or is the payer and is owed. */
 function affectsBalance(billData: BillData, memberId: string): boolean {
   const { payerMemberId } = billData.bill;
-  const debts = [...getBillBreakdown(billData).costsByMemberId.values()].filter(
-    cost => cost.memberId !== payerMemberId && cost.total !== 0,
+  const debts = getBillTotals(billData).shares.filter(
+    share => share.memberId !== payerMemberId && share.amount !== 0,
   );
   return debts.some(debt => memberId === debt.memberId || memberId === payerMemberId);
 }

@@ -93,6 +93,7 @@ export async function joinTrip(
       pickPlaceholder(transaction, roster, user, placeholderId);
     } else if (formerMembership.exists) {
       updateMember(transaction, roster, formerMembership.get('memberId'), getAccountFields(user));
+      transaction.delete(formerMembershipRef);
     } else {
       addMember(transaction, roster, {
         id: generateMemberId(tripId),
@@ -100,7 +101,6 @@ export async function joinTrip(
         userId,
       });
     }
-    transaction.delete(formerMembershipRef);
   });
   return { tripId };
 }

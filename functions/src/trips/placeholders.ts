@@ -1,5 +1,5 @@
 import type { Member } from '../../../domain/documents/trip';
-import { isPlaceholder } from '../../../domain/permissions';
+import { canUndoPick, isPlaceholder } from '../../../domain/permissions';
 import type { CommandOfType } from '../../../domain/protocol/commands';
 import { AppError } from '../../../domain/protocol/errors';
 import { getTripCollection, getTripRef } from '../common/collections';
@@ -37,12 +37,15 @@ export function renamePlaceholder(context: TripContext, memberId: string, name: 
 export function undoPlaceholderPick(context: TripContext, memberId: string): void {
   const { transaction, trip } = context;
   assertTripCreator(context);
-  const { placeholderName } = getActiveMember(context, memberId);
-  if (placeholderName === null) {
+  const member = getActiveMember(context, memberId);
+  if (member.placeholderName === null) {
     throw new AppError('memberNotFound', `member ${memberId} is not a picked placeholder`);
   }
+  if (!canUndoPick(context, context.memberId, member)) {
+    throw new AppError('permissionDenied', `member ${memberId} cannot undo their own pick`);
+  }
   updateMember(transaction, context, memberId, {
-    name: placeholderName,
+    name: member.placeholderName,
     placeholderName: null,
     userId: null,
     leftAt: null,

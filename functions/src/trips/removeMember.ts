@@ -1,14 +1,15 @@
 import type { WhereFilterOp } from 'firebase-admin/firestore';
 import type { Member } from '../../../domain/documents/trip';
 import type { TripCollection } from '../../../domain/documents/tripData';
-import { isPlaceholder } from '../../../domain/permissions';
+import { canRemoveMember, isPlaceholder } from '../../../domain/permissions';
+import { AppError } from '../../../domain/protocol/errors';
 import { getTripCollection } from '../common/collections';
 import { runReadOnlyTransaction, runTransaction, SERVER_TIME } from '../common/documents';
 import type { RateFeed } from '../rates/rateFeed';
 import { assertSettled } from './assertSettled';
-import { loadTripData } from './loadTripData';
+import { loadBalanceData } from './loadBalanceData';
 import { getActiveMember, markMemberLeft, updateMember } from './roster';
-import { assertTripCreator, loadTripContext, type TripContext } from './tripContext';
+import { loadTripContext, type TripContext } from './tripContext';
 
 interface Removal {
   tripId: string;
@@ -29,11 +30,10 @@ const MEMBER_REFERENCES: [TripCollection, string, WhereFilterOp][] = [
   ['settlements', 'byMemberId', '=='],
 ];
 
-/** Anyone may remove themselves or a placeholder; only the creator may remove another account. */
 function getRemovableMember(context: TripContext, memberId: string | null): Member {
   const member = getActiveMember(context, memberId ?? context.memberId);
-  if (member.id !== context.memberId && !isPlaceholder(member)) {
-    assertTripCreator(context);
+  if (!canRemoveMember(context, context.memberId, member)) {
+    throw new AppError('notTripCreator', `member ${context.memberId} cannot remove ${member.id}`);
   }
   return member;
 }
@@ -58,23 +58,24 @@ export async function removeMember(
 ): Promise<void> {
   // The balance is read without locks, which would stall every claim of the trip. A debt that
   // arrives meanwhile stays visible and is settled as for any member who left.
-  const { member, tripData } = await runReadOnlyTransaction(async transaction => {
+  const { removedId, balanceData } = await runReadOnlyTransaction(async transaction => {
     const context = await loadTripContext(transaction, tripId, userId);
-    return { member: getRemovableMember(context, memberId), tripData: await loadTripData(context) };
+    const { id } = getRemovableMember(context, memberId);
+    return { removedId: id, balanceData: await loadBalanceData(context, id) };
   });
-  await assertSettled(tripData, member.id, rateFeeds);
+  await assertSettled(balanceData, removedId, rateFeeds);
 
   await runTransaction(async transaction => {
     const context = await loadTripContext(transaction, tripId, userId);
-    const currentMember = getRemovableMember(context, member.id);
-    if (isPlaceholder(currentMember) && !(await isReferenced(context, member.id))) {
+    const member = getRemovableMember(context, removedId);
+    if (isPlaceholder(member) && !(await isReferenced(context, member.id))) {
       updateMember(transaction, context, member.id, {
         userId: null,
         leftAt: SERVER_TIME,
         deleted: true,
       });
     } else {
-      markMemberLeft(transaction, context, currentMember);
+      markMemberLeft(transaction, context, member);
     }
   });
 }

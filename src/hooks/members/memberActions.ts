@@ -1,8 +1,8 @@
 import type { Member } from '../../../domain/documents/trip';
 import {
-  isActiveMember,
+  canRemoveMember,
+  canUndoPick,
   isPlaceholder,
-  isTripCreator,
   type Membership,
 } from '../../../domain/permissions';
 
@@ -14,12 +14,15 @@ export function listMemberActions(
   actorMemberId: string,
   member: Member,
 ): MemberAction[] {
+  const actions: MemberAction[] = [];
   if (isPlaceholder(member)) {
-    return ['rename', 'remove'];
+    actions.push('rename');
   }
-  const isOtherAccount = isActiveMember(member) && member.id !== actorMemberId;
-  if (!isOtherAccount || !isTripCreator(membership, actorMemberId)) {
-    return [];
+  if (canUndoPick(membership, actorMemberId, member)) {
+    actions.push('undoPick');
   }
-  return member.placeholderName === null ? ['remove'] : ['undoPick', 'remove'];
+  if (member.id !== actorMemberId && canRemoveMember(membership, actorMemberId, member)) {
+    actions.push('remove');
+  }
+  return actions;
 }
