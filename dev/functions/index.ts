@@ -4,7 +4,7 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { createDevMedia } from './devMedia';
 import { createFileMediaStore } from './fileMediaStore';
 import { LOCAL_RATE_FEEDS } from './localRateFeeds';
-import { LOCAL_STORE, localStoreVerifier } from './localStore';
+import { devRefund, LOCAL_STORE, localStoreVerifier } from './localStore';
 import { loadReaderUnlessFaulted } from './readerFaults';
 
 const dataDirectory = process.env.TABAWAY_DATA_DIRECTORY;
@@ -15,24 +15,7 @@ const mediaStore = createFileMediaStore(path.join(dataDirectory, 'media'));
 
 initializeApp();
 
-export const {
-  createProfile,
-  deleteAccount,
-  syncDisplayName,
-  createTrip,
-  previewInvitation,
-  joinTrip,
-  manageTrip,
-  applyCommand,
-  readReceipt,
-  translateBills,
-  getRates,
-  refreshRates,
-  verifyPurchase,
-  redeemPassCredit,
-  appStoreNotifications,
-  pollRefunds,
-} = createFunctions({
+const functions = createFunctions({
   mediaStore,
   loadReceiptReader: loadReaderUnlessFaulted,
   storeVerifiers: new Map([[LOCAL_STORE, async () => localStoreVerifier]]),
@@ -40,5 +23,4 @@ export const {
   emailHashKey: { getValue: () => 'development', secrets: [] },
 });
 
-export const devMedia = createDevMedia(mediaStore);
-export { devRefund } from './localStore';
+module.exports = { ...functions, devMedia: createDevMedia(mediaStore), devRefund };

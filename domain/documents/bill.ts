@@ -71,7 +71,7 @@ export const billSchema = v.object({
   createdAt: timestampSchema,
 });
 
-export const lineInputSchema = v.object({
+const lineInputSchema = v.object({
   id: idSchema,
   textOriginal: lineTextSchema,
   /**
@@ -94,7 +94,7 @@ export const lineSchema = v.object({
   billId: idSchema,
 });
 
-export const shareInputSchema = v.object({ memberId: idSchema, amount: amountSchema });
+const shareInputSchema = v.object({ memberId: idSchema, amount: amountSchema });
 
 /** trips/{tripId}/shares/{billId}_{memberId}: one participant of an amount bill. */
 export const shareSchema = v.object({

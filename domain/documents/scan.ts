@@ -11,7 +11,7 @@ import {
   timestampSchema,
 } from './fields';
 
-export const receiptLineSchema = v.object({
+const receiptLineSchema = v.object({
   textOriginal: v.string(),
   textTranslated: v.string(),
   qty: quantitySchema,
@@ -38,7 +38,7 @@ export const receiptReadingSchema = v.object({
   adjustments: v.array(adjustmentSchema),
 });
 
-export const scanSourceSchema = v.picklist(['pass', 'free', 'pack']);
+const scanSourceSchema = v.picklist(['pass', 'free', 'pack']);
 
 /** scans/{scanId} */
 export const scanSchema = v.object({
@@ -56,7 +56,6 @@ export const scanSchema = v.object({
   createdAt: timestampSchema,
 });
 
-export type ReceiptLine = v.InferOutput<typeof receiptLineSchema>;
 export type ReceiptReading = v.InferOutput<typeof receiptReadingSchema>;
 export type ScanSource = v.InferOutput<typeof scanSourceSchema>;
 export type Scan = v.InferOutput<typeof scanSchema>;

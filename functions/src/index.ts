@@ -47,24 +47,8 @@ async function loadPlayStoreVerifier() {
 initializeApp();
 setGlobalOptions({ memory: '512MiB' });
 
-export const {
-  createProfile,
-  deleteAccount,
-  syncDisplayName,
-  createTrip,
-  previewInvitation,
-  joinTrip,
-  manageTrip,
-  applyCommand,
-  readReceipt,
-  translateBills,
-  getRates,
-  refreshRates,
-  verifyPurchase,
-  redeemPassCredit,
-  appStoreNotifications,
-  pollRefunds,
-} = createFunctions({
+// Firebase deploys each property of a CommonJS module's exports under its name.
+module.exports = createFunctions({
   // No storage vendor is chosen: page bytes travel with the request and no picture is kept.
   mediaStore: null,
   loadReceiptReader,

@@ -1,4 +1,4 @@
-import * as deployedFunctions from '../../functions/src';
+import deployedFunctions from '../../functions/src';
 import { createFunctions } from '../../functions/src/createFunctions';
 
 test('exports every function of the factory and no other', () => {
