@@ -7,7 +7,7 @@ import { getTripCollection } from '../common/collections';
 import { runReadOnlyTransaction, runTransaction, SERVER_TIME } from '../common/documents';
 import type { RateFeed } from '../rates/rateFeed';
 import { assertSettled } from './assertSettled';
-import { loadBalanceData } from './loadBalanceData';
+import { loadTripData } from './loadTripData';
 import { getActiveMember, markMemberLeft, updateMember } from './roster';
 import { loadTripContext, type TripContext } from './tripContext';
 
@@ -58,12 +58,12 @@ export async function removeMember(
 ): Promise<void> {
   // The balance is read without locks, which would stall every claim of the trip. A debt that
   // arrives meanwhile stays visible and is settled as for any member who left.
-  const { removedId, balanceData } = await runReadOnlyTransaction(async transaction => {
+  const { removedId, tripData } = await runReadOnlyTransaction(async transaction => {
     const context = await loadTripContext(transaction, tripId, userId);
     const { id } = getRemovableMember(context, memberId);
-    return { removedId: id, balanceData: await loadBalanceData(context, id) };
+    return { removedId: id, tripData: await loadTripData(context) };
   });
-  await assertSettled(balanceData, removedId, rateFeeds);
+  await assertSettled(tripData, removedId, rateFeeds);
 
   await runTransaction(async transaction => {
     const context = await loadTripContext(transaction, tripId, userId);
