@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     paddingHorizontal: spacing.xxl,
   },
-  spinner: { position: 'absolute', right: 0, bottom: -spacing.xl, left: 0 },
-  texts: { gap: spacing.sm },
+  spinner: { position: 'absolute', right: 0, bottom: -spacing.xxl, left: 0 },
+  texts: { gap: spacing.sm, marginTop: spacing.xl },
 });

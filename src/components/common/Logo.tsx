@@ -1,19 +1,15 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** The mark and the name, for dark backgrounds. `size` is the name's font size. */
-export function Logo({ size = 22 }: { size?: number }) {
+/** The mark and the name, for dark backgrounds. */
+export function Logo() {
   return (
-    <View accessible role="img" aria-label="Tabaway" style={[styles.row, { gap: size * 0.36 }]}>
-      <Icon icon={ReceiptText} color="highlight" size={size * 1.1} />
-      <AppText
-        variant="title"
-        color="onDark"
-        allowFontScaling={false}
-        style={{ fontSize: size, lineHeight: size * 1.3 }}
-      >
+    <View accessible role="img" aria-label="Tabaway" style={styles.row}>
+      <Icon icon={ReceiptText} color="highlight" size={24} />
+      <AppText variant="title" color="onDark" allowFontScaling={false} style={styles.name}>
         tabaway
       </AppText>
     </View>
@@ -21,5 +17,6 @@ export function Logo({ size = 22 }: { size?: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { fontSize: 22, lineHeight: 28 },
 });
