@@ -32,11 +32,22 @@ export interface PagesReading {
  * script print English words, and Japanese ones print ideographs.
  */
 const CERTAIN_LANGUAGE_EVIDENCE = 2;
+const MAX_EVEN_CONTRAST = 12;
 const MAX_BLANK_CONTRAST = 60;
 
+/** Returns the range of gray levels without the darkest and the lightest `outlierShare`. */
+function measureContrast(page: GrayImage, outlierShare: number): number {
+  const [darkLevel = 0, lightLevel = 0] = findGrayLevels(page, [outlierShare, 1 - outlierShare]);
+  return lightLevel - darkLevel;
+}
+
+/** False for a page so even that detecting text on it would only take time. */
+function hasInk(page: GrayImage): boolean {
+  return measureContrast(page, 0.0001) > MAX_EVEN_CONTRAST;
+}
+
 function isBlank(page: GrayImage): boolean {
-  const [darkLevel = 0, lightLevel = 0] = findGrayLevels(page, [0.01, 0.99]);
-  return lightLevel - darkLevel < MAX_BLANK_CONTRAST;
+  return measureContrast(page, 0.01) < MAX_BLANK_CONTRAST;
 }
 
 async function chooseLanguage(
@@ -69,7 +80,7 @@ export async function readPages(
   hints: Omit<ParsingContext, 'language'>,
 ): Promise<PagesReading> {
   const pages: RecognizedPage[] = [];
-  for (const image of images) {
+  for (const image of images.filter(hasInk)) {
     const straightPage = await straightenPage(engines.paddle, image);
     if (straightPage) {
       pages.push(await recognizePage(engines.paddle, straightPage));

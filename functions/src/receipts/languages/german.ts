@@ -3,6 +3,11 @@ import type { ReceiptLanguage } from './receiptLanguage';
 export const german: ReceiptLanguage = {
   code: 'de',
   tesseractModel: 'deu',
+  // The German model has a dotless i, and lacks the "à" of unit prices and menus.
+  corrections: [
+    [/ı/g, 'i'],
+    [/(?<=^| )ä(?= |$)/g, 'à'],
+  ],
   keywords: {
     total: `summe, gesamt, gesamtbetrag, gesamtsumme, total, zu zahlen, zahlbetrag, endbetrag,
       endsumme, rechnungsbetrag, rechnungssumme, betrag, bruttobetrag, gesamtpreis, saldo,

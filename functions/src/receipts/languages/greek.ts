@@ -10,6 +10,8 @@ export const greek: ReceiptLanguage = {
     A: 'ΑΛΔ', B: 'ΒΘ', E: 'ΕΣΞ', F: 'ΓΕ', H: 'Η', I: 'Ι', K: 'Κ', M: 'Μ', N: 'ΝΠ', O: 'ΟΘΩΦΔ',
     P: 'Ρ', Q: 'ΩΦΟ', T: 'ΤΓΠ', X: 'Χ', Y: 'ΥΨ', Z: 'ΣΖΞ', Λ: 'Λ', Φ: 'Φ', Ω: 'Ω', 中: 'Φ',
   },
+  // Each line ends with its VAT rate, whose small percent sign is often misread.
+  corrections: [[/(?<=\d[.,] ?\d\d +(?:[469]|13|17|2[34])[.,] ?00?) ?[^0%]?$/, '%']],
   keywords: {
     total: `σύνολο, γενικό σύνολο, πληρωτέο, τελικό σύνολο, συνολική αξία, ποσό πληρωμής,
       τελική αξία, ποσό`,

@@ -18,6 +18,21 @@ export const japanese: ReceiptLanguage = {
     选: '選', 别: '別', 樱: '桜', 叶: '葉', 姬: '姫', 浓: '濃', 剂: '剤', 荞: '蕎', 乌: '烏',
     龙: '龍', 扬: '揚', 鲑: '鮭', 个: '個', 员: '員', 样: '様',
   },
+  confusables: [
+    'ンッシソツ',
+    'クタケ',
+    'ハ人八',
+    'ヘへ',
+    'ー一ニ',
+    'ホ',
+    'テチ',
+    'フ',
+    'ヒ',
+    'ト',
+    'カ',
+    'はほ',
+    'かな',
+  ],
   corrections: [
     // Half-width katakana print the voicing marks as characters of their own.
     [/(?<=[カキクケコサシスセソタチツテトハヒフヘホ])(?:["”“゛`']|\*(?= ?\p{Lo})) ?/gu, '\u3099'],
@@ -26,8 +41,7 @@ export const japanese: ReceiptLanguage = {
     [/八(?=[ァ-ヶ])/g, 'ハ'],
     [/(?<=[ァ-ヶー])口|口(?=[ーッン])/g, 'ロ'],
     [/(?<=[ァ-ヶー])力|力(?=[ーッンツレ])/g, 'カ'],
-    // Tesseract sometimes emits both of its candidates for one character.
-    [/([バパ])[バパ](?=ナ|ン)|([ベペ])[ベペ](?=[ッー])|(ー)ー|(ッ)[ッツ]/g, '$1$2$3$4'],
+
     [/\\(?=\d)/g, '¥'],
   ],
   keywords: {

@@ -36,6 +36,8 @@ export interface ReceiptLanguage {
   resemblesLatin?: boolean;
   /** Maps a character that PaddleOCR reads to those that it stands for, likeliest first. */
   lookAlikes?: Record<string, string>;
+  /** Groups of characters that Tesseract confuses: without marks, the most frequent first. */
+  confusables?: string[];
   /** Replacements that undo the usual misreadings of the language's text. */
   corrections?: [RegExp, string][];
   keywords: Partial<Record<KeywordRole, string>>;

@@ -3,6 +3,8 @@ import type { ReceiptLanguage } from './receiptLanguage';
 export const turkish: ReceiptLanguage = {
   code: 'tr',
   tesseractModel: 'tur',
+  // The VAT column, "%10".
+  corrections: [[/^(?:[ZXx7%][./]?|1\/)(?=(?:0?[18]|1[08]|20)$)/, '%']],
   keywords: {
     total: 'toplam, genel toplam, top, ödenecek, ödenecek tutar, toplam tutar, tutar',
     subtotal: 'ara toplam, aratop, matrah, mal hizmet toplam',

@@ -3,7 +3,7 @@ import type { Cell, Row } from '../parsing/row';
 import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from '../recognition/glyph';
 import type { RecognizedPage, TextSpan } from '../recognition/recognizePage';
 
-import { computeMedian, computeQuantile } from '../statistics';
+import { clampValue, computeMedian, computeQuantile } from '../statistics';
 import { groupRows } from './groupRows';
 
 /** The pixels of a page, and how they map to the parser's units. */
@@ -55,6 +55,12 @@ export function toCells(spans: TextSpan[], { textLeft, lineHeight }: PageFrame):
     .filter(({ text, confidence }) => text.length > 2 || confidence >= NOISE_CONFIDENCE);
 }
 
+/** The detector boxes katakana and lowercase words too tightly for Tesseract. */
+function growToLineHeight({ region, glyphs }: TextSpan, lineHeight: number): TextSpan {
+  const height = clampValue(lineHeight, region.height, 1.25 * region.height);
+  return { region: { ...region, height }, glyphs };
+}
+
 export function layOutPage({ image, spans }: RecognizedPage): PageRow[] {
   const frame = {
     image,
@@ -66,7 +72,7 @@ export function layOutPage({ image, spans }: RecognizedPage): PageRow[] {
   };
   return groupRows(spans).map(row => ({
     frame,
-    spans: row.spans,
+    spans: row.spans.map(span => growToLineHeight(span, frame.lineHeight)),
     cells: toCells(row.spans, frame),
     y: row.y / frame.lineHeight,
     height: Math.max(...row.spans.map(span => span.region.height)) / frame.lineHeight,

@@ -1,5 +1,5 @@
 import type { AnalyzedRow } from './analyzeRows';
-import { findProduct, type QuantityMatch } from './findQuantity';
+import { findMisreadProduct, findProduct, type QuantityMatch } from './findQuantity';
 import { countLetters } from './foldText';
 
 /** A quantity row may hold a short word that the vocabulary lacks, such as a unit. */
@@ -28,7 +28,12 @@ function matchItemRow(quantityRow: AnalyzedRow, itemRow?: AnalyzedRow): Quantity
   ) {
     return null;
   }
-  return findProduct(quantityRow.factors, itemRow.amount.value);
+  const { factors, amount } = quantityRow;
+  const { value } = itemRow.amount;
+  const match =
+    findProduct(factors, value) ?? (amount?.isAligned ? null : findMisreadProduct(factors, value));
+  // The tokens are those of the quantity row, which is removed.
+  return match && { ...match, tokenIndexes: [] };
 }
 
 /**

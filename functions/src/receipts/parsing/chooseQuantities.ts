@@ -149,9 +149,11 @@ export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
       ({ row, amount }) =>
         amount?.isAligned && !amount.isDamaged && (row.label?.coverage ?? 0) < 0.5,
     );
-  const columns = {
-    leading: classifyColumn(itemRows, 'leading'),
-    trailing: classifyColumn(itemRows, 'trailing'),
+  const leading = classifyColumn(itemRows, 'leading');
+  const trailing = classifyColumn(itemRows, 'trailing');
+  const columns: Columns = {
+    leading,
+    trailing: leading === 'quantity' && itemRows.length > 1 ? 'code' : trailing,
   };
   return rows.map(evidence => {
     const match = chooseQuantity(evidence, columns);

@@ -358,6 +358,19 @@ describe('receipts by country', () => {
     });
   });
 
+  test('reads Greek rates whose percent sign is misread', () => {
+    const receipt = parseMarkup(`
+      ΜΠΥΡΑ|7,00 24,00x
+      ΧΩΡΙΑΤΙΚΗ|8,50 13,008
+      ΣΥΝΟΛΟ|15,50`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [1, 'ΜΠΥΡΑ', 7],
+        [1, 'ΧΩΡΙΑΤΙΚΗ', 8.5],
+      ],
+    });
+  });
+
   test('reads an Italian commercial document', () => {
     const receipt = parseMarkup(`
       ^DOCUMENTO COMMERCIALE

@@ -14,6 +14,12 @@ export interface CurrencyProfile {
 const US_STATES =
   'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
 
+/** A 12-hour clock, and a date that can only have its month first. */
+const NORTH_AMERICAN_PATTERNS = [
+  /(?<=\d:\d\d ?)[ap]m/i,
+  /\b(?:0?\d|1[0-2])\/(?:1[3-9]|[23]\d)\/\d\d/,
+];
+
 function createProfile(
   code: string,
   signs: string,
@@ -35,7 +41,7 @@ function createProfile(
 // prettier-ignore
 export const CURRENCY_PROFILES: CurrencyProfile[] = [
   createProfile('USD', '$ US$', 'en', 15,
-    new RegExp(String.raw`(?:\b|[a-z])(?:${US_STATES})[.,]? ?\d{5}\b`), /\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}[-.]\d{3}[-.]\d{4}\b/, /sales ?tax/i),
+    new RegExp(String.raw`(?:\b|[a-z])(?:${US_STATES})[.,]? ?\d{5}\b`), /\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}[-.]\d{3}[-.]\d{4}\b/, /sales ?tax/i, ...NORTH_AMERICAN_PATTERNS),
   createProfile('EUR', '€ euro euros ευρω eypq', 'de fr es it pt nl el fi et lt hr en', 15,
     /\+ ?(?:49|43|33|34|39|31|32|30|35[1-36-8]|37[0-2]|38[256]|421)\b/, /\w\.(?:de|at|fr|es|it|nl|be|pt|gr|fi|ie|ee|lt|lv|sk|si)\b/i,
     /\b(?:DE ?\d{9}|ATU ?\d{8}|siret|[cn]\.?i\.?f|p\.? ?iva|TSE|DDV)\b/i,
@@ -47,7 +53,7 @@ export const CURRENCY_PROFILES: CurrencyProfile[] = [
     /\bCHE[- ]?\d{3}/, /\+ ?41\b|\w\.ch\b|\bCH-\d{4}/i, /\b0\d\d \d{3} \d\d \d\d\b/, /\b(?:8[.,]10?|7[.,]70?|2[.,]60?) ?%/,
     /\b(?:zurich|geneve|basel|bern|lausanne|luzern|lugano|zermatt|interlaken|schweiz|suisse|twint)\b/i),
   createProfile('CAD', '$ C$ CA$', 'en fr', 20,
-    /\b[ABCEGHJ-NPRSTVXY]\d[A-Z] ?\d[A-Z]\d\b/, /\b(?:HST|PST|QST|T\.?P\.?S|T\.?V\.?Q)\b/, /\bGST\b/,
+    /\b[ABCEGHJ-NPRSTVXY]\d[A-Z] ?\d[A-Z]\d\b/, /\b(?:HST|PST|QST|T\.?P\.?S|T\.?V\.?Q)\b/, /\bGST\b/, ...NORTH_AMERICAN_PATTERNS,
     /\b(?:canada|toronto|vancouver|montreal|quebec|ottawa|calgary|ontario)\b|\w\.ca\b/i),
   createProfile('AUD', '$ A$', 'en', 22, /\bA\.?B\.?N\b/, /\bGST\b/, /\.au\b|\+ ?61\b|\b(?:NSW|QLD|VIC|sydney|melbourne|brisbane|australia)\b/i),
   createProfile('NZD', '$ NZ$', 'en', 24, /\bGST\b/, /\.nz\b|\+ ?64\b|\b(?:auckland|wellington|christchurch|queenstown|new zealand)\b/i),
@@ -70,7 +76,7 @@ export const CURRENCY_PROFILES: CurrencyProfile[] = [
   createProfile('HRK', 'kn kuna', 'hr', 60),
   createProfile('RSD', 'din', 'hr', 700, /\w\.rs\b|\+ ?381\b|\b(?:beograd|novi sad)\b/i),
   createProfile('BAM', '', 'hr', 12, /\w\.ba\b|\+ ?387\b|\b(?:sarajevo|mostar|banja luka|JIB|IBFM)\b/i),
-  createProfile('SEK', 'kr', 'sv', 130, /\w\.se\b|\+ ?46\b|\b55\d{4}-\d{4}\b|\b(?:stockholm|goteborg|malmo)\b/i),
+  createProfile('SEK', 'kr', 'sv', 130, /\w\.se\b|\+ ?46\b|\b55\d{4}-?\d{4}\b|\b(?:stockholm|goteborg|malmo)\b/i),
   createProfile('DKK', 'kr', 'da', 110, /\w\.dk\b|\+ ?45\b|\b(?:CVR|k.benhavn|copenhagen|aarhus)\b/i),
   createProfile('NOK', 'kr', 'no', 160, /\w\.no\b|\+ ?47\b|\b(?:oslo|bergen|trondheim)\b|MVA\b/i),
   createProfile('ISK', 'kr', '', 2800, /\w\.is\b|\+ ?354\b|\b(?:VSK|reykjavik|samtals)\b/i),

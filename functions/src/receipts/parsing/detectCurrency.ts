@@ -3,7 +3,7 @@ import {
   isCurrencyCode,
   isSelectableCurrency,
 } from '../../../../domain/money/currencies';
-import { computeMedian, findMaxBy } from '../statistics';
+import { computeMedian, computeSum, findMaxBy } from '../statistics';
 import { CURRENCY_PROFILES, type CurrencyProfile } from './currencyProfiles';
 import { foldPhrase } from './foldText';
 import { AMOUNT_SCALE } from './parseNumber';
@@ -69,6 +69,14 @@ function listProfiles({ totalRowText, tripCurrencies }: CurrencyEvidence): Curre
   ].filter(profile => isCurrencyCode(profile.code));
 }
 
+/** A calling code names one country, and a tax or a 12-hour clock many. */
+function getPlaceWeight(place: string): number {
+  if (/^(?:VAT|[GS]ST|[AP]M)$/.test(place)) {
+    return /M$/.test(place) ? 0.6 : 1.3;
+  }
+  return place.startsWith('+') ? 3 : 2;
+}
+
 function scoreAmounts({ code, typicalPrice }: CurrencyProfile, amounts: number[]): number {
   const minorUnit = AMOUNT_SCALE / 10 ** getDecimalCount(code);
   const decimalsPenalty = amounts.some(amount => amount % minorUnit !== 0) ? 6 : 0;
@@ -96,9 +104,16 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     const places = placePatterns.flatMap(
       pattern => plainText.match(new RegExp(pattern, `${pattern.flags}g`)) ?? [],
     );
-    const placeScore = 2 * Math.min(new Set(places.map(place => place.toLowerCase())).size, 3);
+    const placeScore = Math.min(
+      computeSum([...new Set(places.map(place => place.toUpperCase()))].map(getPlaceWeight)),
+      6,
+    );
     const salesTaxScore =
-      evidence.isTaxAdded && signs.includes('$') && languageCode === 'en' ? 1 : 0;
+      evidence.isTaxAdded &&
+      signs.includes('$') &&
+      (languageCode === 'en' || /\btax\b/i.test(plainText))
+        ? 1
+        : 0;
     const tripIndex = tripCurrencies.indexOf(code);
     // Tills anywhere may print English, so English does not count against a trip's currency.
     const isLanguageExpected =

@@ -1,6 +1,7 @@
 import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { countLetters } from './foldText';
+import { isDateOrTime } from './tokenizeRow';
 
 // A cost says how unusual one use of an entry is. 0 is what tills normally print, and a reading
 // that adds up is preferred until its costs exceed MISMATCH_COST.
@@ -46,13 +47,11 @@ function computeItemCost({ name, label, quantity, amount, amountRow }: Entry): n
   const quantityWeight = quantity ? 0.4 : 1;
   const labelCost = label ? ITEM_COSTS[label.role] * label.coverage ** 1.5 * quantityWeight : 0;
   const isVerified = quantity?.source === 'product';
-  const hasDateOrTime = amountRow.tokens.some(
-    ({ kind, text }) => kind === 'identifier' && /\D/.test(text),
-  );
+  const hasDateOrTime = amountRow.tokens.some(isDateOrTime);
   const penalties: [boolean, number][] = [
     [countLetters(name) === 0, isVerified ? 1 : 3],
-    [!amount.isAligned, 2],
-    [amount.isDamaged, 1.7],
+    [!amount.isAligned, label ? 3 : 2],
+    [amount.isDamaged, isVerified ? 0.5 : 1.7],
     [amount.isParenthesized, 3],
     [hasDateOrTime, 2],
     [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
@@ -124,9 +123,14 @@ export function getTotalCost(entries: Entry[], index: number): number {
     role !== 'total' &&
     !nextTotal &&
     billEntries.slice(0, 2).some(later => /^(?:tax|service|discount)$/.test(getRole(later) ?? ''));
+  const isContradicted =
+    role === null &&
+    !isRepeated &&
+    laterEntries.some(later => /^(?:total|payment)$/.test(getRole(later) ?? ''));
   const damageCost = entry.amount.isDamaged ? 1 : 0;
   return (
     labelCost +
+    (isContradicted ? 2 : 0) +
     (hasOpenAdjustment && !isRepeated ? 2.5 : 0) +
     damageCost +
     interimCost +

@@ -30,7 +30,8 @@ function findNameStart(tokens: Token[], coreIndex: number, quantityIndexes: numb
   for (; index < coreIndex; index++) {
     const { kind, text } = tokens[index]!;
     const isQuantityMark =
-      kind === 'times' || (kind === 'countUnit' && index === lastExcludedIndex + 1 && index > 0);
+      (kind === 'times' && text !== 'à') ||
+      (kind === 'countUnit' && index === lastExcludedIndex + 1 && index > 0);
     const isInEarlierCell = tokens
       .slice(index + 1, coreIndex + 1)
       .some(({ gap }) => gap === 'cell');
@@ -56,7 +57,9 @@ function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number
   while (endIndex - 1 > coreIndex) {
     const { kind, text, gap } = tokens[endIndex - 1]!;
     const closesName =
-      /[.)'"\]]/.test(text) && gap === 'none' && tokens[endIndex - 2]!.kind !== 'symbol';
+      (/[)\]]/.test(text) || (/[.'"]/.test(text) && !/\p{Lo}/u.test(tokens[endIndex - 2]!.text))) &&
+      gap === 'none' &&
+      tokens[endIndex - 2]!.kind !== 'symbol';
     const isSign =
       kind === 'times' || /\p{Sc}/u.test(text) || (text === 'a' && firstExcludedIndex >= 0);
     if (!isSign && (kind !== 'symbol' || closesName)) {
@@ -76,19 +79,27 @@ export function extractName(
   tokens: Token[],
   quantityIndexes: number[],
 ): NameMatch | null {
-  const coreIndexes = tokens.flatMap((token, index) => {
-    // Letters joined to an article number belong to it: "UA|2103003|Latte".
-    const [next, afterNext] = [tokens[index + 1], tokens[index + 2]];
-    const codeToken = next?.kind === 'symbol' && next.gap === 'none' ? afterNext : next;
-    const isCodePrefix =
-      token.text.length <= 3 && codeToken?.gap === 'none' && isArticleNumber(codeToken);
-    const isFlagColumn =
-      index > 0 &&
-      token.gap === 'cell' &&
-      /^[A-Z]{2}$/.test(token.text) &&
-      !tokens.slice(index + 1).some(isNameWord);
-    return isNameCore(token, index) && !isCodePrefix && !isFlagColumn ? [index] : [];
-  });
+  // What follows a barcode after the name is flags.
+  const barcodeIndex = tokens.findIndex(
+    ({ text }, index) =>
+      /^\d{8}/.test(text) &&
+      tokens.slice(0, index).some(token => isNameWord(token) && token.text.length > 2),
+  );
+  const coreIndexes = tokens
+    .slice(0, barcodeIndex < 0 ? undefined : barcodeIndex)
+    .flatMap((token, index) => {
+      // Letters joined to an article number belong to it: "UA|2103003|Latte".
+      const [next, afterNext] = [tokens[index + 1], tokens[index + 2]];
+      const codeToken = next?.kind === 'symbol' && next.gap === 'none' ? afterNext : next;
+      const isCodePrefix =
+        token.text.length <= 3 && codeToken?.gap === 'none' && /^\d{5}/.test(codeToken.text);
+      const isFlagColumn =
+        index > 0 &&
+        token.gap === 'cell' &&
+        /^[A-Z]{2}$/.test(token.text) &&
+        !tokens.slice(index + 1).some(isNameWord);
+      return isNameCore(token, index) && !isCodePrefix && !isFlagColumn ? [index] : [];
+    });
   if (coreIndexes.length === 0) {
     return null;
   }

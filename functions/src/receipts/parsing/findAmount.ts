@@ -12,7 +12,7 @@ export interface AmountMatch {
 const MAX_FLAG_LENGTH = 2;
 const MAX_FLAG_COUNT = 2;
 const DAMAGED_AMOUNT_PATTERN =
-  /^ -?[\p{Sc}*]? ?(?:(?<coded>\d{1,4}[.,]\d\d)\d|(?<faded>(?:\d{1,3}[ :'-]|\d{0,2})\d\d))-?(?: ?[A-Z€*]{1,2})?$/u;
+  /^ -?[\p{Sc}*]? ?(?:(?<coded>\d{1,4}[.,]\d\d)[.,]?\d|(?<faded>(?:\d{1,3}[ :'-]|\d{0,2})\d\d))-?(?: ?[A-Z€*]{1,2})?$/u;
 
 /** Returns the index of the first token of the signs before the number at `index`: "-$", "(*". */
 export function findSignStart(tokens: Token[], index: number): number {
@@ -113,6 +113,21 @@ export function findDamagedAmount(tokens: Token[], format: NumberFormat): Amount
   return {
     value: /^ -|-\D*$/.test(cellText) ? -value : value,
     tokenIndex: tokens.findIndex(({ text }, index) => index >= cellIndex && /\d/.test(text)),
+    isParenthesized: false,
+  };
+}
+
+/** Computes the amount of a row such as "Soup 2 x6,50 1?,00", whose last figure is illegible. */
+export function findImpliedAmount(tokens: Token[], format: NumberFormat): AmountMatch | null {
+  const timesIndex = tokens.findLastIndex(({ kind }) => kind === 'times');
+  const [count, , price, remnant] = timesIndex > 0 ? tokens.slice(timesIndex - 1) : [];
+  const unitPrice = price ? parseAmount(price.text, format) : null;
+  if (unitPrice === null || remnant?.kind !== 'number' || !/^\d\d?$/.test(count?.text ?? '')) {
+    return null;
+  }
+  return {
+    value: Number(count?.text) * unitPrice,
+    tokenIndex: timesIndex + 2,
     isParenthesized: false,
   };
 }

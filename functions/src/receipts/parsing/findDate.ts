@@ -1,5 +1,6 @@
 import { addDays, isCalendarDay, type CalendarDay } from '../../../../domain/calendarDay';
 import { findMaxBy } from '../statistics';
+import { computeSimilarity, foldPhrase } from './foldText';
 
 export interface DateContext {
   languageCode: string;
@@ -70,8 +71,10 @@ function listMonthNames(languageCode: string): string[][] {
 /** Returns the month from 1 to 12, or 0 if `text` names none. */
 function parseMonthName(text: string, monthNames: string[][]): number {
   const word = foldMonthName(text);
+  const isMisspelled = (name: string) =>
+    name.length >= 7 && computeSimilarity(foldPhrase(name), foldPhrase(text)) >= 0.8;
   const isMatch = (name: string) =>
-    word.length >= 3 ? name.startsWith(word) : word !== '' && name === word;
+    word.length >= 3 ? name.startsWith(word) || isMisspelled(name) : word !== '' && name === word;
   return monthNames.findIndex(names => names.some(isMatch)) + 1;
 }
 
@@ -122,6 +125,22 @@ function toCalendarDay(
     .find(text => isCalendarDay(text) && text <= latestDay);
 }
 
+function repairDateText(text: string): string {
+  return (
+    text
+      .replace(/ +/g, ' ')
+      .replace(/[\dOolI]{1,4}[-./][\dOolI]{1,2}[-./][\dOolI]{2,4}/g, date =>
+        date.replace(/o/gi, '0').replace(/[lI]/g, '1'),
+      )
+      .replace(/(?<=\d[-./] ?)2 ?0 ?([12]) ?(\d)(?![\d:])/g, '20$1$2')
+      .replace(/\b2[OUD](?=[12]\d\b)/g, '20')
+      // A slash read as a digit.
+      .replace(/(?<=\b\d\d)[17](?=\d\d\/20\d\d)|(?<=\b\d\d\/\d\d)[17](?=20\d\d)/g, '/')
+      .replace(/Ju[1I]/g, 'Jul')
+      .replace(/0ct/gi, 'Oct')
+  );
+}
+
 function listRowCandidates(
   text: string,
   monthNames: string[][],
@@ -163,14 +182,7 @@ function listRowCandidates(
 export function findDate(rowTexts: string[], context: DateContext): CalendarDay | null {
   const monthNames = listMonthNames(context.languageCode);
   const candidatesByRow = rowTexts.map(text =>
-    listRowCandidates(
-      text
-        .replace(/ +/g, ' ')
-        .replace(/\bJu[1I]/g, 'Jul')
-        .replace(/0ct/gi, 'Oct'),
-      monthNames,
-      context,
-    ),
+    listRowCandidates(repairDateText(text), monthNames, context),
   );
   const countRows = (day: CalendarDay) =>
     candidatesByRow.filter(candidates => candidates.some(other => other.day === day)).length;

@@ -68,7 +68,7 @@ export function listFactors(tokens: Token[], format: NumberFormat): Factor[] {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     const isInteger = /^\d+$/.test(token.text);
     const endsWord =
-      token.gap === 'none' && (previous?.kind === 'word' || /[#/]/.test(previous?.text ?? ''));
+      token.gap === 'none' && (previous?.kind === 'word' || /[#/.]/.test(previous?.text ?? ''));
     // A count may touch a capitalized name, because recognition drops narrow spaces.
     const startsWord =
       next?.gap === 'none' &&
@@ -136,6 +136,15 @@ export function findProduct(factors: Factor[], amount: number): QuantityMatch | 
         ? price.quantity
         : undefined,
   };
+}
+
+/** Finds a unit price that `amount` is a multiple of, where a sign joined the count: "2@" as "20". */
+export function findMisreadProduct(factors: Factor[], amount: number): QuantityMatch | null {
+  const [countFactor, priceFactor] = factors;
+  const count = Math.abs(amount) / (priceFactor?.prices[0] ?? Infinity);
+  return isCount(count) && count > 1 && countFactor?.text.startsWith(String(count))
+    ? { count, source: 'product', tokenIndexes: [] }
+    : null;
 }
 
 /** Derives the count from a unit price column, for a row whose count is missing or misread. */

@@ -7,11 +7,11 @@ const WORD_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]|(?:(?![${UNSPACED_SCRIPTS
 /** Characters that recognition confuses, and letters that have no Unicode decomposition. */
 // prettier-ignore
 const FOLDED_CHARACTERS: Record<string, string> = {
-  0: 'o', 1: 'l', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a', ς: 'σ',
+  0: 'o', 1: 'l', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a', 
   α: 'a', β: 'b', ε: 'e', ζ: 'z', η: 'h', ι: 'l', κ: 'k', μ: 'm', ν: 'n', ο: 'o', ρ: 'p', τ: 't',
-  υ: 'y', χ: 'x',
-  // Hangul: ㅎ and ㅁ as ㅇ, initial and final, and ㅖ and ㅐ as ㅔ.
-  '\u1112': '\u110b', '\u1106': '\u110b', '\u11b7': '\u11bc', '\u1168': '\u1166', '\u1162': '\u1166',
+  υ: 'y', χ: 'x', σ: 'e', ς: 'e', ξ: 'e', λ: 'a', δ: 'a', π: 'n', γ: 't', ω: 'o', θ: 'o',
+  // Hangul: ㅎ and ㅁ as ㅇ, initial and final, and ㅖ as ㅔ.
+  '\u1112': '\u110b', '\u1106': '\u110b', '\u11b7': '\u11bc', '\u1168': '\u1166', 
 };
 
 /** Splits `text` into words without case, accents or the differences between look-alikes. */

@@ -158,6 +158,33 @@ describe('quantities', () => {
     });
   });
 
+  test('computes an illegible amount from its quantity and unit price', () => {
+    const receipt = parseMarkup(`
+      Piwo|2 x11,00 2? 00A
+      Zupa|1 x15,00 15,00B
+      SUMA PLN|37,00`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [2, 'Piwo', 22],
+        [1, 'Zupa', 15],
+      ],
+    });
+  });
+
+  test('reads a quantity whose at sign was read as a digit', () => {
+    const receipt = parseMarkup(`
+      Beans|2.97
+        30  0.99
+      Milk|1.50
+      Total|4.47`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [3, 'Beans', 2.97],
+        [1, 'Milk', 1.5],
+      ],
+    });
+  });
+
   test('multiplies when the till prints unit prices only', () => {
     const receipt = parseMarkup(`
       2 x Burger|12.00
@@ -364,6 +391,55 @@ describe('names', () => {
         [1, 'Sirloin Tips', 18],
         [1, 'Birthday Card', 3],
         [1, 'Table Water', 1],
+      ],
+    });
+  });
+
+  test('leaves out sums by category', () => {
+    const receipt = parseMarkup(`
+      1 Burger|14.00
+      1 Nachos|9.00
+      2 Lager|12.00
+      Food|23.00
+      Liquor|12.00
+      Tax|2.45
+      Total|37.45`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [1, 'Burger', 14],
+        [1, 'Nachos', 9],
+        [2, 'Lager', 12],
+      ],
+      isBalanced: true,
+    });
+  });
+
+  test('leaves out words that lie beside the receipt', () => {
+    const receipt = parseMarkup(`
+               Tea      3.00
+               Cake     4.00     Desserts
+      Pasta    Soup     6.00
+               Wine     7.00
+               Total   20.00`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [1, 'Tea', 3],
+        [1, 'Cake', 4],
+        [1, 'Soup', 6],
+        [1, 'Wine', 7],
+      ],
+    });
+  });
+
+  test('reads an amount before a tax letter and an asterisk', () => {
+    const receipt = parseMarkup(`
+      Wasser|0,59 A
+      Pfand|0,25 A *
+      Summe|0,84`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [1, 'Wasser', 0.59],
+        [1, 'Pfand', 0.25],
       ],
     });
   });

@@ -16,7 +16,7 @@ export interface Move {
   nextSection: Section;
 }
 
-export const ALTERNATIVE_AMOUNT_COST = 1.5;
+const ALTERNATIVE_AMOUNT_COST = 1.5;
 const UNLABELLED_ADJUSTMENT_COST = 1.6;
 /** No tax, tip or service charge exceeds this share of the sum before it. */
 const MAX_SURCHARGE_SHARE = 0.6;
@@ -53,17 +53,22 @@ function listImpliedValues({
   const previousPrice = previousFigure?.prices[0];
   return [
     // The till prints unit prices only.
-    ...(count > 1 ? [{ value: count * amount.value, cost: 1.2 }] : []),
+    ...(count > 1 ? [{ value: count * amount.value, cost: 0.8 }] : []),
     // The last figure is a tax rate, or is misread.
-    ...(previousPrice ? [{ value: count * previousPrice, cost: 1.2 }] : []),
+    ...(previousPrice ? [{ value: count * previousPrice, cost: 0.8 }] : []),
   ];
+}
+
+function hasItemFields({ quantity, amountRow }: Entry): boolean {
+  return quantity !== null || amountRow.tokens.some(token => token.kind === 'identifier');
 }
 
 function listItemMoves(entry: Entry, value: number, section: Section): Move[] {
   const role = getRole(entry);
-  const reopeningCost = { header: 0, items: 0, subtotal: 2.2, summary: 2.2 }[section];
+  const isBelowItems = section === 'subtotal' || section === 'summary';
+  const reopeningCost = isBelowItems ? (hasItemFields(entry) ? 1 : 2.6) : 0;
   const moves: Move[] = [];
-  if (value > 0) {
+  if (value > 0 || entry.label?.role === 'deposit') {
     moves.push({
       use: 'item',
       value,
@@ -110,7 +115,7 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
     case 'subtotal':
       // "Taxable @ 8%" may label the tax as well as its base.
       return entry.amountRow.tokens.some(token => token.kind === 'percent')
-        ? createMove('tax', value, 2)
+        ? createMove('tax', Math.abs(value), 2)
         : [];
     case 'total':
     case 'change':
@@ -119,14 +124,11 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
   if (section === 'items' || getRole(entry) === 'payment') {
     return [];
   }
-  if (Math.abs(value) < sum * 0.004) {
-    return [value, -value].flatMap(signed =>
-      createMove('rounding', signed, UNLABELLED_ADJUSTMENT_COST + 1),
-    );
-  }
+  const roundingValues = Math.abs(value) < sum * 0.004 ? [value, -value] : [];
   return [
+    ...roundingValues.flatMap(signed => createMove('rounding', signed, UNLABELLED_ADJUSTMENT_COST)),
     ...createMove('discount', -Math.abs(value), value < 0 ? 0.5 : UNLABELLED_ADJUSTMENT_COST + 1),
-    ...(value > 0 && !entry.quantity && role !== 'deposit'
+    ...(value > 0 && !hasItemFields(entry) && role !== 'deposit'
       ? createMove('tax', value, UNLABELLED_ADJUSTMENT_COST)
       : []),
   ];

@@ -1,8 +1,14 @@
 import { computeQuantile } from '../statistics';
-import { findAmount, findDamagedAmount, findSignStart, type AmountMatch } from './findAmount';
-import type { NumberFormat } from './parseNumber';
+import {
+  findAmount,
+  findDamagedAmount,
+  findImpliedAmount,
+  findSignStart,
+  type AmountMatch,
+} from './findAmount';
+import { AMOUNT_SCALE, type NumberFormat } from './parseNumber';
 import { getOffsetX, type LabelledRow } from './row';
-import type { Token } from './tokenizeRow';
+import { isNameWord, type Token } from './tokenizeRow';
 
 export interface TokenizedRow extends LabelledRow {
   tokens: Token[];
@@ -39,6 +45,14 @@ function placeAmount(row: TokenizedRow, match: AmountMatch | null) {
   };
 }
 
+function isFigureRow(row: TokenizedRow | undefined): boolean {
+  return (
+    row !== undefined &&
+    !row.tokens.some(isNameWord) &&
+    row.tokens.filter(({ kind }) => kind === 'number').length >= 2
+  );
+}
+
 /** Returns the amount of each row, judged by its spelling and by the column of the other amounts. */
 export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowAmount | null)[] {
   const lastAmounts = rows.map(row => placeAmount(row, findAmount(row.tokens, format)));
@@ -46,6 +60,12 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
   const separateAmounts = amounts.filter(amount => amount.isSeparate);
   const rights = (separateAmounts.length > 1 ? separateAmounts : amounts).map(({ right }) => right);
   const columnRight = computeQuantile(rights, 0.65);
+  const hasLargeAmounts =
+    computeQuantile(
+      amounts.map(amount => amount.value),
+      0.7,
+    ) >=
+    500 * AMOUNT_SCALE;
   const isInColumn = (right: number) => Math.abs(right / columnRight - 1) < STRICT_COLUMN_TOLERANCE;
 
   return rows.map((row, index) => {
@@ -57,8 +77,15 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
     const amount =
       lastAmounts[index] ??
       (columnAmount?.isSeparate && isInColumn(columnAmount.right) ? columnAmount : null);
+    const impliedAmount = placeAmount(row, findImpliedAmount(row.tokens, format));
+    if (impliedAmount && (amount?.tokenIndex ?? 0) < impliedAmount.tokenIndex) {
+      return { ...impliedAmount, isAligned: true, isSeparate: true, isDamaged: true };
+    }
     const damagedAmount = placeAmount(row, findDamagedAmount(row.tokens, format));
+    const isPricedBelow =
+      isFigureRow(rows[index + 1]) && isInColumn(lastAmounts[index + 1]?.right ?? 0);
     if (
+      !isPricedBelow &&
       damagedAmount &&
       (isInColumn(damagedAmount.right) ||
         isInColumn(getOffsetX(row, row.tokens[damagedAmount.tokenIndex + 1]?.end ?? 0))) &&
@@ -69,6 +96,9 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
     const isAligned = amount !== null && amount.right > columnRight * (1 - COLUMN_TOLERANCE);
     // A number that ends a name far from the amount column is a size: "Water 0,75".
     const isAmount = amount !== null && (isAligned || amount.isSeparate || row.label);
-    return isAmount ? { ...amount, isAligned, isDamaged: false } : null;
+    const isCount = hasLargeAmounts && !row.label && amount?.text.length === 1 && amount.value > 0;
+    const endsName =
+      isPricedBelow && !row.label && !(isAligned && (amount.isSeparate || /\D/.test(amount.text)));
+    return isAmount && !isCount && !endsName ? { ...amount, isAligned, isDamaged: false } : null;
   });
 }

@@ -42,7 +42,7 @@ export function normalizeText(text: string): string {
       .replace(/\b(\d+)€(\d\d)\b/g, '$1,$2 €')
       // "1O.5O"
       .replace(
-        /(?<![\p{L}\d])[\dOolI][\dOoQDlISB]*[.,][\dOoQDUlIiSB][\dOoQDUS](?![\p{L}\d])/gu,
+        /(?<!\d|\p{L}{2}|[^\P{L}fES])[\dOolI][\dOoQDlISB]*[.,][\dOoQDUlIiSB][\dOoQDUS](?=[A-Z]?(?![\p{L}\d]))/gu,
         replaceLookAlikes,
       )
       .replace(/(?<=\d[.,])[\dOo]{3}(?![\p{L}\d])/gu, group => group.replace(/o/gi, '0'))
@@ -61,5 +61,7 @@ export function repairName(name: string): string {
     .replace(/(?<=\p{Ll})0(?=\p{Ll})|(?<=\p{Ll}{2})0\b(?![.,]\d)/gu, 'o')
     .replace(/(?<=\p{Ll}{2})11\b/gu, 'll')
     .replace(/(?<=\p{Ll})I(?=\p{Ll})/gu, 'l')
+    .replace(/(?<=\b\d+)O+(?= ?(?:G|GR|ML|CL)\b)/gi, letters => '0'.repeat(letters.length))
+    .replace(/(?<=\p{Lu})[üöçşšžč](?=\p{Lu})/gu, letter => letter.toUpperCase())
     .replace(/(?<=\p{L})1(?=\p{Ll}{2})(?!kg|lb|pc|st|oz|lt)/gu, 'l');
 }

@@ -7,15 +7,17 @@ import { analyzeRows } from './analyzeRows';
 import { assembleEntries } from './assembleEntries';
 import { attachQuantityRows } from './attachQuantityRows';
 import { buildLines, type ParsedLine } from './buildLines';
-import { classifyLabel } from './classifyLabel';
-import { detectCurrency, isCurrencyMark } from './detectCurrency';
+
+import { detectCurrency } from './detectCurrency';
 import { findDate } from './findDate';
 import { findMerchant, type Merchant } from './findMerchant';
-import { normalizeText } from './normalizeText';
+import { labelCategorySums } from './labelCategorySums';
+import { labelRow } from './labelRow';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
-import { getRowText, type LabelledRow, type Row } from './row';
-import { createVocabulary, type Vocabulary } from './vocabulary';
+import { removeBackgroundText } from './removeBackgroundText';
+import { getRowText, type Row } from './row';
+import { createVocabulary } from './vocabulary';
 
 export interface ParsingContext {
   language: ReceiptLanguage;
@@ -35,23 +37,6 @@ export interface ParsedReceipt {
   isBalanced: boolean;
   /** How unusual the reading is. Of two readings of one receipt, the lower is more likely. */
   cost: number;
-}
-
-function labelRow(row: Row, index: number, vocabulary: Vocabulary): LabelledRow {
-  const correctText = (text: string) =>
-    vocabulary.corrections.reduce(
-      (result, [pattern, replacement]) => result.replace(pattern, replacement),
-      text,
-    );
-  const normalizedRow = {
-    ...row,
-    cells: row.cells.map(cell => ({ ...cell, text: normalizeText(correctText(cell.text)) })),
-    alternativeTexts: row.alternativeTexts?.map(normalizeText),
-  };
-  const labelText = getRowText(normalizedRow).replace(/(?<=[\s\d])[\p{L}\p{M}]+/gu, word =>
-    isCurrencyMark(word) ? '' : word,
-  );
-  return { ...normalizedRow, index, label: classifyLabel(labelText, vocabulary) };
 }
 
 /** Returns the formats worth trying, each with a cost for how badly it fits the printed numbers. */
@@ -81,7 +66,9 @@ function listNumberFormats(rowTexts: string[], currency: string) {
 export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceipt {
   const { language, tripCurrencies, today } = context;
   const vocabulary = createVocabulary(language);
-  const labelledRows = rows.map((row, index) => labelRow(row, index, vocabulary));
+  const labelledRows = removeBackgroundText(rows).map((row, index) =>
+    labelRow(row, index, vocabulary),
+  );
   const rowTexts = labelledRows.map(getRowText);
   const evidence = { rowTexts, languageCode: language.code, tripCurrencies };
   const likelyCurrency = detectCurrency({
@@ -93,7 +80,7 @@ export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceip
 
   const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
     const analyzedRows = attachQuantityRows(analyzeRows(labelledRows, format, vocabulary));
-    const reconciliation = reconcileEntries(assembleEntries(analyzedRows));
+    const reconciliation = reconcileEntries(labelCategorySums(assembleEntries(analyzedRows)));
     return { ...reconciliation, cost: reconciliation.cost + cost };
   });
   const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;

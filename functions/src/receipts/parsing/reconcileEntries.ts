@@ -43,7 +43,7 @@ function advanceStates(states: SearchState[], entry: Entry): SearchState[] {
     )) {
       const sum = previous.sum + value;
       const key = `${nextSection} ${sum}`;
-      if (sum >= 0 && previous.cost + cost < (statesByKey.get(key)?.cost ?? Infinity)) {
+      if (previous.cost + cost < (statesByKey.get(key)?.cost ?? Infinity)) {
         const assignment = { entry, use, value };
         statesByKey.set(key, {
           section: nextSection,
@@ -69,7 +69,7 @@ function getDifferenceCost(entry: Entry, total: number, sum: number): number {
   }
   // Without a keyword, only the arithmetic can show that a number is the total.
   const hasKeyword = entry.label?.role === 'total' || /subtotal|payment/.test(getRole(entry) ?? '');
-  return hasKeyword ? MISMATCH_COST + difference / Math.max(total, sum) : Infinity;
+  return hasKeyword ? MISMATCH_COST + 0.7 * Math.min(difference / total, 1) : Infinity;
 }
 
 function listAssignments(state: SearchState): Assignment[] {

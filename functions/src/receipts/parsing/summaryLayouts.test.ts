@@ -65,6 +65,19 @@ describe('discounts, deposits and voids', () => {
     });
   });
 
+  test('keeps a returned deposit that is the first line', () => {
+    const receipt = parseMarkup(`
+      Leergut|-2,00
+      Kaffee|5,59
+      Summe|3,59`);
+    expect(receipt).toMatchObject({
+      lines: [
+        [1, 'Leergut', -2],
+        [1, 'Kaffee', 5.59],
+      ],
+    });
+  });
+
   test('removes a voided line', () => {
     const receipt = parseMarkup(`
       1 Schnitzel|16,00
@@ -191,6 +204,13 @@ describe('totals', () => {
         [1, 'Scone', 4],
       ],
     });
+  });
+
+  test('reads a total in wide type that is split at its separator', () => {
+    const receipt = parseMarkup(`
+      Tea|15,60
+      Total|15,  60`);
+    expect(receipt).toMatchObject({ total: 15.6 });
   });
 
   test('reports no total when none is printed', () => {

@@ -70,15 +70,37 @@ function getGap(text: string, offset: number): Token['gap'] {
   return text[offset - 1] === ' ' ? 'space' : 'none';
 }
 
+/** True for a short word between a number and a multiplication sign, as in "2コX単98". */
+function isMisreadUnit(tokens: Token[], index: number): boolean {
+  const { kind, text } = tokens[index]!;
+  const neighborKinds = [tokens[index - 1]?.kind, tokens[index + 1]?.kind];
+  const isShort = text.length <= (/\p{Lo}/u.test(text) ? 1 : 2);
+  const precedesNumber = tokens.slice(index).some(token => token.kind === 'number');
+  return (
+    kind === 'word' &&
+    isShort &&
+    precedesNumber &&
+    neighborKinds.includes('number') &&
+    neighborKinds.includes('times')
+  );
+}
+
 export function tokenizeRow(text: string, format: NumberFormat, vocabulary: Vocabulary): Token[] {
   const pattern = format.hasSpaceGrouping ? SPACE_GROUPING_TOKEN_PATTERN : TOKEN_PATTERN;
-  return [...text.matchAll(pattern)].map(match => ({
+  const tokens = [...text.matchAll(pattern)].map(match => ({
     kind: getTokenKind(match, vocabulary),
     text: match[0],
     start: match.index,
     end: match.index + match[0].length,
     gap: getGap(text, match.index),
   }));
+  return tokens.map((token, index) =>
+    isMisreadUnit(tokens, index) ? { ...token, kind: 'countUnit' } : token,
+  );
+}
+
+export function isDateOrTime({ kind, text }: Token): boolean {
+  return kind === 'identifier' && /^\d+(?::|[-./]\d\d?[-./])/.test(text);
 }
 
 /** True for a word that can be part of a name, unlike a tax letter or a misread sign. */

@@ -4,6 +4,7 @@ import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from './glyph';
 import { mergeGlyphs } from './mergeGlyphs';
 import type { TextSpan } from './recognizePage';
 import { recognizeWithTesseract, type StripView } from './recognizeWithTesseract';
+import { removeDoubledGlyphs } from './removeDoubledGlyphs';
 import { joinSpans, measureUnreadWidth, splitSpan } from './splitSpan';
 import type { TesseractPool } from './tesseractPool';
 import { getRelativeWidth } from './textRegion';
@@ -40,7 +41,7 @@ function needsRereading(
     return !isFullyRead && (computeConfidence(part.glyphs) < 0.7 || hasRoomForWords);
   }
   const mayBeLookAlike = resemblesLatin
-    ? !/[CDGJLRSUVW]|\d[.,]\d\d/.test(text)
+    ? !/[CDFGJLRSUVW]|\d[.,]\d\d/.test(text)
     : part.glyphs.some(glyph => glyph.character in lookAlikes);
   return (
     !isFullyRead || mayBeLookAlike || omitSpaces(part.glyphs).some(glyph => glyph.confidence < 0.85)
@@ -101,7 +102,10 @@ export function createSpanRereader(
         };
         readings.set(view, recognizeWithTesseract(tesseract, worker, image, region, view));
       }
-      const votedGlyphs = voteOnReadings(await Promise.all(readings.values()));
+      const results = await Promise.all(readings.values());
+      const votedGlyphs = voteOnReadings(
+        results.map(reading => removeDoubledGlyphs(reading, language.confusables ?? [])),
+      );
       return spreadGlyphs({ region, glyphs: mergeGlyphs(glyphs, votedGlyphs, language) });
     };
     const segments = segmentsBySpan.get(span) ?? listSegments(image, span, language);

@@ -4,7 +4,7 @@ export interface Glyph {
   character: string;
   /** From 0 to 1. */
   confidence: number;
-  /** The horizontal center, in pixels. */
+  /** The horizontal position, in pixels. */
   x: number;
 }
 

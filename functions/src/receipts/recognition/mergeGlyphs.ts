@@ -50,17 +50,16 @@ function chooseLatinGlyph(
   language: ReceiptLanguage,
 ): Glyph | undefined {
   if (!tesseract) {
-    return paddle;
+    const isDoubtfulSpace = paddle?.character === ' ' && paddle.confidence < 1;
+    return isDoubtfulSpace ? undefined : paddle;
   }
   if (!paddle) {
     return isAccented(tesseract) && tesseract.confidence > 0.7 ? tesseract : undefined;
   }
   if (areAlike(paddle, tesseract, language)) {
     const confidence = Math.max(paddle.confidence, tesseract.confidence);
-    return {
-      ...(isAccented(tesseract) && tesseract.confidence > 0.4 ? tesseract : paddle),
-      confidence,
-    };
+    const minConfidence = isAccented(tesseract) ? 0.4 : isAccented(paddle) ? 1 : paddle.confidence;
+    return { ...(tesseract.confidence > minConfidence ? tesseract : paddle), confidence };
   }
   const margin = isAccented(tesseract) ? -0.1 : 0.05;
   const isBetter =

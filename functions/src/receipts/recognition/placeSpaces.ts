@@ -45,8 +45,16 @@ export function placeSpaces(glyphs: DecodedGlyph[], strip: GrayImage): Glyph[] {
     const advance = clampValue((glyph.x - previous.x) / pitch, 1, 2);
     const belief = Math.sqrt(spaceProbability) * (0.4 * advance + 0.15);
     const minGap = (0.72 + 0.28 * narrowCount - belief) * pitch;
-    return Math.max(0, ...gapWidths) > minGap
-      ? [createSpace((previous.x + glyph.x) / 2), glyph]
+    const isInsideWord =
+      narrowCount > 0 &&
+      advance < 1.4 &&
+      /^\p{Ll}+$/u.test(previous.character + glyph.character) &&
+      spaceProbability < 0.9;
+    return !isInsideWord && Math.max(0, ...gapWidths) > minGap
+      ? [
+          { ...createSpace((previous.x + glyph.x) / 2), confidence: narrowCount > 0 ? 0.5 : 1 },
+          glyph,
+        ]
       : [glyph];
   });
 }

@@ -1,12 +1,19 @@
-import type { GrayImage } from '../pages/grayImage';
+import { findGrayLevels, stretchLevels, type GrayImage } from '../pages/grayImage';
 import { computeMean, computeSum } from '../statistics';
+import { sampleRegion } from './cropRegion';
 import { detectTextMask } from './detectTextMask';
 import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from './glyph';
 import type { PaddleModels } from './paddleModels';
 import { recognizeGlyphs } from './recognizeGlyphs';
 import { addLoneDigits, isNarrowRegion, joinTouchingRegions } from './refineRegions';
 import type { StraightPage } from './straightenPage';
-import { flipRegion, getRelativeWidth, toTextRegion, type TextRegion } from './textRegion';
+import {
+  flipRegion,
+  getRelativeWidth,
+  spansTwoLines,
+  toTextRegion,
+  type TextRegion,
+} from './textRegion';
 
 export interface TextSpan {
   region: TextRegion;
@@ -27,6 +34,8 @@ interface DetectedPage {
 /** The detector separates tight lines and finds single digits at this mask thickness. */
 const DETECTION_MASK_THICKNESS = 9;
 const MAX_DETECTION_PIXELS = 1_600_000;
+/** In line heights: about 90 characters. Longer lines are prose, which is slow to read. */
+const MAX_LINE_WIDTH = 36;
 const ORIENTATION_SAMPLE_COUNT = 8;
 /** A mean confidence that upside-down text does not reach. */
 const UPRIGHT_CONFIDENCE = 0.95;
@@ -60,6 +69,17 @@ function sortBySampleValue(regions: TextRegion[]): TextRegion[] {
   return regions.toSorted((a, b) => getDeviation(a) - getDeviation(b));
 }
 
+/** Inverts a page of light text on a dark ground, such as a screenshot in dark mode. */
+function ensureDarkText({ image, regions }: DetectedPage): GrayImage {
+  const sample = regions.slice(0, ORIENTATION_SAMPLE_COUNT);
+  const lightRegions = sample.filter(region => {
+    const strip = sampleRegion(image, region, 96, 24);
+    const [dark = 0, ground = 0, light = 0] = findGrayLevels(strip, [0.03, 0.5, 0.97]);
+    return light - ground > 2 * (ground - dark);
+  });
+  return lightRegions.length > sample.length / 2 ? stretchLevels(image, 255, 0) : image;
+}
+
 async function orientPage(models: PaddleModels, page: DetectedPage) {
   const sampleSpans = await recognizeSample(models, page);
   if (computeMean(listConfidences(sampleSpans)) >= UPRIGHT_CONFIDENCE) {
@@ -85,18 +105,31 @@ async function recognizeRegion(
     : { region, glyphs };
 }
 
+/** Detects at a scale that suits the text, and again at a larger one if tight lines merged. */
+async function detectLines(models: PaddleModels, { image, maskThickness }: StraightPage) {
+  const maxScale = Math.sqrt(MAX_DETECTION_PIXELS / image.pixels.length);
+  const scale = Math.min(DETECTION_MASK_THICKNESS / maskThickness, maxScale);
+  const components = await detectTextMask(models, image, scale);
+  return maxScale > 1.25 * scale && components.some(spansTwoLines)
+    ? detectTextMask(models, image, Math.min(1.6 * scale, maxScale))
+    : components;
+}
+
 /** Detects and reads the text of `page`, turning the page over if it reads better that way. */
 export async function recognizePage(
   models: PaddleModels,
   { image, maskThickness }: StraightPage,
 ): Promise<RecognizedPage> {
-  const scale = Math.min(
-    DETECTION_MASK_THICKNESS / maskThickness,
-    Math.sqrt(MAX_DETECTION_PIXELS / image.pixels.length),
+  const components = await detectLines(models, { image, maskThickness });
+  const regions = sortBySampleValue(
+    joinTouchingRegions(components.map(toTextRegion)).filter(
+      region => getRelativeWidth(region) < MAX_LINE_WIDTH,
+    ),
   );
-  const components = await detectTextMask(models, image, scale);
-  const regions = sortBySampleValue(joinTouchingRegions(components.map(toTextRegion)));
-  const { page, sampleSpans } = await orientPage(models, { image, regions });
+  const { page, sampleSpans } = await orientPage(models, {
+    image: ensureDarkText({ image, regions }),
+    regions,
+  });
   const spans: TextSpan[] = [];
   for (const region of addLoneDigits(page.image, page.regions)) {
     const sampleSpan = sampleSpans.find(span => span.region === region);

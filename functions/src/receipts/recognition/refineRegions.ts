@@ -52,6 +52,10 @@ function measureInkRows({ pixels, width, height }: GrayImage, run: ColumnRun) {
   return { top: hasInk.indexOf(true) / height, bottom: (hasInk.lastIndexOf(true) + 1) / height };
 }
 
+function measurePaperLevel(image: GrayImage, region: TextRegion): number {
+  return findGrayLevels(sampleRegion(image, region, 8, 8), [0.7])[0]!;
+}
+
 /** Looks for ink in the shape of one or two digits on the line of `region`, from `minX` to it. */
 function findDigitBefore(image: GrayImage, region: TextRegion, minX: number): TextRegion | null {
   const { height } = region;
@@ -74,12 +78,16 @@ function findDigitBefore(image: GrayImage, region: TextRegion, minX: number): Te
     if (isIsolated && right - left < height && bottom - top > 0.35) {
       const x = (left + right) / 2;
       const y = getCenterY(region, x) + ((top + bottom - 1) / 2) * searchRegion.height;
-      return {
+      const digitRegion = {
         left: left - 0.3 * height,
         right: right + 0.3 * height,
         height,
         centerLine: [{ x, y }],
       };
+      const isOnPaper =
+        measurePaperLevel(image, digitRegion) >
+        0.7 * measurePaperLevel(image, { ...region, right: region.left + height });
+      return isOnPaper ? digitRegion : null;
     }
   }
   return null;

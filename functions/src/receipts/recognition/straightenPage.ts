@@ -5,6 +5,7 @@ import {
   toSharp,
   type GrayImage,
 } from '../pages/grayImage';
+
 import { clampValue, computeMean, computeMedian, computeSum, findMaxBy } from '../statistics';
 import { detectTextMask, type MaskComponent } from './detectTextMask';
 import type { PaddleModels } from './paddleModels';
@@ -27,6 +28,9 @@ interface TextAxis {
 /** The detector's input sizes. The second is for text that is too small for the first. */
 const OVERVIEW_PIXEL_COUNTS = [400_000, 1_500_000];
 const MIN_LINE_COUNT = 6;
+/** In mask pixels. The detector misses many lines that are thinner. */
+const MIN_MASK_THICKNESS = 3.5;
+
 const MIN_ELONGATION = 3;
 const ANGLE_TOLERANCE = 0.25;
 /** Below this angle in radians, following the center lines costs less detail than resampling. */
@@ -56,7 +60,8 @@ async function detectTextAxes(models: PaddleModels, image: GrayImage): Promise<T
     const scale = Math.min(Math.sqrt(pixelCount / image.pixels.length), 3);
     const components = await detectTextMask(models, image, scale);
     axes = components.map(measureAxis);
-    if (axes.filter(isElongated).length >= MIN_LINE_COUNT) {
+    const thicknesses = axes.filter(isElongated).map(axis => axis.thickness * scale);
+    if (thicknesses.length >= MIN_LINE_COUNT && computeMedian(thicknesses) >= MIN_MASK_THICKNESS) {
       break;
     }
   }

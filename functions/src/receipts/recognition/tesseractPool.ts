@@ -58,7 +58,8 @@ function toGlyphs({ blocks, text }: Page): Glyph[] {
     const glyph = {
       character,
       confidence: Math.max((confidence - GUESS_CONFIDENCE) / (100 - GUESS_CONFIDENCE), 0),
-      x: (bbox.x0 + bbox.x1) / 2,
+      // The right edge of a symbol is often far off.
+      x: bbox.x0,
     };
     return hasSpace ? [createSpace(bbox.x0), glyph] : [glyph];
   });

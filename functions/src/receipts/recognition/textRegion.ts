@@ -1,4 +1,4 @@
-import { clampValue, computeMean, computeMedian } from '../statistics';
+import { clampValue, computeMean, computeMedian, computeQuantile } from '../statistics';
 import type { MaskComponent } from './detectTextMask';
 
 export interface Point {
@@ -53,6 +53,13 @@ function measureColumns({ xs, ys, pixelSize }: MaskComponent) {
       thickness: columnYs.length * pixelSize,
     }))
     .sort((a, b) => a.x - b.x);
+}
+
+/** True if a part of `component` is much thicker than the rest: two lines that touch. */
+export function spansTwoLines(component: MaskComponent): boolean {
+  const thicknesses = measureColumns(component).map(column => column.thickness);
+  const [thin = 0, thick = 0] = [0.25, 0.9].map(fraction => computeQuantile(thicknesses, fraction));
+  return thick > 1.9 * thin && thicknesses.length * component.pixelSize > 8 * thin;
 }
 
 export function toTextRegion(component: MaskComponent): TextRegion {
