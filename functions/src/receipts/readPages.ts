@@ -32,6 +32,8 @@ export interface PagesReading {
  * script print English words, and Japanese ones print ideographs.
  */
 const CERTAIN_LANGUAGE_EVIDENCE = 2;
+/** Any sign or letter may have one row that ends in a number. */
+const MIN_LINE_COUNT_WITHOUT_TOTAL = 2;
 const MAX_EVEN_CONTRAST = 12;
 const MAX_BLANK_CONTRAST = 60;
 
@@ -53,13 +55,13 @@ function isBlank(page: GrayImage): boolean {
 async function chooseLanguage(
   engines: Engines,
   rows: PageRow[],
-  firstPage: RecognizedPage,
+  samplePage: RecognizedPage,
 ): Promise<ReceiptLanguage> {
   const { language, evidence } = detectLanguage(rows.map(getRowText));
   if (evidence >= CERTAIN_LANGUAGE_EVIDENCE && language.tesseractModel !== null) {
     return language;
   }
-  return (await detectScript(engines.tesseract, firstPage)) ?? language;
+  return (await detectScript(engines.tesseract, samplePage)) ?? language;
 }
 
 /** Rows that repeat across a page break are an overlap, unless only both copies add up. */
@@ -103,8 +105,8 @@ export async function readPages(
     rows = await rereadFigures(engines.paddle, rows);
     receipt = parseReceipt(rows, context);
   }
-  if (receipt.total === null && receipt.lines.length === 0) {
-    throw new AppError('notAReceipt', 'the text has neither a total nor a priced line');
+  if (receipt.total === null && receipt.lines.length < MIN_LINE_COUNT_WITHOUT_TOTAL) {
+    throw new AppError('notAReceipt', `the text has no total and ${receipt.lines.length} lines`);
   }
   return { receipt, language, rows };
 }
