@@ -7,7 +7,7 @@ import {
 import type { Services } from '../services/services';
 import { baseApi } from './api/baseApi';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
-import { createTaskQueue, type TaskQueue } from './purchases/taskQueue';
+import { createTaskQueue, type TaskQueue } from './taskQueue';
 import { linksSlice } from './slices/linksSlice';
 import { localRecordsSlice } from './slices/localRecordsSlice';
 import { outboxSlice } from './slices/outboxSlice';

@@ -42,7 +42,10 @@ export function useChangeDescription(command: Command): { title: string; context
           ? t('change.recordPayment', {
               from: getMemberName(command.transfer.fromMemberId),
               to: getMemberName(command.transfer.toMemberId),
-              amount: formatMoney(command.transfer.amount, tripData.trip.homeCurrency),
+              amount: formatMoney(
+                command.transfer.amount,
+                command.homeCurrency ?? tripData.trip.homeCurrency,
+              ),
             })
           : t('change.recordPaymentOnRemovedTrip');
       default:

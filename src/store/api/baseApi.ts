@@ -24,12 +24,17 @@ export function defineRequest<Argument, Result>(
   return {
     async queryFn(argument: Argument, api: BaseQueryApi): Promise<QueryResult<Result>> {
       const { services } = api.extra as { services: Services };
-      const { session } = api.getState() as { session: SessionState };
-      if (!session.isOnline) {
+      const getSession = () => (api.getState() as { session: SessionState }).session;
+      const { isOnline, account: sender } = getSession();
+      if (!isOnline) {
         return { error: { code: 'offline' } };
       }
       try {
-        return { data: await sendRequest(services, argument) };
+        const data = await sendRequest(services, argument);
+        // A late reply must not reach the account that signed in after its sender signed out.
+        const { account } = getSession();
+        const isForAnotherAccount = sender && account && account.userId !== sender.userId;
+        return isForAnotherAccount ? { error: { code: 'unauthenticated' } } : { data };
       } catch (error) {
         const errorInfo = toErrorInfo(error);
         if (errorInfo.code === 'unknown' && error instanceof Error) {

@@ -2,6 +2,7 @@ import { AppError } from '../../../domain/protocol/errors';
 import type { Services } from '../../services/services';
 import type { Unsubscribe } from '../../types/device';
 import type { PersistedState } from '../session/sessionActions';
+import { createTaskQueue } from '../taskQueue';
 import { createAccountStorage } from './accountStorage';
 import { parseRecords } from './parseRecords';
 import { createStateWriter } from './stateWriter';
@@ -34,7 +35,7 @@ export function createPersistence({
   storage,
   crashReporter,
 }: Pick<Services, 'storage' | 'crashReporter'>): Persistence {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let lastWrite: Promise<void> = Promise.resolve();
   let unsubscribe: Unsubscribe | undefined;
 
@@ -43,9 +44,9 @@ export function createPersistence({
   }
 
   /** Runs storage operations one at a time, in order. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(reportError);
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = enqueueTask(operation);
+    result.catch(reportError);
     return result;
   }
 
@@ -70,7 +71,7 @@ export function createPersistence({
 
   function clearKeys(userId: string, shouldRemove: (key: string) => boolean): Promise<void> {
     stopWriting();
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       const accountStorage = createAccountStorage(storage, userId);
       const keys = await accountStorage.listKeys();
       await accountStorage.removeKeys(keys.filter(shouldRemove));
@@ -78,7 +79,7 @@ export function createPersistence({
   }
 
   return {
-    loadState: userId => enqueue(() => readState(userId)),
+    loadState: userId => enqueueOperation(() => readState(userId)),
 
     startWriting(userId, source) {
       const accountStorage = createAccountStorage(storage, userId);
@@ -87,7 +88,7 @@ export function createPersistence({
       unsubscribe = source.subscribe(() => {
         latestState = source.getState();
         // Writes that queue up behind a slow one find nothing left to write.
-        lastWrite = enqueue(() => writeState(latestState));
+        lastWrite = enqueueOperation(() => writeState(latestState));
       });
     },
 

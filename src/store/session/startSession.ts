@@ -10,6 +10,7 @@ import { sessionClosed, sessionOpened } from './sessionActions';
 import { connectivityChanged, foregroundChanged } from '../slices/sessionSlice';
 import { startSync } from '../sync/startSync';
 import { combineUnsubscribes, observeState } from '../sync/syncContext';
+import { createTaskQueue } from '../taskQueue';
 
 const LAST_ACCOUNT_KEY = getDeviceKey('lastAccount');
 
@@ -25,12 +26,10 @@ export function startSession(store: AppStore, onError: (error: Error) => void): 
   const { firebase, storage } = services;
   let stopSync: Unsubscribe | undefined;
   let isStopped = false;
-  let lastTransition = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function enqueueTransition(transition: () => Promise<void>): void {
-    lastTransition = lastTransition
-      .then(() => (isStopped ? undefined : transition()))
-      .catch(onError);
+    enqueueTask(async () => (isStopped ? undefined : transition())).catch(onError);
   }
 
   async function openAccount(account: Account): Promise<void> {
