@@ -1,11 +1,14 @@
 // Usage: npm run check-glossary [language]. With a language, the missing ids are listed too.
 import { readFileSync } from 'node:fs';
-import { TRANSLATION_LANGUAGES, type TranslationLanguage } from '../domain/languages';
-import { GLOSSARIES } from '../functions/src/translation/glossaries';
+import {
+  GLOSSARIES,
+  SOURCE_LANGUAGES,
+  type SourceLanguage,
+} from '../functions/src/translation/glossaries';
 import { inspectGlossary } from './inspectGlossary';
 
 /** Reads the file's text, because JSON parsing keeps only the last entry of a repeated id. */
-function findRepeatedIds(language: TranslationLanguage): string[] {
+function findRepeatedIds(language: SourceLanguage): string[] {
   const source = readFileSync(`functions/src/translation/glossary/${language}.json`, 'utf8');
   const ids: string[] = source.slice(source.indexOf('"entries"')).match(/\w+(?=":)/g) ?? [];
   return ids.filter((id, index) => ids.indexOf(id) !== index);
@@ -17,7 +20,7 @@ function printList(title: string, items: string[], separator: string): void {
   }
 }
 
-function checkLanguage(language: TranslationLanguage, isVerbose: boolean): boolean {
+function checkLanguage(language: SourceLanguage, isVerbose: boolean): boolean {
   const report = inspectGlossary(GLOSSARIES[language], GLOSSARIES.en);
   const errors = {
     'Unknown ids': report.unknownIds,
@@ -40,7 +43,7 @@ function checkLanguage(language: TranslationLanguage, isVerbose: boolean): boole
 }
 
 const requestedLanguage = process.argv[2];
-const languages = TRANSLATION_LANGUAGES.filter(
+const languages = SOURCE_LANGUAGES.filter(
   language => requestedLanguage === undefined || language === requestedLanguage,
 );
 if (languages.length === 0) {

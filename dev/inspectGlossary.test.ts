@@ -1,12 +1,11 @@
-import { TRANSLATION_LANGUAGES } from '../domain/languages';
-import { GLOSSARIES } from '../functions/src/translation/glossaries';
+import { GLOSSARIES, SOURCE_LANGUAGES } from '../functions/src/translation/glossaries';
 import { inspectGlossary } from './inspectGlossary';
 
 function inspectEntries(entries) {
   return inspectGlossary({ grammar: GLOSSARIES.it.grammar, entries }, GLOSSARIES.en);
 }
 
-test.each(TRANSLATION_LANGUAGES)('the %s glossary has no errors', language => {
+test.each(SOURCE_LANGUAGES)('the %s glossary has no errors', language => {
   const { unknownIds, malformedIds, collisions } = inspectGlossary(
     GLOSSARIES[language],
     GLOSSARIES.en,

@@ -9,12 +9,13 @@ import {
 } from './findForm';
 import type { IndexedLine, Span } from './indexLine';
 import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
-import { matchBrand } from './matchBrand';
+import { isBrand, matchBrand } from './matchBrand';
 import { SOLE_WORD_MARKER } from './parseEntry';
 import { segmentRun } from './segmentRun';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
 import { MAX_CODE_LENGTH, type Term } from './term';
 import type { Token } from './tokenizeLine';
+import { mayListWord } from './vocabulary';
 
 const MAX_WORD_LENGTH = 40;
 const MIN_LOANWORD_LENGTH = 5;
@@ -69,15 +70,20 @@ function matchLongestPhrase(lexicon: Lexicon, spans: Span[]): Term[] | undefined
 
 function matchSoleWord(lexicon: Lexicon, line: IndexedLine, token: Token): Term[] | undefined {
   const isSoleWord = line.tokens.every(
-    other => other === token || other.kind === 'literal' || other.folded.length <= MAX_CODE_LENGTH,
+    other =>
+      other === token ||
+      other.kind === 'literal' ||
+      other.folded.length <= MAX_CODE_LENGTH ||
+      isBrand(other.folded),
   );
   const form = isSoleWord && lexicon.formsByFoldedKey.get(SOLE_WORD_MARKER + token.folded);
   return form ? toTerms(token, form) : undefined;
 }
 
-function matchLoanword(spans: Span[]): Term[] | undefined {
+function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
+  const languages = LOANWORD_LANGUAGES.filter(language => mayListWord(language, token.folded));
   for (const span of spans.filter(({ foldedKey }) => foldedKey.length >= MIN_LOANWORD_LENGTH)) {
-    for (const lexicon of [...LOANWORD_LANGUAGES.map(getLexicon), getSpecialityLexicon()]) {
+    for (const lexicon of [...languages.map(getLexicon), getSpecialityLexicon()]) {
       const form = findSpanForm(lexicon, span);
       if (form && getWordClass(form.conceptId) !== 'connector') {
         return toTerms(span, form);
@@ -147,7 +153,7 @@ export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
     return (
       (token.isDotted ? completion : undefined) ??
       toGuess(token, findInflectedForm(lexicon, token.folded)) ??
-      matchLoanword(spans) ??
+      matchLoanword(token, spans) ??
       (mayBeCutOff(line, token) ? completion : undefined) ??
       splitCompound(lexicon, token) ??
       toGuess(token, findMisreadForm(lexicon, token.folded)) ??

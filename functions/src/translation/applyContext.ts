@@ -3,7 +3,7 @@ import { getWordClass } from './concepts';
 import type { Glossary } from './glossaries';
 import { foldLetters } from './normalizeText';
 import { parseDisplayForm } from './parseEntry';
-import { createImpliedTerm, type Term } from './term';
+import { createImpliedTerm, isUnknown, type Term } from './term';
 
 const MIN_STEM_LENGTH = 2;
 const FEMININE_ENDING = /as?$/;
@@ -28,6 +28,19 @@ function dropImprobableGuesses(terms: Term[]): Term[] {
       isGuess && form && knownIds.some(knownId => conflictsWith(form.conceptId, knownId));
     return isImprobable ? { start, end } : term;
   });
+}
+
+/** After a dish and beside a name, a place is part of that name: "Chianti Castello Rossi". */
+function keepNameAsPrinted(term: Term, index: number, terms: Term[]): Term {
+  const isPartOfName =
+    getCategory(term.form?.conceptId ?? '') === 'other' &&
+    terms
+      .slice(0, index)
+      .some(({ form, productId }) => isFood(form?.conceptId ?? productId ?? '')) &&
+    [terms[index - 1], terms[index + 1]].some(
+      other => other && (isUnknown(other) || other.productId),
+    );
+  return isPartOfName ? { start: term.start, end: term.end } : term;
 }
 
 function namesProduct({ form }: Term): boolean {
@@ -75,7 +88,7 @@ function addEndingConnector(line: string, term: Term, { grammar, entries }: Glos
 
 /** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
 export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
-  return explainBrand(dropImprobableGuesses(terms))
+  return explainBrand(dropImprobableGuesses(terms).map(keepNameAsPrinted))
     .map(resolveAgreeingAdjective)
     .flatMap(term => addEndingConnector(line, term, glossary));
 }

@@ -1,4 +1,4 @@
-export type WordClass = 'noun' | 'adjective' | 'portion' | 'connector';
+export type WordClass = 'noun' | 'adjective' | 'portion' | 'connector' | 'number';
 
 export const ADJECTIVE_PREFIX = 'adj_';
 /** "di", "de", "vom": joins two nouns into a compound. */
@@ -18,6 +18,9 @@ export const TOPPED_DISHES = new Set([
   'spaghetti', 'noodles', 'rice', 'fried_rice', 'risotto', 'fries', 'nachos', 'caesar_salad',
 ]);
 
+/** Dishes that accompany the noun before them and never qualify it: "poulet frites". */
+export const SIDE_DISHES = new Set(['fries', 'mashed_potato', 'roast_potatoes', 'green_salad']);
+
 /** Nouns that the next noun qualifies even within a list of ingredients: "sauce citron". */
 // prettier-ignore
 export const QUALIFIED_NOUNS = new Set([
@@ -34,6 +37,9 @@ export function getWordClass(conceptId: string): WordClass {
   }
   if (conceptId.startsWith('link_')) {
     return 'connector';
+  }
+  if (conceptId.startsWith('number_')) {
+    return 'number';
   }
   return conceptId.startsWith('portion_') ? 'portion' : 'noun';
 }

@@ -1,10 +1,9 @@
-import { TRANSLATION_LANGUAGES, type TranslationLanguage } from '../../../domain/languages';
 import { analyzeLineStrictly } from './analyzeLine';
-import { GLOSSARIES } from './glossaries';
+import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import type { IndexedLine } from './indexLine';
 import { getLexicon } from './lexicon';
-import { foldLetters } from './normalizeText';
 import { countKnownCharacters, countUnknownCharacters } from './term';
+import { getVocabulary } from './vocabulary';
 
 const MIN_KNOWN_SHARE = 0.25;
 /** The share that another language must cover to replace the one that the caller stated. */
@@ -16,29 +15,18 @@ const MIN_WORD_LENGTH = 3;
 const MAX_SAMPLE_LINE_COUNT = 20;
 
 const SCRIPT_PATTERNS = new Map(
-  TRANSLATION_LANGUAGES.map(language => {
+  SOURCE_LANGUAGES.map(language => {
     const scripts = GLOSSARIES[language].grammar.script.split('|');
     return [language, new RegExp(scripts.map(script => `\\p{sc=${script}}`).join('|'), 'u')];
   }),
 );
 
-export function containsScript(text: string, language: TranslationLanguage): boolean {
+export function containsScript(text: string, language: SourceLanguage): boolean {
   return SCRIPT_PATTERNS.get(language)?.test(text) ?? false;
 }
 
-const vocabularies = new Map<TranslationLanguage, string>();
-
-/** Returns all forms of `language` as one text, which is far cheaper to build than a lexicon. */
-function getVocabulary(language: TranslationLanguage): string {
-  const vocabulary =
-    vocabularies.get(language) ??
-    foldLetters(Object.values(GLOSSARIES[language].entries).join('|').toLowerCase());
-  vocabularies.set(language, vocabulary);
-  return vocabulary;
-}
-
 /** Lists the languages in Latin script whose forms contain most of the words of `sample`. */
-function listLatinCandidates(sample: IndexedLine[]): TranslationLanguage[] {
+function listLatinCandidates(sample: IndexedLine[]): SourceLanguage[] {
   const words = sample
     .flatMap(line => line.tokens.map(token => token.folded))
     .filter(word => word.length >= MIN_WORD_LENGTH && /^[a-z]+$/.test(word));
@@ -46,7 +34,7 @@ function listLatinCandidates(sample: IndexedLine[]): TranslationLanguage[] {
     return [];
   }
   const pattern = new RegExp(`\\b(?:${[...new Set(words)].join('|')})\\b`, 'g');
-  return TRANSLATION_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script === 'Latin')
+  return SOURCE_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script === 'Latin')
     .map(language => ({
       language,
       letterCount: [...new Set(getVocabulary(language).match(pattern))].join('').length,
@@ -58,7 +46,7 @@ function listLatinCandidates(sample: IndexedLine[]): TranslationLanguage[] {
 }
 
 /** Returns the share of the letters of `sample`, numbers and brands aside, that `language` knows. */
-function measureKnownShare(sample: IndexedLine[], language: TranslationLanguage): number {
+function measureKnownShare(sample: IndexedLine[], language: SourceLanguage): number {
   if (!sample.some(line => containsScript(line.text, language))) {
     return 0;
   }
@@ -73,16 +61,16 @@ function measureKnownShare(sample: IndexedLine[], language: TranslationLanguage)
  */
 export function detectLanguage(
   lines: IndexedLine[],
-  preferredLanguage: TranslationLanguage,
+  preferredLanguage: SourceLanguage,
   minShare = MIN_KNOWN_SHARE,
-): TranslationLanguage | null {
+): SourceLanguage | null {
   const sample = lines.slice(0, MAX_SAMPLE_LINE_COUNT);
   const candidates = new Set([
     preferredLanguage,
     ...listLatinCandidates(sample),
-    ...TRANSLATION_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script !== 'Latin'),
+    ...SOURCE_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script !== 'Latin'),
   ]);
-  let bestLanguage: TranslationLanguage | null = null;
+  let bestLanguage: SourceLanguage | null = null;
   let bestShare = minShare;
   for (const language of candidates) {
     const share = measureKnownShare(sample, language);
@@ -97,8 +85,8 @@ export function detectLanguage(
 /** Returns `statedLanguage`, unless it knows little of `lines` and another language knows most. */
 export function verifyLanguage(
   lines: IndexedLine[],
-  statedLanguage: TranslationLanguage,
-): TranslationLanguage {
+  statedLanguage: SourceLanguage,
+): SourceLanguage {
   const share = measureKnownShare(lines.slice(0, MAX_SAMPLE_LINE_COUNT), statedLanguage);
   return share > MIN_KNOWN_SHARE || lines.length < MIN_OVERRIDE_LINE_COUNT
     ? statedLanguage

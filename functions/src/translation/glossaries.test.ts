@@ -8,6 +8,18 @@ const MASTER_IDS = Object.keys(GLOSSARIES.en.entries);
 
 /** By language, lines as a till prints them and their English translations. */
 const RECEIPT_LINES = {
+  et: [
+    ['Kanasupp', 'Chicken soup'],
+    ['Lõhe riisiga', 'Salmon with rice'],
+  ],
+  lt: [
+    ['Šaltibarščiai', 'Cold beetroot soup'],
+    ['KAVA SU PIENU', 'Coffee with milk'],
+  ],
+  ro: [
+    ['APA PLATA', 'Still water'],
+    ['Piept de pui la grătar', 'Grilled chicken breast'],
+  ],
   fr: [
     ['ENTRECOTE SCE POIVRE', 'Rib-eye steak with pepper sauce'],
     ["EPAULE D'AGNEAU CONFITE", 'Confit lamb shoulder'],

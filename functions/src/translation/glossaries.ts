@@ -1,10 +1,11 @@
-import type { TranslationLanguage } from '../../../domain/languages';
+import { TRANSLATION_LANGUAGES } from '../../../domain/languages';
 import cs from './glossary/cs.json';
 import da from './glossary/da.json';
 import de from './glossary/de.json';
 import el from './glossary/el.json';
 import en from './glossary/en.json';
 import es from './glossary/es.json';
+import et from './glossary/et.json';
 import fi from './glossary/fi.json';
 import fr from './glossary/fr.json';
 import hr from './glossary/hr.json';
@@ -13,9 +14,11 @@ import id from './glossary/id.json';
 import it from './glossary/it.json';
 import ja from './glossary/ja.json';
 import ko from './glossary/ko.json';
+import lt from './glossary/lt.json';
 import nl from './glossary/nl.json';
 import pl from './glossary/pl.json';
 import pt from './glossary/pt.json';
+import ro from './glossary/ro.json';
 import sv from './glossary/sv.json';
 import th from './glossary/th.json';
 import tr from './glossary/tr.json';
@@ -49,7 +52,13 @@ export interface Glossary {
   entries: Record<string, string>;
 }
 
+/** Adds the languages whose smaller glossaries serve to read receipts, but not to write lines. */
+export const SOURCE_LANGUAGES = [...TRANSLATION_LANGUAGES, 'et', 'lt', 'ro'] as const;
+
+export type SourceLanguage = (typeof SOURCE_LANGUAGES)[number];
+
 // prettier-ignore
-export const GLOSSARIES: Record<TranslationLanguage, Glossary> = {
+export const GLOSSARIES: Record<SourceLanguage, Glossary> = {
   en, de, fr, es, it, pt, nl, pl, cs, hr, el, tr, sv, da, fi, hu, id, vi, ja, zh, ko, th,
+  et, lt, ro,
 };

@@ -3,6 +3,7 @@ import {
   AND_CONNECTOR,
   getSpecialityName,
   QUALIFIED_NOUNS,
+  SIDE_DISHES,
   TOPPED_DISHES,
   WITH_CONNECTOR,
 } from './concepts';
@@ -36,11 +37,12 @@ function dropRedundantNouns(nouns: Phrase[]): Phrase[] {
   if (!first || !second) {
     return nouns;
   }
-  if (!isImpliedBy(first, second)) {
+  const specific = isImpliedBy(first, second) ? second : first;
+  if (specific === first && !isImpliedBy(second, first)) {
     return [first, ...dropRedundantNouns([second, ...rest])];
   }
   const adjectiveIds = [...first.adjectiveIds, ...second.adjectiveIds];
-  return dropRedundantNouns([{ ...second, adjectiveIds, separator: first.separator }, ...rest]);
+  return dropRedundantNouns([{ ...specific, adjectiveIds, separator: first.separator }, ...rest]);
 }
 
 /** Restores the connectors that menus omit: "crêpe (with) beurre (and) sucre". */
@@ -73,10 +75,11 @@ function groupRun(nouns: Phrase[], next: Phrase | undefined, grammar: Grammar): 
   if (!grammar.isHeadFirst) {
     return third || isSpeciality(first) ? nouns : [joinNouns(first, second, grammar)];
   }
+  const isOneWord = second.separator === '' && second.printedText === '';
   const continuesList =
-    next?.conceptId === AND_CONNECTOR ||
+    (next?.conceptId === AND_CONNECTOR && !isOneWord) ||
     (TOPPED_DISHES.has(first.conceptId) && /^[/,+]$/.test(next?.printedText ?? ''));
-  if (!third && !continuesList && !nouns.some(isSpeciality)) {
+  if (!third && !continuesList && !nouns.some(isSpeciality) && !SIDE_DISHES.has(second.conceptId)) {
     return [joinNouns(first, second, grammar)];
   }
   const items = joinQualifiedNouns(nouns);

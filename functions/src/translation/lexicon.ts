@@ -1,6 +1,5 @@
-import type { TranslationLanguage } from '../../../domain/languages';
 import { getSpecialityName, getWordClass } from './concepts';
-import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
+import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from './glossaries';
 import { createKey, foldLetters, splitWords } from './normalizeText';
 import { parseSurfaceForms } from './parseEntry';
 
@@ -26,7 +25,7 @@ export interface Lexicon {
   formsByInitials: Map<string, Form[]>;
 }
 
-const lexicons = new Map<TranslationLanguage, Lexicon>();
+const lexicons = new Map<SourceLanguage, Lexicon>();
 let specialityLexicon: Lexicon | undefined;
 
 /** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
@@ -79,7 +78,8 @@ export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
     .sort((first, second) => first.rank - second.rank);
   for (const { conceptId, entry } of rankedEntries) {
     for (const { text, isPostposition } of parseSurfaceForms(entry)) {
-      const key = createKey(text);
+      const words = splitWords(text);
+      const key = createKey(text, words);
       const existing = lexicon.formsByKey.get(key);
       if (existing) {
         existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
@@ -88,9 +88,10 @@ export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
       const isAbbreviation = /^.{1,3}\.$/.test(text);
       const lowercaseText = text.toLowerCase();
       for (const spelling of listSpellings(lowercaseText, substitutions)) {
-        const form = { conceptId, words: splitWords(spelling), isPostposition, isAbbreviation };
+        const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
+        const form = { conceptId, words: foldedWords, isPostposition, isAbbreviation };
         lexicon.formsByKey.set(key, form);
-        addForm(lexicon, spelling === lowercaseText ? key : createKey(spelling), form);
+        addForm(lexicon, spelling === lowercaseText ? key : createKey(spelling, foldedWords), form);
       }
     }
   }
@@ -98,7 +99,7 @@ export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
 }
 
 /** Builds the indexes of `language` on first use, so that a cold call pays only for what it reads. */
-export function getLexicon(language: TranslationLanguage): Lexicon {
+export function getLexicon(language: SourceLanguage): Lexicon {
   const lexicon = lexicons.get(language) ?? buildLexicon(GLOSSARIES[language]);
   lexicons.set(language, lexicon);
   return lexicon;

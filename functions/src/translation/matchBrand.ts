@@ -14,8 +14,12 @@ const PRODUCT_IDS_BY_BRAND = new Map<string, string | undefined>([
   ),
 ]);
 
+export function isBrand(foldedKey: string): boolean {
+  return PRODUCT_IDS_BY_BRAND.has(foldedKey);
+}
+
 export function matchBrand({ start, end, foldedKey }: Span): Term | undefined {
-  return PRODUCT_IDS_BY_BRAND.has(foldedKey)
+  return isBrand(foldedKey)
     ? { start, end, isLiteral: true, productId: PRODUCT_IDS_BY_BRAND.get(foldedKey) }
     : undefined;
 }

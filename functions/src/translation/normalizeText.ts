@@ -40,7 +40,7 @@ export function splitWords(text: string): string[] {
  * Returns the index key of `text`: lower case without separators, so that "Rot Wein", "Rot-Wein"
  * and "ROTWEIN" are equal. One or two letters keep their dot, since "m." is a word and "m" a size.
  */
-export function createKey(text: string): string {
-  const key = splitWords(text).join('');
+export function createKey(text: string, words = splitWords(text)): string {
+  const key = words.join('');
   return key.length <= MAX_DOTTED_KEY_LENGTH && /[./]$/.test(text) ? `${key}.` : key;
 }

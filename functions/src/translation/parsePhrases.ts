@@ -14,7 +14,7 @@ function isNominal(phrase: Phrase | undefined): phrase is Phrase {
 }
 
 function isContentWord(phrase: Phrase | undefined): boolean {
-  return phrase?.kind === 'adjective' || isNominal(phrase);
+  return phrase?.kind === 'adjective' || phrase?.kind === 'number' || isNominal(phrase);
 }
 
 function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {

@@ -17,7 +17,14 @@ const MIN_NON_FOOD_HEAD_LENGTH = 6;
 const MIN_KNOWN_MODIFIER_LENGTH = 7;
 
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
-  return lexicon.grammar.compoundLinks
+  const { compoundLinks } = lexicon.grammar;
+  // Where a link is compulsory, it replaces the word's ending: "ντομάτα" in "ντοματόσουπα".
+  if (!compoundLinks.includes('')) {
+    return compoundLinks.some(link => text.endsWith(link))
+      ? (lexicon.formsByFoldedKey.get(text) ?? findInflectedForm(lexicon, text))
+      : undefined;
+  }
+  return compoundLinks
     .filter(link => text.endsWith(link) && text.length - link.length >= MIN_PART_LENGTH)
     .map(link => text.slice(0, text.length - link.length))
     .flatMap(stem => [stem + NOUN_PLACEHOLDER, stem])
@@ -71,7 +78,9 @@ export function splitCompound(lexicon: Lexicon, token: Token): Term[] | undefine
     findParts(lexicon, folded, 2, shortening) ??
     findPartsWithShortHead(lexicon, folded) ??
     findParts(lexicon, folded, 3, shortening);
-  return parts?.map((form, index) => ({ start: index === 0 ? start : end, end, form }));
+  // Within a word the main noun is last, whatever the order of separate words.
+  const orderedParts = lexicon.grammar.isHeadFirst ? parts?.toReversed() : parts;
+  return orderedParts?.map((form, index) => ({ start: index === 0 ? start : end, end, form }));
 }
 
 function findNoun(lexicon: Lexicon, text: string): Form | undefined {

@@ -21,6 +21,10 @@ export function createImpliedTerm(conceptId: string, offset: number): Term {
   return { start: offset, end: offset, form: { conceptId, words: [], isPostposition: false } };
 }
 
+export function isUnknown(term: Term): boolean {
+  return !term.form && !term.isLiteral;
+}
+
 function sumLengths(terms: Term[]): number {
   return terms.reduce((sum, term) => sum + term.end - term.start, 0);
 }
@@ -30,5 +34,5 @@ export function countKnownCharacters(terms: Term[]): number {
 }
 
 export function countUnknownCharacters(terms: Term[]): number {
-  return sumLengths(terms.filter(term => !term.form && !term.isLiteral));
+  return sumLengths(terms.filter(isUnknown));
 }

@@ -13,7 +13,8 @@ export interface Token {
 const UNSPACED_LETTER = '[\\p{sc=Han}\\p{sc=Hira}\\p{sc=Kana}\\p{sc=Hang}\\u0e01-\\u0e4eー]';
 const LETTER = `(?:(?!${UNSPACED_LETTER})[\\p{L}\\p{M}])`;
 // Some tills omit the spaces between capitalised words: "JogPitTrusk".
-const LETTERS = `${LETTER}(?:(?!(?<=\\p{Ll})\\p{Lu}\\p{Ll}{2})${LETTER})*`;
+const WORD_START = '(?<=\\p{Ll})\\p{Lu}{1,2}\\p{Ll}{2}|(?<=\\p{Ll}\\p{Lu})\\p{Lu}\\p{Ll}{2}';
+const LETTERS = `${LETTER}(?:(?!${WORD_START})${LETTER})*`;
 // "c/" and "s/" abbreviate connectors. A digit among letters may be a misread letter: "B1er".
 const WORD = `[cmsuwCMSUW]/(?= ?${LETTER}{3})|(?:0(?=${LETTER}{4}))?${LETTERS}(?:\\d${LETTER}+)?\\.?`;
 const QUANTITY = `\\d+(?:[.,/]\\d+)*(?:${LETTER}{1,3}(?!${LETTER})| (?:[gG][rR]?|[lL][tT]?)(?!${LETTER}|'))?`;

@@ -107,6 +107,11 @@ describe('menu and till shorthand', () => {
     ],
     ['reads a noun that agrees as an adjective', 'es', 'AVELLANA TOSTADA', 'Toasted hazelnut'],
     ['starts no compound with an abbreviation', 'de', 'Tomsuppe', 'Tomsuppe'],
+    ['reads a number word', 'fr', 'Trois huîtres', 'Three oysters'],
+    ['serves a side dish with its noun', 'fr', 'POULET FRITES', 'Chicken with fries'],
+    ['keeps a place within a name', 'it', 'Vino Castello Zorzi', 'Wine Castello Zorzi'],
+    ['splits a compound with a compulsory link', 'el', 'ΚΑΡΟΤΟΣΟΥΠΑ', 'Carrot soup'],
+    ['splits off a one-letter word without spaces', 'pl', 'KawaZCukrem', 'Coffee with sugar'],
     ['attaches a portion that follows its noun', 'es', 'CERVEZA LATA', 'Can of beer'],
     ['drops a noun that the next one implies', 'es', 'VINO VERDEJO', 'Verdejo white wine'],
     ['says what a brand sells', 'nl', 'Jupiler 25cl', 'Jupiler beer 25cl'],
@@ -183,6 +188,10 @@ describe('languages', () => {
     const texts = ['Appeltaart', 'Koffie verkeerd'];
     const translations = translateLines(texts, { sourceLanguage: 'de', targetLanguage: 'en' });
     expect(translations).toEqual(['Apple pie', 'Coffee with milk']);
+  });
+
+  test('reads a language with the glossary of a close relative', () => {
+    expect(translateLine('Lettmelk', 'no')).toBe('Semi-skimmed milk');
   });
 
   test('leaves an unsupported language as printed', () => {

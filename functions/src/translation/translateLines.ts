@@ -1,22 +1,31 @@
-import {
-  resolveTranslationLanguage,
-  TRANSLATION_LANGUAGES,
-  type TranslationLanguage,
-} from '../../../domain/languages';
+import { resolveTranslationLanguage } from '../../../domain/languages';
 import { analyzeLine, analyzeLineStrictly } from './analyzeLine';
 import { applyContext } from './applyContext';
 import { containsScript, detectLanguage, verifyLanguage } from './detectLanguage';
-import { GLOSSARIES } from './glossaries';
+import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import { indexLine, type IndexedLine } from './indexLine';
 import { getLexicon, getSpecialityLexicon } from './lexicon';
 import { splitWords } from './normalizeText';
 import { parsePhrases } from './parsePhrases';
 import { renderLine } from './renderLine';
 import { restoreGreekLetters } from './restoreGreekLetters';
-import { countKnownCharacters, countUnknownCharacters, MAX_CODE_LENGTH, type Term } from './term';
+import {
+  countKnownCharacters,
+  countUnknownCharacters,
+  isUnknown,
+  MAX_CODE_LENGTH,
+  type Term,
+} from './term';
+import { mayListWord } from './vocabulary';
 
 /** Languages whose words appear on menus and packaging in every country. */
-const MENU_LANGUAGES: TranslationLanguage[] = ['en', 'it', 'fr', 'es'];
+const MENU_LANGUAGES: SourceLanguage[] = ['en', 'it', 'fr', 'es'];
+/** Languages whose words are listed in the glossary of a close relative. */
+// prettier-ignore
+const RELATED_LANGUAGES = new Map<string, SourceLanguage>([
+  ['no', 'da'], ['nb', 'da'], ['sk', 'cs'], ['bs', 'hr'], ['sr', 'hr'], ['sl', 'hr'], ['ca', 'es'],
+  ['ms', 'id'],
+]);
 /** Shorter words are too often spelled alike in unrelated languages. */
 const MIN_FOREIGN_LINE_LENGTH = 6;
 
@@ -28,7 +37,7 @@ export interface TranslationOptions {
 }
 
 interface Analysis {
-  language: TranslationLanguage | null;
+  language: SourceLanguage | null;
   terms: Term[];
 }
 
@@ -40,9 +49,21 @@ function isComplete(terms: Term[]): boolean {
 /** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
 function analyzeForeignLine(
   line: IndexedLine,
-  languages: TranslationLanguage[],
+  localTerms: Term[],
+  languages: SourceLanguage[],
 ): Analysis | undefined {
-  for (const language of languages.filter(candidate => containsScript(line.text, candidate))) {
+  const unknownWords = line.tokens.filter(
+    ({ kind, start, folded }) =>
+      kind === 'word' &&
+      folded.length > MAX_CODE_LENGTH &&
+      localTerms.some(term => term.start === start && isUnknown(term)),
+  );
+  const candidates = languages.filter(
+    language =>
+      containsScript(line.text, language) &&
+      unknownWords.every(word => mayListWord(language, word.folded)),
+  );
+  for (const language of candidates) {
     const terms = analyzeLineStrictly(line, getLexicon(language));
     if (isComplete(terms) && countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH) {
       return { language, terms };
@@ -53,8 +74,8 @@ function analyzeForeignLine(
 
 function selectAnalysis(
   line: IndexedLine,
-  receiptLanguage: TranslationLanguage | null,
-  target: TranslationLanguage,
+  receiptLanguage: SourceLanguage | null,
+  target: SourceLanguage,
 ): Analysis {
   const isOtherScript = receiptLanguage !== null && !containsScript(line.text, receiptLanguage);
   const language =
@@ -66,7 +87,9 @@ function selectAnalysis(
   if (isComplete(terms)) {
     return { language, terms };
   }
-  const foreignAnalysis = analyzeForeignLine(line, [...new Set([target, ...MENU_LANGUAGES])]);
+  const foreignAnalysis = analyzeForeignLine(line, terms, [
+    ...new Set([target, ...MENU_LANGUAGES]),
+  ]);
   if (foreignAnalysis || language === null || language === target) {
     return foreignAnalysis ?? { language, terms };
   }
@@ -77,9 +100,9 @@ function hasSameWords(first: string, second: string): boolean {
   return splitWords(first).sort().join(' ') === splitWords(second).sort().join(' ');
 }
 
-function findSupportedLanguage(languageTag: string | null): TranslationLanguage | undefined {
-  const [subtag] = languageTag?.toLowerCase().split(/[-_]/) ?? [];
-  return TRANSLATION_LANGUAGES.find(language => language === subtag);
+function findSupportedLanguage(languageTag: string | null): SourceLanguage | undefined {
+  const [subtag = ''] = languageTag?.toLowerCase().split(/[-_]/) ?? [];
+  return SOURCE_LANGUAGES.find(language => language === subtag) ?? RELATED_LANGUAGES.get(subtag);
 }
 
 /**
