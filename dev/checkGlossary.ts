@@ -47,7 +47,7 @@ const languages = SOURCE_LANGUAGES.filter(
   language => requestedLanguage === undefined || language === requestedLanguage,
 );
 if (languages.length === 0) {
-  console.error(`Unknown language "${requestedLanguage}". Expected: ${TRANSLATION_LANGUAGES}.`);
+  console.error(`Unknown language "${requestedLanguage}". Expected: ${SOURCE_LANGUAGES}.`);
 }
 const results = languages.map(language => checkLanguage(language, languages.length === 1));
 process.exitCode = results.length > 0 && results.every(Boolean) ? 0 : 1;

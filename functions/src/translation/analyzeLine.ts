@@ -15,7 +15,7 @@ import { segmentRun } from './segmentRun';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
 import { MAX_CODE_LENGTH, type Term } from './term';
 import type { Token } from './tokenizeLine';
-import { mayListWord } from './vocabulary';
+import { listsWord } from './vocabulary';
 
 const MAX_WORD_LENGTH = 40;
 const MIN_LOANWORD_LENGTH = 5;
@@ -81,7 +81,7 @@ function matchSoleWord(lexicon: Lexicon, line: IndexedLine, token: Token): Term[
 }
 
 function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
-  const languages = LOANWORD_LANGUAGES.filter(language => mayListWord(language, token.folded));
+  const languages = LOANWORD_LANGUAGES.filter(language => listsWord(language, token.folded));
   for (const span of spans.filter(({ foldedKey }) => foldedKey.length >= MIN_LOANWORD_LENGTH)) {
     for (const lexicon of [...languages.map(getLexicon), getSpecialityLexicon()]) {
       const form = findSpanForm(lexicon, span);

@@ -1,5 +1,5 @@
 import { getCategory, isFood } from './categories';
-import { getWordClass } from './concepts';
+import { getWordClass, LANDMARKS } from './concepts';
 import type { Glossary } from './glossaries';
 import { foldLetters } from './normalizeText';
 import { parseDisplayForm } from './parseEntry';
@@ -30,16 +30,15 @@ function dropImprobableGuesses(terms: Term[]): Term[] {
   });
 }
 
-/** After a dish and beside a name, a place is part of that name: "Chianti Castello Rossi". */
+/** On a line of food with a name in it, a place is part of that name: "Vino Castello Rossi". */
 function keepNameAsPrinted(term: Term, index: number, terms: Term[]): Term {
+  const conceptId = term.form?.conceptId ?? '';
+  // Any other word may be the item itself if it comes first: "Tour vino Rossi".
+  const context = LANDMARKS.has(conceptId) ? terms : terms.slice(0, index);
   const isPartOfName =
-    getCategory(term.form?.conceptId ?? '') === 'other' &&
-    terms
-      .slice(0, index)
-      .some(({ form, productId }) => isFood(form?.conceptId ?? productId ?? '')) &&
-    [terms[index - 1], terms[index + 1]].some(
-      other => other && (isUnknown(other) || other.productId),
-    );
+    getCategory(conceptId) === 'other' &&
+    context.some(({ form, productId }) => isFood(form?.conceptId ?? productId ?? '')) &&
+    terms.some(other => isUnknown(other) || other.productId);
   return isPartOfName ? { start: term.start, end: term.end } : term;
 }
 
@@ -49,13 +48,23 @@ function namesProduct({ form }: Term): boolean {
   );
 }
 
+/** Returns the index of the last term of the name that starts at `index`: "Quinta do Vale Meão". */
+function findNameEnd(terms: Term[], index: number): number {
+  const isConnector = getWordClass(terms[index + 1]?.form?.conceptId ?? '') === 'connector';
+  const nextIndex = index + (isConnector ? 2 : 1);
+  const next = terms[nextIndex];
+  return next && isUnknown(next) ? findNameEnd(terms, nextIndex) : index;
+}
+
 /** Adds what a brand sells if no other word says so: "Jupiler" becomes "Jupiler beer". */
 function explainBrand(terms: Term[]): Term[] {
-  const index = terms.findIndex(term => term.productId);
-  const brand = terms[index];
-  return brand?.productId && !terms.some(namesProduct)
-    ? terms.toSpliced(index + 1, 0, createImpliedTerm(brand.productId, brand.end))
-    : terms;
+  const brandIndex = terms.findIndex(term => term.productId);
+  const productId = terms[brandIndex]?.productId;
+  if (!productId || terms.some(namesProduct)) {
+    return terms;
+  }
+  const endIndex = findNameEnd(terms, brandIndex);
+  return terms.toSpliced(endIndex + 1, 0, createImpliedTerm(productId, terms[endIndex]?.end ?? 0));
 }
 
 /** Reads a noun as an adjective after a noun with the same ending: "avellana tostada". */

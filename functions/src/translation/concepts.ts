@@ -29,6 +29,12 @@ export const QUALIFIED_NOUNS = new Set([
   'medallions', 'skewer', 'tartare', 'carpaccio', 'meat', 'fish', 'ice_cream', 'sorbet', 'mousse',
 ]);
 
+/** Places that wines, beers and dishes are named after. */
+// prettier-ignore
+export const LANDMARKS = new Set([
+  'bridge', 'castle', 'palace', 'tower', 'church', 'monastery', 'garden', 'cave', 'beach',
+]);
+
 const SPECIALITY_PREFIX = /^[a-z]{2}_/;
 
 export function getWordClass(conceptId: string): WordClass {

@@ -3,7 +3,7 @@ import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries'
 import type { IndexedLine } from './indexLine';
 import { getLexicon } from './lexicon';
 import { countKnownCharacters, countUnknownCharacters } from './term';
-import { getVocabulary } from './vocabulary';
+import { listsWord } from './vocabulary';
 
 const MIN_KNOWN_SHARE = 0.25;
 /** The share that another language must cover to replace the one that the caller stated. */
@@ -30,14 +30,11 @@ function listLatinCandidates(sample: IndexedLine[]): SourceLanguage[] {
   const words = sample
     .flatMap(line => line.tokens.map(token => token.folded))
     .filter(word => word.length >= MIN_WORD_LENGTH && /^[a-z]+$/.test(word));
-  if (words.length === 0) {
-    return [];
-  }
-  const pattern = new RegExp(`\\b(?:${[...new Set(words)].join('|')})\\b`, 'g');
+  const uniqueWords = [...new Set(words)];
   return SOURCE_LANGUAGES.filter(language => GLOSSARIES[language].grammar.script === 'Latin')
     .map(language => ({
       language,
-      letterCount: [...new Set(getVocabulary(language).match(pattern))].join('').length,
+      letterCount: uniqueWords.filter(word => listsWord(language, word)).join('').length,
     }))
     .filter(({ letterCount }) => letterCount > 0)
     .sort((first, second) => second.letterCount - first.letterCount)

@@ -1,5 +1,5 @@
 import { getSpecialityName, getWordClass } from './concepts';
-import { getInitials, type Form, type Lexicon } from './lexicon';
+import { getInitials, PREFIX_LENGTH, type Form, type Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 import type { Token } from './tokenizeLine';
 
@@ -100,9 +100,8 @@ export function findCompletedForm(
   if (word.length < minLength) {
     return undefined;
   }
-  const form = selectCompletion(
-    listFormsByInitials(lexicon, [word]).filter(({ words }) => words[0]?.startsWith(word)),
-  );
+  const candidates = lexicon.wordsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? [];
+  const form = selectCompletion(candidates.filter(({ words }) => words[0]?.startsWith(word)));
   if (!form || shortening === 'dotted') {
     return form;
   }

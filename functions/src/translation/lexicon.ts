@@ -23,7 +23,11 @@ export interface Lexicon {
   formsByFoldedKey: Map<string, Form | null>;
   /** Candidates for abbreviations, by the first letter of each word. */
   formsByInitials: Map<string, Form[]>;
+  /** Candidates for a word that is cut off, by the first `PREFIX_LENGTH` letters. */
+  wordsByPrefix: Map<string, Form[]>;
 }
+
+export const PREFIX_LENGTH = 3;
 
 const lexicons = new Map<SourceLanguage, Lexicon>();
 let specialityLexicon: Lexicon | undefined;
@@ -42,6 +46,15 @@ export function getInitials(words: string[]): string {
   return words.reduce((initials, word) => initials + word.charAt(0), '');
 }
 
+function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
+  const forms = index.get(key);
+  if (forms) {
+    forms.push(form);
+  } else {
+    index.set(key, [form]);
+  }
+}
+
 function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
   const existing = lexicon.formsByFoldedKey.get(foldedKey);
   const isAmbiguous = existing !== undefined && existing?.conceptId !== form.conceptId;
@@ -51,18 +64,18 @@ function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
   if (lexicon.grammar.hasToneMarks) {
     return;
   }
-  const initials = getInitials(form.words);
-  const forms = lexicon.formsByInitials.get(initials) ?? [];
-  forms.push(form);
-  lexicon.formsByInitials.set(initials, forms);
+  appendForm(lexicon.formsByInitials, getInitials(form.words), form);
+  if (form.words.length === 1) {
+    appendForm(lexicon.wordsByPrefix, foldedKey.slice(0, PREFIX_LENGTH), form);
+  }
 }
 
 /** Where concepts share a form, the lowest rank has it: "tostada" is toast before it is toasted. */
 function getRank(conceptId: string): number {
-  if (getSpecialityName(conceptId) !== null) {
+  if (getWordClass(conceptId) === 'adjective') {
     return 2;
   }
-  return getWordClass(conceptId) === 'adjective' ? 1 : 0;
+  return getSpecialityName(conceptId) === null ? 0 : 1;
 }
 
 export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
@@ -71,6 +84,7 @@ export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
     formsByKey: new Map(),
     formsByFoldedKey: new Map(),
     formsByInitials: new Map(),
+    wordsByPrefix: new Map(),
   };
   const substitutions = Object.entries(grammar.spellings);
   const rankedEntries = Object.entries(entries)

@@ -108,7 +108,7 @@ function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string
       ? modifierPattern
       : toPattern(glossary.grammar.compoundTemplate, text);
   const formsOneWord = /\S~/.test(pattern) && glossary.grammar.wordSeparator !== '';
-  return formsOneWord && `${text}${noun}`.includes(' ')
+  return formsOneWord && /[ -]/.test(text + noun)
     ? `${noun} (${text})`
     : fillPattern(pattern, noun);
 }

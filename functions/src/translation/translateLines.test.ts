@@ -75,6 +75,13 @@ describe('word order and agreement', () => {
       'Tea without milk and sugar',
       'Tea tej és cukor nélkül',
     ],
+    [
+      'joins no hyphenated noun into one word',
+      'es',
+      'de',
+      'Chuletón de vaca',
+      'T-Bone-Steak (Rindfleisch)',
+    ],
     ['moves a list of fillings', 'en', 'it', 'Tuna & egg sandwich', 'Panino con tonno e uovo'],
   ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {
     expect(translateLine(text, sourceLanguage, targetLanguage)).toBe(expected);
@@ -112,6 +119,8 @@ describe('menu and till shorthand', () => {
     ['keeps a place within a name', 'it', 'Vino Castello Zorzi', 'Wine Castello Zorzi'],
     ['splits a compound with a compulsory link', 'el', 'ΚΑΡΟΤΟΣΟΥΠΑ', 'Carrot soup'],
     ['splits off a one-letter word without spaces', 'pl', 'KawaZCukrem', 'Coffee with sugar'],
+    ['explains the name of a wine estate', 'pt', 'Quinta do Zorzi', 'Quinta do Zorzi wine'],
+    ['reads a speciality before an adjective', 'es', 'EMPANADA GRANDE', 'Large filled pastry'],
     ['attaches a portion that follows its noun', 'es', 'CERVEZA LATA', 'Can of beer'],
     ['drops a noun that the next one implies', 'es', 'VINO VERDEJO', 'Verdejo white wine'],
     ['says what a brand sells', 'nl', 'Jupiler 25cl', 'Jupiler beer 25cl'],

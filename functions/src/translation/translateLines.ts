@@ -16,7 +16,7 @@ import {
   MAX_CODE_LENGTH,
   type Term,
 } from './term';
-import { mayListWord } from './vocabulary';
+import { listsWord } from './vocabulary';
 
 /** Languages whose words appear on menus and packaging in every country. */
 const MENU_LANGUAGES: SourceLanguage[] = ['en', 'it', 'fr', 'es'];
@@ -61,7 +61,7 @@ function analyzeForeignLine(
   const candidates = languages.filter(
     language =>
       containsScript(line.text, language) &&
-      unknownWords.every(word => mayListWord(language, word.folded)),
+      unknownWords.every(word => listsWord(language, word.folded)),
   );
   for (const language of candidates) {
     const terms = analyzeLineStrictly(line, getLexicon(language));

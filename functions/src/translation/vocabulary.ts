@@ -1,18 +1,16 @@
 import { GLOSSARIES, type SourceLanguage } from './glossaries';
 import { foldLetters } from './normalizeText';
 
-const vocabularies = new Map<SourceLanguage, string>();
+const vocabularies = new Map<SourceLanguage, Set<string>>();
 
-/** Returns all forms of `language` as one text, which is far cheaper to build than a lexicon. */
-export function getVocabulary(language: SourceLanguage): string {
-  const vocabulary =
-    vocabularies.get(language) ??
-    foldLetters(Object.values(GLOSSARIES[language].entries).join('|').toLowerCase());
-  vocabularies.set(language, vocabulary);
-  return vocabulary;
+function buildVocabulary(language: SourceLanguage): Set<string> {
+  const text = Object.values(GLOSSARIES[language].entries).join('|').toLowerCase();
+  return new Set(foldLetters(text).split(/[\s|/#~<>=().,'’&-]+/));
 }
 
-/** False if no form of `language` contains `foldedWord`, so that its lexicon need not be built. */
-export function mayListWord(language: SourceLanguage, foldedWord: string): boolean {
-  return getVocabulary(language).includes(foldedWord);
+/** Whether a form of `language` has `foldedWord` in it. Far cheaper than building the lexicon. */
+export function listsWord(language: SourceLanguage, foldedWord: string): boolean {
+  const vocabulary = vocabularies.get(language) ?? buildVocabulary(language);
+  vocabularies.set(language, vocabulary);
+  return vocabulary.has(foldedWord);
 }
