@@ -53,3 +53,14 @@ test('the preview serves the sample receipt that the panel offers', async ({ pag
   const response = await page.request.get(`${PREVIEW_ORIGIN}/samples/${sampleName}`);
   expect(response.headers()['content-type']).toBe('image/jpeg');
 });
+
+test('a narrow window offers the sign-in link over the phone', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const phone = page.frameLocator('#phone-A');
+  await phone.getByRole('textbox', { name: 'E-mail address' }).fill(createUniqueEmail());
+  await phone.getByRole('button', { name: 'Send me a sign-in link' }).click();
+
+  await page.getByRole('button', { name: 'Open the sign-in link' }).click();
+
+  await expect(phone.getByRole('heading', { name: 'What should we call you?' })).toBeVisible();
+});

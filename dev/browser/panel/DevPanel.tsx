@@ -1,6 +1,6 @@
 import { CameraSection } from './CameraSection';
 import { DeviceSection } from './DeviceSection';
-import { InboxSection } from './InboxSection';
+import { type Inbox, InboxSection } from './InboxSection';
 import { LoginsSection } from './LoginsSection';
 import { type PanelPhone, PHONE_NAMES, type PhoneName } from './phones';
 import { SharedSection } from './SharedSection';
@@ -8,6 +8,7 @@ import { StoreSection } from './StoreSection';
 
 interface DevPanelProps {
   phones: PanelPhone[];
+  inbox: Inbox;
   selectedName: PhoneName;
   errorMessage: string | null;
   onSelectPhone(name: PhoneName): void;
@@ -17,6 +18,7 @@ interface DevPanelProps {
 
 export function DevPanel({
   phones,
+  inbox,
   selectedName,
   errorMessage,
   onSelectPhone,
@@ -39,7 +41,7 @@ export function DevPanel({
       </header>
       {errorMessage && <p role="alert">{errorMessage}</p>}
       <LoginsSection phones={phones} onShowPhone={onShowPhone} />
-      <InboxSection onOpenLink={openLink} />
+      <InboxSection inbox={inbox} onOpenLink={openLink} />
       {phones.map(phone => (
         <SharedSection key={phone.name} phone={phone} onOpenLink={openLink} />
       ))}

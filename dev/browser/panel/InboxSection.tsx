@@ -1,4 +1,4 @@
-import { listSignInMails } from '../../standIns/inbox';
+import { listSignInMails, type SignInMail } from '../../standIns/inbox';
 import { emulatorAddress } from '../previewAddress';
 import { type OpenLink, Section } from './controls';
 import { findRequestingPhone } from './phones';
@@ -6,10 +6,20 @@ import { usePolledList } from './usePolledList';
 
 const MAX_VISIBLE_MAILS = 4;
 
+export interface Inbox {
+  /** Newest first. */
+  items: SignInMail[];
+  hasFailed: boolean;
+}
+
 const loadMails = () => listSignInMails(emulatorAddress);
 
-export function InboxSection({ onOpenLink }: { onOpenLink: OpenLink }) {
-  const { items: mails, hasFailed } = usePolledList(loadMails);
+export function useInbox(): Inbox {
+  return usePolledList(loadMails);
+}
+
+export function InboxSection({ inbox, onOpenLink }: { inbox: Inbox; onOpenLink: OpenLink }) {
+  const { items: mails, hasFailed } = inbox;
   const emptyText = hasFailed
     ? 'The emulators do not answer. Is npm run dev still running?'
     : 'Enter any address on a phone, and its sign-in link arrives here.';

@@ -17,7 +17,11 @@ export function LoginsSection({ phones, onShowPhone }: LoginsSectionProps) {
 
   return (
     <Section title="Test logins">
-      {phones.length === 0 && <p className="hint">The phones are starting…</p>}
+      <p className="hint">
+        {phones.length === 0
+          ? 'The phones are starting…'
+          : 'One click signs in, with two sample trips.'}
+      </p>
       {phones.map(phone => (
         <div key={phone.name} className="row">
           <span>Phone {phone.name}</span>

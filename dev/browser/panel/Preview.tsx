@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { DevPanel } from './DevPanel';
+import { useInbox } from './InboxSection';
+import { MailNotification } from './MailNotification';
 import { PhoneFrame } from './PhoneFrame';
 import { PHONE_NAMES, type PhoneName, usePhones } from './phones';
 
@@ -11,8 +13,10 @@ export interface LaunchLink {
 /** Two phones and the dev panel. In a narrow window, layout.css shows one of the three at a time. */
 export function Preview({ launchLink }: { launchLink: LaunchLink | null }) {
   const { phones, errorMessage } = usePhones();
+  const inbox = useInbox();
   const [selectedName, setSelectedName] = useState<PhoneName>(launchLink?.phoneName ?? 'A');
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const selectedPhone = phones.find(phone => phone.name === selectedName);
 
   function showPhone(name: PhoneName): void {
     setSelectedName(name);
@@ -46,8 +50,12 @@ export function Preview({ launchLink }: { launchLink: LaunchLink | null }) {
           />
         ))}
       </main>
+      {selectedPhone && !isPanelOpen && (
+        <MailNotification mails={inbox.items} phone={selectedPhone} />
+      )}
       <DevPanel
         phones={phones}
+        inbox={inbox}
         selectedName={selectedName}
         errorMessage={errorMessage}
         onSelectPhone={setSelectedName}

@@ -31,7 +31,8 @@
 
 /* Two framed phones beside the panel. */
 @media (width >= 960px) {
-  .switcher {
+  .switcher,
+  .notification {
     display: none;
   }
 
@@ -126,6 +127,16 @@
 
   .switcher button[aria-pressed='true'] {
     background: var(--accent);
+  }
+
+  .notification {
+    position: fixed;
+    inset: 48px 10px auto;
+    z-index: 2;
+    max-width: 460px;
+    margin: auto;
+    background: white;
+    box-shadow: 0 6px 28px #1e1b4b59;
   }
 
   .phone {

@@ -13,6 +13,21 @@ body,
   flex-direction: column;
 }
 
+/* Stands in for the native launch screen while the app's modules load. */
+#root:empty {
+  align-items: center;
+  justify-content: center;
+  color: #c7d2fe;
+  background: #1e1b4b;
+  font:
+    15px Inter-Regular,
+    sans-serif;
+}
+
+#root:empty::before {
+  content: 'Starting Tabaway…';
+}
+
 /* A phone has overlay scroll bars, and draws no focus ring around a text field. */
 * {
   scrollbar-width: none;
@@ -22,6 +37,11 @@ body,
 input,
 textarea {
   outline: none;
+}
+
+/* A phone's keyboard types capitals into these fields. */
+input[autocapitalize='characters'] {
+  text-transform: uppercase;
 }
 
 /* Simulates a notch and a home bar: the safe area is measured on an element padded with env(). */
