@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,10 +21,12 @@ interface BalanceListFooterProps {
 export function BalanceListFooter({ ledger, debts }: BalanceListFooterProps) {
   const { t } = useTranslation('balance');
   const navigation = useNavigation();
-  const hasReadOnlyDebt = debts.some(debt => !canManagePayment(ledger, ledger.ownMemberId, debt));
+  const canManage = (debt: Debt) => canManagePayment(ledger, ledger.ownMemberId, debt);
   return (
     <View style={styles.footer}>
-      <Card padding="horizontal">
+      {debts.some(canManage) && <Footnote icon={Pencil} text={t('footnotes.partPayment')} />}
+      {!debts.every(canManage) && <Footnote icon={Users} text={t('footnotes.partiesOnly')} />}
+      <Card padding="horizontal" style={styles.summaryCard}>
         <ListRow
           leading={<IconTile icon={ChartPie} tone="info" />}
           title={t('summary.title')}
@@ -32,13 +35,13 @@ export function BalanceListFooter({ ledger, debts }: BalanceListFooterProps) {
           style={styles.summaryRow}
         />
       </Card>
-      {hasReadOnlyDebt && <Footnote icon={Users} text={t('footnotes.partiesOnly')} />}
       <BankRatesFootnote ledger={ledger} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.cardGap, paddingTop: spacing.xl },
+  footer: { gap: spacing.cardGap, paddingTop: spacing.cardGap },
+  summaryCard: { marginTop: spacing.cardGap },
   summaryRow: { paddingVertical: spacing.md },
 });

@@ -37,15 +37,8 @@ export function DebtCard({
           transfer={debt}
           phrase={debt.entries ? 'owes' : 'pays'}
           isLocked={isLocked}
-          actions={[
-            {
-              label: t('actions.part'),
-              spokenLabel: t('partPayment.title'),
-              variant: 'text',
-              onPress: onMarkPartPaid,
-            },
-            { label: t('actions.markPaid'), variant: 'tint', onPress: onMarkPaid },
-          ]}
+          action={{ label: t('actions.markPaid'), variant: 'tint', onPress: onMarkPaid }}
+          onEditAmount={onMarkPartPaid}
         />
       </View>
       {debt.entries && (

@@ -42,9 +42,7 @@ export function PaymentCard({ ledger, payment, isLocked, onUndo }: PaymentCardPr
         transfer={payment}
         phrase="paid"
         isLocked={isLocked}
-        actions={[
-          { label: t('common:actions.undo'), icon: Undo2, variant: 'text', onPress: onUndo },
-        ]}
+        action={{ label: t('common:actions.undo'), icon: Undo2, variant: 'text', onPress: onUndo }}
       />
       <Row wrap justify="space-between" gap={spacing.xs}>
         <IconText icon={Check} iconColor="positive" text={markedText} style={styles.marked} />

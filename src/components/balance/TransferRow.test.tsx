@@ -13,7 +13,8 @@ function renderRow(fromMemberId: string, toMemberId: string) {
       ledger={ledger}
       transfer={{ fromMemberId, toMemberId, amount: 500 }}
       phrase="pays"
-      actions={[{ label: 'Mark paid', variant: 'tint', onPress: jest.fn() }]}
+      action={{ label: 'Mark paid', variant: 'tint', onPress: jest.fn() }}
+      onEditAmount={jest.fn()}
     />,
   );
 }
@@ -22,6 +23,12 @@ it('offers its actions to a party', () => {
   renderRow('alex', 'mia');
 
   expect(screen.getByRole('button', { name: 'Mark paid: You pay Mia, 5.00 EUR' })).toBeEnabled();
+});
+
+it('offers a part payment on the amount', () => {
+  renderRow('alex', 'mia');
+
+  expect(screen.getByRole('button', { name: /^Part payment/ })).toHaveTextContent(/5\.00.EUR/);
 });
 
 it('offers its actions to any member when a party is a placeholder', () => {

@@ -1,3 +1,5 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transfer } from '../../../domain/documents/settlement';
 import { canManagePayment } from '../../../domain/permissions';
@@ -10,17 +12,15 @@ import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
 import { Button, type ButtonAction } from '../common/Button';
 import type { ButtonVariant } from '../common/buttonVariants';
+import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+import { Touchable } from '../common/Touchable';
 
 const AVATARS_WIDTH = 58;
+const PENCIL_SIZE = 14;
+const PENCIL_GAP = 6;
 /** An upper estimate of the mean character width in the `bodyStrong` variant. */
 const CHARACTER_WIDTH = 9;
-
-interface TransferAction extends ButtonAction {
-  variant: ButtonVariant;
-  /** Replaces `label` for screen readers. */
-  spokenLabel?: string;
-}
 
 interface TransferRowProps {
   ledger: TripLedger;
@@ -28,12 +28,22 @@ interface TransferRowProps {
   /** A `paid` row is struck through. */
   phrase: Extract<TransferPhrase, 'owes' | 'pays' | 'paid'>;
   /** Shown only to a member who may record or undo this transfer. */
-  actions?: readonly TransferAction[];
-  /** Disables the actions without dimming them. */
+  action?: ButtonAction & { variant: ButtonVariant };
+  /** Makes the amount a button, for the same members. */
+  onEditAmount?(): void;
+  /** Disables the buttons without dimming them. */
   isLocked?: boolean;
 }
 
-export function TransferRow({ ledger, transfer, phrase, actions, isLocked }: TransferRowProps) {
+export function TransferRow({
+  ledger,
+  transfer,
+  phrase,
+  action,
+  onEditAmount,
+  isLocked,
+}: TransferRowProps) {
+  const { t } = useTranslation('balance');
   const { formatMoney } = useFormat();
   const fontScale = useFontScale();
   const describeTransfer = useTransferText(ledger);
@@ -41,44 +51,63 @@ export function TransferRow({ ledger, transfer, phrase, actions, isLocked }: Tra
   const amountText = formatMoney(transfer.amount, ledger.trip.homeCurrency);
   const description = `${title}, ${amountText}`;
   const isPaid = phrase === 'paid';
+  const canManage = canManagePayment(ledger, ledger.ownMemberId, transfer);
+  const isEditable = canManage && onEditAmount !== undefined;
   const parties = [transfer.fromMemberId, transfer.toMemberId].flatMap(
     memberId => ledger.membersById.get(memberId) ?? [],
   );
-  // Long names wrap beside the actions. An amount never wraps: the actions move beneath it.
-  const flexBasis = AVATARS_WIDTH + amountText.length * CHARACTER_WIDTH * fontScale;
+  // Long names wrap beside the action. An amount never wraps: the action moves beneath it.
+  const amountWidth = amountText.length * CHARACTER_WIDTH * fontScale + PENCIL_GAP + PENCIL_SIZE;
+  const summaryStyle = [styles.summary, { flexBasis: AVATARS_WIDTH + amountWidth }];
 
-  return (
-    <Row wrap style={styles.row}>
-      <Row accessible role="group" aria-label={description} style={[styles.summary, { flexBasis }]}>
-        <View aria-hidden>
-          <AvatarStack members={parties} />
-        </View>
-        <View style={styles.texts}>
-          <AppText variant="secondary" color="textSecondary" strikethrough={isPaid}>
-            {title}
-          </AppText>
+  const summary = (
+    <>
+      <View aria-hidden>
+        <AvatarStack members={parties} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="secondary" color="textSecondary" strikethrough={isPaid}>
+          {title}
+        </AppText>
+        <Row gap={PENCIL_GAP}>
           <AppText
             variant="bodyStrong"
             color={isPaid ? 'textSecondary' : 'text'}
             strikethrough={isPaid}
+            style={styles.amount}
           >
             {amountText}
           </AppText>
-        </View>
-      </Row>
-      {actions && canManagePayment(ledger, ledger.ownMemberId, transfer) && (
-        <Row wrap justify="flex-end" style={styles.actions}>
-          {actions.map(({ spokenLabel, ...action }) => (
-            <Button
-              key={action.label}
-              {...action}
-              size="small"
-              aria-label={`${spokenLabel ?? action.label}: ${description}`}
-              disabled={isLocked}
-              style={styles.undimmed}
-            />
-          ))}
+          {isEditable && <Icon icon={Pencil} color="accentText" size={PENCIL_SIZE} />}
         </Row>
+      </View>
+    </>
+  );
+
+  return (
+    <Row wrap role="group" aria-label={description} style={styles.row}>
+      {isEditable ? (
+        <Touchable
+          aria-label={`${t('partPayment.title')}: ${description}`}
+          disabled={isLocked}
+          onPress={() => onEditAmount()}
+          style={summaryStyle}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View accessible style={summaryStyle}>
+          {summary}
+        </View>
+      )}
+      {action && canManage && (
+        <Button
+          {...action}
+          size="small"
+          aria-label={`${action.label}: ${description}`}
+          disabled={isLocked}
+          style={styles.action}
+        />
       )}
     </Row>
   );
@@ -86,8 +115,14 @@ export function TransferRow({ ledger, transfer, phrase, actions, isLocked }: Tra
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', columnGap: spacing.xs },
-  summary: { flexGrow: 1, maxWidth: '100%' },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   texts: { flex: 1 },
-  actions: { flexShrink: 1, marginLeft: 'auto' },
-  undimmed: { opacity: 1 },
+  amount: { flexShrink: 1 },
+  action: { marginLeft: 'auto', opacity: 1 },
 });
