@@ -6,6 +6,7 @@ import { spacing } from '../../constants/layout';
 import { useBillActions } from '../../hooks/claim/useBillActions';
 import { useBillScope } from '../../hooks/claim/useBillScope';
 import { useBillBreakdown } from '../../hooks/claim/useBreakdown';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';
@@ -19,6 +20,7 @@ export function ClaimFooter({ actingMemberId }: { actingMemberId: string }) {
   const { closeBill } = useBillActions();
   const navigation = useNavigation();
   const breakdown = useBillBreakdown();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
   if (!breakdown) {
     return null;
@@ -39,6 +41,7 @@ export function ClaimFooter({ actingMemberId }: { actingMemberId: string }) {
         />
         <Button
           label={canClose ? t('close.action') : t('common:actions.done')}
+          size={isNarrowWindow ? 'small' : 'large'}
           onPress={canClose ? requestClosing : navigation.goBack}
           style={styles.button}
         />
@@ -57,5 +60,5 @@ export function ClaimFooter({ actingMemberId }: { actingMemberId: string }) {
 const styles = StyleSheet.create({
   // The part takes nearly all spare width. The button grows only when it wraps to its own row.
   part: { flexGrow: 100, flexBasis: '50%' },
-  button: { flexGrow: 1, minWidth: 104 },
+  button: { flexGrow: 1, minWidth: 88 },
 });

@@ -21,20 +21,20 @@ import { ListRow } from '../common/ListRow';
 export function ClaimerRow({ cost, lineClaims }: { cost: LineCost; lineClaims: LineClaims }) {
   const { t } = useTranslation('claim');
   const { bill, ownMemberId, getMember, canRemove } = useBillScope();
-  const { formatAmount, formatMemberNames, formatUnits } = useBillFormat();
+  const { formatAmount, formatLinePart, formatMemberNames } = useBillFormat();
   const getMemberLabel = useMemberLabel(ownMemberId);
   const submitPlan = useSubmitClaimPlan(lineClaims.lineId);
   const member = getMember(cost.memberId);
 
-  function describeUnits(): string {
-    const values = { units: formatUnits(cost.units), qty: lineClaims.qty };
+  function describePart(): string {
+    const part = formatLinePart(cost);
     const proxyMemberIds = listProxyMemberIds(lineClaims, member.id);
     if (proxyMemberIds.length === 0) {
-      return t('lineSheet.units', values);
+      return part;
     }
     return proxyMemberIds.every(memberId => memberId === ownMemberId)
-      ? t('lineSheet.unitsPickedByYou', values)
-      : t('lineSheet.unitsPickedBy', { ...values, names: formatMemberNames(proxyMemberIds) });
+      ? t('lineSheet.pickedByYou', { part })
+      : t('lineSheet.pickedBy', { part, names: formatMemberNames(proxyMemberIds) });
   }
 
   const removeButton = listMemberClaims(lineClaims, member.id).every(canRemove) ? (
@@ -52,8 +52,8 @@ export function ClaimerRow({ cost, lineClaims }: { cost: LineCost; lineClaims: L
     <ListRow
       leading={<Avatar member={member} />}
       title={getMemberLabel(member)}
-      subtitle={describeUnits()}
-      value={formatAmount(cost.amount)}
+      subtitle={describePart()}
+      amount={formatAmount(cost.amount)}
       trailing={bill.status === 'open' && removeButton}
     />
   );

@@ -1,5 +1,9 @@
 import { StyleSheet } from 'react-native';
+import type { LineCost } from '../../../domain/bills/lineBreakdown';
+import { useBillFormat } from '../../hooks/claim/useBillFormat';
+import { useLineName } from '../../hooks/claim/useLineName';
 import { AppText } from '../common/AppText';
+import { LineText } from '../common/LineText';
 import { AmountRow } from './AmountRow';
 
 interface CostRowProps {
@@ -31,6 +35,30 @@ export function CostRow({ label, detail, amount, isTotal = false }: CostRowProps
       <AppText variant={variant} tabular>
         {amount}
       </AppText>
+    </AmountRow>
+  );
+}
+
+/** A member's cost of one line. Unless it is a whole single item, their part stands beneath it. */
+export function LineCostRow({ lineCost }: { lineCost: LineCost }) {
+  const { formatAmount, formatLinePart } = useBillFormat();
+  const getLineName = useLineName();
+  const { line, units, amount } = lineCost;
+  const lineName = getLineName(line);
+  return (
+    <AmountRow
+      accessible
+      style={styles.row}
+      label={
+        <LineText original={line.textOriginal || lineName} translation={lineName} variant="body" />
+      }
+    >
+      <AppText tabular>{formatAmount(amount)}</AppText>
+      {(line.qty > 1 || units.denominator > 1) && (
+        <AppText variant="secondary" color="textSecondary">
+          {formatLinePart(lineCost)}
+        </AppText>
+      )}
     </AmountRow>
   );
 }

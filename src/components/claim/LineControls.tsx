@@ -1,12 +1,12 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
 import { planShareLine } from '../../../domain/claims/planClaims';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/layout';
-import { getLineLayout } from '../../hooks/claim/lineLayout';
 import { useBillFormat } from '../../hooks/claim/useBillFormat';
 import { useBillScope } from '../../hooks/claim/useBillScope';
+import { useLineLayout } from '../../hooks/claim/useLineLayout';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { ClaimerAvatars } from './ClaimerAvatars';
@@ -33,11 +33,8 @@ export function LineControls({
   const { t } = useTranslation('claim');
   const { bill, activeMemberIds, ownMemberId } = useBillScope();
   const { formatAmount } = useBillFormat();
-  const windowDimensions = useWindowDimensions();
-
   const { line, lineClaims, costs } = lineBreakdown;
-  const amountText = formatAmount(line.amount);
-  const layout = getLineLayout({ qty: line.qty, amountText }, windowDimensions);
+  const layout = useLineLayout(line);
 
   const isOpen = bill.status === 'open';
   const hasButtonRow = isOpen && layout.splitButton === 'ownRow';
@@ -55,7 +52,7 @@ export function LineControls({
           <LineStatus lineBreakdown={lineBreakdown} />
         </Row>
         {isOpen && layout.splitButton === 'inline' && (
-          <SplitButton lineClaims={lineClaims} actingMemberId={actingMemberId} hideWhenDisabled />
+          <SplitButton lineClaims={lineClaims} actingMemberId={actingMemberId} only="splitOne" />
         )}
         {isOpen && (
           <ClaimStepper

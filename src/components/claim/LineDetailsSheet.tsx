@@ -72,8 +72,8 @@ export function LineDetailsSheet({ lineId, onChoosePeople, ...sheetProps }: Line
           leading={<IconTile icon={Hand} tone="attention" size={AVATAR_SIZES.medium} />}
           title={t(isOpen ? 'line.notPicked' : 'line.nobodyPicked')}
           titleColor="attention"
-          subtitle={t('lineSheet.units', { units: lineClaims.freeUnits, qty: line.qty })}
-          value={formatAmount(unclaimedAmount)}
+          subtitle={line.qty > 1 ? t('line.left', { count: lineClaims.freeUnits }) : undefined}
+          amount={formatAmount(unclaimedAmount)}
           trailing={isOpen && costs.length > 0 && <RemoveButtonSpacer />}
         />
       )}

@@ -22,6 +22,12 @@ export function LineListFooter() {
           amount={formatAmount(amount)}
         />
       ))}
+      {bill.status === 'closed' && bill.unclaimedSharedBy.length > 0 && (
+        <CostRow
+          label={t('cost.unclaimedShare')}
+          detail={t('cost.unclaimedShareDetail', { count: bill.unclaimedSharedBy.length })}
+        />
+      )}
       <CostRow
         isTotal
         label={t('cost.total')}

@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getBillBreakdown } from '../../../domain/bills/billBreakdown';
-import { getLineValue } from '../../../domain/bills/checkTotal';
-import type { LineCost } from '../../../domain/bills/lineBreakdown';
 import { spacing } from '../../constants/layout';
 import { useBillFormat } from '../../hooks/claim/useBillFormat';
 import { useBillScope } from '../../hooks/claim/useBillScope';
-import { useLineName } from '../../hooks/claim/useLineName';
 import { useScopedBillData } from '../../hooks/claim/useBreakdown';
 import type { BillKey } from '../../types/claim';
 import { Divider } from '../common/Divider';
 import { BillScopeProvider } from './BillScopeProvider';
 import { ConversionRow } from './ConversionRow';
-import { CostRow } from './CostRow';
+import { CostRow, LineCostRow } from './CostRow';
 
 /** Explains one member's part of a bill: lines, adjustments, rounding, total and exchange rate. */
 export function MemberCostDetails({ tripId, billId, memberId }: BillKey & { memberId: string }) {
@@ -26,20 +23,11 @@ export function MemberCostDetails({ tripId, billId, memberId }: BillKey & { memb
 function MemberCostRows({ memberId }: { memberId: string }) {
   const { t } = useTranslation('claim');
   const { bill } = useBillScope();
-  const { formatAmount, formatMoney, formatUnits } = useBillFormat();
-  const getLineName = useLineName();
+  const { formatAmount, formatMoney } = useBillFormat();
   const billData = useScopedBillData();
   const cost = billData && getBillBreakdown(billData).costsByMemberId.get(memberId);
   if (!cost) {
     return <CostRow label={t('cost.none')} />;
-  }
-
-  function describeLineCost({ line, units }: LineCost): string | undefined {
-    const values = { units: formatUnits(units), amount: formatAmount(getLineValue(line)) };
-    if (line.qty > 1) {
-      return t('cost.unitsOfLine', { ...values, qty: line.qty });
-    }
-    return units.denominator > 1 ? t('cost.partOfItem', values) : undefined;
   }
 
   const isParticipant = billData.shares.some(share => share.memberId === memberId);
@@ -47,12 +35,7 @@ function MemberCostRows({ memberId }: { memberId: string }) {
   return (
     <View>
       {cost.lineCosts.map(lineCost => (
-        <CostRow
-          key={lineCost.line.id}
-          label={getLineName(lineCost.line)}
-          detail={describeLineCost(lineCost)}
-          amount={formatAmount(lineCost.amount)}
-        />
+        <LineCostRow key={lineCost.line.id} lineCost={lineCost} />
       ))}
       {isParticipant && bill.splitMode === 'equal' && (
         <CostRow

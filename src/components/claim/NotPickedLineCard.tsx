@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LineBreakdown } from '../../../domain/bills/lineBreakdown';
 import { spacing } from '../../constants/layout';
 import { useLineName } from '../../hooks/claim/useLineName';
@@ -10,7 +10,6 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { LineText } from '../common/LineText';
-import { Row } from '../common/Row';
 import { AmountRow } from './AmountRow';
 
 interface NotPickedLineCardProps {
@@ -38,12 +37,12 @@ export function NotPickedLineCard({ lineBreakdown, currency, onPress }: NotPicke
         label={<LineText original={line.textOriginal || lineName} translation={lineName} />}
         style={styles.texts}
       >
-        <Row wrap justify="flex-end">
+        <AppText variant="bodyStrong" tabular>
+          {formatAmount(unclaimedAmount, currency)}
+        </AppText>
+        <View style={styles.badge}>
           <Badge label={t('line.left', { count })} />
-          <AppText variant="bodyStrong" tabular>
-            {formatAmount(unclaimedAmount, currency)}
-          </AppText>
-        </Row>
+        </View>
       </AmountRow>
       <Icon icon={ChevronRight} color="textSecondary" size={18} />
     </Card>
@@ -53,4 +52,5 @@ export function NotPickedLineCard({ lineBreakdown, currency, onPress }: NotPicke
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1, alignItems: 'center' },
+  badge: { marginTop: 2 },
 });

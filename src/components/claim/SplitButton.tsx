@@ -5,31 +5,40 @@ import type { LineClaims } from '../../../domain/claims/replayClaims';
 import { useSubmitClaimPlan } from '../../hooks/claim/useSubmitClaimPlan';
 import { LineActionButton } from './LineActionButton';
 
+const SPLIT_PLANNERS = { splitOne: planSplitOne, splitAnother: planSplitAnother };
+
+type SplitAction = keyof typeof SPLIT_PLANNERS;
+
 interface SplitButtonProps {
   lineClaims: LineClaims;
   actingMemberId: string;
-  /** Renders nothing, instead of a disabled button, when no unit can be split. */
-  hideWhenDisabled?: boolean;
+  /** Renders nothing unless this is the available action. */
+  only?: SplitAction;
+}
+
+function findSplitAction(lineClaims: LineClaims, memberId: string): SplitAction | null {
+  if (planSplitOne(lineClaims, memberId)) {
+    return 'splitOne';
+  }
+  return planSplitAnother(lineClaims, memberId) ? 'splitAnother' : null;
 }
 
 /** "Split one", or "Split another" for a member who is already in a split. */
-export function SplitButton({ lineClaims, actingMemberId, hideWhenDisabled }: SplitButtonProps) {
+export function SplitButton({ lineClaims, actingMemberId, only }: SplitButtonProps) {
   const { t } = useTranslation('claim');
   const submitPlan = useSubmitClaimPlan(lineClaims.lineId);
-  const canSplitOne = planSplitOne(lineClaims, actingMemberId) !== null;
-  const isAnother = !canSplitOne && planSplitAnother(lineClaims, actingMemberId) !== null;
-  const isDisabled = !canSplitOne && !isAnother;
-  if (isDisabled && hideWhenDisabled) {
+  const availableAction = findSplitAction(lineClaims, actingMemberId);
+  if (only && only !== availableAction) {
     return null;
   }
 
-  const planSplit = isAnother ? planSplitAnother : planSplitOne;
+  const action = availableAction ?? 'splitOne';
   return (
     <LineActionButton
-      label={t(isAnother ? 'split.splitAnother' : 'split.splitOne')}
+      label={t(`split.${action}`)}
       icon={Split}
-      disabled={isDisabled}
-      onPress={() => submitPlan(current => planSplit(current, actingMemberId))}
+      disabled={availableAction === null}
+      onPress={() => submitPlan(current => SPLIT_PLANNERS[action](current, actingMemberId))}
     />
   );
 }

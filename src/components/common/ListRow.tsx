@@ -13,6 +13,8 @@ export interface ListRowProps extends Omit<ViewProps, 'children'> {
   subtitle?: string;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** Replaces `value` for a figure that must stay in its column beside a long title. */
+  amount?: string;
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. Pass null for none. */
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
+  amount,
   leading,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />,
@@ -37,7 +40,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.shrinkable}>
+        <View style={[styles.shrinkable, !!amount && styles.titlesBesideAmount]}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
@@ -50,6 +53,11 @@ export function ListRow({
         {!!value && (
           <AppText color="textSecondary" style={styles.shrinkable}>
             {value}
+          </AppText>
+        )}
+        {!!amount && (
+          <AppText color="textSecondary" tabular style={styles.amount}>
+            {amount}
           </AppText>
         )}
       </View>
@@ -86,4 +94,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   shrinkable: { flexShrink: 1 },
+  titlesBesideAmount: { flexGrow: 1, flexBasis: '55%' },
+  amount: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -9,11 +9,17 @@ test.each([
 ])(
   'qty %i at width %i, font scale %i: the split button is %s',
   (qty, width, fontScale, expected) => {
-    expect(getLineLayout({ qty, amountText: '9.00' }, { width, fontScale }).splitButton).toBe(
-      expected,
-    );
+    const content = { qty, amountText: '9.00', splitLabel: 'Split one' };
+
+    expect(getLineLayout(content, { width, fontScale }).splitButton).toBe(expected);
   },
 );
+
+test('a split label that would wrap beside the stepper gets its own row', () => {
+  const content = { qty: 3, amountText: '9.00', splitLabel: 'En partager un' };
+
+  expect(getLineLayout(content, { width: 390, fontScale: 1 }).splitButton).toBe('ownRow');
+});
 
 test.each([
   [[1, 1, 1, 1, 1, 1], 144, 6],

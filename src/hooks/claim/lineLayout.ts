@@ -10,6 +10,7 @@ const AVATAR_OVERLAP = 8;
 const UNIT_COUNT_WIDTH = 26;
 
 const MAX_INLINE_SPLIT_QUANTITY = 3;
+const MAX_INLINE_SPLIT_LABEL_LENGTH = 10;
 const MIN_INLINE_SPLIT_WINDOW_WIDTH = 375;
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
@@ -21,9 +22,15 @@ export interface LineLayout {
   avatarAreaWidth: number;
 }
 
+interface LineContent {
+  qty: number;
+  amountText: string;
+  splitLabel: string;
+}
+
 /** Takes no claims into account, so that no claim moves a card's controls. */
 export function getLineLayout(
-  { qty, amountText }: { qty: number; amountText: string },
+  { qty, amountText, splitLabel }: LineContent,
   { width, fontScale }: { width: number; fontScale: number },
 ): LineLayout {
   const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
@@ -37,6 +44,7 @@ export function getLineLayout(
   const fitsInline =
     !isStacked &&
     qty <= MAX_INLINE_SPLIT_QUANTITY &&
+    splitLabel.length <= MAX_INLINE_SPLIT_LABEL_LENGTH &&
     width / fontScale >= MIN_INLINE_SPLIT_WINDOW_WIDTH;
   return { splitButton: fitsInline ? 'inline' : 'ownRow', isStacked, avatarAreaWidth };
 }
