@@ -13,7 +13,7 @@ test('the balance and the list follow a bill that another member adds', async ({
   const { page, user: alex } = await openPhone();
   const trip = await seedTrip({ members: [alex, await createUser({ displayName: 'Mia' })] });
   await openTripHome(page);
-  await expect(getHeading(page, 'All settled')).toBeVisible();
+  await expect(getHeading(page, 'Your balance 0.00 EUR')).toBeVisible();
   await expect(getHeading(page, 'No bills yet')).toBeVisible();
 
   await seedBill(trip, { merchant: 'Taxi', payer: 'Mia', total: 3600 });

@@ -8,6 +8,7 @@ import type { BillData } from '../../../domain/documents/tripData';
 import { spacing } from '../../constants/layout';
 import { useBillTitle } from '../../hooks/home/useBillTitle';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AmountColumns } from '../balance/AmountColumns';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
@@ -32,6 +33,7 @@ export const BillCard = memo(function BillCardContent({
   const { t } = useTranslation('home');
   const { formatAmount, formatMoney } = useFormat();
   const getBillTitle = useBillTitle();
+  const isNarrowWindow = useIsNarrowWindow();
   const { bill, shares } = billData;
   const notPickedCount = countNotPickedUnits(billData);
 
@@ -53,7 +55,7 @@ export const BillCard = memo(function BillCardContent({
   return (
     <Card onPress={() => onOpen(bill)} style={styles.card}>
       <View style={styles.row}>
-        <BillKindTile kind={bill.kind} />
+        {!isNarrowWindow && <BillKindTile kind={bill.kind} />}
         <View style={styles.details}>
           <AmountColumns
             title={getBillTitle(bill)}

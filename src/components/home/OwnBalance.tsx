@@ -15,9 +15,11 @@ export function OwnBalance({ ledger }: { ledger: TripLedger }) {
   const { t } = useTranslation('home');
   const { formatAmount, formatMoney } = useFormat();
   const { homeCurrency } = ledger.trip;
-  const { notPickedAmount } = ledger.balances;
+  const { bills, billsMissingRate, notPickedAmount } = ledger.balances;
   const balance = getMemberBalance(ledger.balances, ledger.ownMemberId);
-  const status = getBalanceStatus(balance);
+  // A zero balance is not "settled" before the first bill, or while any amount is not counted.
+  const canBeSettled = bills.length > 0 && billsMissingRate.length === 0 && notPickedAmount === 0;
+  const status = balance === 0 && !canBeSettled ? 'zero' : getBalanceStatus(balance);
   const amount = Math.abs(balance);
 
   return (

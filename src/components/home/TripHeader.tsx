@@ -3,8 +3,9 @@ import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { TripLedger } from '../../types/tripLedger';
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
@@ -26,7 +27,7 @@ interface TripHeaderProps {
 export function TripHeader({ ledger, onSearch, children }: TripHeaderProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isInviteLabelled = !useIsNarrowWindow(MIN_LABELLED_INVITE_WIDTH);
   const { id: tripId, name } = ledger.trip;
   const inviteProps = {
     label: t('actions.invite'),
@@ -45,7 +46,7 @@ export function TripHeader({ ledger, onSearch, children }: TripHeaderProps) {
           onPress={onSearch}
         />
       )}
-      {width / fontScale >= MIN_LABELLED_INVITE_WIDTH ? (
+      {isInviteLabelled ? (
         <Button {...inviteProps} size="small" />
       ) : (
         <IconButton {...inviteProps} />

@@ -3,16 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { TripLedger } from '../../types/tripLedger';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
 import { ScanAllowanceNote } from '../scan/ScanAllowanceNote';
 import { OwnBalance } from './OwnBalance';
-
-/** In a narrower window, the three buttons fit on one line only without their icons. */
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 const ACTIONS = [
   { route: 'Balance', labelKey: 'actions.balance', icon: Scale, variant: 'translucent' },
@@ -24,7 +22,8 @@ const ACTIONS = [
 export function TripOverview({ ledger }: { ledger: TripLedger }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  // In a narrow window, the three buttons fit on one line only without their icons.
+  const hasIcons = !useIsNarrowWindow();
   const tripId = ledger.trip.id;
 
   return (
