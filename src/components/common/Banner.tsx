@@ -73,7 +73,14 @@ export function Banner({
         {actions.length > 0 && (
           <Row wrap style={styles.actions}>
             {actions.map(action => (
-              <Button key={action.label} {...action} variant="surface" size="small" color={color} />
+              <Button
+                key={action.label}
+                {...action}
+                variant="surface"
+                size="small"
+                color={color}
+                style={[styles.action, { borderColor: colors[border] }]}
+              />
             ))}
           </Row>
         )}
@@ -105,4 +112,5 @@ const styles = StyleSheet.create({
   pressable: { alignItems: 'center' },
   body: { flex: 1 },
   actions: { marginTop: spacing.sm },
+  action: { borderWidth: 1 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -20,9 +21,10 @@ export function EmptyState({
   primaryAction,
   secondaryAction,
 }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      {illustration && <Illustration name={illustration} />}
+      {illustration && !isShortWindow && <Illustration name={illustration} />}
       <View style={styles.group}>
         <AppText role="heading" variant="total" align="center">
           {title}

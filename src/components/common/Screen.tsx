@@ -53,6 +53,7 @@ export function Screen({
           {scrollable ? (
             <ScrollView
               {...scrollProps}
+              tabIndex={0}
               contentContainerStyle={[styles.scrollContent, contentStyle]}
             >
               {children}

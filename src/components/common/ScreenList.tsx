@@ -8,6 +8,7 @@ export function ScreenList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flash
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={CardGap}
       {...props}

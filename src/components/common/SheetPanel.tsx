@@ -88,6 +88,7 @@ export function SheetPanel({
             ) : (
               <ScrollView
                 {...scrollProps}
+                tabIndex={0}
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}
               >

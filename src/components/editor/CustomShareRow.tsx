@@ -13,6 +13,7 @@ import { FormAmountField } from '../common/FormAmountField';
 import { Row } from '../common/Row';
 
 const FIELD_WIDTH = 104;
+const MIN_MEMBER_WIDTH = 120;
 
 interface CustomShareRowProps {
   form: UseFormReturn<AmountBillValues>;
@@ -33,7 +34,7 @@ export function CustomShareRow(props: CustomShareRowProps) {
   return (
     <View style={styles.row}>
       <Row wrap>
-        <Row gap={spacing.md} style={styles.member}>
+        <Row gap={spacing.md} style={[styles.member, { flexBasis: MIN_MEMBER_WIDTH * fontScale }]}>
           <Avatar member={member} />
           <AppText variant="bodyStrong" style={styles.name}>
             {isOwnShare ? t('common:you') : member.name}

@@ -18,11 +18,11 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { AmountField } from '../common/AmountField';
 import { AppText } from '../common/AppText';
-import { Button, type ButtonAction } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { TextField } from '../common/TextField';
+import { OptionToggle } from './OptionToggle';
 
 const PRICE_FIELDS = ['unitPrice', 'amount'] as const;
 const FIELD_APPEARANCE = { variant: 'compact', hideLabel: false, hideErrorMessage: true } as const;
@@ -163,19 +163,6 @@ export function LineEditor({ line, currency, lineEditing, warning }: LineEditorP
   );
 }
 
-function OptionToggle({ checked, ...action }: ButtonAction & { checked: boolean }) {
-  return (
-    <Button
-      {...action}
-      role="checkbox"
-      aria-checked={checked}
-      variant={checked ? 'primary' : 'surface'}
-      size="small"
-      style={styles.toggle}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   editor: { gap: spacing.sm, paddingVertical: spacing.sm },
   figures: { alignItems: 'flex-end' },
@@ -183,6 +170,5 @@ const styles = StyleSheet.create({
   quantity: { textAlign: 'center' },
   price: { flexGrow: 1 },
   options: { maxWidth: '100%' },
-  toggle: { paddingHorizontal: spacing.md },
   lineActions: { marginLeft: 'auto' },
 });

@@ -42,7 +42,7 @@ export function ParticipantCard({ editor }: { editor: AmountBillEditor }) {
         key={member.id}
         leading={<Avatar member={member} />}
         title={getName(member)}
-        value={share && formatAmount(share.amount, values.currency)}
+        amount={share && formatAmount(share.amount, values.currency)}
         checked={share !== undefined}
         onChange={isChecked => setParticipation([member.id], isChecked)}
       />

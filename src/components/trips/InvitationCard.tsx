@@ -50,6 +50,12 @@ export function InvitationCard({ trip }: { trip: Trip }) {
         </AppText>
       </View>
       <View style={styles.buttons}>
+        <Button
+          label={t('invite.share')}
+          icon={Share2}
+          variant="highlight"
+          onPress={shareInvitation}
+        />
         <Row wrap>
           <Button
             label={t('invite.copyCode')}
@@ -68,12 +74,6 @@ export function InvitationCard({ trip }: { trip: Trip }) {
             style={styles.copyButton}
           />
         </Row>
-        <Button
-          label={t('invite.share')}
-          icon={Share2}
-          variant="highlight"
-          onPress={shareInvitation}
-        />
       </View>
     </View>
   );

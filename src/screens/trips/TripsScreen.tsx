@@ -6,7 +6,6 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { TripList } from '../../components/trips/TripList';
 import { TripsHeader } from '../../components/trips/TripsHeader';
 import { useOpenPendingInvitation } from '../../hooks/trips/useOpenPendingInvitation';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsOnline } from '../../hooks/useSession';
 import { useTrips } from '../../hooks/useTripData';
 import type { TripsScreenProps } from '../../types/navigation';
@@ -15,7 +14,6 @@ export function TripsScreen({ navigation }: TripsScreenProps<'Trips'>) {
   const { t } = useTranslation('trips');
   const trips = useTrips();
   const isOnline = useIsOnline();
-  const isShortWindow = useIsShortWindow();
   useOpenPendingInvitation();
   const actions = {
     join: { label: t('list.join'), onPress: () => navigation.navigate('Join') },
@@ -42,7 +40,7 @@ export function TripsScreen({ navigation }: TripsScreenProps<'Trips'>) {
       <Screen header={<TripsHeader />}>
         <SyncBanner />
         <EmptyState
-          illustration={isShortWindow ? undefined : 'trips'}
+          illustration="trips"
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
           primaryAction={actions.newTrip}
