@@ -8,7 +8,7 @@ interface Fixtures {
   variant: ScreenshotVariant;
   /** Opens a phone. The test fails if its app throws or logs an error. */
   openPhone(options?: PhoneOptions): Promise<Phone>;
-  /** Writes test-results/screenshots/<variant>/<name>.png. */
+  /** Writes test-results/screenshots/<variant>/<name>.png, and checks the screen with axe. */
   takeScreenshot(phone: Phone, name: string): Promise<void>;
 }
 

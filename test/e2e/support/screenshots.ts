@@ -1,4 +1,5 @@
 import { resolveFromRoot } from '../../../dev/stack/paths';
+import { expectAccessible } from './accessibility';
 import type { Phone } from './phone';
 import type { PhoneOptions } from './phonePool';
 
@@ -54,6 +55,7 @@ export async function saveScreenshot(phone: Phone, name: string, variant: Screen
   await phone.page.screenshot({
     path: resolveFromRoot('test-results/screenshots', variant.name, `${name}.png`),
   });
+  await expectAccessible(phone.page, name);
   if (previousLanguage) {
     await setInterfaceLanguage(phone, previousLanguage);
   }
