@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMemberBalance } from '../../../domain/balances/balances';
 import { spacing } from '../../constants/layout';
-import { getBalanceStatus } from '../../hooks/balance/ledgerQueries';
+import { getBalanceStatus, isOwnBalanceSettled } from '../../hooks/balance/ledgerQueries';
 import { useFormat } from '../../hooks/useFormat';
 import type { TripLedger } from '../../types/tripLedger';
 import { AppText } from '../common/AppText';
@@ -15,11 +15,9 @@ export function OwnBalance({ ledger }: { ledger: TripLedger }) {
   const { t } = useTranslation('home');
   const { formatAmount, formatMoney } = useFormat();
   const { homeCurrency } = ledger.trip;
-  const { bills, billsMissingRate, notPickedAmount } = ledger.balances;
+  const { notPickedAmount } = ledger.balances;
   const balance = getMemberBalance(ledger.balances, ledger.ownMemberId);
-  // A zero balance is not "settled" before the first bill, or while any amount is not counted.
-  const canBeSettled = bills.length > 0 && billsMissingRate.length === 0 && notPickedAmount === 0;
-  const status = balance === 0 && !canBeSettled ? 'zero' : getBalanceStatus(balance);
+  const status = balance === 0 && !isOwnBalanceSettled(ledger) ? 'zero' : getBalanceStatus(balance);
   const amount = Math.abs(balance);
 
   return (

@@ -12,9 +12,7 @@ interface TripCardBalanceProps {
 export function TripCardBalance({ overview, currency }: TripCardBalanceProps) {
   const { t } = useTranslation('trips');
   const { formatMoney } = useFormat();
-  const { balance, billCount, isRateMissing, notPickedUnitCount } = overview;
-  // A balance of zero is not final while a bill has no rate or has unclaimed units.
-  const isSettled = balance === 0 && billCount > 0 && !isRateMissing && notPickedUnitCount === 0;
+  const { balance, billCount, isSettled, isRateMissing, notPickedUnitCount } = overview;
 
   return (
     <View style={styles.column}>

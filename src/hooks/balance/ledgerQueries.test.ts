@@ -1,8 +1,8 @@
-import { buildMember } from '../../../test/support/builders';
+import { buildBillData, buildMember } from '../../../test/support/builders';
 import { buildLedger } from '../../../test/support/buildLedger';
 import { buildDebtBill } from '../../../test/support/tripBalances';
 import type { TripLedger } from '../../types/tripLedger';
-import { listBalanceMembers } from './ledgerQueries';
+import { isOwnBalanceSettled, listBalanceMembers } from './ledgerQueries';
 
 const alex = buildMember({ id: 'alex' });
 const formerMember = buildMember({ id: 'jo', userId: null, leftAt: 1 });
@@ -29,5 +29,23 @@ describe('listBalanceMembers', () => {
     });
 
     expect(listMemberIds(ledger)).toEqual(['alex', 'jo']);
+  });
+});
+
+describe('isOwnBalanceSettled', () => {
+  it('is true when the debts cancel out', () => {
+    const bills = [buildDebtBill('mia', 'alex', 500), buildDebtBill('alex', 'mia', 500)];
+
+    expect(isOwnBalanceSettled(buildLedger({ bills }))).toBe(true);
+  });
+
+  it('is false before the first bill', () => {
+    expect(isOwnBalanceSettled(buildLedger({ bills: [] }))).toBe(false);
+  });
+
+  it('is false while a line is unclaimed', () => {
+    const bills = [buildBillData({ lines: [{ amount: 900 }] })];
+
+    expect(isOwnBalanceSettled(buildLedger({ bills }))).toBe(false);
   });
 });

@@ -12,6 +12,16 @@ export function getBalanceStatus(balance: number): BalanceStatus {
   return balance > 0 ? 'owed' : 'owing';
 }
 
+/** A zero balance is not final before the first bill, or while a rate or a claim is missing. */
+export function isOwnBalanceSettled({ bills, balances, ownMemberId }: TripLedger): boolean {
+  return (
+    getMemberBalance(balances, ownMemberId) === 0 &&
+    bills.length > 0 &&
+    balances.billsMissingRate.length === 0 &&
+    balances.notPickedUnitCount === 0
+  );
+}
+
 /** Returns an empty string while the document of `memberId` has not synced. */
 export function getMemberName({ membersById }: TripLedger, memberId: string): string {
   return membersById.get(memberId)?.name ?? '';

@@ -3,6 +3,7 @@ import { getMemberBalance } from '../../../domain/balances/balances';
 import { getTripDates, type TripDates } from '../../../domain/balances/tripSummary';
 import type { Member } from '../../../domain/documents/trip';
 import { isActiveMember } from '../../../domain/permissions';
+import { isOwnBalanceSettled } from '../balance/ledgerQueries';
 import { useTripLedger } from '../balance/useTripLedger';
 
 export interface TripOverview {
@@ -11,6 +12,7 @@ export interface TripOverview {
   billCount: number;
   /** The user's balance in the home currency. Positive when the user is owed. */
   balance: number;
+  isSettled: boolean;
   /** True when `balance` leaves out a bill that has no exchange rate. */
   isRateMissing: boolean;
   notPickedUnitCount: number;
@@ -29,6 +31,7 @@ export function useTripOverview(tripId: string): TripOverview | undefined {
       dates: getTripDates(bills),
       billCount: bills.length,
       balance: getMemberBalance(balances, ownMemberId),
+      isSettled: isOwnBalanceSettled(ledger),
       isRateMissing: balances.billsMissingRate.length > 0,
       notPickedUnitCount: balances.notPickedUnitCount,
     };
