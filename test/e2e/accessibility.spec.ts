@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_LUNCH } from '../../dev/seed/sampleData';
+import { sendCommand } from '../../dev/seed/sendCommand';
 import { createUniqueEmail } from '../support/clients';
 import { expectAccessible } from './support/accessibility';
 import { openSettings, requestSignInLink } from './support/accountFlows';
@@ -80,7 +81,8 @@ test.describe('axe finds no serious violation', () => {
   });
 
   test('on the screens that claim a bill', async ({ openPhone }) => {
-    const { alex } = await seedClaimTrip([SAMPLE_LUNCH]);
+    const { alex, trip } = await seedClaimTrip([SAMPLE_LUNCH]);
+    const billKey = { tripId: trip.id, billId: trip.bills[0].id };
     const phone = await openPhone({ ...WITHOUT_MOTION, user: alex });
     const { page } = phone;
 
@@ -89,8 +91,12 @@ test.describe('axe finds no serious violation', () => {
     await getPart(page).click();
     await checkScreen(page, 'Who pays what');
     await getButton(page, 'Back').click();
+
+    // The server rejects a claim that arrives after the bill was closed.
     await phone.goOffline();
     await getButton(page, 'Add Coffee with cream').click();
-    await checkLinkedScreen(page, /1 change will sync/, 'Unsynced changes');
+    await sendCommand(alex, { type: 'closeBill', ...billKey, unclaimedSharedBy: [] });
+    await phone.goOnline();
+    await checkLinkedScreen(page, '1 change not synced', 'Unsynced changes');
   });
 });
