@@ -122,7 +122,11 @@ export function findImpliedAmount(tokens: Token[], format: NumberFormat): Amount
   const timesIndex = tokens.findLastIndex(({ kind }) => kind === 'times');
   const [count, , price, remnant] = timesIndex > 0 ? tokens.slice(timesIndex - 1) : [];
   const unitPrice = price ? parseAmount(price.text, format) : null;
-  if (unitPrice === null || remnant?.kind !== 'number' || !/^\d\d?$/.test(count?.text ?? '')) {
+  if (
+    unitPrice === null ||
+    !/^\d[^%]*$/.test(remnant?.text ?? '') ||
+    !/^\d\d?$/.test(count?.text ?? '')
+  ) {
     return null;
   }
   return {

@@ -269,6 +269,16 @@ describe('totals', () => {
     });
   });
 
+  test('does not take the net amount for a line when the lines are illegible', () => {
+    const receipt = parseMarkup(`
+      Total|17,00
+      H.I TVA 10%|15,45
+      TVA 10%|1,55
+      Total TTC|17,00
+      Merci de votre visite`);
+    expect(receipt).toMatchObject({ total: 17, lines: [] });
+  });
+
   test('invents no line for a card slip', () => {
     const receipt = parseMarkup(`
       Terminal 00418832
