@@ -1,6 +1,8 @@
-import { getWordClass } from './concepts';
+import { isFood } from './categories';
+import { BEER_STYLES, getWordClass } from './concepts';
 import {
   findCompletedForm,
+  findExactForm,
   findFormByKey,
   findInflectedForm,
   findMisreadForm,
@@ -23,6 +25,7 @@ const MIN_LOANWORD_LENGTH = 5;
 const LOANWORD_LANGUAGES = ['en', 'it'] as const;
 /** No till cuts its names to fewer characters. */
 const MIN_TILL_WIDTH = 12;
+const BEER_MEASURE = /\b0[.,](?:25|3|33|4|5)0? ?l/i;
 
 function toTerms({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
   return form && [{ start, end, form }];
@@ -80,6 +83,19 @@ function matchSoleWord(lexicon: Lexicon, line: IndexedLine, token: Token): Term[
   return form ? toTerms(token, form) : undefined;
 }
 
+/** A colour beside a beer measure is a beer, if no other word names a food: "Hausbräu Hell 0,5l". */
+function resolveBeerStyles(lexicon: Lexicon, line: IndexedLine, terms: Term[]): Term[] {
+  const namesOtherFood = ({ form, productId }: Term) =>
+    productId !== 'beer' && isFood(form?.conceptId ?? productId ?? '');
+  if (!BEER_MEASURE.test(line.text) || terms.some(namesOtherFood)) {
+    return terms;
+  }
+  return terms.map(term => {
+    const form = findExactForm(lexicon, SOLE_WORD_MARKER + line.text.slice(term.start, term.end));
+    return form && BEER_STYLES.has(form.conceptId) ? { ...term, form } : term;
+  });
+}
+
 function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
   const languages = LOANWORD_LANGUAGES.filter(language => listsWord(language, token.folded));
   for (const span of spans.filter(({ foldedKey }) => foldedKey.length >= MIN_LOANWORD_LENGTH)) {
@@ -135,7 +151,7 @@ function collectTerms(
       );
     }
   }
-  return terms;
+  return resolveBeerStyles(lexicon, line, terms);
 }
 
 /** Matches listed words and phrases only: for a line that may not be in the lexicon's language. */

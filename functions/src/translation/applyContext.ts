@@ -1,5 +1,5 @@
 import { getCategory, isFood } from './categories';
-import { getWordClass, LANDMARKS } from './concepts';
+import { FLAVOURED_PRODUCTS, getWordClass, LANDMARKS } from './concepts';
 import type { Glossary } from './glossaries';
 import { foldLetters } from './normalizeText';
 import { parseDisplayForm } from './parseEntry';
@@ -13,6 +13,9 @@ function conflictsWith(guessedId: string, knownId: string): boolean {
   const guessedCategory = getCategory(guessedId);
   if (getCategory(knownId) === 'household') {
     return ['dish', 'ingredient', 'other'].includes(guessedCategory);
+  }
+  if (getCategory(knownId) === 'dish') {
+    return ['household', 'other'].includes(guessedCategory);
   }
   return isFood(knownId) && guessedCategory === 'other';
 }
@@ -28,6 +31,14 @@ function dropImprobableGuesses(terms: Term[]): Term[] {
       isGuess && form && knownIds.some(knownId => conflictsWith(form.conceptId, knownId));
     return isImprobable ? { start, end } : term;
   });
+}
+
+/** A household brand sells no food: "PAN." after "Spontex" is a cloth ("panno"), not bread. */
+function dropFoodAfterHouseholdBrand(term: Term, index: number, terms: Term[]): Term {
+  const isImprobable =
+    ['dish', 'ingredient'].includes(getCategory(term.form?.conceptId ?? '')) &&
+    terms.slice(0, index).some(({ productId }) => getCategory(productId ?? '') === 'household');
+  return isImprobable ? { start: term.start, end: term.end } : term;
 }
 
 /** On a line of food with a name in it, a place is part of that name: "Vino Castello Rossi". */
@@ -60,7 +71,15 @@ function findNameEnd(terms: Term[], index: number): number {
 function explainBrand(terms: Term[]): Term[] {
   const brandIndex = terms.findIndex(term => term.productId);
   const productId = terms[brandIndex]?.productId;
-  if (!productId || terms.some(namesProduct)) {
+  if (!productId) {
+    return terms;
+  }
+  const isFlavour = ({ form }: Term, index: number) =>
+    index > brandIndex &&
+    FLAVOURED_PRODUCTS.has(productId) &&
+    form?.conceptId !== productId &&
+    getCategory(form?.conceptId ?? '') === 'ingredient';
+  if (terms.some((term, index) => namesProduct(term) && !isFlavour(term, index))) {
     return terms;
   }
   const endIndex = findNameEnd(terms, brandIndex);
@@ -97,7 +116,8 @@ function addEndingConnector(line: string, term: Term, { grammar, entries }: Glos
 
 /** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
 export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
-  return explainBrand(dropImprobableGuesses(terms).map(keepNameAsPrinted))
+  const probableTerms = dropImprobableGuesses(terms.map(dropFoodAfterHouseholdBrand));
+  return explainBrand(probableTerms.map(keepNameAsPrinted))
     .map(resolveAgreeingAdjective)
     .flatMap(term => addEndingConnector(line, term, glossary));
 }

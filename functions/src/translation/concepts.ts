@@ -29,6 +29,18 @@ export const QUALIFIED_NOUNS = new Set([
   'medallions', 'skewer', 'tartare', 'carpaccio', 'meat', 'fish', 'ice_cream', 'sorbet', 'mousse',
 ]);
 
+/** Products sold in flavours: an ingredient after their brand is not the product ("Tuc bacon"). */
+// prettier-ignore
+export const FLAVOURED_PRODUCTS = new Set([
+  'crisps', 'tortilla_chips', 'corn_puffs', 'crackers', 'crispbread', 'chocolate', 'chocolate_bar',
+  'chocolates', 'biscuits', 'wafers', 'sweets', 'chewing_gum', 'throat_lozenges', 'ice_cream',
+  'cream_cheese', 'instant_noodles', 'cereal', 'tea', 'soft_drink', 'energy_drink', 'baby_food',
+  'cat_food', 'dog_food', 'snus',
+]);
+
+/** Beers that bills name by their colour alone. */
+export const BEER_STYLES = new Set(['lager', 'dark_beer', 'amber_beer']);
+
 /** Places that wines, beers and dishes are named after. */
 // prettier-ignore
 export const LANDMARKS = new Set([

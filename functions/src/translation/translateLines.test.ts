@@ -95,6 +95,22 @@ describe('word order and agreement', () => {
 describe('menu and till shorthand', () => {
   test.each([
     [
+      'reads a colour with a beer measure as beer',
+      'de',
+      'Hausbräu Schwarz 0,5l',
+      'Hausbräu dark beer 0,5l',
+    ],
+    ['keeps the colour of another drink', 'de', 'Traubensaft dunkel 0,5l', 'Dark grape juice 0,5l'],
+    ['restores a space lost before a capital', 'de', 'Brot auf denTisch', 'Bread on table'],
+    [
+      'reads an ingredient after a snack brand as a flavour',
+      'de',
+      'Pringles Zwiebel',
+      'Pringles crisps onion',
+    ],
+    ['reads no food after a household brand', 'it', 'SPONTEX PAN.', 'SPONTEX PAN. household goods'],
+    ['guesses no household article beside a dish', 'es', 'CHAPATA CRISTAL', 'Ciabatta CRISTAL'],
+    [
       'lists toppings printed without connectors',
       'fr',
       'CREPE BEURRE SUCRE',
