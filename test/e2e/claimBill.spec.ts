@@ -62,8 +62,16 @@ test('the breakdown explains a total by lines, tip, rounding and rate', async ({
       merchant: 'Berghaus',
       currency: 'CHF',
       date: '2026-02-10',
+      language: 'de',
       adjustments: [{ kind: 'tip', amount: 600 }],
-      lines: [{ text: 'Fondue', amount: 5800, claimedBy: ['Alex', 'Mia', 'Sam'] }],
+      lines: [
+        {
+          text: 'Käsefondue',
+          translation: 'Cheese fondue',
+          amount: 5800,
+          claimedBy: ['Alex', 'Mia', 'Sam'],
+        },
+      ],
     },
   ]);
   const page = await openBillPage(openPhone, alex, 'Berghaus');
@@ -71,7 +79,7 @@ test('the breakdown explains a total by lines, tip, rounding and rate', async ({
   await getButton(page, 'Your part, with 2.00 tip 21.34 CHF ≈ 23.39 EUR').click();
 
   const card = getGroup(page, 'Alex (you)');
-  await expect(card).toContainText(['Fondue', '⅓ of 58.00', '19.33'].join(''));
+  await expect(card).toContainText(['Cheese fondue', 'Käsefondue', '19.33', '⅓ of 58.00'].join(''));
   await expect(card).toContainText(['Tip', 'Share of 6.00', '2.00'].join(''));
   await expect(card).toContainText(['Rounding', 'Goes to whoever paid', '0.01'].join(''));
   await expect(card).toContainText('1 CHF = 1.0961 EUR');
