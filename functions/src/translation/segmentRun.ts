@@ -6,7 +6,7 @@ import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 
 const MAX_FORM_LENGTH = 24;
-const KNOWN_WORD_COST = 1;
+const WORD_COST = 1;
 const UNKNOWN_LETTER_COST = 3;
 const MIN_ISOLATED_WEIGHT = 3;
 const MIN_LOANWORD_PREFIX_LENGTH = 3;
@@ -30,7 +30,7 @@ function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token):
     for (let end = start + 1; end <= Math.min(token.end, start + MAX_FORM_LENGTH); end++) {
       foldedKey += foldedLetters[end - 1 - token.start];
       const form = findFormByKey(lexicon, line.slice(start, end), foldedKey);
-      const termCost = form ? KNOWN_WORD_COST : UNKNOWN_LETTER_COST * (end - start);
+      const termCost = WORD_COST + (form ? 0 : UNKNOWN_LETTER_COST * (end - start));
       const cost = termCost + (cheapestByStart.get(end)?.cost ?? Infinity);
       // On a tie the longer first term wins.
       if (cost <= (cheapestByStart.get(start)?.cost ?? Infinity)) {

@@ -94,6 +94,7 @@ describe('word order and agreement', () => {
 
 describe('menu and till shorthand', () => {
   test.each([
+    ['keeps an unknown name in one piece', 'ko', '청정원두부', '청정원 tofu'],
     [
       'reads a colour with a beer measure as beer',
       'de',
