@@ -44,7 +44,7 @@ export const CURRENCY_PROFILES: CurrencyProfile[] = [
     new RegExp(String.raw`(?:\b|[a-z])(?:${US_STATES})[.,]? ?\d{5}\b`), /\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}[-.]\d{3}[-.]\d{4}\b/, /sales ?tax/i, ...NORTH_AMERICAN_PATTERNS),
   createProfile('EUR', '€ euro euros ευρω eypq', 'de fr es it pt nl el fi et lt hr en', 15,
     /\+ ?(?:49|43|33|34|39|31|32|30|35[1-36-8]|37[0-2]|38[256]|421)\b/, /\w\.(?:de|at|fr|es|it|nl|be|pt|gr|fi|ie|ee|lt|lv|sk|si)\b/i,
-    /\b(?:DE ?\d{9}|ATU ?\d{8}|siret|[cn]\.?i\.?f|p\.? ?iva|TSE|DDV)\b/i,
+    /\b(?:DE ?\d{9}|ATU ?\d{8}|siret|[cn]\.?i\.?f|p\.? ?iva|documento commerciale|TSE|DDV)\b/i,
     /\b(?:ireland|dublin|galway|malta|cyprus|amsterdam|berlin|wien|paris|lisboa|bratislava|kosice|celkom|dakujeme)\b/i),
   createProfile('GBP', '£', 'en', 13,
     /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}\b/, /\+ ?44\b|\.uk\b|\bGB ?\d{3}|\b0[12]\d{1,3} \d{3,4} ?\d{3,4}\b/i, /\bVAT\b/i,

@@ -21,6 +21,10 @@ export interface CurrencyEvidence {
 
 const MARK_PATTERN = /(?<![A-Z])[A-Z]{1,2}\$|S\/(?=[ .\d])|\p{Sc}|[円元원]|[\p{L}\p{M}]+/gu;
 
+/** Their tills print a decimal point, so a decimal comma outweighs the trip's currencies. */
+const DECIMAL_POINT_CURRENCIES = ['CHF', 'GBP', 'USD'];
+const DECIMAL_COMMA_PENALTY = 1;
+
 function foldMark(mark: string): string {
   return /^[\p{L}\p{M}]+$/u.test(mark) ? foldPhrase(mark) : mark;
 }
@@ -96,6 +100,8 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 
+  const hasDecimalComma = /\d,\d\d\b/.test(totalRowText);
+
   function scoreProfile(profile: CurrencyProfile): number {
     const { code, signs, languages, placePatterns } = profile;
     const codeScore = marks.has(foldMark(code)) ? 3.5 : 0;
@@ -119,6 +125,8 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     const isLanguageExpected =
       languages.includes(languageCode) || (languageCode === 'en' && tripIndex >= 0);
     const languageWeight = languageCode === 'en' ? 1.5 : 3.5;
+    const separatorPenalty =
+      hasDecimalComma && DECIMAL_POINT_CURRENCIES.includes(code) ? DECIMAL_COMMA_PENALTY : 0;
     return (
       Math.max(codeScore, signScore) +
       totalScore +
@@ -126,7 +134,8 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
       salesTaxScore +
       (isLanguageExpected ? languageWeight : 0) +
       (tripIndex >= 0 ? 0.9 / (tripIndex + 1) : 0) +
-      scoreAmounts(profile, amounts)
+      scoreAmounts(profile, amounts) -
+      separatorPenalty
     );
   }
 

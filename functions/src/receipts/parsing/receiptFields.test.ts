@@ -106,6 +106,14 @@ describe('currencies', () => {
     expect(parseMarkup('Lunch|£20.00\nTotal|£20.00', ['EUR']).currency).toBe('GBP');
   });
 
+  test.each([
+    ['4,50', 'EUR'],
+    ['4.50', 'CHF'],
+  ])('reads an Italian total of %s on a Swiss trip as %s', (amount, currency) => {
+    const markup = `Pane|${amount}\nTotale|${amount}\nGrazie e arrivederci`;
+    expect(parseMarkup(markup, ['CHF', 'EUR']).currency).toBe(currency);
+  });
+
   test('accepts any ISO code beside the total', () => {
     expect(parseMarkup('Khinkali|20.00\nTotal|20.00 GEL').currency).toBe('GEL');
   });
@@ -116,6 +124,8 @@ describe('merchants', () => {
     ['^Blue Heron Cafe\n^12 Mill Lane', 'Blue Heron Cafe'],
     ['^RECEIPT\n^*** Blue Heron Cafe ***', 'Blue Heron Cafe'],
     ['^Welcome to Blue Heron Cafe', 'Blue Heron Cafe'],
+    ['!^Heroa\n^Blue Heron Cafe Ltd\n^12 Mill Lane', 'Blue Heron Cafe'],
+    ['!^Blue Heron Cafe\n^Riverside Catering Ltd', 'Blue Heron Cafe'],
     ['Table 4', null],
   ])('finds in %j the merchant %j', (header, merchant) => {
     expect(parseMarkup(`${header}\n\nTea|3.00\nTotal|3.00`).merchant).toBe(merchant);
