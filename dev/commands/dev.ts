@@ -5,6 +5,7 @@ import { assertPortsFree, getDevAddress } from '../stack/addresses';
 import { getStackPaths, resolveFromRoot } from '../stack/paths';
 import { assertEmulatorPrerequisites } from '../stack/prerequisites';
 import { getPreviewOrigin, startDevPreview } from '../stack/previewServer';
+import { restoreSessions } from '../stack/restoreSessions';
 import { SetupError } from '../stack/setupError';
 import { saveSnapshot, saveSnapshotsPeriodically } from '../stack/snapshots';
 import { startStack } from '../stack/stack';
@@ -35,6 +36,7 @@ runCommand(async () => {
   // Registered before seeding, so that Ctrl-C cannot leave half of the sample data.
   const stopRequest = waitForStopSignal();
   await seedOnFirstStart(address);
+  await restoreSessions(address);
   // Started last: once its port answers, the app works. It ends with this process.
   await startDevPreview(address);
   console.log(`\nTabaway is running at ${getPreviewOrigin(address)}/\nPress Ctrl-C to stop.`);
