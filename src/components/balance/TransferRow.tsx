@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', columnGap: spacing.xs },
   summary: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
