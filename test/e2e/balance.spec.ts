@@ -24,11 +24,12 @@ async function submitPartPayment(page: Page, amountText: string) {
 test('acceptance 6: Simplified shows exactly two transfers to the creditor', async ({
   openPhone,
 }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({
     members: [alex, 'Ben', 'Cleo'],
     bills: [{ shares: { Ben: 1000 } }, { payer: 'Ben', shares: { Cleo: 500 } }],
   });
+  const { page } = await openPhone({ user: alex });
 
   await openBalance(page, 'Simplified');
 
@@ -39,8 +40,9 @@ test('acceptance 6: Simplified shows exactly two transfers to the creditor', asy
 });
 
 test('acceptance 7: Undo brings the debt back and reverts the balances', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({ members: [alex, 'Sam', 'Jo'], bills: [TAXI_BILL] });
+  const { page } = await openPhone({ user: alex });
   await openBalance(page);
 
   await getButton(page, 'Mark paid: Sam pays you, 5.00 EUR').click();
@@ -56,11 +58,12 @@ test('acceptance 7: Undo brings the debt back and reverts the balances', async (
 test("acceptance 12: a CHF bill on a EUR trip is converted at its date's rate", async ({
   openPhone,
 }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({
     members: [alex, 'Sam'],
     bills: [{ merchant: 'Cable car', currency: 'CHF', date: '2026-02-10', total: 10_000 }],
   });
+  const { page } = await openPhone({ user: alex });
 
   await openBalance(page, 'Direct');
   await getButton(page, 'For Cable car').click();
@@ -71,7 +74,7 @@ test("acceptance 12: a CHF bill on a EUR trip is converted at its date's rate", 
 });
 
 test('Direct opens down to the lines and adjustments of a bill', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const lines = [
     { text: 'Steak', amount: 8591, claimedBy: ['Sam'] },
     { text: 'Soda', amount: 500, claimedBy: ['Alex'] },
@@ -80,6 +83,7 @@ test('Direct opens down to the lines and adjustments of a bill', async ({ openPh
     members: [alex, 'Sam'],
     bills: [{ merchant: 'Diner', lines, adjustments: [{ kind: 'tax', amount: 909 }] }],
   });
+  const { page } = await openPhone({ user: alex });
   await openBalance(page, 'Direct');
 
   await getButton(page, 'For Diner').click();
@@ -91,12 +95,13 @@ test('Direct opens down to the lines and adjustments of a bill', async ({ openPh
 });
 
 test('Direct names a payment on each debt that it reduces', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({
     members: [alex, 'Ben', 'Cleo'],
     bills: [{ shares: { Ben: 1000 } }, { payer: 'Ben', shares: { Cleo: 1000 } }],
     payments: [{ from: 'Cleo', to: 'Alex', amount: 400 }],
   });
+  const { page } = await openPhone({ user: alex });
 
   await openBalance(page, 'Direct');
 
@@ -106,8 +111,9 @@ test('Direct names a payment on each debt that it reduces', async ({ openPhone }
 });
 
 test('a double tap on Mark paid makes one payment', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({ members: [alex, 'Sam', 'Jo'], bills: [TAXI_BILL] });
+  const { page } = await openPhone({ user: alex });
   await openBalance(page);
 
   await getButton(page, 'Mark paid: Sam pays you, 5.00 EUR').dblclick();
@@ -118,10 +124,12 @@ test('a double tap on Mark paid makes one payment', async ({ openPhone }) => {
 });
 
 test('both parties marking the same row make one payment', async ({ openPhone }) => {
-  const alexPhone = await openPhone();
-  const miaPhone = await openPhone({ user: await createUser({ displayName: 'Mia' }) });
+  const alex = await createUser();
+  const mia = await createUser({ displayName: 'Mia' });
+  const trip = await seedTrip({ members: [alex, mia], bills: [TAXI_BILL] });
+  const alexPhone = await openPhone({ user: alex });
+  const miaPhone = await openPhone({ user: mia });
   const phones = [alexPhone, miaPhone];
-  const trip = await seedTrip({ members: [alexPhone.user, miaPhone.user], bills: [TAXI_BILL] });
 
   for (const phone of phones) {
     await openBalance(phone.page);
@@ -140,13 +148,14 @@ test('both parties marking the same row make one payment', async ({ openPhone })
 });
 
 test('the recipient undoes a payment that the sender marked', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const miaPhone = await openPhone({ user: await createUser({ displayName: 'Mia' }) });
   await seedTrip({
     members: [alex, miaPhone.user],
     bills: [TAXI_BILL],
     payments: [{ from: 'Mia', to: 'Alex', amount: 750 }],
   });
+  const { page } = await openPhone({ user: alex });
   await openBalance(page);
   await openBalance(miaPhone.page);
   await expect(page.getByText(/^Marked by Mia · Today, \d\d:\d\d$/)).toBeVisible();
@@ -157,8 +166,9 @@ test('the recipient undoes a payment that the sender marked', async ({ openPhone
 });
 
 test('an archived trip can be settled', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({ members: [alex, 'Sam'], bills: [TAXI_BILL], isArchived: true });
+  const { page } = await openPhone({ user: alex });
   await openBalance(page);
 
   await getButton(page, /^Mark paid/).click();
@@ -170,8 +180,9 @@ test('an archived trip can be settled', async ({ openPhone }) => {
 });
 
 test('a part payment leaves the rest open', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({ members: [alex, 'Sam', 'Jo'], bills: [TAXI_BILL] });
+  const { page } = await openPhone({ user: alex });
   await openBalance(page);
 
   await getButton(page, 'Part payment: Sam pays you, 5.00 EUR').click();
@@ -183,8 +194,9 @@ test('a part payment leaves the rest open', async ({ openPhone }) => {
 });
 
 test('the summary is shared as text', async ({ openPhone }) => {
-  const phone = await openPhone();
-  await seedTrip({ members: [phone.user, 'Sam'], bills: [TAXI_BILL] });
+  const alex = await createUser();
+  await seedTrip({ members: [alex, 'Sam'], bills: [TAXI_BILL] });
+  const phone = await openPhone({ user: alex });
   await openTripSummary(phone.page);
   await expect(getHeading(phone.page, 'Total spent 15.00 EUR')).toBeVisible();
 
@@ -205,15 +217,16 @@ test.describe('the exported CSV', () => {
   }
 
   test("adds up to each member's balance", async ({ openPhone }) => {
-    const phone = await openPhone();
+    const alex = await createUser();
     await seedTrip({
-      members: [phone.user, 'Zoë'],
+      members: [alex, 'Zoë'],
       bills: [
         { currency: 'CHF', date: '2026-02-10', total: 10_000 },
         { payer: 'Zoë', lines: [{ text: 'Coffee', qty: 3, amount: 1000, claimedBy: ['Alex'] }] },
       ],
       payments: [{ from: 'Zoë', to: 'Alex', amount: 2000 }],
     });
+    const phone = await openPhone({ user: alex });
 
     const rows = (await exportCsvRows(phone)).filter(row => row.Type !== 'Balance');
 
@@ -224,11 +237,12 @@ test.describe('the exported CSV', () => {
   });
 
   test('keeps a name that starts with = as text', async ({ openPhone }) => {
-    const phone = await openPhone();
+    const alex = await createUser();
     await seedTrip({
-      members: [phone.user, '=1+1'],
+      members: [alex, '=1+1'],
       bills: [{ merchant: '=SUM(A1:A9)', payer: '=1+1', total: 1000 }],
     });
+    const phone = await openPhone({ user: alex });
 
     const [billRow] = await exportCsvRows(phone);
 

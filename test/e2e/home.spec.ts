@@ -10,8 +10,9 @@ const FOUR_DAYS_MS = 4 * 24 * 60 * 60 * 1000;
 const UNQUOTED_CURRENCY = 'IRR';
 
 test('the balance and the list follow a bill that another member adds', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const trip = await seedTrip({ members: [alex, await createUser({ displayName: 'Mia' })] });
+  const { page } = await openPhone({ user: alex });
   await openTripHome(page);
   await expect(getHeading(page, 'Your balance 0.00 EUR')).toBeVisible();
   await expect(getHeading(page, 'No bills yet')).toBeVisible();
@@ -26,12 +27,13 @@ test('the balance and the list follow a bill that another member adds', async ({
 });
 
 test("unclaimed lines are nobody's debt and show beside the balance", async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const lines = [
     { text: 'Fondue', amount: 6000, claimedBy: ['Sam'] },
     { text: 'Wine', qty: 2, amount: 4000 },
   ];
   await seedTrip({ members: [alex, 'Sam'], bills: [{ lines }] });
+  const { page } = await openPhone({ user: alex });
 
   await openTripHome(page);
 
@@ -41,9 +43,10 @@ test("unclaimed lines are nobody's debt and show beside the balance", async ({ o
 });
 
 test('trip home shows a claim after returning from the bill', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const lines = [{ text: 'Coffee', qty: 3, amount: 900 }];
   await seedTrip({ members: [alex, 'Sam'], bills: [{ merchant: 'Café', payer: 'Sam', lines }] });
+  const { page } = await openPhone({ user: alex });
   await openTripHome(page);
   await getButton(page, /^Café/).click();
 
@@ -55,12 +58,13 @@ test('trip home shows a claim after returning from the bill', async ({ openPhone
 });
 
 test('a closed bill with a mismatch carries both markers', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const lines = [{ text: 'Pizza', amount: 4800 }];
   await seedTrip({
     members: [alex],
     bills: [{ merchant: 'Da Mario', total: 5000, lines, isClosed: true }],
   });
+  const { page } = await openPhone({ user: alex });
 
   await openTripHome(page);
 
@@ -68,10 +72,11 @@ test('a closed bill with a mismatch carries both markers', async ({ openPhone })
 });
 
 test('a long trip is searched by the translation of a line', async ({ openPhone }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   const taxis = Array.from({ length: 5 }, () => ({ merchant: 'Taxi', total: 1000 }));
   const lines = [{ text: 'Käsefondue', translation: 'Cheese fondue', amount: 5800 }];
   await seedTrip({ members: [alex], bills: [{ merchant: 'Berghaus', lines }, ...taxis] });
+  const { page } = await openPhone({ user: alex });
   await openTripHome(page);
 
   await getButton(page, 'Search bills').click();
@@ -84,7 +89,7 @@ test('a long trip is searched by the translation of a line', async ({ openPhone 
 test('a bill without a rate is left out until its charged amount is entered', async ({
   openPhone,
 }) => {
-  const { page, user: alex } = await openPhone();
+  const alex = await createUser();
   await seedTrip({
     members: [alex, 'Sam'],
     bills: [
@@ -92,6 +97,7 @@ test('a bill without a rate is left out until its charged amount is entered', as
       { merchant: 'Bazaar', currency: UNQUOTED_CURRENCY, total: 50_000_000 },
     ],
   });
+  const { page } = await openPhone({ user: alex });
   await openTripHome(page);
   await expect(getHeading(page, 'You are owed 10.00 EUR')).toBeVisible();
   await expect(getButton(page, /^Bazaar/)).toContainText('No rate');
@@ -110,13 +116,14 @@ test('a bill without a rate is left out until its charged amount is entered', as
 test('cached rates still convert after four days offline, with the stale notice', async ({
   openPhone,
 }) => {
-  const phone = await openPhone();
-  const { page, user: alex } = phone;
-  const staleNotice = page.getByText('Exchange rates are more than 3 days old');
+  const alex = await createUser();
   await seedTrip({
     members: [alex, 'Sam'],
     bills: [{ currency: 'CHF', date: '2026-02-10', total: 10_000 }],
   });
+  const phone = await openPhone({ user: alex });
+  const { page } = phone;
+  const staleNotice = page.getByText('Exchange rates are more than 3 days old');
   await openTripHome(page);
   await expect(getHeading(page, 'You are owed 54.81 EUR')).toBeVisible();
   await expect(staleNotice).toBeHidden();
