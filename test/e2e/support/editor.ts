@@ -74,8 +74,13 @@ export async function openBillEditor(page: Page, merchant: RegExp) {
 
 /** Types each text into the focused input, and presses the keyboard's next key after it. */
 export async function typeFields(page: Page, texts: string[]) {
+  let previousInput = null;
   for (const text of texts) {
-    await expect(page.locator('input:focus')).toBeVisible();
+    // The form moves the focus in a later task than the key press.
+    previousInput = await page.waitForFunction(previous => {
+      const input = document.querySelector('input:focus');
+      return input !== previous && input;
+    }, previousInput);
     await page.keyboard.insertText(text);
     await page.keyboard.press('Enter');
   }
