@@ -36,15 +36,3 @@ export async function listSignInMails(address: EmulatorAddress): Promise<SignInM
     .map(code => ({ email: code.email, link: toHostingLink(code.oobLink) }))
     .reverse();
 }
-
-export async function getLatestSignInLink(
-  address: EmulatorAddress,
-  email: string,
-): Promise<string> {
-  const mails = await listSignInMails(address);
-  const latestMail = mails.find(mail => mail.email === email.toLowerCase());
-  if (!latestMail) {
-    throw new Error(`The Auth emulator holds no sign-in link for ${email}`);
-  }
-  return latestMail.link;
-}

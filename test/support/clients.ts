@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type Account,
-  connectClient,
-  createAccount,
-  type SignedInClient,
-  signInClient,
-} from '../../dev/seed/clients';
+import { type Account, connectClient, createAccount } from '../../dev/seed/clients';
 import type { TestLogin } from '../../dev/standIns/testLogins';
 import type { FirebaseClients } from '../../src/services/services';
 import { emulatorAddress } from './emulators';
@@ -23,11 +17,6 @@ export function createUniqueEmail(): string {
 
 export function createSignedOutClient(): FirebaseClients {
   return connectClient(emulatorAddress);
-}
-
-/** Signs in through an e-mail link. A new account has no profile yet. */
-export function createSignedInClient(email = createUniqueEmail()): Promise<SignedInClient> {
-  return signInClient(emulatorAddress, email);
 }
 
 /** Creates a signed-in client for a new user with a profile. */

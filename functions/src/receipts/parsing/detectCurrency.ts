@@ -74,11 +74,11 @@ function listProfiles({ totalRowText, tripCurrencies }: CurrencyEvidence): Curre
 }
 
 /** A calling code names one country, and a tax or a 12-hour clock many. */
-function getPlaceWeight(place: string): number {
-  if (/^(?:VAT|[GS]ST|[AP]M)$/.test(place)) {
-    return /M$/.test(place) ? 0.6 : 1.3;
+function getPlaceWeight(location: string): number {
+  if (/^(?:VAT|[GS]ST|[AP]M)$/.test(location)) {
+    return /M$/.test(location) ? 0.6 : 1.3;
   }
-  return place.startsWith('+') ? 3 : 2;
+  return location.startsWith('+') ? 3 : 2;
 }
 
 function scoreAmounts({ code, typicalPrice }: CurrencyProfile, amounts: number[]): number {
@@ -90,7 +90,7 @@ function scoreAmounts({ code, typicalPrice }: CurrencyProfile, amounts: number[]
   return -decimalsPenalty - 3 * Math.max(magnitudeError - 1.2, 0);
 }
 
-/** Weighs printed codes and signs, places, the language and the size of the amounts. */
+/** Weighs printed codes and signs, locations, the language and the size of the amounts. */
 export function detectCurrency(evidence: CurrencyEvidence): string {
   const { rowTexts, totalRowText, amounts, languageCode, tripCurrencies } = evidence;
   const marks = new Set(rowTexts.flatMap(listMarks).map(foldMark));
@@ -107,11 +107,13 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     const codeScore = marks.has(foldMark(code)) ? 3.5 : 0;
     const signScore = signs.some(sign => marks.has(foldMark(sign))) ? 2.5 : 0;
     const totalScore = [code, ...signs].some(mark => totalMarks.has(foldMark(mark))) ? 3 : 0;
-    const places = placePatterns.flatMap(
+    const locations = placePatterns.flatMap(
       pattern => plainText.match(new RegExp(pattern, `${pattern.flags}g`)) ?? [],
     );
     const placeScore = Math.min(
-      computeSum([...new Set(places.map(place => place.toUpperCase()))].map(getPlaceWeight)),
+      computeSum(
+        [...new Set(locations.map(location => location.toUpperCase()))].map(getPlaceWeight),
+      ),
       6,
     );
     const salesTaxScore =

@@ -94,8 +94,8 @@ describe('currencies', () => {
     ['Toronto ON M5V 2T6', 'CAD'],
     ['ABN 12 345 678 901', 'AUD'],
     ['Orchard Road, Singapore', 'SGD'],
-  ])('tells the dollar of "%s" by its place', (place, currency) => {
-    expect(parseMarkup(`${place}\nLunch|$20.00\nTotal|$20.00`).currency).toBe(currency);
+  ])('tells the dollar of "%s" by its location', (location, currency) => {
+    expect(parseMarkup(`${location}\nLunch|$20.00\nTotal|$20.00`).currency).toBe(currency);
   });
 
   test("lets the trip's currency break a tie", () => {
