@@ -6,12 +6,12 @@ import { alignColumn } from './alignColumn';
 import { createFlowTracer } from './traceTextFlow';
 
 /** A span with the y at which its row crosses the middle of the page. */
-interface PlacedSpan {
+interface PositionedSpan {
   span: TextSpan;
   y: number;
 }
 
-type Cluster = PlacedSpan[];
+type Cluster = PositionedSpan[];
 
 /** In line heights. */
 const ROW_TOLERANCE = 0.45;
@@ -32,10 +32,10 @@ function haveOverlap(first: Cluster, second: Cluster): boolean {
 }
 
 /** Agglomerative clustering by y, the closest pairs first. Clusters are sorted top to bottom. */
-function clusterSpans(placedSpans: PlacedSpan[]): Cluster[] {
-  const clustersBySpan = new Map(placedSpans.map(placed => [placed, [placed]]));
-  const pairs = placedSpans.flatMap((first, index) =>
-    placedSpans.slice(index + 1).flatMap(second => {
+function clusterSpans(positionedSpans: PositionedSpan[]): Cluster[] {
+  const clustersBySpan = new Map(positionedSpans.map(positioned => [positioned, [positioned]]));
+  const pairs = positionedSpans.flatMap((first, index) =>
+    positionedSpans.slice(index + 1).flatMap(second => {
       const tolerance =
         (ROW_TOLERANCE * (first.span.region.height + second.span.region.height)) / 2;
       const distance = Math.abs(first.y - second.y);
@@ -47,7 +47,7 @@ function clusterSpans(placedSpans: PlacedSpan[]): Cluster[] {
     const b = clustersBySpan.get(second)!;
     if (a !== b && Math.abs(getClusterY(a) - getClusterY(b)) < tolerance && !haveOverlap(a, b)) {
       const merged = [...a, ...b];
-      merged.forEach(placed => clustersBySpan.set(placed, merged));
+      merged.forEach(positioned => clustersBySpan.set(positioned, merged));
     }
   }
   return [...new Set(clustersBySpan.values())].sort((a, b) => getClusterY(a) - getClusterY(b));
@@ -73,17 +73,17 @@ export function groupRows(spans: TextSpan[]): { y: number; spans: TextSpan[] }[]
   );
   const middleX = (textLeft + textRight) / 2;
   const traceFlow = createFlowTracer(regions, lineHeight);
-  const placedSpans = spans.map(span => {
+  const positionedSpans = spans.map(span => {
     const { left, right, height } = span.region;
     const inset = Math.min(height, (right - left) / 2);
     const x = Math.min(Math.max(middleX, left + inset), right - inset);
     return { span, y: traceFlow({ x, y: getCenterY(span.region, x) }, middleX) };
   });
 
-  const isInAmountColumn = ({ span }: PlacedSpan) =>
+  const isInAmountColumn = ({ span }: PositionedSpan) =>
     span.region.left > middleX && isFigureText(joinGlyphs(span.glyphs));
-  const rows = clusterSpans(placedSpans.filter(placed => !isInAmountColumn(placed)));
-  const amountClusters = clusterSpans(placedSpans.filter(isInAmountColumn));
+  const rows = clusterSpans(positionedSpans.filter(positioned => !isInAmountColumn(positioned)));
+  const amountClusters = clusterSpans(positionedSpans.filter(isInAmountColumn));
   const rowIndexes = alignColumn(
     amountClusters.map(cluster => {
       const height = Math.max(lineHeight, ...cluster.map(({ span }) => span.region.height));

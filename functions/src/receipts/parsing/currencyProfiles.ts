@@ -8,7 +8,7 @@ export interface CurrencyProfile {
   /** The rough price of a restaurant dish. It rules out currencies of another magnitude. */
   typicalPrice: number;
   /** Calling codes, domains, tax identifiers, postcodes and large cities. */
-  placePatterns: RegExp[];
+  locationPatterns: RegExp[];
 }
 
 const US_STATES =
@@ -25,7 +25,7 @@ function createProfile(
   signs: string,
   languages: string,
   typicalPrice: number,
-  ...placePatterns: RegExp[]
+  ...locationPatterns: RegExp[]
 ): CurrencyProfile {
   const splitList = (list: string) => list.split(' ').filter(element => element !== '');
   return {
@@ -33,7 +33,7 @@ function createProfile(
     signs: splitList(signs),
     languages: splitList(languages),
     typicalPrice,
-    placePatterns,
+    locationPatterns,
   };
 }
 

@@ -68,13 +68,13 @@ function listProfiles({ totalRowText, tripCurrencies }: CurrencyEvidence): Curre
       signs: [],
       languages: [],
       typicalPrice: 0,
-      placePatterns: [],
+      locationPatterns: [],
     })),
   ].filter(profile => isCurrencyCode(profile.code));
 }
 
 /** A calling code names one country, and a tax or a 12-hour clock many. */
-function getPlaceWeight(location: string): number {
+function getLocationWeight(location: string): number {
   if (/^(?:VAT|[GS]ST|[AP]M)$/.test(location)) {
     return /M$/.test(location) ? 0.6 : 1.3;
   }
@@ -103,16 +103,16 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
   const hasDecimalComma = /\d,\d\d\b/.test(totalRowText);
 
   function scoreProfile(profile: CurrencyProfile): number {
-    const { code, signs, languages, placePatterns } = profile;
+    const { code, signs, languages, locationPatterns } = profile;
     const codeScore = marks.has(foldMark(code)) ? 3.5 : 0;
     const signScore = signs.some(sign => marks.has(foldMark(sign))) ? 2.5 : 0;
     const totalScore = [code, ...signs].some(mark => totalMarks.has(foldMark(mark))) ? 3 : 0;
-    const locations = placePatterns.flatMap(
+    const locations = locationPatterns.flatMap(
       pattern => plainText.match(new RegExp(pattern, `${pattern.flags}g`)) ?? [],
     );
-    const placeScore = Math.min(
+    const locationScore = Math.min(
       computeSum(
-        [...new Set(locations.map(location => location.toUpperCase()))].map(getPlaceWeight),
+        [...new Set(locations.map(location => location.toUpperCase()))].map(getLocationWeight),
       ),
       6,
     );
@@ -132,7 +132,7 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     return (
       Math.max(codeScore, signScore) +
       totalScore +
-      placeScore +
+      locationScore +
       salesTaxScore +
       (isLanguageExpected ? languageWeight : 0) +
       (tripIndex >= 0 ? 0.9 / (tripIndex + 1) : 0) +

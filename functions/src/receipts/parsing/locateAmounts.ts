@@ -29,7 +29,7 @@ export interface RowAmount extends AmountMatch {
 const COLUMN_TOLERANCE = 0.2;
 const STRICT_COLUMN_TOLERANCE = 0.08;
 
-function placeAmount(row: TokenizedRow, match: AmountMatch | null) {
+function positionAmount(row: TokenizedRow, match: AmountMatch | null) {
   if (!match) {
     return null;
   }
@@ -55,7 +55,7 @@ function isFigureRow(row: TokenizedRow | undefined): boolean {
 
 /** Returns the amount of each row, judged by its spelling and by the column of the other amounts. */
 export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowAmount | null)[] {
-  const lastAmounts = rows.map(row => placeAmount(row, findAmount(row.tokens, format)));
+  const lastAmounts = rows.map(row => positionAmount(row, findAmount(row.tokens, format)));
   const amounts = lastAmounts.filter(amount => amount !== null);
   const separateAmounts = amounts.filter(amount => amount.isSeparate);
   const rights = (separateAmounts.length > 1 ? separateAmounts : amounts).map(({ right }) => right);
@@ -73,15 +73,15 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
     const ownTokens = row.tokens.filter(
       ({ start }) => getOffsetX(row, start) < columnRight * (1 + STRICT_COLUMN_TOLERANCE),
     );
-    const columnAmount = placeAmount(row, findAmount(ownTokens, format));
+    const columnAmount = positionAmount(row, findAmount(ownTokens, format));
     const amount =
       lastAmounts[index] ??
       (columnAmount?.isSeparate && isInColumn(columnAmount.right) ? columnAmount : null);
-    const impliedAmount = placeAmount(row, findImpliedAmount(row.tokens, format));
+    const impliedAmount = positionAmount(row, findImpliedAmount(row.tokens, format));
     if (impliedAmount && (amount?.tokenIndex ?? 0) < impliedAmount.tokenIndex) {
       return { ...impliedAmount, isAligned: true, isSeparate: true, isDamaged: true };
     }
-    const damagedAmount = placeAmount(row, findDamagedAmount(row.tokens, format));
+    const damagedAmount = positionAmount(row, findDamagedAmount(row.tokens, format));
     const isPricedBelow =
       isFigureRow(rows[index + 1]) && isInColumn(lastAmounts[index + 1]?.right ?? 0);
     if (

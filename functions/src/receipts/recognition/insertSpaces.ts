@@ -26,7 +26,7 @@ function estimatePitch(glyphs: Glyph[], height: number): number {
  * The recognizer, trained mostly on Chinese, drops spaces and invents some. A space needs a gap in
  * the ink, and the less the model believes in the space, the wider the gap must be.
  */
-export function placeSpaces(glyphs: DecodedGlyph[], strip: GrayImage): Glyph[] {
+export function insertSpaces(glyphs: DecodedGlyph[], strip: GrayImage): Glyph[] {
   const pitch = estimatePitch(glyphs, strip.height);
   const inkRuns = findInkRuns(strip, 1);
   const gaps = inkRuns.slice(1).map(({ start }, index) => {

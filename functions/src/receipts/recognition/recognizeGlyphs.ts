@@ -3,7 +3,7 @@ import { clampValue } from '../statistics';
 import { cropRegion } from './cropRegion';
 import type { Glyph } from './glyph';
 import { runModel, type PaddleModels } from './paddleModels';
-import { placeSpaces, type DecodedGlyph } from './placeSpaces';
+import { insertSpaces, type DecodedGlyph } from './insertSpaces';
 import { getRelativeWidth, type TextRegion } from './textRegion';
 
 export interface StripOptions {
@@ -68,7 +68,7 @@ export async function recognizeGlyphs(
     PADDING_LEVEL,
   );
   const glyphs = decodeFrames(await runModel(models.recognizer, input), models);
-  return placeSpaces(glyphs, strip).map(glyph => ({
+  return insertSpaces(glyphs, strip).map(glyph => ({
     ...glyph,
     x: region.left + (Math.min(glyph.x, width) * (region.right - region.left)) / width,
   }));
