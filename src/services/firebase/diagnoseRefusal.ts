@@ -5,6 +5,9 @@ import { toAppError } from './toAppError';
 
 type Diagnosis = ErrorCode | 'alreadyApplied';
 
+/** The cause may have ended since, as when a bill is reopened. The outbox retries this code. */
+const NO_CAUSE_FOUND: Diagnosis = 'unknown';
+
 /** Reads the document at `path` below the command's trip; no `path` reads the trip itself. */
 type ReadDocument = (...path: string[]) => Promise<DocumentData | undefined>;
 
@@ -14,7 +17,7 @@ async function diagnoseMembers(
 ): Promise<Diagnosis> {
   const activeMemberIds: string[] = (await readDocument())?.activeMemberIds ?? [];
   const areAllActive = memberIds.every(memberId => activeMemberIds.includes(memberId));
-  return areAllActive ? 'permissionDenied' : 'memberNotFound';
+  return areAllActive ? NO_CAUSE_FOUND : 'memberNotFound';
 }
 
 async function diagnoseCreateBill(
@@ -60,7 +63,7 @@ async function diagnoseRemoveOwnClaim(
     return 'alreadyApplied';
   }
   const bill = await readDocument('bills', billId);
-  return bill?.status === 'closed' ? 'billClosed' : 'permissionDenied';
+  return bill?.status === 'closed' ? 'billClosed' : NO_CAUSE_FOUND;
 }
 
 /** The rules give no reason for a refusal, so this derives one from the current documents. */
