@@ -16,6 +16,8 @@ const MEMBER_NAMES = ['Alex', 'Mia', 'Sam', 'Jo', 'Kim', 'Lou'];
 const FAULT_PROBABILITY = 0.08;
 const RECOVERY_PROBABILITY = 0.3;
 const MAX_PAUSE_MS = 40;
+/** The emulator resends a listener's whole result on each write, so a backlog would only grow. */
+const ACTIONS_PER_BACKGROUND_PHASE = 150;
 
 /** Restarts the app with one of its acknowledged commands pending again. */
 async function repeatEarlierCommand(random: Random, client: SyncClient, submissions: Submission[]) {
@@ -88,6 +90,10 @@ export async function runSimulation(seed: number, actionCount: number) {
 
   try {
     for (let actionIndex = 0; actionIndex < actionCount; actionIndex++) {
+      if (actionIndex % ACTIONS_PER_BACKGROUND_PHASE === 0) {
+        const connectedClients = clients.filter(client => !disconnectedClients.has(client));
+        await Promise.all(connectedClients.map(client => client.sendInBackground()));
+      }
       await performAction(random.pickItem(clients));
     }
     disconnectedClients.forEach(restoreConnection);

@@ -33,6 +33,7 @@ export class SyncClient {
   isOnline = true;
   private proxies: Awaited<ReturnType<typeof startFaultyProxy>>[] = [];
   private connectivityListener: (isOnline: boolean) => void;
+  private foregroundListener: (isForeground: boolean) => void;
   private stopSession: () => void;
 
   constructor(account: Account) {
@@ -47,11 +48,15 @@ export class SyncClient {
       listener(this.isOnline);
       return () => {};
     };
+    const subscribeToForeground = listener => {
+      this.foregroundListener = listener;
+      return () => {};
+    };
     this.store = createStore({
       firebase: this.firebase,
       storage: this.storage,
       connectivity: { subscribe: subscribeToConnectivity },
-      operatingSystem: { subscribeToForeground: () => () => {} },
+      operatingSystem: { subscribeToForeground },
       crashReporter: { reportError },
     } as never);
     this.stopSession = startSession(this.store, reportError);
@@ -74,6 +79,15 @@ export class SyncClient {
   setOnline(isOnline: boolean) {
     this.isOnline = isOnline;
     this.connectivityListener(isOnline);
+  }
+
+  /** Moves the app to the background, where it only sends, until no command is pending. */
+  async sendInBackground() {
+    this.foregroundListener(false);
+    await waitUntil(`${this.account.displayName} has no pending command`, () =>
+      this.getOutbox().every(entry => entry.status !== 'pending'),
+    );
+    this.foregroundListener(true);
   }
 
   dropReplies() {
