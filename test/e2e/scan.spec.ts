@@ -1,4 +1,4 @@
-import { createPdf } from '../../dev/receipts/createPdf';
+import { createPdf, lockPdf } from '../../dev/receipts/createPdf';
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { createLocalMediaStore } from '../../dev/standIns/localMediaStore';
 import { MAX_FILE_BYTES } from '../../domain/limits';
@@ -134,7 +134,7 @@ test('an oversized and a locked PDF are each refused with their reason', async (
   await expect(page.getByText('This file is over 10 MB.')).toBeVisible();
 
   await getButton(page, 'PDF').click();
-  await choosePdf(await createPdf(['Coffee|3.00'], 'password'));
+  await choosePdf(lockPdf(await createPdf(['Coffee|3.00'])));
   await expect(page.getByRole('alert')).toContainText('locked with a password', {
     timeout: 60_000,
   });

@@ -70,6 +70,9 @@ async function startPhone(): Promise<void> {
     updateSettings: phone.settings.update,
     openLink: phone.links.openLink,
     setInterfaceLanguage,
+    async waitForStorage() {
+      await phone.storage.getAllKeys();
+    },
     getState: () => ({
       ...phone.log,
       settings: phone.settings.get(),

@@ -28,6 +28,8 @@ export interface PhoneState extends PhoneLog {
 
 /** The interface through which the dev panel and the browser tests operate a phone page. */
 export interface PhoneControls {
+  /** Resolves when the storage writes that have started are complete. */
+  waitForStorage(): Promise<void>;
   getState(): PhoneState;
   updateSettings(changes: Partial<PhoneSettings>): void;
   signIn(email: string): Promise<void>;

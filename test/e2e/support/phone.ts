@@ -57,6 +57,7 @@ export class Phone {
 
   /** Starts the app anew. Its storage, its session and the settings (offline too) are kept. */
   async restart(launchOptions: LaunchOptions = {}) {
+    await this.page.evaluate(() => window.phone?.waitForStorage());
     await this.page.goto(PREVIEW_ORIGIN + formatPhonePath(PHONE_NAME, launchOptions));
     await this.page.waitForFunction(() => window.phone !== undefined);
   }
