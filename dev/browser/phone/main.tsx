@@ -2,6 +2,7 @@ import { deleteApp } from 'firebase/app';
 import { signOut } from 'firebase/auth';
 import { createRoot, type Root } from 'react-dom/client';
 import { App } from '../../../App';
+import type { KeyValueStorage } from '../../../src/types/device';
 import type { FirebaseClients } from '../../../src/services/services';
 import { createLocalAppStore } from '../../standIns/localAppStore';
 import { signInThroughInbox } from '../../standIns/testLogins';
@@ -16,6 +17,7 @@ import { createStorage } from './storage';
 import { createLinkDispatcher } from './system';
 
 interface RunningApp {
+  storage: KeyValueStorage;
   root: Root;
   auth: FirebaseClients['auth'];
 }
@@ -43,7 +45,7 @@ async function launchApp(phone: SimulatedPhone, email?: string): Promise<Running
   }
   const root = createRoot(document.getElementById('root') as HTMLElement);
   root.render(<App services={services} />);
-  return { root, auth };
+  return { root, auth, storage: services.storage };
 }
 
 async function startPhone(): Promise<void> {
@@ -71,7 +73,7 @@ async function startPhone(): Promise<void> {
     openLink: phone.links.openLink,
     setInterfaceLanguage,
     async waitForStorage() {
-      await phone.storage.getAllKeys();
+      await app.storage.getAllKeys();
     },
     getState: () => ({
       ...phone.log,
