@@ -1,7 +1,8 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { requestSchemas } from '../../domain/protocol/callables';
 import { serverCommandSchema } from '../../domain/protocol/commands';
 import { buildBill } from '../support/builders';
-import { callFunction, getErrorCode } from './support/server';
+import { callFunction, firestore, getErrorCode } from './support/server';
 import {
   buildPayment,
   createTrip,
@@ -115,5 +116,22 @@ describe.each(['outsider', 'formerMember'])('the role %s', role => {
     expect(await getErrorCode(callFunction(nonMembers[role], 'createTrip', request))).toBe(
       'permissionDenied',
     );
+  });
+});
+
+describe('a Firestore error', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ['ABORTED', 'unavailable'],
+    ['DEADLINE_EXCEEDED', 'unavailable'],
+    ['RESOURCE_EXHAUSTED', 'unavailable'],
+    ['UNAVAILABLE', 'unavailable'],
+    ['FAILED_PRECONDITION', 'unknown'],
+  ])('with the status %s is sent as %s', async (status, expectedCode) => {
+    const error = Object.assign(new Error(status), { code: GrpcStatus[status] });
+    jest.spyOn(firestore, 'runTransaction').mockRejectedValueOnce(error);
+    const command = { type: 'deleteBill', tripId: trip.tripId, billId: 'bill-1' };
+    expect(await getErrorCode(sendCommand(trip.alex, command))).toBe(expectedCode);
   });
 });

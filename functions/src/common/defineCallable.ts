@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import {
   type CallableOptions,
   type FunctionsErrorCode,
@@ -39,6 +40,18 @@ const STATUSES_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   tooManyFailedScans: 'resource-exhausted',
 };
 
+/** Firestore reports contention, overload and outages with these. The request itself is valid. */
+const TRANSIENT_STATUSES = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAVAILABLE,
+];
+
+function isTransientError(error: unknown): boolean {
+  return v.is(v.object({ code: v.number() }), error) && TRANSIENT_STATUSES.includes(error.code);
+}
+
 function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
   const result = v.safeParse(requestSchemas[name], data, { abortEarly: true });
   if (!result.success) {
@@ -63,6 +76,10 @@ export function defineCallable<Name extends CallableName>(
       const verifiedEmail = auth.token.email_verified ? (auth.token.email ?? null) : null;
       return await handler({ userId: auth.uid, verifiedEmail }, parseRequest(name, data));
     } catch (error) {
+      if (isTransientError(error)) {
+        logger.warn(`${name} failed with a transient error`, error);
+        throw new HttpsError('unavailable', `${name} can be retried`, { code: 'unavailable' });
+      }
       if (!(error instanceof AppError)) {
         logger.error(`${name} failed`, error);
         // Without `details`, the app would take this for a network error and retry without end.
