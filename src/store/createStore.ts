@@ -4,10 +4,10 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { createTaskQueue, type TaskQueue } from '../../domain/taskQueue';
 import type { Services } from '../services/services';
 import { baseApi } from './api/baseApi';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
-import { createTaskQueue, type TaskQueue } from './taskQueue';
 import { linksSlice } from './slices/linksSlice';
 import { localRecordsSlice } from './slices/localRecordsSlice';
 import { outboxSlice } from './slices/outboxSlice';

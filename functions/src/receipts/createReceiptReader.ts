@@ -1,5 +1,6 @@
 import { toLocalCalendarDay } from '../../../domain/calendarDay';
 import type { ReceiptReading } from '../../../domain/documents/scan';
+import { createTaskQueue } from '../../../domain/taskQueue';
 import { decodePages } from './pages/decodePages';
 import { readPages } from './readPages';
 import type { ReadingRequest, ReceiptReader } from './receiptReader';
@@ -16,7 +17,7 @@ export interface ClosableReceiptReader extends ReceiptReader {
 export function createReceiptReader(): ClosableReceiptReader {
   const tesseract = createTesseractPool();
   let paddle: PaddleModels | undefined;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function readRequest({
     files,
@@ -31,14 +32,7 @@ export function createReceiptReader(): ClosableReceiptReader {
   }
 
   return {
-    read(request) {
-      const reading = queueTail.then(() => readRequest(request));
-      queueTail = Promise.allSettled([reading]);
-      return reading;
-    },
-    async close() {
-      await queueTail;
-      await tesseract.close();
-    },
+    read: request => enqueueTask(() => readRequest(request)),
+    close: () => enqueueTask(tesseract.close),
   };
 }

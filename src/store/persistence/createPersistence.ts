@@ -1,8 +1,8 @@
 import { AppError } from '../../../domain/protocol/errors';
+import { createTaskQueue } from '../../../domain/taskQueue';
 import type { Services } from '../../services/services';
 import type { Unsubscribe } from '../../types/device';
 import type { PersistedState } from '../session/sessionActions';
-import { createTaskQueue } from '../taskQueue';
 import { createAccountStorage } from './accountStorage';
 import { parseRecords } from './parseRecords';
 import { createStateWriter } from './stateWriter';

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../../domain/taskQueue';
 import { subscribeToAccount } from '../../services/firebase/authentication';
 import { setNetworkEnabled } from '../../services/firebase/listeners';
 import type { Unsubscribe } from '../../types/device';
@@ -10,7 +11,6 @@ import { sessionClosed, sessionOpened } from './sessionActions';
 import { connectivityChanged, foregroundChanged } from '../slices/sessionSlice';
 import { startSync } from '../sync/startSync';
 import { combineUnsubscribes, observeState } from '../sync/syncContext';
-import { createTaskQueue } from '../taskQueue';
 
 const LAST_ACCOUNT_KEY = getDeviceKey('lastAccount');
 
