@@ -13,7 +13,8 @@ import { recognizePage, type RecognizedPage } from './recognition/recognizePage'
 import { RAW_VIEW, VOTING_VIEWS } from './recognition/recognizeWithTesseract';
 import { straightenPage } from './recognition/straightenPage';
 import type { TesseractPool } from './recognition/tesseractPool';
-import { rereadFigures, rereadLabels, rereadNames } from './rereadRows';
+import { rereadFigures } from './rereadFigures';
+import { rereadLabels, rereadNames } from './rereadRows';
 import { findMaxBy } from './statistics';
 
 export interface Engines {

@@ -42,3 +42,9 @@ export function getOffsetX({ cells }: Row, offset: number): number {
   }
   return cells.at(-1)?.right ?? 0;
 }
+
+export function endsWithFigure(row: Row | undefined): boolean {
+  return (
+    row !== undefined && /(?:^|[^\d:-])\d{1,6}(?:[.,] ?\d{2,3})*\D{0,3}$/.test(getRowText(row))
+  );
+}
