@@ -1,3 +1,6 @@
+// Tests get a copy of process.env, so the reader's own assignment would not reach ONNX Runtime.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.dev-data|functions/build|functions/lib)/'],
 };
