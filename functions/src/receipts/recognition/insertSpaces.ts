@@ -9,7 +9,9 @@ export interface DecodedGlyph extends Glyph {
 }
 
 /** These leave a gap in monospaced type even without a space. */
-const NARROW_CHARACTER = /[.,:;'!|()iljft1I\p{Lo}]/u;
+const NARROW_CHARACTERS = /[.,:;'!|()iljft1I\p{Lo}]/gu;
+/** Tesseract may remove a space that scores less. */
+const CERTAIN_SPACE_SCORE = 3;
 
 /** Returns the usual distance between two characters of a word. */
 function estimatePitch(glyphs: Glyph[], height: number): number {
@@ -23,8 +25,25 @@ function estimatePitch(glyphs: Glyph[], height: number): number {
 }
 
 /**
- * The recognizer, trained mostly on Chinese, drops spaces and invents some. A space needs a gap in
- * the ink, and the less the model believes in the space, the wider the gap must be.
+ * Returns the log-odds of a space between two glyphs. The weights are a logistic regression on
+ * 12,000 character pairs of real receipts. `gap` is in strip heights, and `advance` in pitches.
+ */
+function scoreSpace(previous: Glyph, glyph: DecodedGlyph, gap: number, advance: number): number {
+  const pair = previous.character + glyph.character;
+  return (
+    -9.8 +
+    9.3 * Math.min(gap, 1) +
+    7.7 * Math.min(advance, 2.5) +
+    1.1 * Math.log(Math.max(glyph.spaceProbability, 0.0001)) -
+    2.1 * (pair.match(NARROW_CHARACTERS)?.length ?? 0) -
+    (/[.,](?:\d|$)/.test(pair) ? 3.6 : 0) +
+    (/\p{Ll}\p{Lu}/u.test(pair) ? 3 : 0)
+  );
+}
+
+/**
+ * The recognizer, trained mostly on Chinese, drops spaces and invents some. The gap in the ink and
+ * the distance between the characters say more than its own probability of a space.
  */
 export function insertSpaces(glyphs: DecodedGlyph[], strip: GrayImage): Glyph[] {
   const pitch = estimatePitch(glyphs, strip.height);
@@ -33,28 +52,17 @@ export function insertSpaces(glyphs: DecodedGlyph[], strip: GrayImage): Glyph[] 
     const width = start - inkRuns[index]!.end;
     return { x: start - width / 2, width };
   });
-  return glyphs.flatMap(({ spaceProbability, ...glyph }, index) => {
+  return glyphs.flatMap((glyph, index) => {
     const previous = glyphs[index - 1];
     if (!previous) {
       return [glyph];
     }
     const gapWidths = gaps.filter(({ x }) => x > previous.x && x <= glyph.x).map(gap => gap.width);
-    const narrowCount = [previous, glyph].filter(({ character }) =>
-      NARROW_CHARACTER.test(character),
-    ).length;
-    const advance = clampValue((glyph.x - previous.x) / pitch, 1, 2);
-    const belief = Math.sqrt(spaceProbability) * (0.4 * advance + 0.15);
-    const minGap = (0.72 + 0.28 * narrowCount - belief) * pitch;
-    const isInsideWord =
-      narrowCount > 0 &&
-      advance < 1.4 &&
-      /^\p{Ll}+$/u.test(previous.character + glyph.character) &&
-      spaceProbability < 0.9;
-    return !isInsideWord && Math.max(0, ...gapWidths) > minGap
-      ? [
-          { ...createSpace((previous.x + glyph.x) / 2), confidence: narrowCount > 0 ? 0.5 : 1 },
-          glyph,
-        ]
+    const gap = Math.max(0, ...gapWidths) / strip.height;
+    const score = scoreSpace(previous, glyph, gap, (glyph.x - previous.x) / pitch);
+    const confidence = score > CERTAIN_SPACE_SCORE ? 1 : 0.5;
+    return gap > 0 && score > 0
+      ? [{ ...createSpace((previous.x + glyph.x) / 2), confidence }, glyph]
       : [glyph];
   });
 }

@@ -5,7 +5,12 @@ import { detectTextMask } from './detectTextMask';
 import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from './glyph';
 import type { PaddleModels } from './paddleModels';
 import { recognizeGlyphs } from './recognizeGlyphs';
-import { addLoneDigits, isNarrowRegion, joinTouchingRegions } from './refineRegions';
+import {
+  addLoneDigits,
+  isNarrowRegion,
+  joinTouchingRegions,
+  removeShowThrough,
+} from './refineRegions';
 import type { StraightPage } from './straightenPage';
 import {
   flipRegion,
@@ -39,6 +44,11 @@ const MAX_LINE_WIDTH = 36;
 const ORIENTATION_SAMPLE_COUNT = 8;
 /** A mean confidence that upside-down text does not reach. */
 const UPRIGHT_CONFIDENCE = 0.95;
+const AMOUNT_PATTERN = /(?<!\d)(?:0|[1-9]\d*) ?[.,] ?\d{2,3}(?!\d)/;
+/** As much as this many certain characters. */
+const AMOUNT_SCORE = 4;
+/** People seldom photograph a receipt upside down, so that reading must be this much better. */
+const UPSIDE_DOWN_MARGIN = 1.3;
 
 async function recognizeSample(models: PaddleModels, { image, regions }: DetectedPage) {
   const spans: TextSpan[] = [];
@@ -59,8 +69,11 @@ function listConfidences(spans: TextSpan[]): number[] {
   return spans.flatMap(span => omitSpaces(span.glyphs)).map(glyph => glyph.confidence);
 }
 
+/** Upside-down digits are read with confidence too, but seldom in the spelling of an amount. */
 function scoreLegibility(spans: TextSpan[]): number {
-  return computeSum(listConfidences(spans).map(confidence => confidence ** 4));
+  const amountCount = spans.filter(span => AMOUNT_PATTERN.test(joinGlyphs(span.glyphs))).length;
+  const confidences = listConfidences(spans);
+  return AMOUNT_SCORE * amountCount + computeSum(confidences.map(confidence => confidence ** 4));
 }
 
 /** Sorts first the regions of about eight characters: cheap to read, and often amounts. */
@@ -80,14 +93,15 @@ function ensureDarkText({ image, regions }: DetectedPage): GrayImage {
   return lightRegions.length > sample.length / 2 ? stretchLevels(image, 255, 0) : image;
 }
 
-async function orientPage(models: PaddleModels, page: DetectedPage) {
+async function orientPage(models: PaddleModels, page: DetectedPage, wasSideways: boolean) {
   const sampleSpans = await recognizeSample(models, page);
   if (computeMean(listConfidences(sampleSpans)) >= UPRIGHT_CONFIDENCE) {
     return { page, sampleSpans };
   }
   const flippedPage = flipPage(page);
   const flippedSpans = await recognizeSample(models, flippedPage);
-  return scoreLegibility(flippedSpans) > scoreLegibility(sampleSpans)
+  const margin = wasSideways ? 1 : UPSIDE_DOWN_MARGIN;
+  return scoreLegibility(flippedSpans) > margin * scoreLegibility(sampleSpans)
     ? { page: flippedPage, sampleSpans: flippedSpans }
     : { page, sampleSpans };
 }
@@ -118,18 +132,17 @@ async function detectLines(models: PaddleModels, { image, maskThickness }: Strai
 /** Detects and reads the text of `page`, turning the page over if it reads better that way. */
 export async function recognizePage(
   models: PaddleModels,
-  { image, maskThickness }: StraightPage,
+  straightPage: StraightPage,
 ): Promise<RecognizedPage> {
-  const components = await detectLines(models, { image, maskThickness });
+  const { image, wasSideways } = straightPage;
+  const components = await detectLines(models, straightPage);
   const regions = sortBySampleValue(
-    joinTouchingRegions(components.map(toTextRegion)).filter(
+    joinTouchingRegions(removeShowThrough(image, components.map(toTextRegion))).filter(
       region => getRelativeWidth(region) < MAX_LINE_WIDTH,
     ),
   );
-  const { page, sampleSpans } = await orientPage(models, {
-    image: ensureDarkText({ image, regions }),
-    regions,
-  });
+  const darkTextPage = { image: ensureDarkText({ image, regions }), regions };
+  const { page, sampleSpans } = await orientPage(models, darkTextPage, wasSideways);
   const spans: TextSpan[] = [];
   for (const region of addLoneDigits(page.image, page.regions)) {
     const sampleSpan = sampleSpans.find(span => span.region === region);

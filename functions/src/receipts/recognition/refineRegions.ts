@@ -1,12 +1,14 @@
 import { findGrayLevels, stretchLevels, type GrayImage } from '../pages/grayImage';
-import { findMaxBy } from '../statistics';
+import { computeQuantile, findMaxBy } from '../statistics';
 import { removeShading, sampleRegion } from './cropRegion';
 import { findInkRuns, INK_LEVEL, type ColumnRun } from './findInkRuns';
-import { getCenterY, type TextRegion } from './textRegion';
+import { getCenterY, getRelativeWidth, type TextRegion } from './textRegion';
 
 /** In line heights. */
 const SEARCH_DISTANCE = 6;
 const SEARCH_STRIP_HEIGHT = 24;
+/** A share of the page's usual contrast. Faded print keeps more. */
+const MAX_SHOW_THROUGH_CONTRAST = 0.25;
 
 export function isNarrowRegion({ left, right, height }: TextRegion): boolean {
   return right - left < 1.3 * height;
@@ -16,6 +18,20 @@ function areOnOneLine(first: TextRegion, second: TextRegion, tolerance: number):
   const x = (first.right + second.left) / 2;
   const height = Math.max(first.height, second.height);
   return Math.abs(getCenterY(first, x) - getCenterY(second, x)) < tolerance * height;
+}
+
+/** Returns the contrast of `region` relative to its paper, which a shadow does not change. */
+function measureContrast(image: GrayImage, region: TextRegion): number {
+  const strip = sampleRegion(image, region, Math.ceil(16 * getRelativeWidth(region)), 12);
+  const [darkLevel = 0, lightLevel = 255] = findGrayLevels(strip, [0.03, 0.9]);
+  return 1 - darkLevel / Math.max(lightLevel, 1);
+}
+
+/** Removes the print on the back of the paper that shows through it. */
+export function removeShowThrough(image: GrayImage, regions: TextRegion[]): TextRegion[] {
+  const contrasts = regions.map(region => measureContrast(image, region));
+  const minContrast = MAX_SHOW_THROUGH_CONTRAST * computeQuantile(contrasts, 0.6);
+  return regions.filter((_, index) => contrasts[index]! >= minContrast);
 }
 
 /** Joins regions whose margins overlap, which would both read the character between them. */

@@ -5,7 +5,6 @@ import {
   toSharp,
   type GrayImage,
 } from '../pages/grayImage';
-
 import { clampValue, computeMean, computeMedian, computeSum, findMaxBy } from '../statistics';
 import { detectTextMask, type MaskComponent } from './detectTextMask';
 import type { PaddleModels } from './paddleModels';
@@ -15,6 +14,8 @@ export interface StraightPage {
   image: GrayImage;
   /** The median thickness of the text mask, in pixels: about 40% of the text height. */
   maskThickness: number;
+  /** True if the lines were closer to vertical than to horizontal. */
+  wasSideways: boolean;
 }
 
 /** The principal axis of a mask component. */
@@ -135,5 +136,9 @@ export async function straightenPage(
     }),
   );
   const [blackLevel = 0, whiteLevel = 255] = findGrayLevels(cropped, [0.001, 0.99]);
-  return { image: stretchLevels(cropped, blackLevel, whiteLevel), maskThickness };
+  return {
+    image: stretchLevels(cropped, blackLevel, whiteLevel),
+    maskThickness,
+    wasSideways: Math.abs(angle) > Math.PI / 4,
+  };
 }
