@@ -5,7 +5,7 @@ export const croatian: ReceiptLanguage = {
   tesseractModel: 'hrv',
   keywords: {
     total: `ukupno, za platiti, sveukupno, ukupan iznos, za naplatu, iznos računa, skupaj,
-      za plačilo, za uplatu`,
+      za plačilo, za uplatu, ukupno za platiti, ukupno eur`,
     subtotal: 'osnovica, međuzbroj, osnova',
     tax: 'pdv, porez, pnp, ddv, porez na potrošnju',
     included: 'uključen, s pdv, z ddv',
@@ -13,7 +13,7 @@ export const croatian: ReceiptLanguage = {
     service: 'naknada za uslugu',
     discount: 'popust, rabat, akcija',
     rounding: 'zaokruživanje',
-    deposit: 'povratna naknada, ambalaža',
+    deposit: 'povratna naknada, ambalaža, pov naknada, povratna ambalaža',
     void: 'storno',
     payment: 'gotovina, kartica, kartice, novčanice, plaćeno, plaćanje, način plaćanja, plaćanja',
     change: 'povrat, ostatak, za vratiti',

@@ -4,7 +4,7 @@ export const polish: ReceiptLanguage = {
   code: 'pl',
   tesseractModel: 'pol',
   keywords: {
-    total: 'suma, suma pln, razem, do zapłaty, łącznie',
+    total: 'suma, suma pln, razem, do zapłaty, łącznie, razem do zapłaty',
     subtotal: `sprzedaż opodatkowana, sprzed opod, sprzedaż opod, sprzedaż, sp op, sprz opod,
       podsuma, netto, sprzed opod ptu`,
     tax: 'ptu, podatek, kwota ptu, kwota',
@@ -17,7 +17,7 @@ export const polish: ReceiptLanguage = {
     void: 'storno, anulowano',
     payment: 'gotówka, karta, płatność, wpłata, zapłacono, wpłacono',
     change: 'reszta',
-    counter: 'punkty',
+    counter: 'punkty, opusty łącznie, oszczędzasz, udzielono łącznie',
     metadata: 'nip, kasa, kasjer, nr, stolik, kelner, wydruk, bdo, paragon',
     columnHeader: 'nazwa, ilość, cena, wartość',
   },

@@ -6,7 +6,8 @@ export const turkish: ReceiptLanguage = {
   // The VAT column, "%10".
   corrections: [[/^(?:[ZXx7%][./]?|1\/)(?=(?:0?[18]|1[08]|20)$)/, '%']],
   keywords: {
-    total: 'toplam, genel toplam, top, ödenecek, ödenecek tutar, toplam tutar, tutar',
+    total: `toplam, genel toplam, top, ödenecek, ödenecek tutar, toplam tutar, tutar,
+      ödenecek toplam, kdv dahil tutar`,
     subtotal: 'ara toplam, aratop, matrah, mal hizmet toplam',
     tax: 'kdv, topkdv, toplam kdv, vergi',
     included: 'dahil',
@@ -15,7 +16,7 @@ export const turkish: ReceiptLanguage = {
     discount: 'indirim, iskonto, ikram, kampanya',
     rounding: 'yuvarlama',
     deposit: 'depozito',
-    void: 'iptal, iade',
+    void: 'iptal, iade, düzeltme',
     payment: 'nakit, kredi, kredi kartı, kart, banka kartı, ödenen, alınan para',
     change: 'para üstü',
     counter: 'puan, ürün adedi',

@@ -5,7 +5,8 @@ export const vietnamese: ReceiptLanguage = {
   tesseractModel: 'vie',
   keywords: {
     total: `tổng cộng, tổng, tổng tiền, thanh toán, tổng thanh toán, tổng tiền thanh toán,
-      phải trả, khách phải trả, thành tiền, t cộng, tổng số, phải thanh toán`,
+      phải trả, khách phải trả, thành tiền, t cộng, tổng số, phải thanh toán,
+      tổng số tiền thanh toán, tổng tiền phải trả, tổng thành tiền, khách cần trả`,
     subtotal: 'tạm tính, tiền hàng, tổng tiền hàng, cộng tiền hàng, cộng',
     tax: 'thuế, gtgt, thuế gtgt',
     included: 'đã bao gồm, bao gồm, đã gồm',

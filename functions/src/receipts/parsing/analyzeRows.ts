@@ -3,7 +3,7 @@ import { extractName } from './extractName';
 import { findAmount, findSignStart } from './findAmount';
 import { findQuantities, listFactors, type Factor, type QuantityMatch } from './findQuantity';
 import { locateAmounts, type RowAmount, type TokenizedRow } from './locateAmounts';
-import type { NumberFormat } from './parseNumber';
+import { parseAmount, type NumberFormat } from './parseNumber';
 import { getOffsetX, getRowText, type LabelledRow } from './row';
 import { tokenizeRow } from './tokenizeRow';
 import type { Vocabulary } from './vocabulary';
@@ -22,6 +22,17 @@ export interface AnalyzedRow extends TokenizedRow {
   quantity: QuantityMatch | null;
   /** All its numbers, the amount included. */
   factors: Factor[];
+}
+
+const MIN_SIGNED_AMOUNT_COUNT = 2;
+
+/**
+ * Returns `amount` without its first digit if that may be the currency sign that other amounts of
+ * the receipt have: "฿" and "$" are read as 8, 6 or 5, and "£" as 2.
+ */
+function listUnsignedAmounts(amount: RowAmount, format: NumberFormat): number[] {
+  const value = /^[2568]\d/.test(amount.text) ? parseAmount(amount.text.slice(1), format) : null;
+  return value ? [Math.sign(amount.value) * value] : [];
 }
 
 /** Finds the name, the quantity and the amount of each row, with amounts spelled as `format`. */
@@ -43,6 +54,8 @@ export function analyzeRows(
     const quantities = findQuantities(factors, amount?.value ?? null, format);
     return { row, amount, leadingTokens, factors, quantities };
   });
+  const amounts = evidence.flatMap(({ amount }) => (amount?.isAligned ? amount : []));
+  const printsSigns = amounts.filter(amount => amount.hasSign).length >= MIN_SIGNED_AMOUNT_COUNT;
   return chooseQuantities(evidence).map(({ quantity, excludedIndexes }, index) => {
     const { row, amount, leadingTokens } = evidence[index]!;
     const name = extractName(getRowText(row), leadingTokens, excludedIndexes);
@@ -54,9 +67,12 @@ export function analyzeRows(
         right: getOffsetX(row, name.end),
       },
       amount,
-      alternativeAmounts: (row.alternativeTexts ?? []).flatMap(
-        text => findAmount(tokenizeRow(text, format, vocabulary), format)?.value ?? [],
-      ),
+      alternativeAmounts: [
+        ...(row.alternativeTexts ?? []).flatMap(
+          text => findAmount(tokenizeRow(text, format, vocabulary), format)?.value ?? [],
+        ),
+        ...(printsSigns && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
+      ],
       quantity,
       factors: listFactors(row.tokens, format),
     };

@@ -3,6 +3,7 @@ import type { Entry } from './assembleEntries';
 import { computeSimilarity, countLetters } from './foldText';
 import type { Assignment } from './reconcileEntries';
 import { removeNameCodes } from './removeNameCodes';
+import { findPercent } from './tokenizeRow';
 
 /** Amounts are in thousandths. */
 export interface ParsedLine {
@@ -63,9 +64,8 @@ function isLastLineDiscount(
   { entry, value }: Assignment,
   itemEntry: Entry,
 ): boolean {
-  const percentToken = entry.amountRow.tokens.find(token => token.kind === 'percent');
-  if (percentToken) {
-    const percent = parseFloat(percentToken.text.replace('%', '').replace(',', '.'));
+  const percent = findPercent(entry.amountRow.tokens);
+  if (percent !== null) {
     return Math.abs((-100 * value) / lines.at(-1)!.amount - percent) < 1;
   }
   const isIndented = entry.rows[0]!.cells[0]!.left > itemEntry.rows[0]!.cells[0]!.left + 0.4;

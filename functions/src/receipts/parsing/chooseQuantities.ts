@@ -20,6 +20,7 @@ type ColumnKind = 'quantity' | 'code' | 'none';
 type Columns = Record<'leading' | 'trailing', ColumnKind>;
 
 const MAX_USUAL_COUNT = 12;
+const MIN_TAX_PERCENT = 5;
 const MIN_COLUMN_SHARE = 0.4;
 const MIN_PLAUSIBLE_SHARE = 0.6;
 
@@ -66,7 +67,13 @@ function classifyColumn(itemRows: QuantityEvidence[], position: keyof Columns): 
     cells.length >= (hasOtherColumn ? 2 : 4) &&
     cells.every(({ count }, index) => count === index + 1);
   const plausibleCount = cells.filter(cell => cell.isPlausible).length;
-  if (!isNumbering && plausibleCount >= MIN_PLAUSIBLE_SHARE * cells.length) {
+  // Tax rates whose percent signs were not read.
+  const isRateColumn =
+    position === 'trailing' &&
+    cells.length >= 2 &&
+    cells.every(({ count }) => count >= MIN_TAX_PERCENT) &&
+    new Set(cells.map(cell => cell.count)).size < cells.length;
+  if (!isNumbering && !isRateColumn && plausibleCount >= MIN_PLAUSIBLE_SHARE * cells.length) {
     return 'quantity';
   }
   return cells.length >= 2 ? 'code' : 'none';
@@ -91,7 +98,12 @@ function chooseQuantity({ row, amount, factors, quantities }: QuantityEvidence, 
     }
     // "Eggs 6 pcs" names a package; a count stands apart or after a multiplication sign.
     const followsTimes = row.tokens[tokenIndex - 1]?.kind === 'times';
-    return startsCell || (followsTimes && (amount === null || dividesAmount(match.count, amount)));
+    // In a column of codes, the multiplication sign of "10x" is a misread percent sign.
+    const isRate = columns.trailing === 'code' && match.count >= MIN_TAX_PERCENT && !followsTimes;
+    return (
+      (startsCell && !isRate) ||
+      (followsTimes && (amount === null || dividesAmount(match.count, amount)))
+    );
   };
   // Some tills print a count only when it is more than one.
   const isLoneCount = (match: QuantityMatch) => {

@@ -22,7 +22,7 @@ export interface CurrencyEvidence {
 const MARK_PATTERN = /(?<![A-Z])[A-Z]{1,2}\$|S\/(?=[ .\d])|\p{Sc}|[円元원]|[\p{L}\p{M}]+/gu;
 
 /** Their tills print a decimal point, so a decimal comma outweighs the trip's currencies. */
-const DECIMAL_POINT_CURRENCIES = ['CHF', 'GBP', 'USD'];
+const DECIMAL_POINT_CURRENCIES = ['CHF', 'CNY', 'GBP', 'USD'];
 const DECIMAL_COMMA_PENALTY = 1;
 
 function foldMark(mark: string): string {

@@ -7,6 +7,7 @@ import { isDateOrTime } from './tokenizeRow';
 // that adds up is preferred until its costs exceed MISMATCH_COST.
 export const MISMATCH_COST = 7;
 const MAX_SKIP_COST = 4.5;
+const MODIFIER_SKIP_COST = 0.7;
 
 /** The cost of an item whose name is nothing but a keyword of the role. */
 const ITEM_COSTS: Record<LabelRole, number> = {
@@ -32,7 +33,6 @@ const TOTAL_COSTS: Partial<Record<LabelRole, number>> = {
   subtotal: 2,
   payment: 2,
   includedTax: 3,
-
   rounding: 3,
 };
 const UNLABELLED_TOTAL_COST = 3.5;
@@ -72,7 +72,9 @@ export function getItemCost(entry: Entry): number {
 
 /** The more an entry looks like an item, the more it costs to leave it out. */
 export function getSkipCost(entry: Entry): number {
-  return Math.max(MAX_SKIP_COST - 1.5 * getItemCost(entry), 0);
+  // The price of "+ Burrata" may be part of the amount above it.
+  const isModifier = /^[+>]$/.test(entry.amountRow.tokens[0]!.text);
+  return Math.max((isModifier ? MODIFIER_SKIP_COST : MAX_SKIP_COST) - 1.5 * getItemCost(entry), 0);
 }
 
 /** The cost of ending the bill at `entry` although `nextTotal` follows after `entriesBetween`. */
@@ -95,6 +97,24 @@ function getInterimCost(entry: Entry, entriesBetween: Entry[], nextTotal: Entry)
   return isSecondCurrency ? 0 : hasSurcharge && isNear ? MISMATCH_COST + 1 : 2;
 }
 
+/** True if the adjustments at the start of `laterEntries` turn `value` into the amount after them. */
+function isAdjustedLater(value: number, laterEntries: Entry[]): boolean {
+  let sum = value;
+  for (const later of laterEntries) {
+    const role = getRole(later);
+    const magnitude = Math.abs(later.amount.value);
+    if (role === 'discount' || (later.amount.value < 0 && role !== 'payment')) {
+      sum -= magnitude;
+    } else if (/^(?:tax|service|tip|rounding)$/.test(role ?? '')) {
+      sum += magnitude;
+    } else {
+      const readings = [later.amount.value, ...later.amountRow.alternativeAmounts];
+      return sum !== value && readings.includes(sum) && (role === 'total' || role === null);
+    }
+  }
+  return false;
+}
+
 /** The cost of taking `entries[index]` as the total, and of ignoring the entries after it. */
 export function getTotalCost(entries: Entry[], index: number): number {
   const entry = entries[index]!;
@@ -114,8 +134,10 @@ export function getTotalCost(entries: Entry[], index: number): number {
     ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
     : 0;
 
+  const adjustedCost = isAdjustedLater(value, billEntries) ? MISMATCH_COST : 0;
+
   const followingItemCount = billEntries
-    .slice(0, 3)
+    .slice(0, nextTotal && role === null ? billEntries.indexOf(nextTotal) : 3)
     .filter(later => getItemCost(later) === 0).length;
   const itemCost =
     role === null ? followingItemCount + (entry.quantity ? 3 : 0) : 0.2 * followingItemCount;
@@ -126,14 +148,17 @@ export function getTotalCost(entries: Entry[], index: number): number {
   const isContradicted =
     role === null &&
     !isRepeated &&
-    laterEntries.some(later => /^(?:total|payment)$/.test(getRole(later) ?? ''));
+    laterEntries.some(
+      later =>
+        getRole(later) === 'total' || (getRole(later) === 'payment' && later.amount.value > value),
+    );
   const damageCost = entry.amount.isDamaged ? 1 : 0;
   return (
     labelCost +
     (isContradicted ? 2 : 0) +
     (hasOpenAdjustment && !isRepeated ? 2.5 : 0) +
     damageCost +
-    interimCost +
+    Math.max(interimCost, adjustedCost) +
     itemCost -
     (isRepeated ? 0.3 : 0)
   );

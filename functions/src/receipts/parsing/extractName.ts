@@ -1,5 +1,5 @@
 import { repairName } from './normalizeText';
-import { isNameWord, type Token } from './tokenizeRow';
+import { isIdeographicTaxFlag, isNameWord, type Token } from './tokenizeRow';
 
 export interface NameMatch {
   text: string;
@@ -12,12 +12,19 @@ function isArticleNumber({ kind, text }: Token): boolean {
   return (kind === 'identifier' && !text.includes(':')) || /^(?:\d{5,}|0\d{2,})$/.test(text);
 }
 
+/** True for what a scale weighed, such as "0.657 kg". A size such as "0,5 l" is part of the name. */
+function isScaleWeight(tokens: Token[], index: number): boolean {
+  return /^\d+[.,]\d{3}$/.test(tokens[index]!.text) && /^k/i.test(tokens[index + 1]?.text ?? '');
+}
+
 /** True for a token that alone shows a name. One ideograph can be a whole name. */
 function isNameCore(token: Token, index: number): boolean {
   const isIdeograph = token.kind === 'word' && /\p{Lo}/u.test(token.text);
   const isStrayJamo = /^[\u1100-\u11ff]+$/.test(token.text);
   return (
-    !isStrayJamo && (isNameWord(token) || (isIdeograph && (index === 0 || token.gap !== 'cell')))
+    !isStrayJamo &&
+    !(isIdeographicTaxFlag(token) && token.gap === 'cell') &&
+    (isNameWord(token) || (isIdeograph && (index === 0 || token.gap !== 'cell')))
   );
 }
 
@@ -37,7 +44,8 @@ function findNameStart(tokens: Token[], coreIndex: number, quantityIndexes: numb
       .some(({ gap }) => gap === 'cell');
     const isMeasure = kind === 'number' && tokens[index + 1]!.kind === 'measureUnit';
     const isPunctuation = kind === 'symbol' && !/[+(#["]/.test(text);
-    if (isMeasure || !(isQuantityMark || isInEarlierCell || isPunctuation)) {
+    const isInitial = /^\p{Lu}$/u.test(text) && tokens[index + 1]!.text === '.';
+    if (isMeasure || isInitial || !(isQuantityMark || isInEarlierCell || isPunctuation)) {
       break;
     }
   }
@@ -50,6 +58,7 @@ function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number
       index > coreIndex &&
       (quantityIndexes.includes(index) ||
         isArticleNumber(token) ||
+        isScaleWeight(tokens, index) ||
         token.text.startsWith('%') ||
         (token.gap === 'cell' && tokens[index + 1]?.kind !== 'measureUnit')),
   );

@@ -1,5 +1,5 @@
 import { AMOUNT_SCALE, parseAmount, type NumberFormat } from './parseNumber';
-import type { Token } from './tokenizeRow';
+import { isIdeographicTaxFlag, type Token } from './tokenizeRow';
 
 export interface AmountMatch {
   /** In thousandths; negative if printed with a minus or in parentheses. */
@@ -47,7 +47,9 @@ function parseAmountToken(tokens: Token[], index: number, format: NumberFormat):
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   const hasUnit =
     next?.gap !== 'cell' && (next?.kind === 'measureUnit' || next?.kind === 'countUnit');
-  if (hasUnit) {
+  // Grams are not printed with two decimals.
+  const hasTaxLetter = next?.text === 'G' && /[.,]\d\d$/.test(text);
+  if (hasUnit && !hasTaxLetter) {
     return null;
   }
   const hasCurrencySign = /\p{Sc}/u.test(previous?.text ?? '') && tokens[index]!.gap === 'none';
@@ -59,8 +61,13 @@ function parseAmountToken(tokens: Token[], index: number, format: NumberFormat):
         previous?.kind !== 'currency') ||
       (next?.gap === 'none' &&
         next.kind === 'word' &&
-        !/^(?:[A-Z]{1,2}|[軽轻外内非込※]+)$/.test(next.text));
-    return isInsideCode ? null : parseAmount(text, format);
+        !/^[A-Z]{1,2}$/.test(next.text) &&
+        !isIdeographicTaxFlag(next));
+    // "4,42 € 11"
+    const isTaxCode =
+      text.length <= MAX_FLAG_LENGTH &&
+      tokens.slice(Math.max(index - 2, 0), index).some(token => /[.,](?!00)\d\d$/.test(token.text));
+    return isInsideCode || isTaxCode ? null : parseAmount(text, format);
   }
   return parseAmount(text, isPlainInteger ? { ...format, decimalCount: 0 } : format);
 }
@@ -81,8 +88,8 @@ export function findAmount(tokens: Token[], format: NumberFormat): AmountMatch |
       };
     }
     if (kind === 'word' || kind === 'number' || kind === 'identifier') {
-      // A rate whose percent sign was not read, or a currency code that may be misread.
-      if (text.length > MAX_FLAG_LENGTH && !/^(?:\d\d[.,]\d|[A-Z]{3})$/.test(text)) {
+      // A rate whose percent sign is missing or read as 8, or a misread currency code.
+      if (text.length > MAX_FLAG_LENGTH && !/^(?:\d\d[.,]\d|[12]\d8|[A-Z]{3})$/.test(text)) {
         return null;
       }
       flagCount++;
@@ -97,8 +104,11 @@ export function findAmount(tokens: Token[], format: NumberFormat): AmountMatch |
  */
 export function findDamagedAmount(tokens: Token[], format: NumberFormat): AmountMatch | null {
   const numberIndex = tokens.findLastIndex(({ text }) => /\d\d/.test(text));
+  // Only a space may separate the amount from a unit price.
+  const followsPrice = (index: number) => /\d[.,]\d\d$/.test(tokens[index - 1]?.text ?? '');
   const cellIndex = tokens.findLastIndex(
-    ({ gap }, index) => index <= numberIndex && gap === 'cell',
+    ({ gap, text }, index) =>
+      index <= numberIndex && (gap === 'cell' || (followsPrice(index) && /\d[.,]\d/.test(text))),
   );
   const cellText = tokens
     .slice(Math.max(cellIndex, 0))

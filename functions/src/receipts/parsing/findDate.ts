@@ -32,15 +32,17 @@ const NUMERIC_PATTERN = new RegExp(
 );
 const MONTH = String.raw`(\p{L}[\p{L}\p{M}.]{1,11})`;
 const DAY_FIRST_PATTERN = new RegExp(
-  String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[-./ ]*(?:de )?${MONTH}[-/, ']*(?:de )?(${YEAR})`,
+  String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[-./ ]*(?:de )?${MONTH}[-/, '"*]*(?:de )?(${YEAR})`,
   'giu',
 );
 const MONTH_FIRST_PATTERN = new RegExp(
-  String.raw`${MONTH}[-/ ]*(\d\d?)(?:st|nd|rd|th)?(?: \d\d:\d\d:\d\d |[-/.,' ]+|(?=20\d\d))(${YEAR})`,
+  String.raw`${MONTH}[-/ ]*(\d\d?)(?:st|nd|rd|th)?(?: \d\d:\d\d:\d\d |[-/.,'"* ]+|(?=20\d\d))(${YEAR})`,
   'giu',
 );
 const WORDED_PATTERN =
   /(\d\d?) ?th[aá]ng ?(\d\d?) ?n[aă]m ?(\d{4})|(?<!\d)(\d\d) (\d\d) (20\d\d)\b/gi;
+/** Without separators, only the time that follows shows six digits to be a date. */
+const UNSEPARATED_PATTERN = /(?<![\d.,:/-])(\d\d)( ?)(\d\d)( ?)(\d\d)(?= \d\d?:\d\d)/g;
 const COMPACT_PATTERN = /(?<!\d)(20[12]\d)([01]\d)([0-3]\d)/g;
 
 /** A name with a digit, such as Vietnamese "tháng 3", is left to the other patterns. */
@@ -129,6 +131,7 @@ function repairDateText(text: string): string {
   return (
     text
       .replace(/ +/g, ' ')
+      .replace(/(?<=\d ?)([-./])\1(?= ?\d)/g, '$1')
       .replace(/[\dOolI]{1,4}[-./][\dOolI]{1,2}[-./][\dOolI]{2,4}/g, date =>
         date.replace(/o/gi, '0').replace(/[lI]/g, '1'),
       )
@@ -152,9 +155,10 @@ function listRowCandidates(
     score: number,
     toOrders: (match: RegExpExecArray) => DateParts[],
   ) => [...text.matchAll(pattern)].map(match => ({ orders: toOrders(match), score }));
-  const timeScore = /\d:\d\d/.test(text) ? 1.5 : 0;
+  const timeScore = /\d:\d\d/.test(text) ? 1.7 : 0;
   return [
     ...findOrders(NUMERIC_PATTERN, 2, match => listNumericOrders(match, context)),
+    ...findOrders(UNSEPARATED_PATTERN, 1.9, match => listNumericOrders(match, context)),
     ...findOrders(MONTH_FIRST_PATTERN, 3, ([, month, day, year = '']) => [
       [year, parseMonth(month), Number(day)],
     ]),

@@ -47,13 +47,16 @@ function toFactor(tokens: Token[], tokenIndex: number, format: NumberFormat): Fa
   const isAfterName = !tokens.slice(tokenIndex).some(isNameWord);
   const isBeforeName = !tokens.slice(0, tokenIndex).some(isNameWord);
   const followsAt = /^[@à]$/.test(previous?.text ?? '');
+  // A till that prints decimals prints them in unit prices too, unlike in "1 Lunch 215".
+  const isBesideName = tokenIndex === 0 || (gap === 'space' && !sign && isNameWord(previous!));
+  const mayBePrice = format.decimalCount === 0 || /\D/.test(text) || !isBesideName;
   const followsMark = previous?.kind === 'times' && !followsAt && /^\d\d?$/.test(text);
   return {
     tokenIndex,
     text,
     position: isAfterName ? 'trailing' : isBeforeName ? 'leading' : 'inner',
     quantity,
-    prices: prices.filter(price => price !== null).filter(price => price > 0),
+    prices: prices.filter(price => price !== null).filter(price => mayBePrice && price > 0),
     isMarkedAsQuantity:
       !followsAt && !sign && (next?.kind === 'times' || next?.kind === 'countUnit' || followsMark),
     isMarkedAsPrice: followsAt || sign !== undefined || next?.kind === 'currency',
@@ -112,7 +115,11 @@ function scoreFactorPair(quantity: Factor, price: Factor): number {
 export function findProduct(factors: Factor[], amount: number): QuantityMatch | null {
   const isUsable = (factor: Factor) =>
     factor.position !== 'inner' || factor.isMarkedAsQuantity || factor.isMarkedAsPrice;
-  const pairs = factors.filter(isUsable).flatMap(quantity =>
+  // A size before the name, as in "5 dl Water", is no quantity.
+  const isSize = ({ isMeasure, position, text }: Factor) =>
+    isMeasure && position === 'leading' && !/[.,]\d\d/.test(text);
+  const quantities = factors.filter(factor => isUsable(factor) && !isSize(factor));
+  const pairs = quantities.flatMap(quantity =>
     factors
       .filter(price => price !== quantity && !price.isMeasure)
       .filter(price => isUsable(price) || quantity.isMarkedAsQuantity)

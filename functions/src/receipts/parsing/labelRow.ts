@@ -1,4 +1,4 @@
-import { classifyLabel } from './classifyLabel';
+import { classifyLabel, type Label } from './classifyLabel';
 import { isCurrencyMark } from './detectCurrency';
 import { normalizeText } from './normalizeText';
 import { getRowText, type Cell, type LabelledRow, type Row } from './row';
@@ -22,6 +22,17 @@ function joinSplitNumbers(cells: Cell[]): Cell[] {
   return joined;
 }
 
+/** "Total items 3" is a counter, and "Total 3 items 8.79" is the total. */
+function findLabel(text: string, vocabulary: Vocabulary): Label | null {
+  const label = classifyLabel(text, vocabulary);
+  const textBeforeCount = /^(\D+)\d+ ?\p{L}\D+\d/u.exec(text)?.[1];
+  if (label?.role !== 'counter' || !textBeforeCount) {
+    return label;
+  }
+  const leadingLabel = classifyLabel(textBeforeCount, vocabulary);
+  return leadingLabel?.role === 'total' ? leadingLabel : label;
+}
+
 /** Normalizes the text of `row` and finds its keywords. */
 export function labelRow(row: Row, index: number, vocabulary: Vocabulary): LabelledRow {
   const correctText = (text: string) =>
@@ -40,5 +51,5 @@ export function labelRow(row: Row, index: number, vocabulary: Vocabulary): Label
   const labelText = getRowText(normalizedRow).replace(/(?<=[\s\d])[\p{L}\p{M}]+/gu, word =>
     isCurrencyMark(word) ? '' : word,
   );
-  return { ...normalizedRow, index, label: classifyLabel(labelText, vocabulary) };
+  return { ...normalizedRow, index, label: findLabel(labelText, vocabulary) };
 }

@@ -1,6 +1,7 @@
 import type { AdjustmentKind } from '../../../../domain/documents/bill';
 import type { Entry } from './assembleEntries';
 import { getItemCost, getRole, getSkipCost, MISMATCH_COST } from './entryCosts';
+import { findPercent } from './tokenizeRow';
 
 /** The part of the receipt that the search is in. `subtotal` follows a sum that was recognized. */
 export type Section = 'header' | 'items' | 'subtotal' | 'summary';
@@ -17,6 +18,7 @@ export interface Move {
 }
 
 const ALTERNATIVE_AMOUNT_COST = 1.5;
+const STRAY_MINUS_COST = 2.5;
 const UNLABELLED_ADJUSTMENT_COST = 1.6;
 /** No tax, tip or service charge exceeds this share of the sum before it. */
 const MAX_SURCHARGE_SHARE = 0.6;
@@ -59,14 +61,22 @@ function listImpliedValues({
   ];
 }
 
-function hasItemFields({ quantity, amountRow }: Entry): boolean {
-  return quantity !== null || amountRow.tokens.some(token => token.kind === 'identifier');
+/** True if `entry` has a quantity, an article number, or a tax rate that is not its share of `sum`. */
+function hasItemFields({ quantity, amount, amountRow, label }: Entry, sum: number): boolean {
+  const percent = findPercent(amountRow.tokens);
+  const hasOwnTaxRate =
+    label === null && percent !== null && Math.abs((100 * amount.value) / sum - percent) > 2;
+  return (
+    quantity !== null ||
+    hasOwnTaxRate ||
+    amountRow.tokens.some(token => token.kind === 'identifier')
+  );
 }
 
-function listItemMoves(entry: Entry, value: number, section: Section): Move[] {
+function listItemMoves(entry: Entry, value: number, section: Section, sum: number): Move[] {
   const role = getRole(entry);
   const isBelowItems = section === 'subtotal' || section === 'summary';
-  const reopeningCost = isBelowItems ? (hasItemFields(entry) ? 1 : 2.6) : 0;
+  const reopeningCost = isBelowItems ? (hasItemFields(entry, sum) ? 1 : 2.6) : 0;
   const moves: Move[] = [];
   if (value > 0 || entry.label?.role === 'deposit') {
     moves.push({
@@ -75,6 +85,11 @@ function listItemMoves(entry: Entry, value: number, section: Section): Move[] {
       cost: getItemCost(entry) + reopeningCost,
       nextSection: 'items',
     });
+  }
+  // A speck beside an amount reads as a minus.
+  if (value < 0 && entry.label === null && !isBelowItems) {
+    const cost = getItemCost(entry) + STRAY_MINUS_COST;
+    moves.push({ use: 'item', value: -value, cost, nextSection: 'items' });
   }
   const isReduction =
     value < 0 || role === 'discount' || role === 'void' || entry.amount.isParenthesized;
@@ -127,8 +142,8 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
   const roundingValues = Math.abs(value) < sum * 0.004 ? [value, -value] : [];
   return [
     ...roundingValues.flatMap(signed => createMove('rounding', signed, UNLABELLED_ADJUSTMENT_COST)),
-    ...createMove('discount', -Math.abs(value), value < 0 ? 0.5 : UNLABELLED_ADJUSTMENT_COST + 1),
-    ...(value > 0 && !hasItemFields(entry) && role !== 'deposit'
+    ...createMove('discount', -Math.abs(value), value < 0 ? 0.5 : UNLABELLED_ADJUSTMENT_COST + 1.3),
+    ...(value > 0 && !hasItemFields(entry, sum) && role !== 'deposit'
       ? createMove('tax', value, UNLABELLED_ADJUSTMENT_COST)
       : []),
   ];
@@ -200,14 +215,14 @@ export function listMoves(entry: Entry, section: Section, sum: number): Move[] {
     ...listAmountReadings(entry).flatMap(({ value, cost }) =>
       addCost(
         [
-          ...listItemMoves(entry, value, section),
+          ...listItemMoves(entry, value, section, sum),
           ...(section === 'header' ? [] : listAdjustmentMoves(entry, value, section, sum)),
         ],
         cost,
       ),
     ),
     ...listImpliedValues(entry).flatMap(({ value, cost }) =>
-      addCost(listItemMoves(entry, value, section), cost),
+      addCost(listItemMoves(entry, value, section, sum), cost),
     ),
     ...listSkipMoves(entry, section, sum),
   ];

@@ -21,6 +21,8 @@ export interface RowAmount extends AmountMatch {
   isAligned: boolean;
   /** True if a column gap or a currency sign sets it apart from the text before it. */
   isSeparate: boolean;
+  /** True if a currency sign, or a letter that may be a misread one, precedes it. */
+  hasSign: boolean;
   /** True if it is an amount only by its position, not by its spelling. */
   isDamaged: boolean;
 }
@@ -40,6 +42,7 @@ function positionAmount(row: TokenizedRow, match: AmountMatch | null) {
     ...match,
     text,
     isSeparate: signedTokens.some(({ gap, kind }) => gap === 'cell' || kind === 'currency'),
+    hasSign: signedTokens.some(({ kind }) => kind === 'currency' || kind === 'word'),
     left: getOffsetX(row, signedTokens[0]!.start),
     right: getOffsetX(row, end),
   };

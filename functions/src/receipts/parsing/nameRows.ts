@@ -9,6 +9,7 @@ type NamedRow = AnalyzedRow & { name: RowName };
 const MAX_ROW_DISTANCE = 1.9;
 const INDENT_TOLERANCE = 0.35;
 const MAX_NAME_ROW_COUNT = 3;
+const MIN_NOTE_COUNT = 3;
 const UNFINISHED_NAME_PATTERN =
   /(?:[-,&+/]|\s(?:m\.|w\/|with|mit|and|und|de|con|com|al|et|au))$|\([^)]*$/i;
 
@@ -39,6 +40,10 @@ function areAdjacent(upper: AnalyzedRow, lower: AnalyzedRow): boolean {
 
 function startsWithQuantity({ quantity, name }: AnalyzedRow): boolean {
   return name !== null && quantity?.tokenIndexes[0] === 0;
+}
+
+function startsWithBarcode({ tokens }: AnalyzedRow): boolean {
+  return tokens.slice(0, tokens.findIndex(isNameWord)).some(({ text }) => /^\d{7,}$/.test(text));
 }
 
 /** True if `lower` continues the name of `upper`, whose column ends at `columnRight`. */
@@ -88,7 +93,8 @@ function startsName(
     return false;
   }
   const isLowerIndented = lower.cells[0]!.left > upper.cells[0]!.left + INDENT_TOLERANCE;
-  if (startsWithQuantity(upper) && areAdjacent(upper, lower) && isLowerIndented) {
+  const startsItem = startsWithQuantity(upper) || startsWithBarcode(upper);
+  if (startsItem && areAdjacent(upper, lower) && isLowerIndented) {
     return true;
   }
   const isFlush = Math.abs(upper.name.left - lower.name.left) < 2 * INDENT_TOLERANCE;
@@ -102,9 +108,15 @@ function startsName(
   return isFlush && !isHeaderText && !isOtherScript && isWrapped(upper, lower, columnRight);
 }
 
-/** True if the name of `row` is only a misread unit among its figures, such as "€/ud". */
+/** True if the name of `row` is only a tax class or a misread unit, such as "€/ud", among figures. */
 export function hasStrayName(row: AnalyzedRow, previous: AnalyzedRow | undefined): boolean {
-  if (!row.name || row.quantity?.source !== 'product' || !isFreeText(previous)) {
+  if (!row.name || !isFreeText(previous)) {
+    return false;
+  }
+  if (row.label?.role === 'tax' && startsWithBarcode(previous)) {
+    return true;
+  }
+  if (row.quantity?.source !== 'product') {
     return false;
   }
   const nameIndex = row.tokens.findIndex(isNameWord);
@@ -153,6 +165,14 @@ export function collectRowsAbove(
   return collected;
 }
 
+/** True if the text of `row` stands below several different items, such as a course or a waiter. */
+function isRepeatedNote(rows: AnalyzedRow[], row: NamedRow): boolean {
+  const namesAbove = rows.flatMap((other, index) =>
+    other.name?.text === row.name.text ? (rows[index - 1]?.name?.text ?? []) : [],
+  );
+  return new Set(namesAbove).size >= MIN_NOTE_COUNT && !/\d/.test(row.name.text);
+}
+
 /** Returns the rows below the amount row at `index` that hold the rest of its name. */
 export function collectRowsBelow(
   rows: AnalyzedRow[],
@@ -166,6 +186,7 @@ export function collectRowsBelow(
       !hasName(upper) ||
       isKeywordRow(upper) ||
       !isFreeText(lower) ||
+      isRepeatedNote(rows, lower) ||
       !isWrapped(upper, lower, columnRight)
     ) {
       break;

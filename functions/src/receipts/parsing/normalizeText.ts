@@ -24,7 +24,6 @@ export function normalizeText(text: string): string {
     text
       // Thai SARA AM has a compatibility decomposition that no keyboard types.
       .replace(/[^\u0e33]+/g, part => part.normalize('NFKC'))
-
       .replace(/[‘’´`]/g, "'")
       .replace(/[−–—]|[▲△](?= ?¥?\d)/g, '-')
       .replace(/\s+/g, ' ')
@@ -33,9 +32,13 @@ export function normalizeText(text: string): string {
       // "13. 90", "13 ,90" and "13.,90"
       .replace(/(?<=\d) ?([.,])[.,]? ?(?=\d{2,3}(?![\d/:]|[.,]\d\d?\b(?![.,])))/g, '$1')
       .replace(/(?<=\d[.,]) (?=\d{3}[.,]\d\d\b)|(?<=\b0[.,]) (?=\d)/g, '')
+      // Double-width type: "¥3 3 0" and "¥4,51 5"
+      .replace(/(?<=^| )[¥₩][\d, ]+$/, amount => amount.replaceAll(' ', ''))
       // "12.5 0" at the end of a cell
       .replace(/(?<=^\D{0,3}\d+[.,]\d) (?=\d$)/, '')
       .replace(/(?<=\d[.,]\d\d ?|\/ ?)[1I]b\b/g, 'lb')
+      .replace(/(?<=\d ?[cdm])[1I]\b/g, 'l')
+      .replace(/O(?=\d%)/g, '0')
       // "Friesx2"
       .replace(/(?<=\p{Ll}{3})(?=x\d\d?$)/u, ' ')
       // "12€50"
@@ -53,7 +56,6 @@ export function normalizeText(text: string): string {
 export function repairName(name: string): string {
   return name
     .replace(/\b(0[.,](?:[1-5]|25|33|75|[1-5]0)|1[.,][05])[1I|](?![\p{L}\d])/gu, '$1l')
-    .replace(/(?<=\d ?[cdm])[1I]\b/g, 'l')
     .replace(
       /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,] ?\d)|(?<![\d.,])\b0(?=\p{L}{3})/gu,
       zeros => 'O'.repeat(zeros.length),

@@ -7,12 +7,12 @@ import { analyzeRows } from './analyzeRows';
 import { assembleEntries } from './assembleEntries';
 import { attachQuantityRows } from './attachQuantityRows';
 import { buildLines, type ParsedLine } from './buildLines';
-
 import { detectCurrency } from './detectCurrency';
 import { findDate } from './findDate';
 import { findMerchant, type Merchant } from './findMerchant';
 import { labelCategorySums } from './labelCategorySums';
 import { labelRow } from './labelRow';
+import { listAmountShifts } from './listAmountShifts';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
 import { removeBackgroundText } from './removeBackgroundText';
@@ -39,6 +39,9 @@ export interface ParsedReceipt {
   cost: number;
 }
 
+/** A moved amount column must make the reading this much more usual. */
+const AMOUNT_SHIFT_COST = 2;
+
 /** Returns the formats worth trying, each with a cost for how badly it fits the printed numbers. */
 function listNumberFormats(rowTexts: string[], currency: string) {
   const countRows = (pattern: RegExp) => rowTexts.filter(text => pattern.test(text)).length;
@@ -62,8 +65,7 @@ function listNumberFormats(rowTexts: string[], currency: string) {
   );
 }
 
-/** Reads the fields, lines and adjustments of a receipt from its rows of positioned text. */
-export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceipt {
+function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
   const { language, tripCurrencies, today } = context;
   const vocabulary = createVocabulary(language);
   const labelledRows = removeBackgroundText(rows).map((row, index) =>
@@ -105,4 +107,13 @@ export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceip
     isBalanced: sum === total?.value,
     cost,
   };
+}
+
+/** Reads the fields, lines and adjustments of a receipt from its rows of positioned text. */
+export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceipt {
+  const receipt = parseRows(rows, context);
+  const shiftedReceipts = (receipt.cost > AMOUNT_SHIFT_COST ? listAmountShifts(rows) : [])
+    .map(shiftedRows => parseRows(shiftedRows, context))
+    .filter(({ isBalanced, cost }) => isBalanced && cost + AMOUNT_SHIFT_COST < receipt.cost);
+  return findMaxBy(shiftedReceipts, ({ cost }) => -cost) ?? receipt;
 }

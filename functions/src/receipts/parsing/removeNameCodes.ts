@@ -1,6 +1,6 @@
 /** Marks that are never the start of a name: an article number after a flag, a tax class. */
 const CODE_PATTERNS = [
-  /^\S{0,3} ?(?:0\d+|\d{5,})[ -]+(?=\D)/u,
+  /^\S{0,3} ?(?:(?<![\d.,])0\d+|\d{5,})[ -]+(?=\D)/u,
   /^[A-E][0O]{2} /,
   /^(?:\d\d)?[外内軽]\d{1,2} ?/,
 ];
@@ -9,7 +9,7 @@ const CODE_PATTERNS = [
 const SHARED_CODE_PATTERNS = [
   /^\d\d? ?% /,
   / \(?\d\d?(?:[.,]\d+)? ?%\)?$/,
-  /^\([A-Z]\) ?/,
+  /^\([A-Z\d]\) ?/,
   /^[x*#外内]{1,2} ?(?=\p{Lo})/iu,
   /(?: -?|-)[A-GNT]$/,
   / (?:UN|UND|KG|PC)$/i,

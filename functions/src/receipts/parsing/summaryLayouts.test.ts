@@ -286,3 +286,51 @@ describe('totals', () => {
     expect(receipt).toMatchObject({ total: 42, lines: [] });
   });
 });
+
+describe('interim sums', () => {
+  test('takes the amount due after a discount that follows a total', () => {
+    const receipt = parseMarkup(`
+      Sundae|8.00
+      Jasmine Tea|4.00
+      Total amount|12.00
+      Discount|-2.00
+      Due|10.00`);
+    expect(receipt).toMatchObject({ total: 10, adjustments: [['discount', -2]] });
+  });
+
+  test('takes an unlabelled amount that equals a total plus its service charge', () => {
+    const receipt = parseMarkup(`
+      Ramen|12.00
+      Waffle|8.00
+      Total|20.00
+      Service charge|2.00
+      |22.00`);
+    expect(receipt).toMatchObject({ total: 22, adjustments: [['service', 2]] });
+  });
+
+  test('takes a row with its own tax rate after a subtotal as an item', () => {
+    const receipt = parseMarkup(`
+      Bread     15%|30.00
+      Coffee    15%|50.00
+      Subtotal|80.00
+      Matches   25%|9.00
+      Total|89.00`);
+    expect(receipt.lines.at(-1)).toEqual([1, 'Matches', 9]);
+  });
+
+  test('takes a total that has the item count in its row', () => {
+    const receipt = parseMarkup(`
+      Bread|3.00
+      Coffee|5.00
+      Total 3 items|9.50`);
+    expect(receipt.total).toBe(9.5);
+  });
+
+  test('leaves out a modifier whose price is in the amount above it', () => {
+    const receipt = parseMarkup(`
+      1x Pizza   27.00|30.00
+      + Burrata|3.00
+      Total|30.00`);
+    expect(receipt.lines).toEqual([[1, 'Pizza', 30]]);
+  });
+});

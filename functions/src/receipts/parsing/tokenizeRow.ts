@@ -41,7 +41,7 @@ function createTokenPattern(numberPattern: string): RegExp {
 const TOKEN_PATTERN = createTokenPattern(NUMBER);
 const SPACE_GROUPING_TOKEN_PATTERN = createTokenPattern(`${SPACED_NUMBER}|${NUMBER}`);
 const TIMES_PATTERN = /^[x×χ*@à]$/i;
-const MEASURE_UNIT_PATTERN = /^(?:kg|g|gr|lbs?|oz|l|lt|ltr|ml|cl|dl|gal|cm|mm|km)$/i;
+const MEASURE_UNIT_PATTERN = /^(?:kgs?|kilos?|g|gr|lbs?|oz|l|lt|ltr|ml|cl|dl|gal|cm|mm|km)$/i;
 
 function getTokenKind({ 0: text, groups }: RegExpExecArray, vocabulary: Vocabulary): TokenKind {
   const numericKind = (['identifier', 'percent', 'number'] as const).find(kind => groups?.[kind]);
@@ -106,4 +106,15 @@ export function isDateOrTime({ kind, text }: Token): boolean {
 /** True for a word that can be part of a name, unlike a tax letter or a misread sign. */
 export function isNameWord({ kind, text }: Token): boolean {
   return kind === 'word' && text.length > 1;
+}
+
+/** True for the ideographs with which Japanese tills mark the tax class of an amount. */
+export function isIdeographicTaxFlag({ text }: Token): boolean {
+  return /^[軽轻外内非込特]+$/.test(text);
+}
+
+/** Returns the value of the first percentage among `tokens`. */
+export function findPercent(tokens: Token[]): number | null {
+  const token = tokens.find(({ kind }) => kind === 'percent');
+  return token ? parseFloat(token.text.replace('%', '').replace(',', '.')) : null;
 }

@@ -1,0 +1,100 @@
+import { parseMarkup, parseRows, toRows } from '../../../../test/support/receiptText';
+
+describe('an amount column that curled paper has shifted', () => {
+  const EXPECTED_LINES = [
+    [1, 'Bread', 2.4],
+    [1, 'Butter', 3.1],
+    [1, 'Apples', 1.8],
+  ];
+
+  test('is moved down by one row', () => {
+    const receipt = parseMarkup(`
+      |2.40
+      Bread|3.10
+      Butter|1.80
+      Apples|7.30
+      Total|7.30
+      Card`);
+    expect(receipt.lines).toEqual(EXPECTED_LINES);
+  });
+
+  test('is moved up by one row', () => {
+    const receipt = parseMarkup(`
+      Bread
+      Butter|2.40
+      Apples|3.10
+      Total|1.80
+      Card|7.30
+      |7.30`);
+    expect(receipt.lines).toEqual(EXPECTED_LINES);
+  });
+});
+
+describe('a misread mark beside an amount', () => {
+  test('reads an item with a stray minus, and marks it for review', () => {
+    const markup = `
+      Ham|4.20-
+      Cheese|3.10
+      Total|7.30`;
+    expect(parseRows(toRows(markup)).lines[0]).toMatchObject({ amount: 4200, needsReview: true });
+  });
+
+  test('drops a tax letter that was read as a third decimal', () => {
+    const receipt = parseMarkup(`
+      PARAGON FISKALNY
+      Chleb|1 x5,49 5,49C
+      Lody|x12,99 12,990
+      Woda|2 x2,10 4,20A
+      SUMA PLN|22,68`);
+    expect(receipt.lines[1]).toEqual([1, 'Lody', 12.99]);
+  });
+
+  test('drops a currency sign that was read as a digit', () => {
+    const receipt = parseMarkup(`
+      Noodles|$120.00
+      Iced Tea|$45.00
+      Total|8165.00`);
+    expect(receipt.total).toBe(165);
+  });
+
+  test('keeps every digit on a receipt without currency signs', () => {
+    const receipt = parseMarkup(`
+      Noodles|120.00
+      Iced Tea|45.00
+      Total|8165.00`);
+    expect(receipt).toMatchObject({ total: 8165, isBalanced: false });
+  });
+
+  test('skips a rate whose percent sign was read as 8', () => {
+    const receipt = parseMarkup(`
+      Burger|6,90 138
+      Beer|2,20 248
+      Total|9,10`);
+    expect(receipt.lines.map(line => line[2])).toEqual([6.9, 2.2]);
+  });
+
+  test('takes a column of rates without percent signs for no quantity', () => {
+    const receipt = parseMarkup(`
+      Pizza      10|6,00
+      Bibita     10|2,50
+      TOTALE COMPLESSIVO|8,50`);
+    expect(receipt.lines.map(line => line[0])).toEqual([1, 1]);
+  });
+
+  test('joins the digits of double-width type', () => {
+    const receipt = parseMarkup(`
+      おにぎり|¥130
+      お茶|¥1,200
+      合計|¥1, 3 3 0`);
+    expect(receipt.total).toBe(1330);
+  });
+
+  test('keeps the currency of the language when an asterisk was read as a yen sign', () => {
+    const receipt = parseMarkup(`
+      FİŞ NO 12
+      AYRAN|*30,75
+      TOPKDV|¥1,53
+      TOPLAM|¥30,75`);
+    expect(receipt.currency).toBe('TRY');
+  });
+});

@@ -1,0 +1,47 @@
+import { parseMarkup } from '../../../../test/support/receiptText';
+
+describe('what belongs to a name', () => {
+  test.each([
+    ['a weight column is left out', 'Lamb  0.218 kg|14.60', [1, 'Lamb', 14.6]],
+    ['a size before the name stays', '5  5dl Cider  2.92|14.60', [5, '5dl Cider', 14.6]],
+    ['a size that ends in zeros stays', '1x 100 cl Water|14.60', [1, '100 cl Water', 14.6]],
+    ['initials before a wide gap stay', '1 x G.V.  Reserve|14.60', [1, 'G.V. Reserve', 14.6]],
+    ['the tax letter G is left out', 'Album|14.60 G', [1, 'Album', 14.6]],
+    [
+      'a name that starts after a barcode is joined',
+      '5601234567890 Charging\n    Cable|14.60',
+      [1, 'Charging Cable', 14.6],
+    ],
+    [
+      'a tax class before the figures is left out',
+      '5601234567890 Broccoli\nVAT05%  29.20|14.60',
+      [1, 'Broccoli', 14.6],
+    ],
+  ])('%s', (_, itemMarkup, expectedLine) => {
+    expect(parseMarkup(`${itemMarkup}\nTotal|14.60`).lines).toEqual([expectedLine]);
+  });
+
+  test('a number that equals the price stays', () => {
+    expect(parseMarkup('1 Lunch 145|145.00\nTotal|145.00').lines).toEqual([[1, 'Lunch 145', 145]]);
+  });
+
+  test('a note that follows every item is left out', () => {
+    const receipt = parseMarkup(`
+      2 Elderflower Lemonade Large|8.20
+      Terrace
+      1 Sparkling Mountain Water Lg|4.30
+      Terrace
+      1 Cloudy Apple Juice Spritzer|4.40
+      Terrace
+      Total|16.90`);
+    expect(receipt.lines[0]).toEqual([2, 'Elderflower Lemonade Large', 8.2]);
+  });
+
+  test('a Japanese tax flag before the amount is left out', () => {
+    const receipt = parseMarkup(`
+      ハンガー
+              外|¥100
+      合計|¥100`);
+    expect(receipt.lines).toEqual([[1, 'ハンガー', 100]]);
+  });
+});
