@@ -3,8 +3,12 @@ import type { ReceiptLanguage } from './receiptLanguage';
 export const turkish: ReceiptLanguage = {
   code: 'tr',
   tesseractModel: 'tur',
-  // The VAT column, "%10".
-  corrections: [[/^(?:[ZXx7%][./]?|1\/)(?=(?:0?[18]|1[08]|20)$)/, '%']],
+  corrections: [
+    // The asterisk before each amount.
+    [/¥/g, '*'],
+    // The VAT column, "%10".
+    [/^(?:[ZXx7%][./]?|1\/)(?=(?:0?[18]|1[08]|20)$)/, '%'],
+  ],
   keywords: {
     total: `toplam, genel toplam, top, ödenecek, ödenecek tutar, toplam tutar, tutar,
       ödenecek toplam, kdv dahil tutar`,

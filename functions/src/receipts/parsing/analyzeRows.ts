@@ -1,6 +1,6 @@
 import { chooseQuantities } from './chooseQuantities';
 import { extractName } from './extractName';
-import { findAmount, findSignStart } from './findAmount';
+import { findAmount, findDamagedAmount, findSignStart } from './findAmount';
 import { findQuantities, listFactors, type Factor, type QuantityMatch } from './findQuantity';
 import { locateAmounts, type RowAmount, type TokenizedRow } from './locateAmounts';
 import { parseAmount, type NumberFormat } from './parseNumber';
@@ -22,6 +22,8 @@ export interface AnalyzedRow extends TokenizedRow {
   quantity: QuantityMatch | null;
   /** All its numbers, the amount included. */
   factors: Factor[];
+  /** True for text between an item and its quantity row, which is the rest of the item's name. */
+  precedesQuantityRow?: boolean;
 }
 
 const MIN_SIGNED_AMOUNT_COUNT = 2;
@@ -68,9 +70,11 @@ export function analyzeRows(
       },
       amount,
       alternativeAmounts: [
-        ...(row.alternativeTexts ?? []).flatMap(
-          text => findAmount(tokenizeRow(text, format, vocabulary), format)?.value ?? [],
-        ),
+        ...(row.alternativeTexts ?? []).flatMap(text => {
+          const tokens = tokenizeRow(text, format, vocabulary);
+          const match = amount?.isDamaged ? findDamagedAmount(tokens, format) : null;
+          return (match ?? findAmount(tokens, format))?.value ?? [];
+        }),
         ...(printsSigns && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
       ],
       quantity,

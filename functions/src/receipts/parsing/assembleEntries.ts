@@ -1,4 +1,4 @@
-import { computeMedian } from '../statistics';
+import { computeMedian, computeSum } from '../statistics';
 import type { AnalyzedRow } from './analyzeRows';
 import type { Label } from './classifyLabel';
 import type { QuantityMatch } from './findQuantity';
@@ -21,6 +21,11 @@ export interface Entry {
   name: string;
   label: Label | null;
   quantity: QuantityMatch | null;
+}
+
+/** Leaves out damaged amounts, which in the header are mostly other numbers. */
+export function sumLegibleAmounts(entries: Entry[]): number {
+  return computeSum(entries.map(({ amount }) => (amount.isDamaged ? 0 : amount.value)));
 }
 
 function createEntry(rows: AnalyzedRow[], amountRow: AnalyzedRow, amount: RowAmount): Entry {

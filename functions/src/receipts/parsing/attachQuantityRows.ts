@@ -50,25 +50,37 @@ export function attachQuantityRows(rows: AnalyzedRow[]): AnalyzedRow[] {
       previous.label === null &&
       row.amount?.isAligned &&
       (row.quantity?.source === 'product' || !hasMultiplicationMark(row));
-    return isQuantityRow(row) && !pricesNameAbove
-      ? [{ index, above: matchItemRow(row, previous), below: matchItemRow(row, rows[index + 1]) }]
-      : [];
+    if (!isQuantityRow(row) || pricesNameAbove) {
+      return [];
+    }
+    const isNameWrapped = previous?.name && !previous.amount && !row.amount?.isAligned;
+    const aboveIndex = index - (isNameWrapped ? 2 : 1);
+    const above = matchItemRow(row, rows[aboveIndex]);
+    return [{ index, aboveIndex, above, below: matchItemRow(row, rows[index + 1]) }];
   });
   const prefersBelow =
     candidates.filter(({ below }) => below).length > candidates.filter(({ above }) => above).length;
   const quantitiesByIndex = new Map<number, QuantityMatch>();
   const removedIndexes = new Set<number>();
-  for (const { index, above, below } of candidates) {
-    const isAboveFree = above !== null && !quantitiesByIndex.has(index - 1);
+  for (const { index, aboveIndex, above, below } of candidates) {
+    const isAboveFree = above !== null && !quantitiesByIndex.has(aboveIndex);
     if (below && (prefersBelow || !isAboveFree)) {
       quantitiesByIndex.set(index + 1, below);
       removedIndexes.add(index);
     } else if (isAboveFree) {
-      quantitiesByIndex.set(index - 1, above);
+      quantitiesByIndex.set(aboveIndex, above);
       removedIndexes.add(index);
     }
   }
   return rows
-    .map((row, index) => ({ ...row, quantity: quantitiesByIndex.get(index) ?? row.quantity }))
+    .map((row, index) => ({
+      ...row,
+      quantity: quantitiesByIndex.get(index) ?? row.quantity,
+      precedesQuantityRow:
+        !row.amount &&
+        quantitiesByIndex.has(index - 1) &&
+        removedIndexes.has(index + 1) &&
+        !prefersBelow,
+    }))
     .filter((_, index) => !removedIndexes.has(index));
 }

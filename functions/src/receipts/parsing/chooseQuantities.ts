@@ -52,6 +52,7 @@ function classifyColumn(itemRows: QuantityEvidence[], position: keyof Columns): 
     return [
       {
         count,
+        isZeroPadded: factor.text.startsWith('0'),
         isPlausible: isQuantity(factor) && count <= MAX_USUAL_COUNT && dividesAmount(count, amount),
       },
     ];
@@ -64,7 +65,7 @@ function classifyColumn(itemRows: QuantityEvidence[], position: keyof Columns): 
   );
   const isNumbering =
     position === 'leading' &&
-    cells.length >= (hasOtherColumn ? 2 : 4) &&
+    cells.length >= (hasOtherColumn ? 2 : cells[0]!.isZeroPadded ? 3 : 4) &&
     cells.every(({ count }, index) => count === index + 1);
   const plausibleCount = cells.filter(cell => cell.isPlausible).length;
   // Tax rates whose percent signs were not read.
@@ -150,6 +151,23 @@ function resolveCount(
     : match.count;
 }
 
+/** The count of a wrapped name leads the row above its amount. */
+function findFirstItemRow(rows: QuantityEvidence[], amountRow: QuantityEvidence): QuantityEvidence {
+  const hasLeadingCount = ({ factors }: QuantityEvidence) =>
+    factors.some(
+      ({ position, isMeasure, tokenIndex }) =>
+        position === 'leading' && !isMeasure && tokenIndex === 0,
+    );
+  const rowAbove = rows[rows.indexOf(amountRow) - 1];
+  return rowAbove &&
+    !rowAbove.amount &&
+    rowAbove.quantities.length > 0 &&
+    hasLeadingCount(rowAbove) &&
+    !hasLeadingCount(amountRow)
+    ? { ...rowAbove, amount: amountRow.amount }
+    : amountRow;
+}
+
 /** Picks each row's quantity, in the light of the columns that the item rows have in common. */
 export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
   const sumIndex = rows.findIndex(
@@ -161,7 +179,8 @@ export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
       ({ row, amount }) =>
         amount?.isAligned && !amount.isDamaged && (row.label?.coverage ?? 0) < 0.5,
     );
-  const leading = classifyColumn(itemRows, 'leading');
+  const firstItemRows = itemRows.map(itemRow => findFirstItemRow(rows, itemRow));
+  const leading = classifyColumn(firstItemRows, 'leading');
   const trailing = classifyColumn(itemRows, 'trailing');
   const columns: Columns = {
     leading,

@@ -98,7 +98,8 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
   const plainText = rowTexts
     .join('\n')
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/(?<=[A-Z]{2})0(?=[A-Z])/g, 'O');
 
   const hasDecimalComma = /\d,\d\d\b/.test(totalRowText);
 

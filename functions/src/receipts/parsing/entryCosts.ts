@@ -28,16 +28,6 @@ const ITEM_COSTS: Record<LabelRole, number> = {
   columnHeader: 3,
 };
 
-const TOTAL_COSTS: Partial<Record<LabelRole, number>> = {
-  total: 0,
-  subtotal: 2,
-  payment: 2,
-  includedTax: 3,
-  rounding: 3,
-};
-const UNLABELLED_TOTAL_COST = 3.5;
-const MISLABELLED_TOTAL_COST = 5.5;
-
 /** Returns the entry's role, unless its keywords are a small part of a longer name. */
 export function getRole({ label }: Entry): LabelRole | null {
   return label && label.coverage >= 0.3 ? label.role : null;
@@ -75,91 +65,4 @@ export function getSkipCost(entry: Entry): number {
   // The price of "+ Burrata" may be part of the amount above it.
   const isModifier = /^[+>]$/.test(entry.amountRow.tokens[0]!.text);
   return Math.max((isModifier ? MODIFIER_SKIP_COST : MAX_SKIP_COST) - 1.5 * getItemCost(entry), 0);
-}
-
-/** The cost of ending the bill at `entry` although `nextTotal` follows after `entriesBetween`. */
-function getInterimCost(entry: Entry, entriesBetween: Entry[], nextTotal: Entry): number {
-  const getCurrencyMark = ({ amountRow }: Entry) =>
-    amountRow.tokens.find(token => token.kind === 'currency')?.text;
-  const nextMark = getCurrencyMark(nextTotal);
-  const isSecondCurrency =
-    nextMark !== undefined && /eur|€|usd/i.test(nextMark) && nextMark !== getCurrencyMark(entry);
-  if (nextTotal.amount.value === entry.amount.value) {
-    return 0;
-  }
-  if (entry.label?.role !== 'total') {
-    return MISMATCH_COST;
-  }
-  const hasSurcharge = entriesBetween.some(between =>
-    /^(?:tax|service|tip)$/.test(getRole(between) ?? ''),
-  );
-  const isNear = nextTotal.amount.value < 1.4 * entry.amount.value;
-  return isSecondCurrency ? 0 : hasSurcharge && isNear ? MISMATCH_COST + 1 : 2;
-}
-
-/** True if the adjustments at the start of `laterEntries` turn `value` into the amount after them. */
-function isAdjustedLater(value: number, laterEntries: Entry[]): boolean {
-  let sum = value;
-  for (const later of laterEntries) {
-    const role = getRole(later);
-    const magnitude = Math.abs(later.amount.value);
-    if (role === 'discount' || (later.amount.value < 0 && role !== 'payment')) {
-      sum -= magnitude;
-    } else if (/^(?:tax|service|tip|rounding)$/.test(role ?? '')) {
-      sum += magnitude;
-    } else {
-      const readings = [later.amount.value, ...later.amountRow.alternativeAmounts];
-      return sum !== value && readings.includes(sum) && (role === 'total' || role === null);
-    }
-  }
-  return false;
-}
-
-/** The cost of taking `entries[index]` as the total, and of ignoring the entries after it. */
-export function getTotalCost(entries: Entry[], index: number): number {
-  const entry = entries[index]!;
-  const { value } = entry.amount;
-  const role = entry.label?.role === 'total' ? 'total' : getRole(entry);
-  const labelCost = role ? (TOTAL_COSTS[role] ?? MISLABELLED_TOTAL_COST) : UNLABELLED_TOTAL_COST;
-  const laterEntries = entries.slice(index + 1);
-  const isRepeated = laterEntries.some(later => Math.abs(later.amount.value) === value);
-
-  // A larger total before any payment means that this entry is an item or an interim sum.
-  const paymentIndex = laterEntries.findIndex(later => /payment|change/.test(getRole(later) ?? ''));
-  const billEntries = paymentIndex < 0 ? laterEntries : laterEntries.slice(0, paymentIndex);
-  const nextTotal = billEntries.find(
-    later => getRole(later) === 'total' && later.amount.value >= value,
-  );
-  const interimCost = nextTotal
-    ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
-    : 0;
-
-  const adjustedCost = isAdjustedLater(value, billEntries) ? MISMATCH_COST : 0;
-
-  const followingItemCount = billEntries
-    .slice(0, nextTotal && role === null ? billEntries.indexOf(nextTotal) : 3)
-    .filter(later => getItemCost(later) === 0).length;
-  const itemCost =
-    role === null ? followingItemCount + (entry.quantity ? 3 : 0) : 0.2 * followingItemCount;
-  const hasOpenAdjustment =
-    role !== 'total' &&
-    !nextTotal &&
-    billEntries.slice(0, 2).some(later => /^(?:tax|service|discount)$/.test(getRole(later) ?? ''));
-  const isContradicted =
-    role === null &&
-    !isRepeated &&
-    laterEntries.some(
-      later =>
-        getRole(later) === 'total' || (getRole(later) === 'payment' && later.amount.value > value),
-    );
-  const damageCost = entry.amount.isDamaged ? 1 : 0;
-  return (
-    labelCost +
-    (isContradicted ? 2 : 0) +
-    (hasOpenAdjustment && !isRepeated ? 2.5 : 0) +
-    damageCost +
-    Math.max(interimCost, adjustedCost) +
-    itemCost -
-    (isRepeated ? 0.3 : 0)
-  );
 }

@@ -155,7 +155,7 @@ function listRowCandidates(
     score: number,
     toOrders: (match: RegExpExecArray) => DateParts[],
   ) => [...text.matchAll(pattern)].map(match => ({ orders: toOrders(match), score }));
-  const timeScore = /\d:\d\d/.test(text) ? 1.7 : 0;
+  const timeScore = /\d:\d\d/.test(text) ? 2.2 : 0;
   return [
     ...findOrders(NUMERIC_PATTERN, 2, match => listNumericOrders(match, context)),
     ...findOrders(UNSEPARATED_PATTERN, 1.9, match => listNumericOrders(match, context)),

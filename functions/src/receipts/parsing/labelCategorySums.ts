@@ -1,5 +1,4 @@
-import { computeSum } from '../statistics';
-import type { Entry } from './assembleEntries';
+import { sumLegibleAmounts, type Entry } from './assembleEntries';
 import type { Label } from './classifyLabel';
 
 const MAX_CATEGORY_COUNT = 4;
@@ -7,10 +6,6 @@ const MAX_CATEGORY_COUNT = 4;
 const MIN_BLOCK_DISTANCE = 1.6;
 /** The coverage is low, so that the total can still show the rows to be items. */
 const CATEGORY_LABEL: Label = { role: 'subtotal', coverage: 0.33 };
-
-function sumValues(entries: Entry[]): number {
-  return computeSum(entries.map(entry => entry.amount.value));
-}
 
 /** Labels rows such as "Food" and "Liquor", which follow the items and add up to the same sum. */
 export function labelCategorySums(entries: Entry[]): Entry[] {
@@ -22,14 +17,14 @@ export function labelCategorySums(entries: Entry[]): Entry[] {
     if (!startsBlock || startIndex < 2) {
       return [];
     }
-    const itemSum = sumValues(
-      entries.slice(0, startIndex).filter(({ amount }) => !amount.isDamaged),
-    );
+    const itemSum = sumLegibleAmounts(entries.slice(0, startIndex));
     const blocks = Array.from({ length: MAX_CATEGORY_COUNT - 1 }, (_, index) =>
       entries.slice(startIndex, startIndex + index + 2),
     );
     const isCategoryBlock = (block: Entry[]) =>
-      block.length > 1 && block.every(entry => !entry.quantity) && sumValues(block) === itemSum;
+      block.length > 1 &&
+      block.every(entry => !entry.quantity) &&
+      sumLegibleAmounts(block) === itemSum;
     return blocks.find(isCategoryBlock) ?? [];
   });
   return entries.map(entry =>

@@ -44,4 +44,35 @@ describe('what belongs to a name', () => {
       合計|¥100`);
     expect(receipt.lines).toEqual([[1, 'ハンガー', 100]]);
   });
+
+  test('a heading to the left of the items is left out', () => {
+    const receipt = parseMarkup(`
+      MEAT
+         Aged Sirloin Steak Family Pack|9.20
+      DRINKS
+         Water|0.80
+      Total|10.00`);
+    expect(receipt.lines[0]).toEqual([1, 'Aged Sirloin Steak Family Pack', 9.2]);
+  });
+
+  test('text between an item and its quantity row is joined', () => {
+    const receipt = parseMarkup(`
+      Caramel|9.00
+      Frappe
+       2 x 4.50
+      Pancake|6.00
+       1 x 6.00
+      Total|15.00`);
+    expect(receipt.lines[0]).toEqual([2, 'Caramel Frappe', 9]);
+  });
+
+  test('a name between its count and an amount on the next row is joined', () => {
+    const receipt = parseMarkup(`
+      2 Mixed Seafood
+        Platter|64.00
+      1 Garden Tasting
+        Board|21.00
+      Total|85.00`);
+    expect(receipt.lines[0]).toEqual([2, 'Mixed Seafood Platter', 64]);
+  });
 });

@@ -56,14 +56,17 @@ function isWrapped(upper: NamedRow, lower: NamedRow, columnRight: number): boole
   ) {
     return false;
   }
-  if (UNFINISHED_NAME_PATTERN.test(upper.name.text)) {
+  if (lower.precedesQuantityRow || UNFINISHED_NAME_PATTERN.test(upper.name.text)) {
     return true;
   }
   const { text, left, right } = lower.name;
   const firstWordLength = /^\p{Lo}/u.test(text) ? 1 : text.split(' ')[0]!.length;
   const firstWordWidth = ((right - left) * (firstWordLength + 1)) / text.length;
   const isIndented = left > upper.name.left + INDENT_TOLERANCE;
-  return !isIndented && upper.name.right + firstWordWidth > columnRight;
+  // Headings such as "DRINKS" stand to the left of the items.
+  const isOutdented = left < upper.cells[0]!.left - 2 * INDENT_TOLERANCE;
+  const fillsColumn = upper.name.right + firstWordWidth > columnRight;
+  return !isIndented && !isOutdented && fillsColumn;
 }
 
 /** Estimates where the till wraps names: after the longest name, and near the first figures. */

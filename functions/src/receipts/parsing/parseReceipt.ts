@@ -12,6 +12,7 @@ import { findDate } from './findDate';
 import { findMerchant, type Merchant } from './findMerchant';
 import { labelCategorySums } from './labelCategorySums';
 import { labelRow } from './labelRow';
+import { labelSurcharge } from './labelSurcharge';
 import { listAmountShifts } from './listAmountShifts';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
@@ -50,7 +51,7 @@ function listNumberFormats(rowTexts: string[], currency: string) {
   const decimalShare = decimalRowCount / Math.max(decimalRowCount + integerRowCount, 1);
   const costsByDecimalCount: [NumberFormat['decimalCount'], number][] = [
     [2, decimalShare < 0.3 ? 4 : 0],
-    [0, decimalShare < 0.3 ? 0 : 1 + 3 * decimalShare],
+    [0, decimalShare < 0.3 ? 0 : 1 + 4.5 * decimalShare],
   ];
   if (getDecimalCount(currency) === 3) {
     costsByDecimalCount.push([3, -1]);
@@ -82,7 +83,8 @@ function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
 
   const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
     const analyzedRows = attachQuantityRows(analyzeRows(labelledRows, format, vocabulary));
-    const reconciliation = reconcileEntries(labelCategorySums(assembleEntries(analyzedRows)));
+    const entries = labelSurcharge(labelCategorySums(assembleEntries(analyzedRows)));
+    const reconciliation = reconcileEntries(entries);
     return { ...reconciliation, cost: reconciliation.cost + cost };
   });
   const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;

@@ -1,7 +1,8 @@
 import { findMaxBy } from '../statistics';
 import type { Entry } from './assembleEntries';
-import { getItemCost, getRole, getTotalCost, MISMATCH_COST } from './entryCosts';
+import { getItemCost, getRole, MISMATCH_COST } from './entryCosts';
 import { listAmountReadings, listMoves, type EntryUse, type Section } from './listMoves';
+import { getTotalCost } from './totalCost';
 
 export interface Assignment {
   entry: Entry;

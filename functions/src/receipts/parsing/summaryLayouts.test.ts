@@ -333,4 +333,44 @@ describe('interim sums', () => {
       Total|30.00`);
     expect(receipt.lines).toEqual([[1, 'Pizza', 30]]);
   });
+
+  test.each(['Net Amount', 'Cash'])('takes "%s" after a total and its added taxes', label => {
+    const receipt = parseMarkup(`
+      Dosa|120.00
+      Lassi|80.00
+      Total|200.00
+      VAT 12.6%|25.20
+      Round off|0.20
+      ${label}|225.00`);
+    expect(receipt).toMatchObject({ total: 225, isBalanced: true });
+  });
+
+  test('keeps the total when the cash given happens to equal it plus its tax', () => {
+    const receipt = parseMarkup(`
+      Lunch|250,00
+      Totalt|250,00
+      Moms 25%|50,00
+      Kontant|300,00
+      Växel|50,00`);
+    expect(receipt).toMatchObject({ total: 250, adjustments: [] });
+  });
+
+  test('keeps the total when a voucher pays a part of it', () => {
+    const receipt = parseMarkup(`
+      Dosa|12.00
+      Lassi|8.00
+      Total|20.00
+      Voucher|-5.00
+      Card|15.00`);
+    expect(receipt).toMatchObject({ total: 20, adjustments: [] });
+  });
+
+  test('takes an unknown row that is a percentage of the items as a service charge', () => {
+    const receipt = parseMarkup(`
+      Risotto|15.00
+      Calamari|10.00
+      12% Terrazza|3.00
+      TOTALE|28.00`);
+    expect(receipt.adjustments).toEqual([['service', 3]]);
+  });
 });
