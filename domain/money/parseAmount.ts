@@ -69,7 +69,7 @@ function toParsedAmount(decimalText: string, currency: string): ParsedAmount {
     return { ok: false, reason: 'tooManyDecimals', decimalCount };
   }
   const amount = fromDecimalString(decimalText, currency);
-  return Math.abs(amount) > MAX_AMOUNT ? TOO_LARGE : { ok: true, amount };
+  return amount > MAX_AMOUNT ? TOO_LARGE : { ok: true, amount };
 }
 
 /** Decides text such as "1,500", whose one separator is followed by three digits. */
@@ -90,12 +90,8 @@ function resolveReadings(decimalText: string, hasPoint: boolean, currency: strin
   };
 }
 
-/** Reads typed or pasted `text`, in any locale's notation, as minor units of `currency`. */
-export function parseAmount(
-  text: string,
-  currency: string,
-  { allowNegative = false }: { allowNegative?: boolean } = {},
-): ParsedAmount {
+/** Reads the unsigned amount in `text`, in any locale's notation, as minor units of `currency`. */
+export function parseAmount(text: string, currency: string): ParsedAmount {
   const normalizedText = normalizeCharacters(text);
   if (normalizedText === '') {
     return { ok: false, reason: 'empty' };
@@ -103,18 +99,13 @@ export function parseAmount(
   if (normalizedText.length > MAX_TEXT_LENGTH) {
     return /^\d+$/.test(normalizedText) ? TOO_LARGE : INVALID;
   }
-  const signedText = removeCurrencyMarks(normalizedText, currency);
-  const sign = signedText.startsWith('-') ? '-' : '';
-  if (sign && !allowNegative) {
-    return INVALID;
-  }
   // The dash of "12.-" stands for no decimals.
-  const numberText = signedText.replace(/^- ?/, '').replace(/([.,])-{1,2}$/, '$1');
+  const numberText = removeCurrencyMarks(normalizedText, currency).replace(/([.,])-{1,2}$/, '$1');
   const integerReading = readInteger(numberText);
   const decimalReading = readDecimal(numberText);
   if (integerReading && decimalReading) {
-    return resolveReadings(sign + decimalReading, numberText.includes('.'), currency);
+    return resolveReadings(decimalReading, numberText.includes('.'), currency);
   }
   const reading = integerReading ?? decimalReading;
-  return reading ? toParsedAmount(sign + reading, currency) : INVALID;
+  return reading ? toParsedAmount(reading, currency) : INVALID;
 }
