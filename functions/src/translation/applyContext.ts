@@ -1,89 +1,25 @@
-import { getCategory, isFood } from './categories';
-import { FLAVOURED_PRODUCTS, getWordClass, LANDMARKS } from './concepts';
-import type { Glossary } from './glossaries';
+import { isFood } from './categories';
+import { getWordClass } from './concepts';
+import { dropImprobableTerms } from './dropImprobableTerms';
+import type { Glossary, Grammar } from './glossaries';
+import { implyProduct } from './implyProduct';
 import { foldLetters } from './normalizeText';
 import { parseDisplayForm } from './parseEntry';
-import { createImpliedTerm, isUnknown, type Term } from './term';
+import { createImpliedTerm, type Term } from './term';
 
+const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
 const MIN_STEM_LENGTH = 2;
 const FEMININE_ENDING = /as?$/;
 
-/** Whether `guessedId` is improbable on a line that certainly names `knownId`. */
-function conflictsWith(guessedId: string, knownId: string): boolean {
-  const guessedCategory = getCategory(guessedId);
-  if (getCategory(knownId) === 'household') {
-    return ['dish', 'ingredient', 'other'].includes(guessedCategory);
-  }
-  if (getCategory(knownId) === 'dish') {
-    return ['household', 'other'].includes(guessedCategory);
-  }
-  return isFood(knownId) && guessedCategory === 'other';
-}
-
-/** "KONZ." beside a tomato is not a concert. */
-function dropImprobableGuesses(terms: Term[]): Term[] {
-  const knownIds = terms.flatMap(({ form, productId, isGuess }) =>
-    isGuess ? [] : (form?.conceptId ?? productId ?? []),
-  );
-  return terms.map(term => {
-    const { start, end, form, isGuess } = term;
-    const isImprobable =
-      isGuess && form && knownIds.some(knownId => conflictsWith(form.conceptId, knownId));
-    return isImprobable ? { start, end } : term;
-  });
-}
-
-/** A household brand sells no food: "PAN." after "Spontex" is a cloth ("panno"), not bread. */
-function dropFoodAfterHouseholdBrand(term: Term, index: number, terms: Term[]): Term {
-  const isImprobable =
-    ['dish', 'ingredient'].includes(getCategory(term.form?.conceptId ?? '')) &&
-    terms.slice(0, index).some(({ productId }) => getCategory(productId ?? '') === 'household');
-  return isImprobable ? { start: term.start, end: term.end } : term;
-}
-
-/** On a line of food with a name in it, a place is part of that name: "Vino Castello Rossi". */
-function keepNameAsPrinted(term: Term, index: number, terms: Term[]): Term {
-  const conceptId = term.form?.conceptId ?? '';
-  // Any other word may be the item itself if it comes first: "Tour vino Rossi".
-  const context = LANDMARKS.has(conceptId) ? terms : terms.slice(0, index);
-  const isPartOfName =
-    getCategory(conceptId) === 'other' &&
-    context.some(({ form, productId }) => isFood(form?.conceptId ?? productId ?? '')) &&
-    terms.some(other => isUnknown(other) || other.productId);
-  return isPartOfName ? { start: term.start, end: term.end } : term;
-}
-
-function namesProduct({ form }: Term): boolean {
-  return (
-    !!form && getWordClass(form.conceptId) === 'noun' && getCategory(form.conceptId) !== 'flavour'
-  );
-}
-
-/** Returns the index of the last term of the name that starts at `index`: "Quinta do Vale Meão". */
-function findNameEnd(terms: Term[], index: number): number {
-  const isConnector = getWordClass(terms[index + 1]?.form?.conceptId ?? '') === 'connector';
-  const nextIndex = index + (isConnector ? 2 : 1);
-  const next = terms[nextIndex];
-  return next && isUnknown(next) ? findNameEnd(terms, nextIndex) : index;
-}
-
-/** Adds what a brand sells if no other word says so: "Jupiler" becomes "Jupiler beer". */
-function explainBrand(terms: Term[]): Term[] {
-  const brandIndex = terms.findIndex(term => term.productId);
-  const productId = terms[brandIndex]?.productId;
-  if (!productId) {
-    return terms;
-  }
-  const isFlavour = ({ form }: Term, index: number) =>
-    index > brandIndex &&
-    FLAVOURED_PRODUCTS.has(productId) &&
-    form?.conceptId !== productId &&
-    getCategory(form?.conceptId ?? '') === 'ingredient';
-  if (terms.some((term, index) => namesProduct(term) && !isFlavour(term, index))) {
-    return terms;
-  }
-  const endIndex = findNameEnd(terms, brandIndex);
-  return terms.toSpliced(endIndex + 1, 0, createImpliedTerm(productId, terms[endIndex]?.end ?? 0));
+/** Chinese, Thai and Vietnamese count pieces with nouns for shapes: "30粒", "12 ใบ". */
+function resolveCounter(line: string, term: Term, { hasCounterNouns }: Grammar): Term {
+  const { form, start } = term;
+  return hasCounterNouns &&
+    form &&
+    COUNTERS.has(form.conceptId) &&
+    /\d ?$/.test(line.slice(0, start))
+    ? { ...term, form: { ...form, conceptId: 'portion_piece' } }
+    : term;
 }
 
 /** Reads a noun as an adjective after a noun with the same ending: "avellana tostada". */
@@ -116,8 +52,9 @@ function addEndingConnector(line: string, term: Term, { grammar, entries }: Glos
 
 /** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
 export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
-  const probableTerms = dropImprobableGuesses(terms.map(dropFoodAfterHouseholdBrand));
-  return explainBrand(probableTerms.map(keepNameAsPrinted))
+  const { grammar } = glossary;
+  const countedTerms = terms.map(term => resolveCounter(line, term, grammar));
+  return implyProduct(line, dropImprobableTerms(countedTerms, grammar), grammar)
     .map(resolveAgreeingAdjective)
     .flatMap(term => addEndingConnector(line, term, glossary));
 }

@@ -1,20 +1,32 @@
 import { getSpecialityName } from './concepts';
 import { GLOSSARIES } from './glossaries';
 
+/** A `cut` is a piece or preparation of any animal. A `staple` is sold alone and as a flavour. */
+const INGREDIENT_CATEGORIES = [
+  'meat',
+  'cut',
+  'vegetable',
+  'fruit',
+  'seasoning',
+  'sauce',
+  'dairy',
+  'cheese',
+  'staple',
+] as const;
+
 /** `general` words, such as "set menu" or "discount", occur on every kind of receipt. */
-export type Category = 'general' | 'dish' | 'ingredient' | 'flavour' | 'household' | 'other';
+export type Category =
+  (typeof INGREDIENT_CATEGORIES)[number] | 'general' | 'drink' | 'dish' | 'household' | 'other';
 
 /** The master list is ordered by subject. Each of these ids starts a section of one category. */
+// prettier-ignore
 const SECTION_STARTS: Record<string, Category> = {
-  drink: 'dish',
-  meat: 'ingredient',
-  fruit: 'flavour',
-  sauce: 'ingredient',
-  soup: 'dish',
-  bag: 'general',
-  toilet_paper: 'household',
-  clothing: 'other',
-  service: 'general',
+  drink: 'drink', meat: 'meat', steak: 'cut', mixed_mince: 'meat', seaweed: 'vegetable',
+  fruit: 'fruit', herbs: 'seasoning', sauce: 'sauce', milk: 'dairy', cheese: 'cheese',
+  omelette: 'dish', barley: 'staple', pasta: 'dish', chocolate: 'staple', chocolate_bar: 'dish',
+  caramel: 'staple', sweets: 'dish', honey: 'staple', spread: 'dish', sugar: 'staple',
+  flour: 'dish', bag: 'general', toilet_paper: 'household', clothing: 'other', item: 'general',
+  ticket: 'other', person: 'general', dog: 'other', service: 'general',
 };
 
 function indexCategories(): Map<string, Category> {
@@ -29,14 +41,27 @@ function indexCategories(): Map<string, Category> {
 
 const CATEGORIES = indexCategories();
 
-export function getCategory(conceptId: string): Category {
+export function getCategory(conceptId = ''): Category {
   return CATEGORIES.get(conceptId) ?? 'general';
 }
 
-export function isIngredient(conceptId: string): boolean {
-  return ['ingredient', 'flavour'].includes(getCategory(conceptId));
+export function hasCategory(conceptId: string | undefined, ...categories: Category[]): boolean {
+  return categories.includes(getCategory(conceptId));
 }
 
-export function isFood(conceptId: string): boolean {
-  return getCategory(conceptId) === 'dish' || isIngredient(conceptId);
+export function isIngredient(conceptId?: string): boolean {
+  return hasCategory(conceptId, ...INGREDIENT_CATEGORIES);
+}
+
+/** Whether the concept may be the flavour of a food or the scent of a household product. */
+export function isFlavour(conceptId?: string): boolean {
+  return hasCategory(conceptId, 'fruit', 'seasoning', 'staple');
+}
+
+export function isMeat(conceptId?: string): boolean {
+  return hasCategory(conceptId, 'meat', 'cut');
+}
+
+export function isFood(conceptId?: string): boolean {
+  return !hasCategory(conceptId, 'general', 'household', 'other');
 }

@@ -16,6 +16,8 @@ export const TOPPED_DISHES = new Set([
   'pizza', 'sandwich', 'toasted_sandwich', 'toast', 'bread_roll', 'baguette', 'bagel', 'wrap',
   'croissant', 'burger', 'cheeseburger', 'omelette', 'pancakes', 'crepe', 'waffle', 'pasta',
   'spaghetti', 'noodles', 'rice', 'fried_rice', 'risotto', 'fries', 'nachos', 'caesar_salad',
+  'penne', 'tagliatelle', 'linguine', 'rigatoni', 'gnocchi', 'focaccia', 'ciabatta', 'bruschetta',
+  'calzone', 'scrambled_eggs', 'baked_potato',
 ]);
 
 /** Dishes that accompany the noun before them and never qualify it: "poulet frites". */
@@ -35,16 +37,34 @@ export const FLAVOURED_PRODUCTS = new Set([
   'crisps', 'tortilla_chips', 'corn_puffs', 'crackers', 'crispbread', 'chocolate', 'chocolate_bar',
   'chocolates', 'biscuits', 'wafers', 'sweets', 'chewing_gum', 'throat_lozenges', 'ice_cream',
   'cream_cheese', 'instant_noodles', 'cereal', 'tea', 'soft_drink', 'energy_drink', 'baby_food',
-  'cat_food', 'dog_food', 'snus',
+  'cat_food', 'dog_food', 'snus', 'gummy_sweets', 'liquorice', 'yoghurt', 'pudding', 'spices', 'soup',
+  'pizza', 'cereal_bar', 'protein_bar', 'snack_cakes', 'rice_cakes', 'stock_cubes', 'snack',
 ]);
+
+/** Products that look like a dish on a receipt, so that their brand is always explained. */
+export const PET_FOODS = new Set(['cat_food', 'dog_food', 'pet_food']);
+
+/** Nouns that give a product's shape but not its purpose: "Ariel capsules". */
+// prettier-ignore
+export const PRODUCT_FORMS = new Set([
+  'paste', 'powder', 'gel', 'spray', 'capsules', 'tablets', 'drops', 'foam', 'sticks', 'balls',
+  'rolls', 'rings', 'strips', 'cubes', 'flakes', 'leaves', 'heart', 'flavour', 'selection', 'duo',
+  'trio', 'bag', 'packaging', 'refill', 'top_up', 'protein', 'vitamins',
+]);
+
+/** Seasonings and plant parts that are themselves the product in "Pizza Gewürz" or "lemon zest". */
+// prettier-ignore
+export const SEASONING_PRODUCTS = new Set(['spices', 'seasoning_mix', 'salt', 'seeds', 'zest']);
 
 /** Beers that bills name by their colour alone. */
 export const BEER_STYLES = new Set(['lager', 'dark_beer', 'amber_beer']);
 
-/** Places that wines, beers and dishes are named after. */
+/** Places and things that wines, beers and dishes are named after. */
 // prettier-ignore
-export const LANDMARKS = new Set([
+export const NAMESAKES = new Set([
   'bridge', 'castle', 'palace', 'tower', 'church', 'monastery', 'garden', 'cave', 'beach',
+  'flowers', 'plant', 'park', 'cathedral', 'opera', 'observation_deck', 'gallery', 'temple',
+  'theatre', 'hotel', 'railway_station', 'boat', 'dog', 'night', 'day', 'minutes', 'festival', 'spa',
 ]);
 
 const SPECIALITY_PREFIX = /^[a-z]{2}_/;

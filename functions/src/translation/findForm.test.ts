@@ -1,4 +1,5 @@
-import { findExactForm, findMisreadForm } from './findForm';
+import { findExactForm } from './findForm';
+import { findMisreadForm } from './findMisreadForm';
 import { GLOSSARIES } from './glossaries';
 import { buildLexicon } from './lexicon';
 

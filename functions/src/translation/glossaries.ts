@@ -30,8 +30,10 @@ export interface Grammar {
   script: string;
   wordSeparator: string;
   hasToneMarks: boolean;
+  hasCounterNouns?: boolean;
   spellings: Record<string, string>;
   endings: string[];
+  nounEndingGroups?: string[][];
   connectorEndings?: Record<string, string[]>;
   compoundLinks: string[];
   isHeadFirst: boolean;
@@ -48,6 +50,10 @@ export interface Grammar {
 
 export interface Glossary {
   grammar: Grammar;
+  /** Ordinary words that resemble a listed form and must not be guessed, separated by `|`. */
+  untranslated?: string;
+  /** Names that are brands in this language only, in the format of brands.json. */
+  brands?: Record<string, string>;
   /** Concept id to its surface forms, separated by `|`, with the display form first. */
   entries: Record<string, string>;
 }

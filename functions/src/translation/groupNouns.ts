@@ -1,8 +1,9 @@
-import { isFood, isIngredient } from './categories';
+import { isFlavour, isFood, isIngredient } from './categories';
 import {
   AND_CONNECTOR,
   getSpecialityName,
   QUALIFIED_NOUNS,
+  SEASONING_PRODUCTS,
   SIDE_DISHES,
   TOPPED_DISHES,
   WITH_CONNECTOR,
@@ -10,11 +11,9 @@ import {
 import { GLOSSARIES, type Grammar } from './glossaries';
 import { parseDisplayForm } from './parseEntry';
 import { addModifier, createPhrase, type Phrase } from './phrase';
+import { canModify, isAccompaniment, isNaturalHead } from './relateNouns';
 
-export function joinNouns(first: Phrase, second: Phrase, grammar: Grammar): Phrase {
-  const joined = grammar.isHeadFirst ? addModifier(first, second) : addModifier(second, first);
-  return { ...joined, separator: first.separator };
-}
+type NounRun = [Phrase, Phrase, ...Phrase[]];
 
 function isSpeciality({ conceptId }: Phrase): boolean {
   return getSpecialityName(conceptId) !== null;
@@ -52,38 +51,85 @@ function listToppings(nouns: Phrase[]): Phrase[] {
   );
 }
 
-function joinQualifiedNouns(nouns: Phrase[]): Phrase[] {
+function joinQualifiedNouns(nouns: Phrase[], grammar: Grammar): Phrase[] {
   const [head, modifier, ...rest] = nouns;
   if (!head || !modifier) {
     return nouns;
   }
-  return QUALIFIED_NOUNS.has(head.conceptId) && !isSpeciality(modifier)
-    ? [addModifier(head, modifier), ...joinQualifiedNouns(rest)]
-    : [head, ...joinQualifiedNouns([modifier, ...rest])];
+  const isQualified =
+    QUALIFIED_NOUNS.has(head.conceptId) &&
+    !isSpeciality(modifier) &&
+    !isAccompaniment(head.conceptId, modifier.conceptId, grammar);
+  return isQualified
+    ? [addModifier(head, modifier), ...joinQualifiedNouns(rest, grammar)]
+    : [head, ...joinQualifiedNouns([modifier, ...rest], grammar)];
 }
 
-/** A speciality's explanation is too long to qualify a noun, so it is never a modifier. */
-function groupRun(nouns: Phrase[], next: Phrase | undefined, grammar: Grammar): Phrase[] {
+/** Joins the two nouns of a line that names the product first: "succo arancia", "Saft Orange". */
+function joinLeadingHead(first: Phrase, second: Phrase, grammar: Grammar): Phrase[] | undefined {
+  if (isAccompaniment(first.conceptId, second.conceptId, grammar)) {
+    return listToppings([first, second]);
+  }
+  const isHead = grammar.isHeadFirst
+    ? canModify(first.conceptId, second.conceptId, grammar)
+    : isNaturalHead(first.conceptId, second.conceptId) && isFlavour(second.conceptId);
+  return isHead ? [addModifier(first, second)] : undefined;
+}
+
+/** Attaches to each noun the nouns before it that can qualify it: "chicken breast salad". */
+function attachLeadingModifiers(nouns: Phrase[], grammar: Grammar): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const noun of nouns) {
+    const firstIndex =
+      phrases.findLastIndex(phrase => !canModify(noun.conceptId, phrase.conceptId, grammar)) + 1;
+    const modifiers = phrases.splice(firstIndex);
+    const { separator } = modifiers[0] ?? noun;
+    phrases.push({ ...modifiers.reduceRight(addModifier, noun), separator });
+  }
+  return phrases;
+}
+
+function groupHeadLastRun(nouns: NounRun, grammar: Grammar): Phrase[] {
+  const [first, ...others] = nouns;
+  const isToppedDish = TOPPED_DISHES.has(first.conceptId) || isSpeciality(first);
+  const isTopping = ({ conceptId }: Phrase) =>
+    isIngredient(conceptId) && conceptId !== 'sauce' && !SEASONING_PRODUCTS.has(conceptId);
+  const hasSideDish =
+    SIDE_DISHES.has(others[0].conceptId) &&
+    isAccompaniment(first.conceptId, others[0].conceptId, grammar);
+  if (hasSideDish || (isToppedDish && others.every(isTopping))) {
+    return listToppings(nouns);
+  }
+  const phrases = attachLeadingModifiers(nouns, grammar);
+  const [head, second, third] = phrases;
+  return (head && second && !third && joinLeadingHead(head, second, grammar)) || phrases;
+}
+
+function groupHeadFirstRun(nouns: NounRun, next: Phrase | undefined, grammar: Grammar): Phrase[] {
   const [first, second, third] = nouns;
+  const continuesList =
+    (next?.conceptId === AND_CONNECTOR && isFood(first.conceptId)) ||
+    (TOPPED_DISHES.has(first.conceptId) && /^[/,+]$/.test(next?.printedText ?? ''));
+  if (third || continuesList || nouns.some(isSpeciality)) {
+    const items = joinQualifiedNouns(nouns, grammar);
+    return items.slice(1).every(item => isFood(item.conceptId)) ? listToppings(items) : items;
+  }
+  // English names keep their order in every language: "mango lassi".
+  const hasTrailingHead = isNaturalHead(second.conceptId, first.conceptId);
+  return (
+    joinLeadingHead(first, second, grammar) ??
+    (hasTrailingHead ? attachLeadingModifiers(nouns, grammar) : nouns)
+  );
+}
+
+function groupRun(nouns: Phrase[], next: Phrase | undefined, grammar: Grammar): Phrase[] {
+  const [first, second, ...rest] = nouns;
   if (!first || !second) {
     return nouns;
   }
-  if (!grammar.joinsSeparateNouns) {
-    const isDish = TOPPED_DISHES.has(first.conceptId) || isSpeciality(first);
-    return isDish && isIngredient(second.conceptId) ? listToppings(nouns) : nouns;
-  }
-  if (!grammar.isHeadFirst) {
-    return third || isSpeciality(first) ? nouns : [joinNouns(first, second, grammar)];
-  }
-  const isOneWord = second.separator === '' && second.printedText === '';
-  const continuesList =
-    (next?.conceptId === AND_CONNECTOR && !isOneWord) ||
-    (TOPPED_DISHES.has(first.conceptId) && /^[/,+]$/.test(next?.printedText ?? ''));
-  if (!third && !continuesList && !nouns.some(isSpeciality) && !SIDE_DISHES.has(second.conceptId)) {
-    return [joinNouns(first, second, grammar)];
-  }
-  const items = joinQualifiedNouns(nouns);
-  return items.slice(1).every(item => isFood(item.conceptId)) ? listToppings(items) : items;
+  return grammar.isHeadFirst
+    ? groupHeadFirstRun([first, second, ...rest], next, grammar)
+    : groupHeadLastRun([first, second, ...rest], grammar);
 }
 
 /** Turns each run of nouns into a compound ("succo arancia") or a dish with its toppings. */

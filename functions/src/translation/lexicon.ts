@@ -1,5 +1,6 @@
 import { getSpecialityName, getWordClass } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from './glossaries';
+import { indexBrands, type BrandIndex } from './matchBrand';
 import { createKey, foldLetters, splitWords } from './normalizeText';
 import { parseSurfaceForms } from './parseEntry';
 
@@ -8,8 +9,10 @@ export interface Form {
   /** The form's words in lower case, without accents. */
   words: string[];
   isPostposition: boolean;
-  /** Set on a form of three letters or fewer and a dot, which begins many unrelated words. */
+  /** Set on a single word with a dot, which may also begin unrelated words. */
   isAbbreviation?: boolean;
+  /** Set on the words that describe a foreign speciality, which no till shortens. */
+  isExplanation?: boolean;
   /** The adjective that this noun's form also inflects. */
   adjectiveId?: string;
 }
@@ -25,6 +28,10 @@ export interface Lexicon {
   formsByInitials: Map<string, Form[]>;
   /** Candidates for a word that is cut off, by the first `PREFIX_LENGTH` letters. */
   wordsByPrefix: Map<string, Form[]>;
+  /** The words of phrases, which are neither cut off nor misread where they stand alone. */
+  phraseWords: Set<string>;
+  untranslatedWords: Set<string>;
+  localBrands: BrandIndex;
 }
 
 export const PREFIX_LENGTH = 3;
@@ -58,7 +65,10 @@ function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
 function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
   const existing = lexicon.formsByFoldedKey.get(foldedKey);
   const isAmbiguous = existing !== undefined && existing?.conceptId !== form.conceptId;
-  lexicon.formsByFoldedKey.set(foldedKey, isAmbiguous ? null : form);
+  // A whole word takes precedence over an abbreviation: "Brot" over "Bröt.".
+  const wholeWords = [existing, form].filter(candidate => !candidate?.isAbbreviation);
+  const preferredForm = wholeWords.length === 1 ? (wholeWords[0] ?? null) : null;
+  lexicon.formsByFoldedKey.set(foldedKey, isAmbiguous ? preferredForm : form);
 
   // Words of one syllable, told apart by tones, cannot be guessed from a part.
   if (lexicon.grammar.hasToneMarks) {
@@ -78,20 +88,38 @@ function getRank(conceptId: string): number {
   return getSpecialityName(conceptId) === null ? 0 : 1;
 }
 
-export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
+/** A speciality's id holds its name, so a display form in other Latin words explains it. */
+function explainsSpeciality(conceptId: string, lowercaseText: string): boolean {
+  const name = getSpecialityName(conceptId);
+  return (
+    name !== null &&
+    /^[a-z]/.test(lowercaseText) &&
+    !foldLetters(lowercaseText).startsWith(name.slice(0, PREFIX_LENGTH))
+  );
+}
+
+export function buildLexicon({
+  grammar,
+  entries,
+  untranslated = '',
+  brands = {},
+}: Glossary): Lexicon {
   const lexicon: Lexicon = {
     grammar,
     formsByKey: new Map(),
     formsByFoldedKey: new Map(),
     formsByInitials: new Map(),
     wordsByPrefix: new Map(),
+    phraseWords: new Set(),
+    untranslatedWords: new Set(foldLetters(untranslated.toLowerCase()).split('|')),
+    localBrands: indexBrands(brands),
   };
   const substitutions = Object.entries(grammar.spellings);
   const rankedEntries = Object.entries(entries)
     .map(([conceptId, entry]) => ({ conceptId, entry, rank: getRank(conceptId) }))
     .sort((first, second) => first.rank - second.rank);
   for (const { conceptId, entry } of rankedEntries) {
-    for (const { text, isPostposition } of parseSurfaceForms(entry)) {
+    for (const [index, { text, isPostposition }] of parseSurfaceForms(entry).entries()) {
       const words = splitWords(text);
       const key = createKey(text, words);
       const existing = lexicon.formsByKey.get(key);
@@ -99,12 +127,22 @@ export function buildLexicon({ grammar, entries }: Glossary): Lexicon {
         existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
         continue;
       }
-      const isAbbreviation = /^.{1,3}\.$/.test(text);
+      const isAbbreviation = words.length === 1 && text.endsWith('.');
       const lowercaseText = text.toLowerCase();
+      const isExplanation = index === 0 && explainsSpeciality(conceptId, lowercaseText);
       for (const spelling of listSpellings(lowercaseText, substitutions)) {
         const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
-        const form = { conceptId, words: foldedWords, isPostposition, isAbbreviation };
+        const form = {
+          conceptId,
+          words: foldedWords,
+          isPostposition,
+          isAbbreviation,
+          isExplanation,
+        };
         lexicon.formsByKey.set(key, form);
+        if (words.length > 1 && !text.includes('.')) {
+          foldedWords.forEach(word => lexicon.phraseWords.add(word));
+        }
         addForm(lexicon, spelling === lowercaseText ? key : createKey(spelling, foldedWords), form);
       }
     }

@@ -14,6 +14,7 @@ export function normalizeWidth(text: string): string {
   return text
     .replace(/[\uff00-\uffef]+/g, run => run.normalize('NFKC'))
     .replace(/(?<=[ァ-ヺ])-/g, 'ー')
+    .replaceAll('เเ', 'แ')
     .normalize('NFC');
 }
 

@@ -4,13 +4,17 @@ import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
 export const NOUN_PLACEHOLDER = '~';
 /** Marks a form that has this meaning only as the sole word of a line: "=Super". */
 export const SOLE_WORD_MARKER = '=';
+/** Marks a form that has this meaning only after a food: "+cortado". */
+export const AFTER_FOOD_MARKER = '+';
+/** Marks a display form that is not recognised, since it belongs to another concept: "*purée". */
+const DISPLAY_ONLY_MARKER = '*';
 /** Marks the case that a noun takes after "with": ">Pilzen". */
 const WITH_CASE_MARKER = '>';
 /** Marks the case that a noun takes after "without": "<cukru". */
 const WITHOUT_CASE_MARKER = '<';
 
 export interface SurfaceForm {
-  /** Keeps the sole-word marker, and the placeholder that marks the first part of a compound. */
+  /** Keeps the markers that restrict matching, and the placeholder of a compound's first part. */
   text: string;
   isPostposition: boolean;
 }
@@ -37,7 +41,7 @@ export function parseSurfaceForms(entry: string): SurfaceForm[] {
 
 export function parseDisplayForm(entry: string): DisplayForm {
   const [displayForm = '', ...otherForms] = entry.split('|');
-  const [text = '', gender] = displayForm.split('#');
+  const [text = '', gender] = displayForm.replace(DISPLAY_ONLY_MARKER, '').split('#');
   const findCase = (marker: string) => otherForms.find(form => form.startsWith(marker))?.slice(1);
   return {
     variants: text.split('/'),

@@ -1,7 +1,9 @@
+import { hasCategory } from './categories';
 import { AND_CONNECTOR, ARTICLE, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR } from './concepts';
 import type { Grammar } from './glossaries';
-import { groupNouns, joinNouns } from './groupNouns';
+import { groupNouns } from './groupNouns';
 import { addModifier, createPhrase, type Phrase } from './phrase';
+import { arePeers, isNaturalHead } from './relateNouns';
 import type { Term } from './term';
 
 const MAX_RULE_LENGTH = 4;
@@ -57,16 +59,30 @@ function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
   };
 }
 
-/** Joins the parts of one printed word: "Lachsfilet", "Lachs-Filet", "Schw. Schnitzel". */
-function createCompoundRule(grammar: Grammar): Rule {
+/** Joins the parts of one printed word: "Lachsfilet", "Lachs-Filet". */
+function createCompoundRule({ isHeadFirst }: Grammar): Rule {
   return ([first, second]) => {
-    if (grammar.isHeadFirst || first?.kind !== 'noun' || !isNominal(second)) {
+    if (first?.kind !== 'noun' || !isNominal(second)) {
       return undefined;
     }
-    const isOneWord = ['', '-'].includes(second.separator) || first.printedText.endsWith('.');
-    return isOneWord ? { count: 2, replacement: [joinNouns(first, second, grammar)] } : undefined;
+    const isSolid = second.separator === '' && second.printedText === '';
+    const isHyphenated =
+      !isHeadFirst &&
+      second.separator === '-' &&
+      !arePeers(first.conceptId, second.conceptId) &&
+      !isNaturalHead(first.conceptId, second.conceptId);
+    const compound = isHeadFirst ? addModifier(first, second) : addModifier(second, first);
+    return isSolid || isHyphenated ? { count: 2, replacement: [compound] } : undefined;
   };
 }
+
+/** "Au miel et aux figues" is "with honey and figs". */
+const dropRepeatedConnector: Rule = ([conjunction, connector, next]) => {
+  const isRepeated =
+    conjunction?.conceptId === AND_CONNECTOR &&
+    [STYLE_CONNECTOR, WITH_CONNECTOR, OF_CONNECTOR].includes(connector?.conceptId ?? '');
+  return isRepeated && isContentWord(next) ? { count: 2, replacement: [conjunction] } : undefined;
+};
 
 const joinAcrossOf: Rule = ([head, connector, next]) => {
   if (connector?.conceptId !== OF_CONNECTOR || !next) {
@@ -80,6 +96,10 @@ const joinAcrossOf: Rule = ([head, connector, next]) => {
   if (head?.kind === 'adjective' && next.kind === 'noun') {
     return { count: 3, replacement: [addAdjective(next, head)] };
   }
+  // A name of origin or use is listed as an adjective: "crema de cuerpo" is body cream.
+  if (head?.kind === 'noun' && next.kind === 'adjective') {
+    return { count: 3, replacement: [addAdjective(head, next)] };
+  }
   return head?.kind === 'noun' && next.kind === 'noun'
     ? { count: 3, replacement: [addModifier(head, next)] }
     : undefined;
@@ -88,7 +108,7 @@ const joinAcrossOf: Rule = ([head, connector, next]) => {
 /** Rewrites "ham and cheese sandwich" as "sandwich with ham and cheese". */
 const moveToppingsBehindDish: Rule = ([first, connector, second, dish]) => {
   const isList = first?.kind === 'noun' && connector?.conceptId === AND_CONNECTOR;
-  return isList && second?.kind === 'noun' && dish?.kind === 'noun'
+  return isList && second?.kind === 'noun' && dish && isNaturalHead(dish.conceptId, first.conceptId)
     ? { count: 4, replacement: [dish, createPhrase(WITH_CONNECTOR), first, connector, second] }
     : undefined;
 };
@@ -103,9 +123,13 @@ const movePostposition: Rule = ([noun, connector]) =>
     ? { count: 2, replacement: [{ ...connector, isPostposition: false }, noun] }
     : undefined;
 
-/** "Cerveza lata" is a can of beer. */
+/** "Cerveza lata" is a can of beer, but "Leberwurst Glas" is no glass of sausage. */
 const attachTrailingPortion: Rule = ([noun, portion, next]) =>
-  noun?.kind === 'noun' && !noun.portion && portion?.kind === 'portion' && next === undefined
+  noun &&
+  hasCategory(noun.conceptId, 'drink') &&
+  !noun.portion &&
+  portion?.kind === 'portion' &&
+  next === undefined
     ? { count: 2, replacement: [{ ...noun, portion }] }
     : undefined;
 
@@ -148,6 +172,7 @@ export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phr
   }));
   const nounPhrases = [
     dropFunctionWord,
+    dropRepeatedConnector,
     movePostposition,
     createCompoundRule(grammar),
     createAdjectiveRule('noun', grammar.isAdjectiveFirst),

@@ -1,3 +1,4 @@
+import { hasCategory, isIngredient, isMeat } from './categories';
 import { ADJECTIVE_PREFIX, TOPPED_DISHES, WITH_CONNECTOR } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { NOUN_PLACEHOLDER, parseDisplayForm, type DisplayForm } from './parseEntry';
@@ -83,6 +84,14 @@ function splitMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
   return phrase;
 }
 
+/** A ham pizza is not made of ham, and garlic prawns are not made of garlic. */
+function isTopping(modifierId: string, headId: string): boolean {
+  return (
+    TOPPED_DISHES.has(headId) ||
+    (hasCategory(headId, 'meat') && isIngredient(modifierId) && !isMeat(modifierId))
+  );
+}
+
 function addTopping(dish: string, topping: Phrase, glossary: Glossary): string {
   const connector = getDisplayForm(WITH_CONNECTOR, glossary).variants[0];
   return [dish, connector, renderPhrase(topping, glossary, WITH_CONNECTOR)].join(' ');
@@ -93,10 +102,6 @@ function flattenModifiers(phrase: Phrase): Phrase[] {
 }
 
 function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string {
-  const chain = flattenModifiers(modifier);
-  if (glossary.grammar.isHeadFirst && chain.length > MAX_NESTED_MODIFIER_COUNT) {
-    return `${noun} (${chain.map(item => renderPhrase(item, glossary)).join(', ')})`;
-  }
   const text = renderPhrase(modifier, glossary);
   // "Birra Pils" is "pilsner beer", not "pilsner beer beer".
   if (containsWords(noun, text) || containsWords(text, noun)) {
@@ -111,6 +116,23 @@ function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string
   return formsOneWord && /[ -]/.test(text + noun)
     ? `${noun} (${text})`
     : fillPattern(pattern, noun);
+}
+
+function addModifiers(noun: string, { conceptId, modifiers }: Phrase, glossary: Glossary): string {
+  const { isHeadFirst, usesWithForToppings } = glossary.grammar;
+  const chain = modifiers.flatMap(flattenModifiers);
+  const isIngredientList = modifiers.filter(item => isIngredient(item.conceptId)).length > 1;
+  if (isHeadFirst && (isIngredientList || chain.length > MAX_NESTED_MODIFIER_COUNT)) {
+    const items = isIngredientList ? modifiers.toReversed() : chain;
+    return `${noun} (${items.map(item => renderPhrase(item, glossary)).join(', ')})`;
+  }
+  return modifiers.reduce(
+    (text, modifier) =>
+      usesWithForToppings && isTopping(modifier.conceptId, conceptId)
+        ? addTopping(text, modifier, glossary)
+        : addModifier(text, modifier, glossary),
+    noun,
+  );
 }
 
 function addAdjective(noun: string, adjective: string, grammar: Grammar): string {
@@ -131,13 +153,7 @@ export function renderPhrase(source: Phrase, glossary: Glossary, connectorId = '
   const baseForm = noun.variants[0] || phrase.printedText;
   const genderIndex = grammar.genders.indexOf(noun.gender ?? inferGender(baseForm, grammar) ?? '');
 
-  let text = noun.cases[connectorId] ?? baseForm;
-  for (const modifier of phrase.modifiers) {
-    text =
-      grammar.usesWithForToppings && TOPPED_DISHES.has(phrase.conceptId)
-        ? addTopping(text, modifier, glossary)
-        : addModifier(text, modifier, glossary);
-  }
+  let text = addModifiers(noun.cases[connectorId] ?? baseForm, phrase, glossary);
   const innermostFirst = phrase.adjectiveIds.toSorted(
     (first, second) => ADJECTIVE_ORDER.indexOf(second) - ADJECTIVE_ORDER.indexOf(first),
   );

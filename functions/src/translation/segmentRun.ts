@@ -1,14 +1,19 @@
-import { isFood } from './categories';
+import { hasCategory, isFood } from './categories';
 import { findFormByKey } from './findForm';
+import { findCompletedForm } from './findShortenedForm';
 import type { Lexicon } from './lexicon';
+import { matchBrand, type TextRange } from './matchBrand';
 import { foldLetters } from './normalizeText';
-import type { Term } from './term';
+import { isUnknown, type Term } from './term';
 import type { Token } from './tokenizeLine';
 
 const MAX_FORM_LENGTH = 24;
 const WORD_COST = 1;
+const GUESS_COST = 5;
 const UNKNOWN_LETTER_COST = 3;
 const MIN_ISOLATED_WEIGHT = 3;
+const MIN_ENCLOSED_WEIGHT = 5;
+const MIN_CUT_OFF_WEIGHT = 8;
 const MIN_LOANWORD_PREFIX_LENGTH = 3;
 
 /** The cheapest way to segment the rest of a run, given by its first term. */
@@ -22,6 +27,37 @@ function getWeight(text: string): number {
   return text.length + (text.match(/[\p{sc=Han}\p{sc=Hang}]/gu)?.length ?? 0);
 }
 
+/** Thai writes some vowels before their consonant, and other vowels and the tones after it. */
+function splitsSyllable(line: string, offset: number): boolean {
+  return (
+    /[เ-ไ]/.test(line.charAt(offset - 1)) ||
+    /[\u0e30-\u0e3a\u0e47-\u0e4e]/.test(line.charAt(offset))
+  );
+}
+
+function matchSegment(lexicon: Lexicon, line: string, range: TextRange, foldedKey: string): Term {
+  const { start, end } = range;
+  const text = line.slice(start, end);
+  const form = findFormByKey(lexicon, text, foldedKey);
+  const mayBeCutOff = end === line.length && getWeight(text) >= MIN_CUT_OFF_WEIGHT;
+  const term = form
+    ? { start, end, form }
+    : (matchBrand(range, foldedKey) ?? {
+        start,
+        end,
+        form: mayBeCutOff ? findCompletedForm(lexicon, foldedKey, 'lineEnd') : undefined,
+        isGuess: true,
+      });
+  return isUnknown(term) || splitsSyllable(line, start) || splitsSyllable(line, end) ? range : term;
+}
+
+function getCost(term: Term): number {
+  if (isUnknown(term)) {
+    return WORD_COST + UNKNOWN_LETTER_COST * (term.end - term.start);
+  }
+  return term.isGuess ? GUESS_COST : WORD_COST;
+}
+
 function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token): Term[] {
   const foldedLetters = line.slice(token.start, token.end).split('').map(foldLetters);
   const cheapestByStart = new Map<number, Segmentation>([[token.end, { cost: 0 }]]);
@@ -29,12 +65,11 @@ function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token):
     let foldedKey = '';
     for (let end = start + 1; end <= Math.min(token.end, start + MAX_FORM_LENGTH); end++) {
       foldedKey += foldedLetters[end - 1 - token.start];
-      const form = findFormByKey(lexicon, line.slice(start, end), foldedKey);
-      const termCost = WORD_COST + (form ? 0 : UNKNOWN_LETTER_COST * (end - start));
-      const cost = termCost + (cheapestByStart.get(end)?.cost ?? Infinity);
+      const term = matchSegment(lexicon, line, { start, end }, foldedKey);
+      const cost = getCost(term) + (cheapestByStart.get(end)?.cost ?? Infinity);
       // On a tie the longer first term wins.
       if (cost <= (cheapestByStart.get(start)?.cost ?? Infinity)) {
-        cheapestByStart.set(start, { cost, term: { start, end, form } });
+        cheapestByStart.set(start, { cost, term });
       }
     }
   }
@@ -56,24 +91,30 @@ function isFragment(line: string, segments: Term[], index: number): boolean {
   const [previous, segment, next] = [segments[index - 1], segments[index], segments[index + 1]];
   const text = line.slice(segment?.start, segment?.end);
   // A loanword that continues in unknown letters is another word: "ホワイト" in "ホワイトニング".
-  if (next && !next.form && isKatakana(text + line[next.start])) {
-    return text.length < MIN_LOANWORD_PREFIX_LENGTH || !isFood(segment?.form?.conceptId ?? '');
+  if (next && isUnknown(next) && isKatakana(text + line[next.start])) {
+    const isLastLetter = next.end - next.start === 1;
+    return (
+      text.length < MIN_LOANWORD_PREFIX_LENGTH || isLastLetter || !isFood(segment?.form?.conceptId)
+    );
   }
-  const isBesideUnknown = [previous, next].some(neighbor => neighbor && !neighbor.form);
-  return isBesideUnknown && getWeight(text) < MIN_ISOLATED_WEIGHT;
+  const [followsUnknown, precedesUnknown] = [previous, next].map(term => !!term && isUnknown(term));
+  const isEnclosed =
+    precedesUnknown && (followsUnknown || hasCategory(segment?.form?.conceptId, 'other'));
+  // Chinese characters have a meaning of their own, and so form few words by chance.
+  const minWeight =
+    isEnclosed && !/\p{sc=Han}{2}/u.test(text) ? MIN_ENCLOSED_WEIGHT : MIN_ISOLATED_WEIGHT;
+  return (!!followsUnknown || !!precedesUnknown) && getWeight(text) < minWeight;
 }
 
-/** Leaves as printed the segments for which `isRejected` holds, and joins unknown neighbors. */
-function rejectSegments(
-  segments: Term[],
-  isRejected: (conceptId: string, index: number) => boolean,
-): Term[] {
+/** Leaves the fragments among `segments` as printed, and joins unknown neighbors. */
+function rejectFragments(line: string, segments: Term[]): Term[] {
   const terms: Term[] = [];
-  for (const [index, { start, end, form }] of segments.entries()) {
+  for (const [index, segment] of segments.entries()) {
+    const { start, end, form, isLiteral } = segment;
     const previous = terms.at(-1);
-    if (form && !isRejected(form.conceptId, index)) {
-      terms.push({ start, end, form });
-    } else if (previous && !previous.form) {
+    if (isLiteral || (form && !isFragment(line, segments, index))) {
+      terms.push(segment);
+    } else if (previous && isUnknown(previous)) {
       previous.end = end;
     } else {
       terms.push({ start, end });
@@ -85,10 +126,6 @@ function rejectSegments(
 /** Segments a run of a script without spaces into the fewest known words. */
 export function segmentRun(lexicon: Lexicon, line: string, token: Token): Term[] {
   const segments = findCheapestSegmentation(lexicon, line, token);
-  const terms = rejectSegments(segments, (_, index) => isFragment(line, segments, index));
-  // A rejected fragment takes its qualifier along: "大" in "大排档".
-  return rejectSegments(
-    terms,
-    (conceptId, index) => !isFood(conceptId) && isFragment(line, terms, index),
-  );
+  // A rejected fragment makes its neighbor a fragment too: "大" in "大排档".
+  return rejectFragments(line, rejectFragments(line, segments));
 }

@@ -1,6 +1,7 @@
-import { getCategory, isFood } from './categories';
+import { hasCategory, isFlavour, isFood } from './categories';
 import { getWordClass } from './concepts';
-import { findCompletedForm, findExactForm, findInflectedForm, type Shortening } from './findForm';
+import { findExactForm, findInflectedForm } from './findForm';
+import { findCompletedForm, type Shortening } from './findShortenedForm';
 import type { Form, Lexicon } from './lexicon';
 import { foldLetters } from './normalizeText';
 import { NOUN_PLACEHOLDER } from './parseEntry';
@@ -11,10 +12,15 @@ const MIN_PART_LENGTH = 3;
 const SHORT_HEAD_LENGTH = 2;
 const MIN_COMPOUND_LENGTH = 6;
 const MIN_UNKNOWN_PART_LENGTH = 4;
+const MIN_DOTTED_PART_LENGTH = 2;
 const MIN_KNOWN_HEAD_LENGTH = 4;
-/** Shorter words for anything but food end too many place names and surnames. */
+const MIN_INGREDIENT_HEAD_LENGTH = 5;
 const MIN_NON_FOOD_HEAD_LENGTH = 6;
 const MIN_KNOWN_MODIFIER_LENGTH = 7;
+
+function isShortAbbreviation({ isAbbreviation, words }: Form): boolean {
+  return !!isAbbreviation && words.join('').length <= MIN_PART_LENGTH;
+}
 
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
   const { compoundLinks } = lexicon.grammar;
@@ -31,7 +37,7 @@ function findModifier(lexicon: Lexicon, text: string): Form | undefined {
     .map(key => lexicon.formsByFoldedKey.get(key))
     .find(
       (form): form is Form =>
-        !!form && !form.isAbbreviation && getWordClass(form.conceptId) !== 'connector',
+        !!form && !isShortAbbreviation(form) && getWordClass(form.conceptId) !== 'connector',
     );
 }
 
@@ -46,7 +52,11 @@ function findParts(
       lexicon.formsByFoldedKey.get(word) ??
       findInflectedForm(lexicon, word) ??
       findCompletedForm(lexicon, word, shortening);
-    return head && getWordClass(head.conceptId) !== 'connector' ? [head] : undefined;
+    const isHead =
+      head &&
+      getWordClass(head.conceptId) !== 'connector' &&
+      !(head.isAbbreviation && shortening === 'none');
+    return isHead ? [head] : undefined;
   }
   for (let index = word.length - MIN_PART_LENGTH; index >= MIN_PART_LENGTH; index--) {
     const modifier = findModifier(lexicon, word.slice(0, index));
@@ -62,18 +72,21 @@ function findParts(
 function findPartsWithShortHead(lexicon: Lexicon, word: string): Form[] | undefined {
   const head = lexicon.formsByFoldedKey.get(word.slice(-SHORT_HEAD_LENGTH));
   const modifier = head && findModifier(lexicon, word.slice(0, -SHORT_HEAD_LENGTH));
-  return modifier && isFood(head.conceptId) && getCategory(modifier.conceptId) === 'flavour'
+  return modifier && isFood(head.conceptId) && isFlavour(modifier.conceptId)
     ? [modifier, head]
     : undefined;
 }
 
 /** Splits `token` into the fewest known parts. The first part's term spans the whole token. */
-export function splitCompound(lexicon: Lexicon, token: Token): Term[] | undefined {
+export function splitCompound(
+  lexicon: Lexicon,
+  token: Token,
+  shortening: Shortening,
+): Term[] | undefined {
   const { start, end, folded } = token;
   if (lexicon.grammar.compoundLinks.length === 0 || folded.length < MIN_COMPOUND_LENGTH) {
     return undefined;
   }
-  const shortening = token.isDotted ? 'dotted' : 'unmarked';
   const parts =
     findParts(lexicon, folded, 2, shortening) ??
     findPartsWithShortHead(lexicon, folded) ??
@@ -85,7 +98,15 @@ export function splitCompound(lexicon: Lexicon, token: Token): Term[] | undefine
 
 function findNoun(lexicon: Lexicon, text: string): Form | undefined {
   const form = findExactForm(lexicon, text);
-  return form && getWordClass(form.conceptId) === 'noun' ? form : undefined;
+  return form && !form.isAbbreviation && getWordClass(form.conceptId) === 'noun' ? form : undefined;
+}
+
+/** Short words end unrelated ones by chance ("Marathon"), but dishes often end real compounds. */
+function getMinHeadLength({ conceptId }: Form): number {
+  if (hasCategory(conceptId, 'dish', 'drink', 'sauce', 'cheese')) {
+    return MIN_KNOWN_HEAD_LENGTH;
+  }
+  return isFood(conceptId) ? MIN_INGREDIENT_HEAD_LENGTH : MIN_NON_FOOD_HEAD_LENGTH;
 }
 
 /** Splits a compound of which only one end is known: "Zillertalschnitzel". */
@@ -100,21 +121,22 @@ export function splitPartlyKnownCompound(
   const lastHeadStart = isDotted ? start : end - MIN_KNOWN_HEAD_LENGTH;
   for (let index = start + MIN_UNKNOWN_PART_LENGTH; index <= lastHeadStart; index++) {
     const form = findNoun(lexicon, line.slice(index, end));
-    if (form && (isFood(form.conceptId) || end - index >= MIN_NON_FOOD_HEAD_LENGTH)) {
+    if (form && end - index >= getMinHeadLength(form)) {
       return [
         { start, end: index },
-        { start: index, end, form },
+        { start: index, end, form, isGuess: true },
       ];
     }
   }
   const firstModifierEnd = start + MIN_KNOWN_MODIFIER_LENGTH;
-  for (let index = end - MIN_UNKNOWN_PART_LENGTH; index >= firstModifierEnd; index--) {
+  const lastModifierEnd = end - (isDotted ? MIN_DOTTED_PART_LENGTH : MIN_UNKNOWN_PART_LENGTH);
+  for (let index = lastModifierEnd; index >= firstModifierEnd; index--) {
     const form = findModifier(lexicon, foldLetters(line.slice(start, index).toLowerCase()));
     // Linking letters do not count towards the minimum length.
     const isLongEnough = form && form.words.join('').length >= MIN_KNOWN_MODIFIER_LENGTH;
-    if (isLongEnough && getWordClass(form.conceptId) === 'noun') {
+    if (isLongEnough && isFood(form.conceptId)) {
       return [
-        { start, end: index, form },
+        { start, end: index, form, isGuess: true },
         { start: index, end },
       ];
     }

@@ -15,11 +15,16 @@ const LETTER = `(?:(?!${UNSPACED_LETTER})[\\p{L}\\p{M}])`;
 // Some tills omit the spaces between capitalised words: "JogPitTrusk".
 const WORD_START = '(?<=\\p{Ll})\\p{Lu}{1,2}\\p{Ll}{2}|(?<=\\p{Ll}\\p{Lu})\\p{Lu}\\p{Ll}{2}';
 const LETTERS = `${LETTER}(?:(?!${WORD_START})${LETTER})*`;
-// "c/" and "s/" abbreviate connectors. A digit among letters may be a misread letter: "B1er".
-const WORD = `[cmsuwCMSUW]/(?= ?${LETTER}{3})|(?:0(?=${LETTER}{4}))?${LETTERS}(?:\\d${LETTER}+)?\\.?`;
+// A letter and a slash abbreviate a word: "c/ gas", "D/PICIA".
+const SLASHED_LETTER = `[cmsuwCMSUW]/(?= ${LETTER}{3})|${LETTER}/(?=${LETTER}{2})`;
+// A digit among letters is a misread letter ("B1er"), unless a unit follows it ("Cola6x").
+const INNER_DIGIT = `\\d(?!(?:[xXgGlL]|[kK][gG]|szt|SZT|rol)(?!${LETTER}))${LETTER}+`;
+const WORD = `${SLASHED_LETTER}|(?:0(?=${LETTER}{4}))?${LETTERS}(?:${INNER_DIGIT})?\\.?`;
+// Korean tills print the maker before an unmatched bracket: "오리온)초코파이".
+const MAKER_PREFIX = '^\\p{sc=Hang}+\\)';
 const QUANTITY = `\\d+(?:[.,/]\\d+)*(?:${LETTER}{1,3}(?!${LETTER})| (?:[gG][rR]?|[lL][tT]?)(?!${LETTER}|'))?`;
 const TOKEN_PATTERN = new RegExp(
-  `(?<unspaced>${UNSPACED_LETTER}+)|(?<word>${WORD})|${QUANTITY}|(?<!\\p{L}\\.?)-|[^\\s'’\`´-]`,
+  `${MAKER_PREFIX}|(?<unspaced>${UNSPACED_LETTER}+)|(?<word>${WORD})|${QUANTITY}|(?<!\\p{L}\\.?)-|[^\\s'’\`´-]`,
   'gu',
 );
 
@@ -37,6 +42,6 @@ export function tokenizeLine(line: string): Token[] {
     start: match.index,
     end: match.index + match[0].length,
     folded: foldLetters(splitWords(match[0]).join('')),
-    isDotted: match[0].endsWith('.'),
+    isDotted: /[./]$/.test(match[0]),
   }));
 }

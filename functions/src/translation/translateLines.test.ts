@@ -1,10 +1,7 @@
 import fc from 'fast-check';
 import { TRANSLATION_LANGUAGES } from '../../../domain/languages';
+import { translateLine } from '../../../test/support/translateLine';
 import { translateLines } from './translateLines';
-
-function translateLine(text, sourceLanguage, targetLanguage = 'en') {
-  return translateLines([text], { sourceLanguage, targetLanguage })[0];
-}
 
 describe('matching', () => {
   test.each([
@@ -153,7 +150,7 @@ describe('menu and till shorthand', () => {
       'completes four letters at the end of a till line',
       'de',
       'BIO SAFT HIMB',
-      'Organic juice raspberry',
+      'Organic raspberry juice',
     ],
     ['splits off a head of two letters', 'hu', 'Mangólé', 'Mango juice'],
     ['reads Latin lookalikes as Greek', 'el', 'NEPO', 'Water'],

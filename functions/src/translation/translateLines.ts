@@ -1,6 +1,7 @@
 import { resolveTranslationLanguage } from '../../../domain/languages';
 import { analyzeLine, analyzeLineStrictly } from './analyzeLine';
 import { applyContext } from './applyContext';
+import { isFood } from './categories';
 import { containsScript, detectLanguage, verifyLanguage } from './detectLanguage';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import { indexLine, type IndexedLine } from './indexLine';
@@ -46,6 +47,19 @@ function isComplete(terms: Term[]): boolean {
   return unknownCount <= MAX_CODE_LENGTH && unknownCount <= countKnownCharacters(terms);
 }
 
+/** A line of mostly local words keeps their meanings: "Salat Crispy Mix" is not Catalan. */
+function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolean {
+  const isContradicted = ({ start, end, form }: Term) =>
+    isFood(form?.conceptId) &&
+    foreignTerms.some(
+      term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
+    );
+  return (
+    countKnownCharacters(localTerms) >= countUnknownCharacters(localTerms) &&
+    localTerms.some(isContradicted)
+  );
+}
+
 /** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
 function analyzeForeignLine(
   line: IndexedLine,
@@ -65,7 +79,11 @@ function analyzeForeignLine(
   );
   for (const language of candidates) {
     const terms = analyzeLineStrictly(line, getLexicon(language));
-    if (isComplete(terms) && countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH) {
+    if (
+      isComplete(terms) &&
+      countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH &&
+      !contradictsLocalWords(terms, localTerms)
+    ) {
       return { language, terms };
     }
   }

@@ -1,0 +1,119 @@
+import { getSpecialityName, getWordClass } from './concepts';
+import { listStems, MIN_STEM_LENGTH } from './findForm';
+import { getInitials, PREFIX_LENGTH, type Form, type Lexicon } from './lexicon';
+import type { Token } from './tokenizeLine';
+
+const MIN_PHRASE_WORD_LENGTH = 3;
+const MIN_PHRASE_LENGTH = 6;
+
+/** The evidence that a word is incomplete: a dot, the end or middle of a till's line, or none. */
+export type Shortening = 'dotted' | 'lineEnd' | 'midLine' | 'none';
+
+/** How many letters, and what share of the complete word, must be printed. */
+const COMPLETION_LIMITS: Record<Shortening, { minLength: number; minShare: number }> = {
+  dotted: { minLength: 4, minShare: 0 },
+  lineEnd: { minLength: 4, minShare: 0.5 },
+  midLine: { minLength: 6, minShare: 0.6 },
+  none: { minLength: 10, minShare: 0.7 },
+};
+
+/** Accepts completions of one concept, or the shortest if all others extend it ("Schokol"). */
+function selectCompletion(forms: Form[]): Form | undefined {
+  if (forms.length <= 1) {
+    return forms[0];
+  }
+  const commonForms = forms.filter(form => getSpecialityName(form.conceptId) === null);
+  const candidates = commonForms.length > 0 ? commonForms : forms;
+  const [shortest] = candidates.toSorted(
+    (first, second) => first.words.join('').length - second.words.join('').length,
+  );
+  const stem = shortest?.words.join('').slice(0, -1) ?? '';
+  const isExtension = (text: string) => text.startsWith(stem) && text.length > stem.length + 1;
+  return candidates.every(
+    form => form.conceptId === shortest?.conceptId || isExtension(form.words.join('')),
+  )
+    ? shortest
+    : undefined;
+}
+
+/** Completes one word that ends in a dot or that the till cut off. */
+export function findCompletedForm(
+  lexicon: Lexicon,
+  word: string,
+  shortening: Shortening,
+): Form | undefined {
+  const { minLength, minShare } = COMPLETION_LIMITS[shortening];
+  if (word.length < minLength) {
+    return undefined;
+  }
+  const candidates = lexicon.wordsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? [];
+  const form = selectCompletion(candidates.filter(({ words }) => words[0]?.startsWith(word)));
+  if (!form || shortening === 'dotted') {
+    return form;
+  }
+  const completeWord = form.words.join('');
+  const missingText = completeWord.slice(word.length);
+  // A whole missing word means another thing: "Leberknödel" is not "Leberknödelsuppe".
+  const lacksWord =
+    missingText.length >= MIN_STEM_LENGTH && lexicon.formsByFoldedKey.has(missingText);
+  return !lacksWord && word.length / completeWord.length >= minShare ? form : undefined;
+}
+
+function isPrefix(token: Token, word: string, isAbbreviated: boolean): boolean {
+  const minLength = isAbbreviated ? MIN_PHRASE_WORD_LENGTH : MIN_STEM_LENGTH;
+  const mayBeShortened = token.isDotted || token.folded.length >= minLength;
+  return mayBeShortened ? word.startsWith(token.folded) : word === token.folded;
+}
+
+function isInflection(token: Token, word: string, endings: string[]): boolean {
+  return (
+    word.startsWith(token.folded.slice(0, MIN_STEM_LENGTH)) &&
+    listStems(token.folded, endings).some(
+      stem => word === stem || (word.startsWith(stem) && endings.includes(word.slice(stem.length))),
+    )
+  );
+}
+
+function isConnector(lexicon: Lexicon, word: string): boolean {
+  const form = lexicon.formsByFoldedKey.get(word);
+  return !!form && getWordClass(form.conceptId) === 'connector';
+}
+
+/** A complete word is not the start of another: "pesca" does not stand for "pescatora". */
+function isDifferentWord(lexicon: Lexicon, token: Token, word: string): boolean {
+  const printedForm = lexicon.formsByFoldedKey.get(token.folded);
+  return (
+    !!printedForm &&
+    !token.isDotted &&
+    token.folded !== word &&
+    printedForm.conceptId !== lexicon.formsByFoldedKey.get(word)?.conceptId
+  );
+}
+
+/** Finds the phrase whose words `tokens` abbreviate or inflect: "Prosc. cotto", "vini rossi". */
+export function findShortenedPhrase(
+  lexicon: Lexicon,
+  tokens: Token[],
+  isAbbreviated: boolean,
+): Form | undefined {
+  const printedWords = tokens.map(token => token.folded);
+  const lastWord = printedWords.at(-1) ?? '';
+  // A last word of one letter could begin anything: "TOMATE M." is not "tomate mozzarella".
+  if (
+    printedWords.join('').length < MIN_PHRASE_LENGTH ||
+    lastWord.length === 1 ||
+    isConnector(lexicon, `${lastWord}.`)
+  ) {
+    return undefined;
+  }
+  const matchesWord = (token: Token, word = '') =>
+    (isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings)) &&
+    !isDifferentWord(lexicon, token, word);
+  const candidates = lexicon.formsByInitials.get(getInitials(printedWords)) ?? [];
+  return selectCompletion(
+    candidates.filter(
+      ({ words, isExplanation }) =>
+        !isExplanation && tokens.every((token, index) => matchesWord(token, words[index])),
+    ),
+  );
+}

@@ -1,0 +1,97 @@
+import { hasCategory } from './categories';
+import { getWordClass } from './concepts';
+import { findInflectedForm } from './findForm';
+import { findMisreadForm } from './findMisreadForm';
+import { findCompletedForm, type Shortening } from './findShortenedForm';
+import type { IndexedLine, Span } from './indexLine';
+import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
+import { matchShortenedBrand } from './matchBrand';
+import { findSpanForm } from './matchPhrase';
+import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
+import type { Term } from './term';
+import type { Token } from './tokenizeLine';
+import { listsWord } from './vocabulary';
+
+const MAX_WORD_LENGTH = 40;
+const MIN_LOANWORD_LENGTH = 5;
+/** Shorter loanwords that mean nothing else in the other languages. */
+// prettier-ignore
+const SHORT_LOANWORDS = new Set([
+  'beef', 'beer', 'cake', 'crab', 'egg', 'eggs', 'fish', 'iced', 'lamb', 'lime', 'milk', 'mint',
+  'pork', 'rice', 'soup', 'tea', 'tuna', 'wine', 'larb', 'maki', 'meze', 'miso', 'naan', 'ouzo',
+  'pho', 'pide', 'raki', 'soba', 'soju', 'tofu', 'udon',
+]);
+/** Languages whose single words appear within lines of any other. */
+const LOANWORD_LANGUAGES = ['en', 'it'] as const;
+/** No till cuts its names to fewer characters. */
+const MIN_TILL_WIDTH = 12;
+
+function toGuess({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
+  return form && [{ start, end, form, isGuess: true }];
+}
+
+/** Italian lends its food. English also lends what packaging says, but no single other word. */
+function isBorrowed(language: string, { conceptId, words, isAbbreviation }: Form): boolean {
+  if (isAbbreviation || getWordClass(conceptId) === 'connector') {
+    return false;
+  }
+  return language === 'en'
+    ? words.length > 1 || !hasCategory(conceptId, 'other')
+    : !hasCategory(conceptId, 'general', 'household', 'other');
+}
+
+function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
+  const languages = LOANWORD_LANGUAGES.filter(language => listsWord(language, token.folded));
+  const isDistinctive = ({ key }: Span) =>
+    key.length >= MIN_LOANWORD_LENGTH || SHORT_LOANWORDS.has(key);
+  for (const span of spans.filter(isDistinctive)) {
+    for (const language of languages) {
+      const form = findSpanForm(getLexicon(language), span);
+      if (form && isBorrowed(language, form)) {
+        return toGuess(span, form);
+      }
+    }
+    const speciality = findSpanForm(getSpecialityLexicon(), span);
+    if (speciality) {
+      return toGuess(span, speciality);
+    }
+  }
+  return undefined;
+}
+
+function getShortening({ text, isAbbreviated }: IndexedLine, token: Token): Shortening {
+  if (token.isDotted) {
+    return 'dotted';
+  }
+  if (isAbbreviated && token.end === text.length && text.length >= MIN_TILL_WIDTH) {
+    return 'lineEnd';
+  }
+  // Within a line, a word that ends in a vowel is more probably complete but unknown.
+  return isAbbreviated && !/[aeio]$/.test(token.folded) ? 'midLine' : 'none';
+}
+
+/** Guesses an unlisted word, which begins `spans`, trying the most reliable kind of guess first. */
+export function guessWord(
+  lexicon: Lexicon,
+  line: IndexedLine,
+  token: Token,
+  spans: Span[],
+): Term[] | undefined {
+  const { start, end, folded, isDotted } = token;
+  if (folded.length > MAX_WORD_LENGTH || lexicon.untranslatedWords.has(folded)) {
+    return undefined;
+  }
+  const shortening = getShortening(line, token);
+  const isWholeWord = !isDotted && (lexicon.phraseWords.has(folded) || listsWord('en', folded));
+  const completion = isWholeWord ? undefined : findCompletedForm(lexicon, folded, shortening);
+  const printedWord = line.text.slice(start, end);
+  return (
+    (isDotted ? (toGuess(token, completion) ?? matchShortenedBrand(token, folded)) : undefined) ??
+    toGuess(token, findInflectedForm(lexicon, folded)) ??
+    matchLoanword(token, spans) ??
+    toGuess(token, completion) ??
+    splitCompound(lexicon, token, shortening) ??
+    (isWholeWord ? undefined : toGuess(token, findMisreadForm(lexicon, printedWord))) ??
+    splitPartlyKnownCompound(lexicon, line.text, token)
+  );
+}

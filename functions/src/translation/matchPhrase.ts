@@ -1,0 +1,75 @@
+import { findFormByKey } from './findForm';
+import { findShortenedPhrase } from './findShortenedForm';
+import type { IndexedLine, Span } from './indexLine';
+import { getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
+import { matchBrand } from './matchBrand';
+import { MAX_CODE_LENGTH, type Term } from './term';
+
+/** Keys ignore spaces, but short words do not merge into another word: "con i" is not "coni". */
+function mergesShortWord({ tokens }: Span, form: Form): boolean {
+  const words = tokens.filter(token => token.kind === 'word');
+  const [first, second] = words;
+  const isContraction = words.length === 2 && first?.isDotted && first.end === second?.start;
+  return (
+    !isContraction &&
+    words.length > form.words.length &&
+    words.some(word => word.folded.length <= MAX_CODE_LENGTH)
+  );
+}
+
+/** Keys ignore slashes, but a whole number is no fraction: "12 ración" is not "1/2 ración". */
+function splitsNumber({ tokens: [first] }: Span, form: Form): boolean {
+  const isUndivided = !!first && first.end - first.start === first.folded.length;
+  return isUndivided && /^\d\d$/.test(first.folded) && form.words[0]?.length === 1;
+}
+
+export function findSpanForm(lexicon: Lexicon, span: Span): Form | undefined {
+  const form = findFormByKey(lexicon, span.key, span.foldedKey);
+  return form && !mergesShortWord(span, form) && !splitsNumber(span, form) ? form : undefined;
+}
+
+/** On a line with tone marks, a syllable without them has lost none: "da" is not "đá". */
+function lacksToneMarks(lexicon: Lexicon, line: IndexedLine, span: Span): boolean {
+  return (
+    lexicon.grammar.hasToneMarks &&
+    span.tokens.length === 1 &&
+    !lexicon.formsByKey.has(span.key) &&
+    /\p{M}/u.test(line.text.normalize('NFD'))
+  );
+}
+
+function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | undefined {
+  const { start, end, tokens, foldedKey } = span;
+  const localBrand = matchBrand(span, foldedKey, lexicon.localBrands);
+  if (localBrand) {
+    return localBrand;
+  }
+  const form = findSpanForm(lexicon, span);
+  if (form && !lacksToneMarks(lexicon, line, span)) {
+    // Tills put the product first, so a later abbreviation may stand for anything.
+    return { start, end, form, isGuess: form.isAbbreviation && start > 0 };
+  }
+  const brand = matchBrand(span, foldedKey);
+  if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {
+    return brand;
+  }
+  const phrase =
+    findShortenedPhrase(lexicon, tokens, line.isAbbreviated) ??
+    findSpanForm(getSpecialityLexicon(), span);
+  return phrase && { start, end, form: phrase };
+}
+
+/** Matches the first of `spans`, which are ordered longest first, that is a form or a brand. */
+export function matchLongestPhrase(
+  lexicon: Lexicon,
+  line: IndexedLine,
+  spans: Span[],
+): Term | undefined {
+  for (const span of spans) {
+    const term = matchSpan(lexicon, line, span);
+    if (term) {
+      return term;
+    }
+  }
+  return undefined;
+}
