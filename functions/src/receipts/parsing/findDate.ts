@@ -27,7 +27,7 @@ const END = String.raw`(?=\d\d?:\d\d|\D|$)`;
 const YEAR = String.raw`(?:20|25)\d\d|\d\d(?![:\d])|\d\d(?=\d\d?:)`;
 const NUMERIC_PATTERN = new RegExp(
   // The lookahead lets matches overlap, so that a number before a date cannot hide it.
-  String.raw`(?=(20[12]\d|(?<!\d)\d{1,4}) ?([-./,年년]) ?(\d\d?) ?([-./,月월]) ?'?((?:20|25)\d\d|\d\d?${END}))`,
+  String.raw`(?=(20[12]\d|(?<!\d|\d:)\d{1,4}) ?([-./,年년]) ?(\d\d?) ?([-./,月월]) ?'?((?:20|25)\d\d|\d\d?${END}))`,
   'g',
 );
 const MONTH = String.raw`(\p{L}[\p{L}\p{M}.]{1,11})`;

@@ -345,6 +345,15 @@ describe('interim sums', () => {
     expect(receipt).toMatchObject({ total: 225, isBalanced: true });
   });
 
+  test('reports a mismatch when the amount due after a discount is misread', () => {
+    const receipt = parseMarkup(`
+      Sundae|12.00
+      Total amount|12.00
+      Discount|-2.00
+      Due|1.00`);
+    expect(receipt.isBalanced).toBe(false);
+  });
+
   test('keeps the total when the cash given happens to equal it plus its tax', () => {
     const receipt = parseMarkup(`
       Lunch|250,00

@@ -82,7 +82,12 @@ export function getTotalCost(entries: Entry[], index: number): number {
   const role = entry.label?.role === 'total' ? 'total' : getRole(entry);
   const labelCost = role ? (TOTAL_COSTS[role] ?? MISLABELLED_TOTAL_COST) : UNLABELLED_TOTAL_COST;
   const laterEntries = entries.slice(index + 1);
-  const isRepeated = laterEntries.some(later => Math.abs(later.amount.value) === value);
+  // A tax base repeats a subtotal without confirming it as the total.
+  const isRepeated = laterEntries.some(
+    later =>
+      Math.abs(later.amount.value) === value &&
+      (role !== 'subtotal' || getRole(later) !== 'subtotal'),
+  );
 
   // A larger total before any payment means that this entry is an item or an interim sum.
   const paymentIndex = laterEntries.findIndex(later => /payment|change/.test(getRole(later) ?? ''));
@@ -94,7 +99,7 @@ export function getTotalCost(entries: Entry[], index: number): number {
     ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
     : 0;
 
-  const adjustedCost = isAdjustedLater(value, laterEntries) ? MISMATCH_COST + 1 : 0;
+  const adjustedCost = isAdjustedLater(value, laterEntries) ? MISMATCH_COST + 2 : 0;
 
   const followingItemCount = billEntries
     .slice(0, nextTotal && role === null ? billEntries.indexOf(nextTotal) : 3)
