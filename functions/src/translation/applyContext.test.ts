@@ -1,6 +1,12 @@
 import { translateLine } from '../../../test/support/translateLine';
 
 test.each([
+  [
+    'does not recognise the variants of a display-only form',
+    'fr',
+    'Noisettes salées',
+    'Salted hazelnut',
+  ],
   ['reads no food after a household product', 'pt', 'Champô caracóis', 'Shampoo caracóis'],
   ['keeps the scent of a household product', 'es', 'CHAMPU COCO', 'Coconut shampoo'],
   ['reads no other article after a food', 'fr', 'Yaourt couche', 'Yoghurt couche'],

@@ -1,22 +1,14 @@
 import { getSpecialityName } from './concepts';
 import { GLOSSARIES } from './glossaries';
 
-/** A `cut` is a piece or preparation of any animal. A `staple` is sold alone and as a flavour. */
-const INGREDIENT_CATEGORIES = [
-  'meat',
-  'cut',
-  'vegetable',
-  'fruit',
-  'seasoning',
-  'sauce',
-  'dairy',
-  'cheese',
-  'staple',
-] as const;
-
-/** `general` words, such as "set menu" or "discount", occur on every kind of receipt. */
+/**
+ * A `cut` is a piece or preparation of any animal, and a `staple` is sold alone and as a flavour.
+ * `general` words, such as "set menu" or "discount", occur on every kind of receipt.
+ */
+// prettier-ignore
 export type Category =
-  (typeof INGREDIENT_CATEGORIES)[number] | 'general' | 'drink' | 'dish' | 'household' | 'other';
+  | 'meat' | 'cut' | 'vegetable' | 'fruit' | 'seasoning' | 'sauce' | 'dairy' | 'cheese' | 'staple'
+  | 'drink' | 'dish' | 'household' | 'other' | 'general';
 
 /** The master list is ordered by subject. Each of these ids starts a section of one category. */
 // prettier-ignore
@@ -50,7 +42,7 @@ export function hasCategory(conceptId: string | undefined, ...categories: Catego
 }
 
 export function isIngredient(conceptId?: string): boolean {
-  return hasCategory(conceptId, ...INGREDIENT_CATEGORIES);
+  return isFood(conceptId) && !hasCategory(conceptId, 'dish', 'drink');
 }
 
 /** Whether the concept may be the flavour of a food or the scent of a household product. */

@@ -3,19 +3,24 @@ import type { Form, Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 
 export const MIN_STEM_LENGTH = 4;
+const MIN_ABBREVIATED_STEM_LENGTH = 6;
 
 export function selectUnambiguous(forms: Form[]): Form | undefined {
   const [first] = forms;
   return forms.every(form => form.conceptId === first?.conceptId) ? first : undefined;
 }
 
-/** Lists the forms of `foldedKeys` that a guess may rest on: no connectors or abbreviations. */
-export function listWholeWords(lexicon: Lexicon, foldedKeys: string[]): Form[] {
+function isShortAbbreviation({ isAbbreviation, words }: Form): boolean {
+  return !!isAbbreviation && words.join('').length < MIN_ABBREVIATED_STEM_LENGTH;
+}
+
+/** Lists the forms of `foldedKeys` that a guess may rest on: no connector or short abbreviation. */
+export function listGuessableForms(lexicon: Lexicon, foldedKeys: string[]): Form[] {
   return foldedKeys
     .map(key => lexicon.formsByFoldedKey.get(key))
     .filter(
       (form): form is Form =>
-        !!form && !form.isAbbreviation && getWordClass(form.conceptId) !== 'connector',
+        !!form && !isShortAbbreviation(form) && getWordClass(form.conceptId) !== 'connector',
     );
 }
 
@@ -55,7 +60,7 @@ function canInflect({ grammar }: Lexicon, form: Form, word: string): boolean {
 export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefined {
   const { endings } = lexicon.grammar;
   const listForms = (keys: string[]) =>
-    listWholeWords(lexicon, keys).filter(form => canInflect(lexicon, form, word));
+    listGuessableForms(lexicon, keys).filter(form => canInflect(lexicon, form, word));
   const stems = listStems(word, endings).sort((first, second) => second.length - first.length);
   const [baseForm] = listForms(stems);
   if (baseForm) {
@@ -63,5 +68,7 @@ export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefi
   }
   const allStems = word.length > MIN_STEM_LENGTH ? [word, ...stems] : stems;
   const inflections = allStems.flatMap(stem => endings.map(ending => stem + ending));
-  return selectUnambiguous(listForms(inflections));
+  return selectUnambiguous(
+    listForms(inflections).filter(form => form.words.length === 1 || form.isPostposition),
+  );
 }

@@ -1,7 +1,8 @@
 import { getSpecialityName, getWordClass } from './concepts';
 import { listStems, MIN_STEM_LENGTH } from './findForm';
-import { getInitials, PREFIX_LENGTH, type Form, type Lexicon } from './lexicon';
+import { getInitials, type Form, type Lexicon } from './lexicon';
 import type { Token } from './tokenizeLine';
+import { listSimilarWords } from './wordIndex';
 
 const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
@@ -46,7 +47,7 @@ export function findCompletedForm(
   if (word.length < minLength) {
     return undefined;
   }
-  const candidates = lexicon.wordsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? [];
+  const candidates = listSimilarWords(lexicon, word);
   const form = selectCompletion(candidates.filter(({ words }) => words[0]?.startsWith(word)));
   if (!form || shortening === 'dotted') {
     return form;
@@ -67,7 +68,7 @@ function isPrefix(token: Token, word: string, isAbbreviated: boolean): boolean {
 
 function isInflection(token: Token, word: string, endings: string[]): boolean {
   return (
-    word.startsWith(token.folded.slice(0, MIN_STEM_LENGTH)) &&
+    word[MIN_STEM_LENGTH - 1] === token.folded[MIN_STEM_LENGTH - 1] &&
     listStems(token.folded, endings).some(
       stem => word === stem || (word.startsWith(stem) && endings.includes(word.slice(stem.length))),
     )
@@ -109,11 +110,10 @@ export function findShortenedPhrase(
   const matchesWord = (token: Token, word = '') =>
     (isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings)) &&
     !isDifferentWord(lexicon, token, word);
-  const candidates = lexicon.formsByInitials.get(getInitials(printedWords)) ?? [];
+  const candidates = lexicon.phrasesByInitials.get(getInitials(printedWords)) ?? [];
   return selectCompletion(
-    candidates.filter(
-      ({ words, isExplanation }) =>
-        !isExplanation && tokens.every((token, index) => matchesWord(token, words[index])),
+    candidates.filter(({ words }) =>
+      tokens.every((token, index) => matchesWord(token, words[index])),
     ),
   );
 }

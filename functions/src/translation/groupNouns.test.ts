@@ -2,6 +2,14 @@ import { translateLine } from '../../../test/support/translateLine';
 
 test.each([
   [
+    'keeps a dish after an ingredient from reading as the main noun',
+    'es',
+    'en',
+    'PAVO BOCADILLO',
+    'Turkey (sandwich)',
+  ],
+  ['drops a drink that the next one names', 'ja', 'en', 'ウイスキーハイボール', 'Whisky and soda'],
+  [
     'takes a leading dish as the main noun of a flavour',
     'cs',
     'en',

@@ -1,4 +1,4 @@
-import { isFlavour, isFood, isIngredient } from './categories';
+import { hasCategory, isFlavour, isFood, isIngredient } from './categories';
 import {
   AND_CONNECTOR,
   getSpecialityName,
@@ -8,8 +8,8 @@ import {
   TOPPED_DISHES,
   WITH_CONNECTOR,
 } from './concepts';
-import { GLOSSARIES, type Grammar } from './glossaries';
-import { parseDisplayForm } from './parseEntry';
+import { dropRedundantNouns } from './dropRedundantNouns';
+import type { Grammar } from './glossaries';
 import { addModifier, createPhrase, type Phrase } from './phrase';
 import { canModify, isAccompaniment, isNaturalHead } from './relateNouns';
 
@@ -17,31 +17,6 @@ type NounRun = [Phrase, Phrase, ...Phrase[]];
 
 function isSpeciality({ conceptId }: Phrase): boolean {
   return getSpecialityName(conceptId) !== null;
-}
-
-function getEnglishName({ conceptId }: Phrase): string {
-  return parseDisplayForm(GLOSSARIES.en.entries[conceptId] ?? '').variants[0] ?? '';
-}
-
-/** Whether `general` only repeats the kind of `specific`: "vino" beside "Verdejo white wine". */
-function isImpliedBy(general: Phrase, specific: Phrase): boolean {
-  return (
-    general.modifiers.length === 0 &&
-    ` ${getEnglishName(specific)}`.endsWith(` ${getEnglishName(general)}`)
-  );
-}
-
-function dropRedundantNouns(nouns: Phrase[]): Phrase[] {
-  const [first, second, ...rest] = nouns;
-  if (!first || !second) {
-    return nouns;
-  }
-  const specific = isImpliedBy(first, second) ? second : first;
-  if (specific === first && !isImpliedBy(second, first)) {
-    return [first, ...dropRedundantNouns([second, ...rest])];
-  }
-  const adjectiveIds = [...first.adjectiveIds, ...second.adjectiveIds];
-  return dropRedundantNouns([{ ...specific, adjectiveIds, separator: first.separator }, ...rest]);
 }
 
 /** Restores the connectors that menus omit: "crêpe (with) beurre (and) sucre". */
@@ -105,21 +80,32 @@ function groupHeadLastRun(nouns: NounRun, grammar: Grammar): Phrase[] {
   return (head && second && !third && joinLeadingHead(head, second, grammar)) || phrases;
 }
 
+/** Keeps a noun of unknown relation from reading as the main noun: "cheese (sandwich)". */
+function parenthesize(noun: Phrase): Phrase[] {
+  return [
+    { ...createPhrase(''), printedText: '(' },
+    { ...noun, separator: '' },
+    { ...createPhrase(''), printedText: ')', separator: '' },
+  ];
+}
+
 function groupHeadFirstRun(nouns: NounRun, next: Phrase | undefined, grammar: Grammar): Phrase[] {
   const [first, second, third] = nouns;
   const continuesList =
-    (next?.conceptId === AND_CONNECTOR && isFood(first.conceptId)) ||
+    next?.conceptId === AND_CONNECTOR ||
     (TOPPED_DISHES.has(first.conceptId) && /^[/,+]$/.test(next?.printedText ?? ''));
   if (third || continuesList || nouns.some(isSpeciality)) {
     const items = joinQualifiedNouns(nouns, grammar);
     return items.slice(1).every(item => isFood(item.conceptId)) ? listToppings(items) : items;
   }
-  // English names keep their order in every language: "mango lassi".
-  const hasTrailingHead = isNaturalHead(second.conceptId, first.conceptId);
-  return (
-    joinLeadingHead(first, second, grammar) ??
-    (hasTrailingHead ? attachLeadingModifiers(nouns, grammar) : nouns)
-  );
+  // A cut or a drink may follow what it is made of: "pollo filete", "mango lassi".
+  if (
+    hasCategory(second.conceptId, 'cut', 'drink') &&
+    isNaturalHead(second.conceptId, first.conceptId)
+  ) {
+    return attachLeadingModifiers(nouns, grammar);
+  }
+  return joinLeadingHead(first, second, grammar) ?? [first, ...parenthesize(second)];
 }
 
 function groupRun(nouns: Phrase[], next: Phrase | undefined, grammar: Grammar): Phrase[] {

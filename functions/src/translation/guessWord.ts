@@ -1,4 +1,4 @@
-import { hasCategory } from './categories';
+import { hasCategory, isFood } from './categories';
 import { getWordClass } from './concepts';
 import { findInflectedForm } from './findForm';
 import { findMisreadForm } from './findMisreadForm';
@@ -11,6 +11,7 @@ import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
 import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 import { listsWord } from './vocabulary';
+import { isPhraseWord } from './wordIndex';
 
 const MAX_WORD_LENGTH = 40;
 const MIN_LOANWORD_LENGTH = 5;
@@ -30,14 +31,14 @@ function toGuess({ start, end }: Span | Token, form: Form | undefined): Term[] |
   return form && [{ start, end, form, isGuess: true }];
 }
 
-/** Italian lends its food. English also lends what packaging says, but no single other word. */
+/** Italian lends food and adjectives. English lends all but single words for goods and services. */
 function isBorrowed(language: string, { conceptId, words, isAbbreviation }: Form): boolean {
   if (isAbbreviation || getWordClass(conceptId) === 'connector') {
     return false;
   }
   return language === 'en'
     ? words.length > 1 || !hasCategory(conceptId, 'other')
-    : !hasCategory(conceptId, 'general', 'household', 'other');
+    : isFood(conceptId) || getWordClass(conceptId) === 'adjective';
 }
 
 function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
@@ -82,7 +83,8 @@ export function guessWord(
     return undefined;
   }
   const shortening = getShortening(line, token);
-  const isWholeWord = !isDotted && (lexicon.phraseWords.has(folded) || listsWord('en', folded));
+  // A word of a listed phrase, or an English one, is neither cut off nor misread.
+  const isWholeWord = !isDotted && (isPhraseWord(lexicon, folded) || listsWord('en', folded));
   const completion = isWholeWord ? undefined : findCompletedForm(lexicon, folded, shortening);
   const printedWord = line.text.slice(start, end);
   return (

@@ -18,7 +18,7 @@ export interface IndexedLine {
   /** `printedText` with corrected letters and normalized widths. All offsets refer to this text. */
   text: string;
   tokens: Token[];
-  /** Whether capitals, a dotted word or a missing space show that a till shortened the name. */
+  /** Whether capitals, a dotted word, a missing space or a pack size mark the line as a till's. */
   isAbbreviated: boolean;
   /** For each token, the spans that begin with it, longest first. */
   spansByToken: Span[][];
@@ -44,6 +44,7 @@ export function indexLine(printedText: string, correctedText = printedText): Ind
   const spansByToken = tokens.map((_, index) =>
     listSpans(text, tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT)),
   );
-  const isAbbreviated = !/\p{Ll}{3}/u.test(text) || /\p{L}{2}\.|\p{Ll}{3}[\p{Lu}\d]/u.test(text);
+  const isAbbreviated =
+    !/\p{Ll}{3}/u.test(text) || /\p{L}{2}\.|\p{Ll}{3}\p{Lu}|\d\p{L}/u.test(text);
   return { printedText, text, tokens, isAbbreviated, spansByToken };
 }

@@ -9,10 +9,8 @@ export interface Form {
   /** The form's words in lower case, without accents. */
   words: string[];
   isPostposition: boolean;
-  /** Set on a single word with a dot, which may also begin unrelated words. */
+  /** Set on a form with a dot, which may also stand for unrelated words. */
   isAbbreviation?: boolean;
-  /** Set on the words that describe a foreign speciality, which no till shortens. */
-  isExplanation?: boolean;
   /** The adjective that this noun's form also inflects. */
   adjectiveId?: string;
 }
@@ -24,28 +22,28 @@ export interface Lexicon {
   formsByKey: Map<string, Form>;
   /** Keys without accents. Null marks a key that only accents tell apart: "bò" and "bơ". */
   formsByFoldedKey: Map<string, Form | null>;
-  /** Candidates for abbreviations, by the first letter of each word. */
-  formsByInitials: Map<string, Form[]>;
-  /** Candidates for a word that is cut off, by the first `PREFIX_LENGTH` letters. */
-  wordsByPrefix: Map<string, Form[]>;
-  /** The words of phrases, which are neither cut off nor misread where they stand alone. */
-  phraseWords: Set<string>;
+  /** Candidates for a shortened phrase, by the first letter of each word. */
+  phrasesByInitials: Map<string, Form[]>;
+  singleWords: Form[];
   untranslatedWords: Set<string>;
   localBrands: BrandIndex;
 }
 
-export const PREFIX_LENGTH = 3;
+const NAME_PREFIX_LENGTH = 3;
 
 const lexicons = new Map<SourceLanguage, Lexicon>();
 let specialityLexicon: Lexicon | undefined;
 
 /** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
-function listSpellings(text: string, substitutions: [string, string][]): string[] {
+function listSpellings(text: string, { spellings }: Grammar): string[] {
   const folded = foldLetters(text);
   if (folded === text) {
     return [text];
   }
-  const respelled = substitutions.reduce((result, [from, to]) => result.replaceAll(from, to), text);
+  const respelled = Object.entries(spellings).reduce(
+    (result, [from, to]) => result.replaceAll(from, to),
+    text,
+  );
   return respelled === text ? [folded] : [folded, foldLetters(respelled)];
 }
 
@@ -53,7 +51,7 @@ export function getInitials(words: string[]): string {
   return words.reduce((initials, word) => initials + word.charAt(0), '');
 }
 
-function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
+export function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
   const forms = index.get(key);
   if (forms) {
     forms.push(form);
@@ -62,21 +60,26 @@ function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
   }
 }
 
-function addForm(lexicon: Lexicon, foldedKey: string, form: Form): void {
-  const existing = lexicon.formsByFoldedKey.get(foldedKey);
-  const isAmbiguous = existing !== undefined && existing?.conceptId !== form.conceptId;
+function addFoldedKey({ formsByFoldedKey }: Lexicon, foldedKey: string, form: Form): void {
+  const existing = formsByFoldedKey.get(foldedKey);
+  if (existing === undefined || existing?.conceptId === form.conceptId) {
+    formsByFoldedKey.set(foldedKey, existing ?? form);
+    return;
+  }
   // A whole word takes precedence over an abbreviation: "Brot" over "Bröt.".
-  const wholeWords = [existing, form].filter(candidate => !candidate?.isAbbreviation);
-  const preferredForm = wholeWords.length === 1 ? (wholeWords[0] ?? null) : null;
-  lexicon.formsByFoldedKey.set(foldedKey, isAmbiguous ? preferredForm : form);
+  const [wholeWord, ...others] = [existing, form].filter(candidate => !candidate?.isAbbreviation);
+  formsByFoldedKey.set(foldedKey, others.length === 0 ? (wholeWord ?? null) : null);
+}
 
+function addGuessCandidate(lexicon: Lexicon, form: Form): void {
   // Words of one syllable, told apart by tones, cannot be guessed from a part.
   if (lexicon.grammar.hasToneMarks) {
     return;
   }
-  appendForm(lexicon.formsByInitials, getInitials(form.words), form);
   if (form.words.length === 1) {
-    appendForm(lexicon.wordsByPrefix, foldedKey.slice(0, PREFIX_LENGTH), form);
+    lexicon.singleWords.push(form);
+  } else {
+    appendForm(lexicon.phrasesByInitials, getInitials(form.words), form);
   }
 }
 
@@ -88,14 +91,48 @@ function getRank(conceptId: string): number {
   return getSpecialityName(conceptId) === null ? 0 : 1;
 }
 
+const RANKED_CONCEPT_IDS = Object.keys(GLOSSARIES.en.entries).sort(
+  (first, second) => getRank(first) - getRank(second),
+);
+
 /** A speciality's id holds its name, so a display form in other Latin words explains it. */
 function explainsSpeciality(conceptId: string, lowercaseText: string): boolean {
   const name = getSpecialityName(conceptId);
   return (
     name !== null &&
     /^[a-z]/.test(lowercaseText) &&
-    !foldLetters(lowercaseText).startsWith(name.slice(0, PREFIX_LENGTH))
+    !foldLetters(lowercaseText).startsWith(name.slice(0, NAME_PREFIX_LENGTH))
   );
+}
+
+function addEntry(lexicon: Lexicon, conceptId: string, entry: string): void {
+  parseSurfaceForms(entry).forEach(({ text, isPostposition }, index) => {
+    const lowercaseText = text.toLowerCase();
+    const words = splitWords(lowercaseText);
+    const key = createKey(lowercaseText, words);
+    const existing = lexicon.formsByKey.get(key);
+    if (existing) {
+      existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
+      return;
+    }
+    const isAbbreviation = text.includes('.');
+    // No till shortens the words that describe a foreign speciality.
+    const isExplanation =
+      index === 0 && words.length > 1 && explainsSpeciality(conceptId, lowercaseText);
+    listSpellings(lowercaseText, lexicon.grammar).forEach(spelling => {
+      const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
+      const form = { conceptId, words: foldedWords, isPostposition, isAbbreviation };
+      lexicon.formsByKey.set(key, form);
+      addFoldedKey(
+        lexicon,
+        spelling === lowercaseText ? key : createKey(spelling, foldedWords),
+        form,
+      );
+      if (!isExplanation) {
+        addGuessCandidate(lexicon, form);
+      }
+    });
+  });
 }
 
 export function buildLexicon({
@@ -108,43 +145,15 @@ export function buildLexicon({
     grammar,
     formsByKey: new Map(),
     formsByFoldedKey: new Map(),
-    formsByInitials: new Map(),
-    wordsByPrefix: new Map(),
-    phraseWords: new Set(),
+    phrasesByInitials: new Map(),
+    singleWords: [],
     untranslatedWords: new Set(foldLetters(untranslated.toLowerCase()).split('|')),
     localBrands: indexBrands(brands),
   };
-  const substitutions = Object.entries(grammar.spellings);
-  const rankedEntries = Object.entries(entries)
-    .map(([conceptId, entry]) => ({ conceptId, entry, rank: getRank(conceptId) }))
-    .sort((first, second) => first.rank - second.rank);
-  for (const { conceptId, entry } of rankedEntries) {
-    for (const [index, { text, isPostposition }] of parseSurfaceForms(entry).entries()) {
-      const words = splitWords(text);
-      const key = createKey(text, words);
-      const existing = lexicon.formsByKey.get(key);
-      if (existing) {
-        existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
-        continue;
-      }
-      const isAbbreviation = words.length === 1 && text.endsWith('.');
-      const lowercaseText = text.toLowerCase();
-      const isExplanation = index === 0 && explainsSpeciality(conceptId, lowercaseText);
-      for (const spelling of listSpellings(lowercaseText, substitutions)) {
-        const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
-        const form = {
-          conceptId,
-          words: foldedWords,
-          isPostposition,
-          isAbbreviation,
-          isExplanation,
-        };
-        lexicon.formsByKey.set(key, form);
-        if (words.length > 1 && !text.includes('.')) {
-          foldedWords.forEach(word => lexicon.phraseWords.add(word));
-        }
-        addForm(lexicon, spelling === lowercaseText ? key : createKey(spelling, foldedWords), form);
-      }
+  for (const conceptId of RANKED_CONCEPT_IDS) {
+    const entry = entries[conceptId];
+    if (entry) {
+      addEntry(lexicon, conceptId, entry);
     }
   }
   return lexicon;

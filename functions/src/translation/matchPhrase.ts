@@ -47,7 +47,7 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   const form = findSpanForm(lexicon, span);
   if (form && !lacksToneMarks(lexicon, line, span)) {
     // Tills put the product first, so a later abbreviation may stand for anything.
-    return { start, end, form, isGuess: form.isAbbreviation && start > 0 };
+    return { start, end, form, isGuess: form.isAbbreviation && tokens.length === 1 && start > 0 };
   }
   const brand = matchBrand(span, foldedKey);
   if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {

@@ -7,7 +7,6 @@ const BASE_LETTERS: Record<string, string> = {
   ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ',
   ァ: 'ア', ィ: 'イ', ゥ: 'ウ', ェ: 'エ', ォ: 'オ', ッ: 'ツ', ャ: 'ヤ', ュ: 'ユ', ョ: 'ヨ',
 };
-const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
 /** Converts half-width katakana and full-width Latin letters, and leaves "½" or "™" as printed. */
 export function normalizeWidth(text: string): string {
@@ -18,19 +17,29 @@ export function normalizeWidth(text: string): string {
     .normalize('NFC');
 }
 
+const foldedLetters = new Map<string, string>();
+
+function foldLetter(letter: string): string {
+  let folded = foldedLetters.get(letter);
+  if (folded === undefined) {
+    folded = letter
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .normalize('NFKC')
+      .replace(/[ぁ-ゖ]/g, kana =>
+        String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+      );
+    folded = BASE_LETTERS[folded] ?? folded;
+    foldedLetters.set(letter, folded);
+  }
+  return folded;
+}
+
 /** Removes from `lowercaseText` the distinctions that tills drop: accents and kana variants. */
 export function foldLetters(lowercaseText: string): string {
-  if (/^[ -~]*$/.test(lowercaseText)) {
-    return lowercaseText;
-  }
-  return lowercaseText
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFKC')
-    .replace(/[ぁ-ゖ]/g, kana =>
-      String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
-    )
-    .replace(BASE_LETTER_PATTERN, letter => BASE_LETTERS[letter] ?? letter);
+  return /[^ -~]/.test(lowercaseText)
+    ? lowercaseText.replace(/[^ -~]/g, foldLetter)
+    : lowercaseText;
 }
 
 export function splitWords(text: string): string[] {

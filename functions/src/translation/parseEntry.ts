@@ -29,17 +29,21 @@ export interface DisplayForm {
   cases: Record<string, string | undefined>;
 }
 
-export function parseSurfaceForms(entry: string): SurfaceForm[] {
-  return entry
-    .replace(/#\w+/, '')
-    .split(/[|/]/)
-    .map(form => ({
-      text: form.replace(/^[<>~]|~(?<!\p{sc=Latin}~)$/u, '').trim(),
-      isPostposition: form.startsWith(NOUN_PLACEHOLDER),
-    }));
+function parseSurfaceForm(form: string): SurfaceForm {
+  const text = /[<>~]/.test(form) ? form.replace(/^[<>~]|~(?<!\p{sc=Latin}~)$/u, '').trim() : form;
+  return { text, isPostposition: form.startsWith(NOUN_PLACEHOLDER) };
 }
 
-export function parseDisplayForm(entry: string): DisplayForm {
+export function parseSurfaceForms(entry: string): SurfaceForm[] {
+  const variantSeparator = entry.startsWith(DISPLAY_ONLY_MARKER) ? `|${DISPLAY_ONLY_MARKER}` : '|';
+  return entry
+    .replace(/#\w+/, '')
+    .replaceAll('/', variantSeparator)
+    .split('|')
+    .map(parseSurfaceForm);
+}
+
+function readDisplayForm(entry: string): DisplayForm {
   const [displayForm = '', ...otherForms] = entry.split('|');
   const [text = '', gender] = displayForm.replace(DISPLAY_ONLY_MARKER, '').split('#');
   const findCase = (marker: string) => otherForms.find(form => form.startsWith(marker))?.slice(1);
@@ -52,4 +56,13 @@ export function parseDisplayForm(entry: string): DisplayForm {
       [WITHOUT_CONNECTOR]: findCase(WITHOUT_CASE_MARKER),
     },
   };
+}
+
+const displayForms = new Map<string, DisplayForm>();
+
+/** Caches its result, since common entries have hundreds of forms. */
+export function parseDisplayForm(entry: string): DisplayForm {
+  const displayForm = displayForms.get(entry) ?? readDisplayForm(entry);
+  displayForms.set(entry, displayForm);
+  return displayForm;
 }

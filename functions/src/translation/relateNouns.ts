@@ -67,7 +67,7 @@ export function canModify(headId: string, modifierId: string, grammar: Grammar):
     arePeers(headId, modifierId) ||
     (!grammar.isHeadFirst && isAccompaniment(modifierId, headId, grammar)) ||
     (isFood(headId) && !isFood(modifierId)) ||
-    (hasCategory(headId, 'drink') && hasCategory(modifierId, 'meat', 'cut', 'dish')) ||
+    (hasCategory(headId, 'drink') && isMeat(modifierId)) ||
     (headId === 'flavour' && !isIngredient(modifierId));
   return !isExcluded && grammar.joinsSeparateNouns;
 }

@@ -35,20 +35,22 @@ function splitsSyllable(line: string, offset: number): boolean {
   );
 }
 
-function matchSegment(lexicon: Lexicon, line: string, range: TextRange, foldedKey: string): Term {
+function matchSegment(
+  lexicon: Lexicon,
+  line: string,
+  range: TextRange,
+  foldedKey: string,
+): Term | undefined {
   const { start, end } = range;
   const text = line.slice(start, end);
   const form = findFormByKey(lexicon, text, foldedKey);
+  if (form) {
+    return { start, end, form };
+  }
   const mayBeCutOff = end === line.length && getWeight(text) >= MIN_CUT_OFF_WEIGHT;
-  const term = form
-    ? { start, end, form }
-    : (matchBrand(range, foldedKey) ?? {
-        start,
-        end,
-        form: mayBeCutOff ? findCompletedForm(lexicon, foldedKey, 'lineEnd') : undefined,
-        isGuess: true,
-      });
-  return isUnknown(term) || splitsSyllable(line, start) || splitsSyllable(line, end) ? range : term;
+  const completion = mayBeCutOff && findCompletedForm(lexicon, foldedKey, 'lineEnd');
+  const guess = completion ? { start, end, form: completion, isGuess: true } : undefined;
+  return matchBrand(range, foldedKey) ?? guess;
 }
 
 function getCost(term: Term): number {
@@ -65,7 +67,10 @@ function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token):
     let foldedKey = '';
     for (let end = start + 1; end <= Math.min(token.end, start + MAX_FORM_LENGTH); end++) {
       foldedKey += foldedLetters[end - 1 - token.start];
-      const term = matchSegment(lexicon, line, { start, end }, foldedKey);
+      const range = { start, end };
+      const match = matchSegment(lexicon, line, range, foldedKey);
+      const term =
+        match && !splitsSyllable(line, start) && !splitsSyllable(line, end) ? match : range;
       const cost = getCost(term) + (cheapestByStart.get(end)?.cost ?? Infinity);
       // On a tie the longer first term wins.
       if (cost <= (cheapestByStart.get(start)?.cost ?? Infinity)) {
@@ -107,12 +112,16 @@ function isFragment(line: string, segments: Term[], index: number): boolean {
 }
 
 /** Leaves the fragments among `segments` as printed, and joins unknown neighbors. */
-function rejectFragments(line: string, segments: Term[]): Term[] {
+function rejectFragments(
+  line: string,
+  segments: Term[],
+  isExempt?: (term: Term) => boolean,
+): Term[] {
   const terms: Term[] = [];
   for (const [index, segment] of segments.entries()) {
     const { start, end, form, isLiteral } = segment;
     const previous = terms.at(-1);
-    if (isLiteral || (form && !isFragment(line, segments, index))) {
+    if (isLiteral || isExempt?.(segment) || (form && !isFragment(line, segments, index))) {
       terms.push(segment);
     } else if (previous && isUnknown(previous)) {
       previous.end = end;
@@ -126,6 +135,9 @@ function rejectFragments(line: string, segments: Term[]): Term[] {
 /** Segments a run of a script without spaces into the fewest known words. */
 export function segmentRun(lexicon: Lexicon, line: string, token: Token): Term[] {
   const segments = findCheapestSegmentation(lexicon, line, token);
-  // A rejected fragment makes its neighbor a fragment too: "大" in "大排档".
-  return rejectFragments(line, rejectFragments(line, segments));
+  // A rejected fragment makes its neighbor one too ("大" in "大排档"), except a food in Chinese
+  // characters, which is the name's main noun.
+  const isMainNoun = ({ start, form }: Term) =>
+    isFood(form?.conceptId) && /\p{sc=Han}/u.test(line.charAt(start));
+  return rejectFragments(line, rejectFragments(line, segments), isMainNoun);
 }

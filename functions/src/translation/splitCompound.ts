@@ -18,10 +18,6 @@ const MIN_INGREDIENT_HEAD_LENGTH = 5;
 const MIN_NON_FOOD_HEAD_LENGTH = 6;
 const MIN_KNOWN_MODIFIER_LENGTH = 7;
 
-function isShortAbbreviation({ isAbbreviation, words }: Form): boolean {
-  return !!isAbbreviation && words.join('').length <= MIN_PART_LENGTH;
-}
-
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
   const { compoundLinks } = lexicon.grammar;
   // Where a link is compulsory, it replaces the word's ending: "ντομάτα" in "ντοματόσουπα".
@@ -37,7 +33,9 @@ function findModifier(lexicon: Lexicon, text: string): Form | undefined {
     .map(key => lexicon.formsByFoldedKey.get(key))
     .find(
       (form): form is Form =>
-        !!form && !isShortAbbreviation(form) && getWordClass(form.conceptId) !== 'connector',
+        !!form &&
+        !(form.isAbbreviation && form.words.join('').length <= MIN_PART_LENGTH) &&
+        getWordClass(form.conceptId) !== 'connector',
     );
 }
 

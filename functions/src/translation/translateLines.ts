@@ -10,13 +10,7 @@ import { splitWords } from './normalizeText';
 import { parsePhrases } from './parsePhrases';
 import { renderLine } from './renderLine';
 import { restoreGreekLetters } from './restoreGreekLetters';
-import {
-  countKnownCharacters,
-  countUnknownCharacters,
-  isUnknown,
-  MAX_CODE_LENGTH,
-  type Term,
-} from './term';
+import { countKnownCharacters, countUnknownCharacters, MAX_CODE_LENGTH, type Term } from './term';
 import { listsWord } from './vocabulary';
 
 /** Languages whose words appear on menus and packaging in every country. */
@@ -66,16 +60,15 @@ function analyzeForeignLine(
   localTerms: Term[],
   languages: SourceLanguage[],
 ): Analysis | undefined {
-  const unknownWords = line.tokens.filter(
+  const words = line.tokens.filter(
     ({ kind, start, folded }) =>
       kind === 'word' &&
       folded.length > MAX_CODE_LENGTH &&
-      localTerms.some(term => term.start === start && isUnknown(term)),
+      !localTerms.some(term => term.isLiteral && term.start <= start && start < term.end),
   );
   const candidates = languages.filter(
     language =>
-      containsScript(line.text, language) &&
-      unknownWords.every(word => listsWord(language, word.folded)),
+      containsScript(line.text, language) && words.every(word => listsWord(language, word.folded)),
   );
   for (const language of candidates) {
     const terms = analyzeLineStrictly(line, getLexicon(language));

@@ -1,0 +1,33 @@
+import { hasCategory } from './categories';
+import { GLOSSARIES } from './glossaries';
+import { parseDisplayForm } from './parseEntry';
+import type { Phrase } from './phrase';
+
+function getEnglishName({ conceptId }: Phrase): string {
+  return parseDisplayForm(GLOSSARIES.en.entries[conceptId] ?? '').variants[0] ?? '';
+}
+
+/** Whether `general` only repeats the kind of `specific`: "vino" beside "Verdejo white wine". */
+function isImpliedBy(general: Phrase, specific: Phrase): boolean {
+  const specificName = ` ${getEnglishName(specific).replace(/[()]/g, '')} `;
+  const generalName = ` ${getEnglishName(general)} `;
+  const areDrinks = [general, specific].every(noun => hasCategory(noun.conceptId, 'drink'));
+  return (
+    general.modifiers.length === 0 &&
+    (areDrinks ? specificName.includes(generalName) : specificName.endsWith(generalName))
+  );
+}
+
+/** Removes each noun that only repeats part of its neighbor. */
+export function dropRedundantNouns(nouns: Phrase[]): Phrase[] {
+  const [first, second, ...rest] = nouns;
+  if (!first || !second) {
+    return nouns;
+  }
+  const specific = isImpliedBy(first, second) ? second : first;
+  if (specific === first && !isImpliedBy(second, first)) {
+    return [first, ...dropRedundantNouns([second, ...rest])];
+  }
+  const adjectiveIds = [...first.adjectiveIds, ...second.adjectiveIds];
+  return dropRedundantNouns([{ ...specific, adjectiveIds, separator: first.separator }, ...rest]);
+}

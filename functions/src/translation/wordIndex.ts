@@ -1,0 +1,35 @@
+import { appendForm, type Form, type Lexicon } from './lexicon';
+
+const PREFIX_LENGTH = 2;
+
+/** The indexes that only guesses need, and so only the receipt's own language. */
+interface WordIndex {
+  wordsByPrefix: Map<string, Form[]>;
+  phraseWords: Set<string>;
+}
+
+const wordIndexes = new WeakMap<Lexicon, WordIndex>();
+
+function buildWordIndex({ singleWords, phrasesByInitials }: Lexicon): WordIndex {
+  const wordsByPrefix = new Map<string, Form[]>();
+  for (const form of singleWords) {
+    appendForm(wordsByPrefix, form.words.join('').slice(0, PREFIX_LENGTH), form);
+  }
+  const phrases = [...phrasesByInitials.values()].flat().filter(form => !form.isAbbreviation);
+  return { wordsByPrefix, phraseWords: new Set(phrases.flatMap(form => form.words)) };
+}
+
+function getWordIndex(lexicon: Lexicon): WordIndex {
+  const wordIndex = wordIndexes.get(lexicon) ?? buildWordIndex(lexicon);
+  wordIndexes.set(lexicon, wordIndex);
+  return wordIndex;
+}
+
+/** Lists the forms of one word that begin with the same two letters as `foldedWord`. */
+export function listSimilarWords(lexicon: Lexicon, foldedWord: string): Form[] {
+  return getWordIndex(lexicon).wordsByPrefix.get(foldedWord.slice(0, PREFIX_LENGTH)) ?? [];
+}
+
+export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {
+  return getWordIndex(lexicon).phraseWords.has(foldedWord);
+}
