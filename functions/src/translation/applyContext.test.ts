@@ -72,6 +72,27 @@ test.each([
     'SALAT CRISPY MIX',
     'Crispy mixed salad',
   ],
+  ['uses the meaning that a word has before a food', 'de', 'Dunkles Gebäck', 'Dark pastry'],
+  [
+    'names no single toiletry beside an unknown abbreviation',
+    'it',
+    'SYOSS KERAT.',
+    'SYOSS KERAT. toiletries',
+  ],
+  [
+    'reads no ingredient in the name of a wine estate',
+    'pt',
+    'Quinta do Cardo',
+    'Quinta do Cardo wine',
+  ],
+  [
+    'reads a staple after a drink brand as its flavour',
+    'de',
+    'Jim Beam Honig',
+    'Jim Beam honey whisky',
+  ],
+  ['guesses no food after several unknown abbreviations', 'it', 'D.FZ.SRP.ANTIP', 'D.FZ.SRP.ANTIP'],
+  ['splits no kana from its small kana', 'ja', 'ヒューストン', 'ヒューストン'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -54,7 +54,7 @@ function addEndingConnector(line: string, term: Term, { grammar, entries }: Glos
 export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
   const { grammar } = glossary;
   const countedTerms = terms.map(term => resolveCounter(line, term, grammar));
-  return implyProduct(line, dropImprobableTerms(countedTerms, grammar), grammar)
+  return implyProduct(line, dropImprobableTerms(line, countedTerms, grammar), grammar)
     .map(resolveAgreeingAdjective)
     .flatMap(term => addEndingConnector(line, term, glossary));
 }

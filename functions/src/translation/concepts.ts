@@ -23,6 +23,13 @@ export const TOPPED_DISHES = new Set([
 /** Dishes that accompany the noun before them and never qualify it: "poulet frites". */
 export const SIDE_DISHES = new Set(['fries', 'mashed_potato', 'roast_potatoes', 'green_salad']);
 
+/** Dishes whose names keep the English word order in every language: "bacon burger". */
+// prettier-ignore
+export const TRAILING_DISHES = new Set([
+  'burger', 'cheeseburger', 'wrap', 'bagel', 'curry', 'nuggets', 'poke_bowl', 'cheesecake', 'muffin',
+  'brownie', 'sushi_roll', 'nigiri', 'sashimi', 'tempura',
+]);
+
 /** Nouns that the next noun qualifies even within a list of ingredients: "sauce citron". */
 // prettier-ignore
 export const QUALIFIED_NOUNS = new Set([
@@ -36,7 +43,7 @@ export const QUALIFIED_NOUNS = new Set([
 export const FLAVOURED_PRODUCTS = new Set([
   'crisps', 'tortilla_chips', 'corn_puffs', 'crackers', 'crispbread', 'chocolate', 'chocolate_bar',
   'chocolates', 'biscuits', 'wafers', 'sweets', 'chewing_gum', 'throat_lozenges', 'ice_cream',
-  'cream_cheese', 'instant_noodles', 'cereal', 'tea', 'soft_drink', 'energy_drink', 'baby_food',
+  'cream_cheese', 'instant_noodles', 'cereal', 'baby_food',
   'cat_food', 'dog_food', 'snus', 'gummy_sweets', 'liquorice', 'yoghurt', 'pudding', 'spices', 'soup',
   'pizza', 'cereal_bar', 'protein_bar', 'snack_cakes', 'rice_cakes', 'stock_cubes', 'snack',
 ]);

@@ -1,7 +1,7 @@
-import { hasCategory, isFlavour, isFood } from './categories';
+import { hasCategory, isFlavour, isFood, isIngredient } from './categories';
 import { getWordClass, NAMESAKES, PRODUCT_FORMS } from './concepts';
 import type { Grammar } from './glossaries';
-import { isUnknown, type Term } from './term';
+import { isUnknown, isUnknownAbbreviation, type Term } from './term';
 
 /** Foods that are also the ingredient or the consistency of toiletries and cleaners. */
 const COSMETIC_INGREDIENTS = new Set([
@@ -14,6 +14,7 @@ const COSMETIC_INGREDIENTS = new Set([
   'olive_oil',
   'avocado',
 ]);
+const MIN_NOISE_ABBREVIATION_COUNT = 3;
 
 type Predicate = (term: Term, index: number, terms: Term[]) => boolean;
 
@@ -80,6 +81,26 @@ function createDrinkNamePredicate({ isHeadFirst }: Grammar): Predicate {
     terms.slice(1, index).every(isUnknown);
 }
 
+/** An ingredient in the name of a wine estate is part of that name: "Quinta do Cardo". */
+const isPartOfEstateName: Predicate = ({ form }, index, terms) =>
+  terms[0]?.productId === 'wine' &&
+  isIngredient(form?.conceptId) &&
+  !terms.slice(0, index).some(term => isFood(term.form?.conceptId));
+
+/** Among several unknown abbreviations, a later guess is probably a chance match. */
+function createNoisePredicate(line: string): Predicate {
+  return ({ form, isGuess }, index, terms) => {
+    const previousTerms = terms.slice(0, index);
+    const abbreviations = previousTerms.filter(term => isUnknownAbbreviation(line, term));
+    return (
+      !!isGuess &&
+      abbreviations.length >= MIN_NOISE_ABBREVIATION_COUNT &&
+      !hasCategory(form?.conceptId, 'household') &&
+      !listCertainIds(terms).some(isFood)
+    );
+  };
+}
+
 /** A second word for the same noun is more informative as printed: "black tea Earl Grey". */
 const isRepeatedNoun: Predicate = ({ form }, index, terms) => {
   if (!form || getWordClass(form.conceptId) !== 'noun') {
@@ -93,11 +114,13 @@ const isRepeatedNoun: Predicate = ({ form }, index, terms) => {
 };
 
 /** Leaves as printed the `terms` whose meaning does not fit the rest of the line. */
-export function dropImprobableTerms(terms: Term[], grammar: Grammar): Term[] {
+export function dropImprobableTerms(line: string, terms: Term[], grammar: Grammar): Term[] {
   const predicates = [
     isFoodAfterHouseholdProduct,
     createNamePredicate(grammar),
     createDrinkNamePredicate(grammar),
+    isPartOfEstateName,
+    createNoisePredicate(line),
     isConflictingGuess,
     isRepeatedNoun,
   ];

@@ -23,3 +23,7 @@ test('does not correct a letter if two words are possible', () => {
   const lexicon = createLexicon('it', { almond: 'mandorla', mandarin: 'mandoria' });
   expect(findMisreadForm(lexicon, 'mandor1a')).toBeUndefined();
 });
+
+test('does not match a word that lacks the printed accent of a consonant', () => {
+  expect(findExactForm(createLexicon('hr', { pizza: 'pica' }), 'pića')).toBeUndefined();
+});

@@ -28,7 +28,12 @@ export function findFormByKey(lexicon: Lexicon, key: string, foldedKey: string):
   const form = lexicon.formsByKey.get(key);
   // With other tone marks it is another word: "dứa" is a pineapple and "dừa" a coconut.
   const hasPrintedTones = lexicon.grammar.hasToneMarks && key !== foldedKey;
-  return form || hasPrintedTones ? form : (lexicon.formsByFoldedKey.get(foldedKey) ?? undefined);
+  // Tills drop the accents of consonants but never add one: "pića" is not "pica".
+  const hasAddedAccent =
+    key !== foldedKey && /[čćšžñłśżźğş]/.test(key) && lexicon.formsByKey.has(foldedKey);
+  return form || hasPrintedTones || hasAddedAccent
+    ? form
+    : (lexicon.formsByFoldedKey.get(foldedKey) ?? undefined);
 }
 
 export function findExactForm(lexicon: Lexicon, text: string): Form | undefined {

@@ -6,6 +6,8 @@ import { listSimilarWords } from './wordIndex';
 
 const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
+/** A line that is not abbreviated may still lack an ending: "tomate séchée". */
+const MAX_ENDING_LENGTH = 2;
 
 /** The evidence that a word is incomplete: a dot, the end or middle of a till's line, or none. */
 export type Shortening = 'dotted' | 'lineEnd' | 'midLine' | 'none';
@@ -61,8 +63,10 @@ export function findCompletedForm(
 }
 
 function isPrefix(token: Token, word: string, isAbbreviated: boolean): boolean {
-  const minLength = isAbbreviated ? MIN_PHRASE_WORD_LENGTH : MIN_STEM_LENGTH;
-  const mayBeShortened = token.isDotted || token.folded.length >= minLength;
+  const mayBeShortened =
+    token.isDotted ||
+    (token.folded.length >= MIN_PHRASE_WORD_LENGTH &&
+      (isAbbreviated || word.length - token.folded.length <= MAX_ENDING_LENGTH));
   return mayBeShortened ? word.startsWith(token.folded) : word === token.folded;
 }
 

@@ -1,6 +1,22 @@
 import { translateLine } from '../../../test/support/translateLine';
 
 test.each([
+  ['reads a sweet made of fish as a savoury dish', 'es', 'en', 'Pudin de merluza', 'Hake terrine'],
+  [
+    'replaces the usual ingredient of a dish with the printed one',
+    'it',
+    'en',
+    'Stinco di agnello',
+    'Lamb shank',
+  ],
+  ['joins no meat and cheese into a compound', 'de', 'es', 'Schinken-Käse', 'Jamón con queso'],
+  [
+    'keeps the English order of a borrowed dish',
+    'pt',
+    'es',
+    'Frango burger',
+    'Hamburguesa de pollo',
+  ],
   [
     'keeps a dish after an ingredient from reading as the main noun',
     'es',

@@ -6,6 +6,7 @@ import {
   SEASONING_PRODUCTS,
   SIDE_DISHES,
   TOPPED_DISHES,
+  TRAILING_DISHES,
   WITH_CONNECTOR,
 } from './concepts';
 import { dropRedundantNouns } from './dropRedundantNouns';
@@ -100,7 +101,7 @@ function groupHeadFirstRun(nouns: NounRun, next: Phrase | undefined, grammar: Gr
   }
   // A cut or a drink may follow what it is made of: "pollo filete", "mango lassi".
   if (
-    hasCategory(second.conceptId, 'cut', 'drink') &&
+    (hasCategory(second.conceptId, 'cut', 'drink') || TRAILING_DISHES.has(second.conceptId)) &&
     isNaturalHead(second.conceptId, first.conceptId)
   ) {
     return attachLeadingModifiers(nouns, grammar);

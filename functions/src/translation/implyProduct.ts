@@ -1,8 +1,10 @@
 import { hasCategory, isFood, isIngredient } from './categories';
 import { FLAVOURED_PRODUCTS, getWordClass, PET_FOODS, PRODUCT_FORMS } from './concepts';
 import type { Grammar } from './glossaries';
-import { createImpliedTerm, isUnknown, type Term } from './term';
+import { createImpliedTerm, isUnknown, isUnknownAbbreviation, type Term } from './term';
 
+/** Brands of these also sell related toiletries, which an unknown abbreviation may stand for. */
+const TOILETRY_RANGES = new Set(['shampoo', 'toothpaste', 'deodorant', 'soap']);
 const SPIRIT_MEASURE = /(?<![\d.,])[24] ?cl\b/i;
 const DRINK_MEASURE = /\d ?(?:[mcd]l|l)\b/i;
 
@@ -22,6 +24,17 @@ function findNameEnd(terms: Term[], index: number): number {
   return next && isUnknown(next) ? findNameEnd(terms, nextIndex) : index;
 }
 
+/** "Pringles bacon", "Wall's matcha", "Jack Daniel's honey". */
+function isFlavourOf(conceptId: string, productId: string): boolean {
+  if (hasCategory(productId, 'drink')) {
+    return hasCategory(conceptId, 'dairy', 'staple');
+  }
+  return (
+    FLAVOURED_PRODUCTS.has(productId) &&
+    (isIngredient(conceptId) || hasCategory(conceptId, 'drink'))
+  );
+}
+
 /** Whether `conceptId` only describes a variety of the product that a brand sells. */
 function isVariety(conceptId: string, productId: string, isAfterBrand: boolean): boolean {
   if (conceptId === productId || conceptId.endsWith(`_${productId}`)) {
@@ -30,11 +43,10 @@ function isVariety(conceptId: string, productId: string, isAfterBrand: boolean):
   if (PET_FOODS.has(productId) && isFood(conceptId)) {
     return !PET_FOODS.has(conceptId);
   }
-  return (
-    PRODUCT_FORMS.has(conceptId) ||
-    hasCategory(conceptId, 'fruit', 'seasoning') ||
-    (isAfterBrand && FLAVOURED_PRODUCTS.has(productId) && isIngredient(conceptId))
-  );
+  if (hasCategory(conceptId, 'fruit', 'seasoning')) {
+    return !hasCategory(productId, 'fruit', 'seasoning');
+  }
+  return PRODUCT_FORMS.has(conceptId) || (isAfterBrand && isFlavourOf(conceptId, productId));
 }
 
 /** Adds what a brand sells if no other word says so: "Jupiler" becomes "Jupiler beer". */
@@ -63,7 +75,10 @@ function explainMeasure(line: string, terms: Term[], { isHeadFirst }: Grammar): 
 export function implyProduct(line: string, terms: Term[], grammar: Grammar): Term[] {
   const brandIndex = terms.findIndex(term => term.productId);
   const productId = terms[brandIndex]?.productId;
-  return productId
-    ? explainBrand(terms, brandIndex, productId)
-    : explainMeasure(line, terms, grammar);
+  if (!productId) {
+    return explainMeasure(line, terms, grammar);
+  }
+  const isUncertain =
+    TOILETRY_RANGES.has(productId) && terms.some(term => isUnknownAbbreviation(line, term));
+  return explainBrand(terms, brandIndex, isUncertain ? 'toiletries' : productId);
 }

@@ -4,8 +4,8 @@ import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
 export const NOUN_PLACEHOLDER = '~';
 /** Marks a form that has this meaning only as the sole word of a line: "=Super". */
 export const SOLE_WORD_MARKER = '=';
-/** Marks a form that has this meaning only after a food: "+cortado". */
-export const AFTER_FOOD_MARKER = '+';
+/** Marks a form that has this meaning only after or before a food: "+cortado", "Berliner+". */
+export const FOOD_MARKER = '+';
 /** Marks a display form that is not recognised, since it belongs to another concept: "*purée". */
 const DISPLAY_ONLY_MARKER = '*';
 /** Marks the case that a noun takes after "with": ">Pilzen". */

@@ -3,7 +3,7 @@ import { AND_CONNECTOR, ARTICLE, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR }
 import type { Grammar } from './glossaries';
 import { groupNouns } from './groupNouns';
 import { addModifier, createPhrase, type Phrase } from './phrase';
-import { arePeers, isNaturalHead } from './relateNouns';
+import { arePeers, isAccompaniment, isNaturalHead } from './relateNouns';
 import type { Term } from './term';
 
 const MAX_RULE_LENGTH = 4;
@@ -60,7 +60,8 @@ function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
 }
 
 /** Joins the parts of one printed word: "Lachsfilet", "Lachs-Filet". */
-function createCompoundRule({ isHeadFirst }: Grammar): Rule {
+function createCompoundRule(grammar: Grammar): Rule {
+  const { isHeadFirst } = grammar;
   return ([first, second]) => {
     if (first?.kind !== 'noun' || !isNominal(second)) {
       return undefined;
@@ -70,6 +71,7 @@ function createCompoundRule({ isHeadFirst }: Grammar): Rule {
       !isHeadFirst &&
       second.separator === '-' &&
       !arePeers(first.conceptId, second.conceptId) &&
+      !isAccompaniment(first.conceptId, second.conceptId, grammar) &&
       !isNaturalHead(first.conceptId, second.conceptId);
     const compound = isHeadFirst ? addModifier(first, second) : addModifier(second, first);
     return isSolid || isHyphenated ? { count: 2, replacement: [compound] } : undefined;

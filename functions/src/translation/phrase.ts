@@ -1,3 +1,4 @@
+import { getBaseDish } from './baseDishes';
 import { getWordClass, type WordClass } from './concepts';
 
 /** A word with the words that depend on it, in no language's word order. */
@@ -29,5 +30,6 @@ export function createPhrase(conceptId: string): Phrase {
 }
 
 export function addModifier(head: Phrase, modifier: Phrase): Phrase {
-  return { ...head, kind: 'noun', modifiers: [...head.modifiers, modifier] };
+  const conceptId = getBaseDish(head.conceptId, modifier.conceptId);
+  return { ...head, kind: 'noun', conceptId, modifiers: [...head.modifiers, modifier] };
 }

@@ -12,9 +12,10 @@ import type { Grammar } from './glossaries';
 /** For the category of a main noun, the categories of what it is made of or flavoured with. */
 const MODIFIER_CATEGORIES: Partial<Record<Category, Category[]>> = {
   dish: ['meat', 'cut', 'vegetable', 'fruit', 'seasoning', 'dairy', 'cheese', 'staple'],
-  drink: ['vegetable', 'fruit', 'seasoning', 'staple'],
+  drink: ['fruit', 'seasoning', 'staple'],
   sauce: ['meat', 'vegetable', 'fruit', 'seasoning', 'dairy', 'cheese', 'staple'],
   dairy: ['fruit', 'seasoning', 'staple'],
+  cheese: ['vegetable', 'fruit', 'seasoning'],
   staple: ['fruit', 'seasoning'],
   cut: ['meat'],
   household: ['fruit', 'seasoning'],
@@ -67,6 +68,7 @@ export function canModify(headId: string, modifierId: string, grammar: Grammar):
     arePeers(headId, modifierId) ||
     (!grammar.isHeadFirst && isAccompaniment(modifierId, headId, grammar)) ||
     (isFood(headId) && !isFood(modifierId)) ||
+    (hasCategory(headId, 'vegetable', 'fruit') && !hasCategory(modifierId, 'seasoning')) ||
     (hasCategory(headId, 'drink') && isMeat(modifierId)) ||
     (headId === 'flavour' && !isIngredient(modifierId));
   return !isExcluded && grammar.joinsSeparateNouns;

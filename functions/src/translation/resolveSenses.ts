@@ -1,10 +1,10 @@
 import { hasCategory, isFood, isMeat } from './categories';
-import { BEER_STYLES } from './concepts';
+import { BEER_STYLES, SIDE_DISHES } from './concepts';
 import { findExactForm } from './findForm';
 import type { IndexedLine } from './indexLine';
 import type { Form, Lexicon } from './lexicon';
 import { matchBrand } from './matchBrand';
-import { AFTER_FOOD_MARKER, SOLE_WORD_MARKER } from './parseEntry';
+import { FOOD_MARKER, SOLE_WORD_MARKER } from './parseEntry';
 import { MAX_CODE_LENGTH, type Term } from './term';
 import type { Token } from './tokenizeLine';
 
@@ -58,8 +58,7 @@ function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): 
   const conceptIds = terms.map(term => term.form?.conceptId);
   const foodIndex = conceptIds.findIndex(isFood);
   return terms.map((term, index) => {
-    const form =
-      foodIndex >= 0 && index > foodIndex && findSense(lexicon, line, term, AFTER_FOOD_MARKER);
+    const form = foodIndex >= 0 && index > foodIndex && findSense(lexicon, line, term, FOOD_MARKER);
     if (!form) {
       return term;
     }
@@ -71,7 +70,22 @@ function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): 
   });
 }
 
+/** "Berliner" before a food is its origin, not a doughnut. */
+function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  return terms.map((term, index) => {
+    const nextId = terms[index + 1]?.form?.conceptId ?? '';
+    const form =
+      hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') &&
+      !SIDE_DISHES.has(nextId) &&
+      findExactForm(lexicon, line.slice(term.start, term.end) + FOOD_MARKER);
+    return form ? { ...term, form } : term;
+  });
+}
+
 /** Applies the marked meanings that depend on the other `terms` of `line`. */
 export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  return resolveBeerStyles(lexicon, line, resolveSensesAfterFood(lexicon, line, terms));
+  return [resolveSensesBeforeFood, resolveSensesAfterFood, resolveBeerStyles].reduce(
+    (resolvedTerms, resolve) => resolve(lexicon, line, resolvedTerms),
+    terms,
+  );
 }

@@ -27,11 +27,11 @@ function getWeight(text: string): number {
   return text.length + (text.match(/[\p{sc=Han}\p{sc=Hang}]/gu)?.length ?? 0);
 }
 
-/** Thai writes some vowels before their consonant, and other vowels and the tones after it. */
+/** Thai vowels and tone marks, and small kana, belong to the letter before or after them. */
 function splitsSyllable(line: string, offset: number): boolean {
   return (
     /[เ-ไ]/.test(line.charAt(offset - 1)) ||
-    /[\u0e30-\u0e3a\u0e47-\u0e4e]/.test(line.charAt(offset))
+    /[\u0e30-\u0e3a\u0e47-\u0e4eァィゥェォャュョゃゅょ]/.test(line.charAt(offset))
   );
 }
 

@@ -25,6 +25,10 @@ export function isUnknown(term: Term): boolean {
   return !term.form && !term.isLiteral;
 }
 
+export function isUnknownAbbreviation(line: string, term: Term): boolean {
+  return isUnknown(term) && /[./]/.test(line.charAt(term.end - 1));
+}
+
 function sumLengths(terms: Term[]): number {
   return terms.reduce((sum, term) => sum + term.end - term.start, 0);
 }

@@ -193,6 +193,10 @@ describe('languages', () => {
     expect(translateLine('Spaghetti alle vongole', 'de')).toBe('Spaghetti with clams');
   });
 
+  test('prefers the foreign language that knows every short word', () => {
+    expect(translateLine('Camembert au four', 'nl')).toBe('Baked camembert');
+  });
+
   test('reads a speciality printed in Latin letters', () => {
     expect(translateLine('Tom Yum Goong', 'de')).toBe('Hot and sour prawn soup');
   });

@@ -1,0 +1,93 @@
+import { analyzeLine, analyzeLineStrictly } from './analyzeLine';
+import { isFood } from './categories';
+import { containsScript, detectLanguage } from './detectLanguage';
+import type { SourceLanguage } from './glossaries';
+import type { IndexedLine } from './indexLine';
+import { getLexicon, getSpecialityLexicon } from './lexicon';
+import { countKnownCharacters, countUnknownCharacters, MAX_CODE_LENGTH, type Term } from './term';
+import { listsWord } from './vocabulary';
+
+/** Languages whose words appear on menus and packaging in every country. */
+const MENU_LANGUAGES: SourceLanguage[] = ['en', 'it', 'fr', 'es'];
+/** Shorter words are too often spelled alike in unrelated languages. */
+const MIN_FOREIGN_LINE_LENGTH = 6;
+
+interface Analysis {
+  language: SourceLanguage | null;
+  terms: Term[];
+}
+
+function isComplete(terms: Term[]): boolean {
+  const unknownCount = countUnknownCharacters(terms);
+  return unknownCount <= MAX_CODE_LENGTH && unknownCount <= countKnownCharacters(terms);
+}
+
+/** A line of mostly local words keeps their meanings: "Salat Crispy Mix" is not Catalan. */
+function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolean {
+  const isContradicted = ({ start, end, form }: Term) =>
+    isFood(form?.conceptId) &&
+    foreignTerms.some(
+      term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
+    );
+  return (
+    countKnownCharacters(localTerms) >= countUnknownCharacters(localTerms) &&
+    localTerms.some(isContradicted)
+  );
+}
+
+/** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
+function analyzeForeignLine(
+  line: IndexedLine,
+  localTerms: Term[],
+  languages: SourceLanguage[],
+): Analysis | undefined {
+  const words = line.tokens.filter(
+    ({ kind, start, folded }) =>
+      kind === 'word' &&
+      folded.length > MAX_CODE_LENGTH &&
+      !localTerms.some(term => term.isLiteral && term.start <= start && start < term.end),
+  );
+  const candidates = languages.filter(
+    language =>
+      containsScript(line.text, language) && words.every(word => listsWord(language, word.folded)),
+  );
+  // Short unknown words are tolerated, but a language that knows them too is preferred: "au four".
+  let fallback: Analysis | undefined;
+  for (const language of candidates) {
+    const terms = analyzeLineStrictly(line, getLexicon(language));
+    const isReadable =
+      isComplete(terms) &&
+      countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH &&
+      !contradictsLocalWords(terms, localTerms);
+    if (isReadable && countUnknownCharacters(terms) === 0) {
+      return { language, terms };
+    }
+    fallback ??= isReadable ? { language, terms } : undefined;
+  }
+  return fallback;
+}
+
+/** Analyzes `line` in the receipt's language, unless another language reads all of it. */
+export function selectAnalysis(
+  line: IndexedLine,
+  receiptLanguage: SourceLanguage | null,
+  target: SourceLanguage,
+): Analysis {
+  const isOtherScript = receiptLanguage !== null && !containsScript(line.text, receiptLanguage);
+  const language =
+    isOtherScript && !containsScript(line.text, 'en')
+      ? detectLanguage([line], target)
+      : receiptLanguage;
+  const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
+  const terms = analyzeLineStrictly(line, lexicon);
+  if (isComplete(terms)) {
+    return { language, terms };
+  }
+  const foreignAnalysis = analyzeForeignLine(line, terms, [
+    ...new Set([target, ...MENU_LANGUAGES]),
+  ]);
+  if (foreignAnalysis || language === null || language === target) {
+    return foreignAnalysis ?? { language, terms };
+  }
+  return { language, terms: analyzeLine(line, lexicon) };
+}
