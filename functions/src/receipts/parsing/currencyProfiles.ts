@@ -60,7 +60,7 @@ export const CURRENCY_PROFILES: CurrencyProfile[] = [
   createProfile('SGD', '$ S$', 'en', 15, /\bGST\b/, /\bUEN\b/, /\.sg\b|\+ ?65\b|singapore|s'pore/i),
   createProfile('JPY', '¥ 円', 'ja', 700, /\.jp\b|\+ ?81\b|\bT\d{13}\b|\b(?:tokyo|osaka|kyoto|japan)\b/i),
   createProfile('CNY', '¥ 元 RMB', 'zh', 35, /\.cn\b|\+ ?86\b|北京|上海|微信|支付宝|\b(?:beijing|shanghai)\b/i),
-  createProfile('HKD', '$ HK$', 'zh en', 80, /\.hk\b|\+ ?852\b|hong ?kong|kowloon|香港|九龍|八達通/i),
+  createProfile('HKD', '$ HK$', 'zh en', 80, /\.hk\b|\+ ?852\b|hong ?kong|kowloon|香港|九龍|新界|八達通|加一|找[贖續]/i, /\$\d+\.\d\b/),
   createProfile('TWD', '$ NT$ NT 元', 'zh', 150, /\.tw\b|\+ ?886\b|taipei|taiwan|[台臺][北中南灣]|高雄|[統统]一?[編编]|發票|\dTX\b/i),
   createProfile('KRW', '₩ 원', 'ko', 9000, /\.kr\b|\+ ?82\b|\b(?:seoul|busan)\b/i, /\b\d{3}-\d{2}-\d{5}\b/),
   createProfile('THB', '฿ บาท baht', 'th en', 120, /\.th\b|\+ ?66\b|\b(?:bangkok|phuket|chiang ?mai|thailand|pattaya|krabi|samui)\b|\(ABB\)/i),

@@ -7,11 +7,14 @@ const WORD_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]|(?:(?![${UNSPACED_SCRIPTS
 /** Characters that recognition confuses, and letters that have no Unicode decomposition. */
 // prettier-ignore
 const FOLDED_CHARACTERS: Record<string, string> = {
-  0: 'o', 1: 'l', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a', 
+  0: 'o', 1: 'l', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a',
   α: 'a', β: 'b', ε: 'e', ζ: 'z', η: 'h', ι: 'l', κ: 'k', μ: 'm', ν: 'n', ο: 'o', ρ: 'p', τ: 't',
   υ: 'y', χ: 'x', σ: 'e', ς: 'e', ξ: 'e', λ: 'a', δ: 'a', π: 'n', γ: 't', ω: 'o', θ: 'o',
-  // Hangul: ㅎ and ㅁ as ㅇ, initial and final, and ㅖ as ㅔ.
-  '\u1112': '\u110b', '\u1106': '\u110b', '\u11b7': '\u11bc', '\u1168': '\u1166', 
+  // Hangul: ㅎ and ㅁ as ㅇ, initial and final, ㅖ as ㅔ, ㅊ as ㅈ and ㅑ as ㅏ.
+  '\u1112': '\u110b', '\u1106': '\u110b', '\u11b7': '\u11bc', '\u1168': '\u1166',
+  '\u110e': '\u110c', '\u1163': '\u1161',
+  ต: 'ด', ค: 'ด', ศ: 'ด', ล: 'อ', ฮ: 'อ', ส: 'อ', ธ: 'ย', ม: 'บ', ป: 'บ', ษ: 'บ', ช: 'ข', ซ: 'ข',
+  ไ: 'ใ', ฑ: 'ท',
 };
 
 /** Splits `text` into words without case, accents or the differences between look-alikes. */
@@ -20,7 +23,6 @@ export function foldWords(text: string): string[] {
     .toLowerCase()
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
-
     .replace(
       /\p{L}|(?<=[a-z])[01](?=[a-z])|(?<=[a-z]{3})[01](?![\d.,])/gu,
       character => FOLDED_CHARACTERS[character] ?? character,

@@ -98,3 +98,11 @@ describe('a misread mark beside an amount', () => {
     expect(receipt.currency).toBe('TRY');
   });
 });
+
+test('matches a Thai keyword whose letters were read as their look-alikes', () => {
+  const receipt = parseMarkup(`
+    ใบเสร็จรับเงิน
+    ข้าวผัด|60.00
+    ยอตอุทยิ|75.00`);
+  expect(receipt.total).toBe(75);
+});
