@@ -4,44 +4,50 @@ import type { Lexicon } from './lexicon';
 import { matchLongestPhrase } from './matchPhrase';
 import { matchSoleWord, resolveSenses } from './resolveSenses';
 import { segmentRun } from './segmentRun';
-import type { Term } from './term';
+import { isUnknown, type Term } from './term';
 import type { Token } from './tokenizeLine';
 
-function collectTerms(
-  line: IndexedLine,
-  lexicon: Lexicon,
-  matchUnlistedWord: (token: Token, spans: Span[]) => Term[] | undefined,
-): Term[] {
-  function matchToken(token: Token, tokenIndex: number): Term[] | undefined {
-    const spans = line.spansByToken[tokenIndex] ?? [];
-    const term = matchSoleWord(lexicon, line, token) ?? matchLongestPhrase(lexicon, line, spans);
-    if (term) {
-      return [term];
-    }
-    if (token.kind === 'unspaced') {
-      return segmentRun(lexicon, line.text, token);
-    }
-    return token.kind === 'word' ? matchUnlistedWord(token, spans) : undefined;
+function matchToken(lexicon: Lexicon, line: IndexedLine, token: Token, spans: Span[]): Term[] {
+  const { start, end, kind } = token;
+  const term = matchSoleWord(lexicon, line, token) ?? matchLongestPhrase(lexicon, line, spans);
+  if (!term && kind === 'unspaced') {
+    return segmentRun(lexicon, line.text, token);
   }
+  return [term ?? { start, end, isLiteral: kind === 'literal' }];
+}
 
+/** Matches listed words and phrases only, so `line` need not be in the lexicon's language. */
+export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
   const terms: Term[] = [];
-  for (const [tokenIndex, token] of line.tokens.entries()) {
-    const { start, end, kind } = token;
-    if (start >= (terms.at(-1)?.end ?? 0)) {
-      terms.push(
-        ...(matchToken(token, tokenIndex) ?? [{ start, end, isLiteral: kind === 'literal' }]),
-      );
+  line.tokens.forEach((token, tokenIndex) => {
+    if (token.start >= (terms.at(-1)?.end ?? 0)) {
+      terms.push(...matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []));
     }
-  }
+  });
   return resolveSenses(lexicon, line.text, terms);
 }
 
-/** Matches listed words and phrases only: for a line that may not be in the lexicon's language. */
-export function analyzeLineStrictly(line: IndexedLine, lexicon: Lexicon): Term[] {
-  return collectTerms(line, lexicon, () => undefined);
+function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms: Term[]): Term[] {
+  const tokenIndex = line.tokens.findIndex(({ start }) => start === term.start);
+  const token = line.tokens[tokenIndex];
+  // A borrowed phrase may replace the next terms, but only whole ones.
+  const spans = (line.spansByToken[tokenIndex] ?? []).filter(span =>
+    listedTerms.some(({ end }) => end === span.end),
+  );
+  return (token?.kind === 'word' && guessWord(lexicon, line, token, spans)) || [term];
 }
 
-/** Matches a line in the lexicon's language, and guesses the words that are not listed. */
-export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
-  return collectTerms(line, lexicon, (token, spans) => guessWord(lexicon, line, token, spans));
+/** Guesses the words that `listedTerms` leave unknown, for a line in the lexicon's language. */
+export function guessUnknownWords(
+  line: IndexedLine,
+  lexicon: Lexicon,
+  listedTerms: Term[],
+): Term[] {
+  const terms: Term[] = [];
+  for (const term of listedTerms) {
+    if (term.start >= (terms.at(-1)?.end ?? 0)) {
+      terms.push(...(isUnknown(term) ? guessTerm(lexicon, line, term, listedTerms) : [term]));
+    }
+  }
+  return resolveSenses(lexicon, line.text, terms);
 }

@@ -91,7 +91,7 @@ test.each([
     'Jim Beam Honig',
     'Jim Beam honey whisky',
   ],
-  ['guesses no food after several unknown abbreviations', 'it', 'D.FZ.SRP.ANTIP', 'D.FZ.SRP.ANTIP'],
+  ['drops a guess after unknown words and abbreviations', 'it', 'FZR SRP.ANTIP', 'FZR SRP.ANTIP'],
   ['splits no kana from its small kana', 'ja', 'ヒューストン', 'ヒューストン'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);

@@ -27,7 +27,7 @@ export const SIDE_DISHES = new Set(['fries', 'mashed_potato', 'roast_potatoes', 
 // prettier-ignore
 export const TRAILING_DISHES = new Set([
   'burger', 'cheeseburger', 'wrap', 'bagel', 'curry', 'nuggets', 'poke_bowl', 'cheesecake', 'muffin',
-  'brownie', 'sushi_roll', 'nigiri', 'sashimi', 'tempura',
+  'brownie', 'sushi_roll', 'nigiri', 'sashimi', 'tempura', 'nachos',
 ]);
 
 /** Nouns that the next noun qualifies even within a list of ingredients: "sauce citron". */

@@ -1,4 +1,4 @@
-import { analyzeLineStrictly } from './analyzeLine';
+import { analyzeLine } from './analyzeLine';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import type { IndexedLine } from './indexLine';
 import { getLexicon } from './lexicon';
@@ -47,7 +47,7 @@ function measureKnownShare(sample: IndexedLine[], language: SourceLanguage): num
   if (!sample.some(line => containsScript(line.text, language))) {
     return 0;
   }
-  const terms = sample.flatMap(line => analyzeLineStrictly(line, getLexicon(language)));
+  const terms = sample.flatMap(line => analyzeLine(line, getLexicon(language)));
   const knownCount = countKnownCharacters(terms);
   return knownCount / Math.max(1, knownCount + countUnknownCharacters(terms));
 }

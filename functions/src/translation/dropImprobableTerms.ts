@@ -1,7 +1,7 @@
 import { hasCategory, isFlavour, isFood, isIngredient } from './categories';
 import { getWordClass, NAMESAKES, PRODUCT_FORMS } from './concepts';
 import type { Grammar } from './glossaries';
-import { isUnknown, isUnknownAbbreviation, type Term } from './term';
+import { isUnknown, isUnknownAbbreviation, MAX_CODE_LENGTH, type Term } from './term';
 
 /** Foods that are also the ingredient or the consistency of toiletries and cleaners. */
 const COSMETIC_INGREDIENTS = new Set([
@@ -14,9 +14,18 @@ const COSMETIC_INGREDIENTS = new Set([
   'olive_oil',
   'avocado',
 ]);
-const MIN_NOISE_ABBREVIATION_COUNT = 3;
+const MAX_FRAGMENT_LENGTH = 6;
 
-type Predicate = (term: Term, index: number, terms: Term[]) => boolean;
+/** A matched term with the rest of its line. */
+interface TermContext {
+  conceptId: string;
+  printedLength: number;
+  isGuess: boolean;
+  previousTerms: Term[];
+  terms: Term[];
+  line: string;
+  grammar: Grammar;
+}
 
 /** Whether the concept is found both on food and on other goods: "capsules", "spray". */
 function isNeutral(conceptId: string): boolean {
@@ -37,103 +46,128 @@ function isFoodOnly(conceptId = ''): boolean {
 }
 
 /** "KONZ." beside a tomato is not a concert. */
-const isConflictingGuess: Predicate = ({ form, isGuess }, _, terms) => {
-  const conflictsWith = (certainId: string) =>
-    hasCategory(form?.conceptId, 'other')
-      ? !hasCategory(certainId, 'other')
-      : hasCategory(certainId, 'household') && isFoodOnly(form?.conceptId);
-  return !!isGuess && listCertainIds(terms).some(conflictsWith);
-};
+function isConflictingGuess({ conceptId, isGuess, terms }: TermContext): boolean {
+  return (
+    isGuess &&
+    listCertainIds(terms).some(certainId =>
+      hasCategory(conceptId, 'other')
+        ? !hasCategory(certainId, 'other')
+        : hasCategory(certainId, 'household') && isFoodOnly(conceptId),
+    )
+  );
+}
 
 /** A household product contains no food: "PAN." after "Spontex" is a cloth, not bread. */
-const isFoodAfterHouseholdProduct: Predicate = ({ form }, index, terms) => {
-  const [productId] = listCertainIds(terms.slice(0, index));
-  return hasCategory(productId, 'household') && isFoodOnly(form?.conceptId);
-};
+function isFoodAfterHouseholdProduct({ conceptId, previousTerms }: TermContext): boolean {
+  return isFoodOnly(conceptId) && hasCategory(listCertainIds(previousTerms)[0], 'household');
+}
 
 /** After a food, a word for anything else is part of a name: "Vino Castello", "JAMON DIA". */
-function createNamePredicate({ isHeadFirst }: Grammar): Predicate {
-  return ({ form, isGuess }, index, terms) => {
-    if (!form || isFood(form.conceptId) || isNeutral(form.conceptId)) {
-      return false;
-    }
-    // Any other word may be the item itself if it comes first: "Tour vino Rossi".
-    const context = NAMESAKES.has(form.conceptId) || isGuess ? terms : terms.slice(0, index);
-    // Where the main noun comes last, it may follow a food: "Wein Tour".
-    const isMainNoun =
-      !isHeadFirst &&
-      !isGuess &&
-      !NAMESAKES.has(form.conceptId) &&
-      (hasCategory(form.conceptId, 'household') ||
-        !terms.some(term => isUnknown(term) || term.productId));
-    const isEvidence = hasCategory(form.conceptId, 'household') ? isFoodOnly : isFood;
-    const [productId] = listCertainIds(context);
-    return !isMainNoun && isEvidence(productId);
-  };
+function isPartOfFoodName({
+  conceptId,
+  isGuess,
+  previousTerms,
+  terms,
+  grammar,
+}: TermContext): boolean {
+  if (isFood(conceptId) || isNeutral(conceptId)) {
+    return false;
+  }
+  const isHousehold = hasCategory(conceptId, 'household');
+  const isEvidence = isHousehold ? isFoodOnly : isFood;
+  if (isGuess || NAMESAKES.has(conceptId)) {
+    return isEvidence(listCertainIds(terms)[0]);
+  }
+  // Any other word is the item itself if it comes first ("Tour vino") or is the main noun
+  // ("Wein Tour").
+  const isMainNoun =
+    !grammar.isHeadFirst && (isHousehold || !terms.some(term => isUnknown(term) || term.productId));
+  return !isMainNoun && isEvidence(listCertainIds(previousTerms)[0]);
 }
 
 /** No drink is made of meat, so an animal directly after one is its name: "Cerveza Gallo". */
-function createDrinkNamePredicate({ isHeadFirst }: Grammar): Predicate {
-  return ({ form }, index, terms) =>
-    isHeadFirst &&
-    hasCategory(terms[0]?.form?.conceptId, 'drink') &&
-    hasCategory(form?.conceptId, 'meat', 'cut', 'sauce') &&
-    terms.slice(1, index).every(isUnknown);
+function isPartOfDrinkName({ conceptId, isGuess, previousTerms, grammar }: TermContext): boolean {
+  return (
+    grammar.isHeadFirst &&
+    hasCategory(previousTerms[0]?.form?.conceptId, 'drink') &&
+    (hasCategory(conceptId, 'meat', 'cut', 'sauce') ||
+      (isGuess && hasCategory(conceptId, 'dish'))) &&
+    previousTerms.slice(1).every(isUnknown)
+  );
 }
 
 /** An ingredient in the name of a wine estate is part of that name: "Quinta do Cardo". */
-const isPartOfEstateName: Predicate = ({ form }, index, terms) =>
-  terms[0]?.productId === 'wine' &&
-  isIngredient(form?.conceptId) &&
-  !terms.slice(0, index).some(term => isFood(term.form?.conceptId));
+function isPartOfEstateName({ conceptId, previousTerms }: TermContext): boolean {
+  return (
+    previousTerms[0]?.productId === 'wine' &&
+    isIngredient(conceptId) &&
+    !previousTerms.some(term => isFood(term.form?.conceptId))
+  );
+}
 
-/** Among several unknown abbreviations, a later guess is probably a chance match. */
-function createNoisePredicate(line: string): Predicate {
-  return ({ form, isGuess }, index, terms) => {
-    const previousTerms = terms.slice(0, index);
-    const abbreviations = previousTerms.filter(term => isUnknownAbbreviation(line, term));
-    return (
-      !!isGuess &&
-      abbreviations.length >= MIN_NOISE_ABBREVIATION_COUNT &&
-      !hasCategory(form?.conceptId, 'household') &&
-      !listCertainIds(terms).some(isFood)
-    );
-  };
+/** After unknown words and abbreviations, a short or unusual guess is probably a chance match. */
+function isChanceMatch(context: TermContext): boolean {
+  const { conceptId, printedLength, isGuess, previousTerms, terms, line } = context;
+  if (!isGuess || hasCategory(conceptId, 'household')) {
+    return false;
+  }
+  const unknownWords = previousTerms.filter(
+    term => isUnknown(term) && term.end - term.start > MAX_CODE_LENGTH,
+  );
+  const isFragment =
+    printedLength <= MAX_FRAGMENT_LENGTH &&
+    unknownWords.some(term => isUnknownAbbreviation(line, term));
+  return (
+    unknownWords.length > 1 &&
+    (hasCategory(conceptId, 'other') || isFragment) &&
+    !listCertainIds(terms).some(isFood)
+  );
 }
 
 /** A second word for the same noun is more informative as printed: "black tea Earl Grey". */
-const isRepeatedNoun: Predicate = ({ form }, index, terms) => {
-  if (!form || getWordClass(form.conceptId) !== 'noun') {
+function isRepeatedNoun({ conceptId, previousTerms }: TermContext): boolean {
+  const firstIndex = previousTerms.findIndex(term => term.form?.conceptId === conceptId);
+  if (firstIndex < 0 || getWordClass(conceptId) !== 'noun') {
     return false;
   }
-  const firstIndex = terms.findIndex(term => term.form?.conceptId === form.conceptId);
-  const termsBetween = terms.slice(firstIndex + 1, index);
+  const termsBetween = previousTerms.slice(firstIndex + 1);
   return (
     termsBetween.some(term => term.end - term.start > 1) && termsBetween.every(term => !term.form)
   );
-};
+}
 
-/** Leaves as printed the `terms` whose meaning does not fit the rest of the line. */
+const PREDICATES = [
+  isFoodAfterHouseholdProduct,
+  isPartOfFoodName,
+  isPartOfDrinkName,
+  isPartOfEstateName,
+  isChanceMatch,
+  isConflictingGuess,
+  isRepeatedNoun,
+];
+
+/** The parts of a compound share one printed word, which only the first part's term spans. */
+function isCompoundPart(terms: Term[], index: number): boolean {
+  return terms.slice(index, index + 2).some(({ start, end }) => start === end);
+}
+
+/** Leaves as printed the `terms` whose meaning does not fit the rest of `line`. */
 export function dropImprobableTerms(line: string, terms: Term[], grammar: Grammar): Term[] {
-  const predicates = [
-    isFoodAfterHouseholdProduct,
-    createNamePredicate(grammar),
-    createDrinkNamePredicate(grammar),
-    isPartOfEstateName,
-    createNoisePredicate(line),
-    isConflictingGuess,
-    isRepeatedNoun,
-  ];
-  // The parts of a compound share one printed word, so none can be dropped alone.
-  const isCompoundPart = (index: number) =>
-    terms.slice(index, index + 2).some(({ start, end }) => start === end);
-  return predicates.reduce(
-    (remaining, isImprobable) =>
-      remaining.map((term, index) =>
-        term.form && !isCompoundPart(index) && isImprobable(term, index, remaining)
-          ? { start: term.start, end: term.end }
-          : term,
-      ),
-    terms,
-  );
+  const previousTerms: Term[] = [];
+  terms.forEach((term, index) => {
+    const { start, end, form, isGuess = false } = term;
+    const context = form && {
+      conceptId: form.conceptId,
+      printedLength: end - start,
+      isGuess,
+      previousTerms,
+      terms,
+      line,
+      grammar,
+    };
+    const isImprobable =
+      context && !isCompoundPart(terms, index) && PREDICATES.some(predicate => predicate(context));
+    previousTerms.push(isImprobable ? { start, end } : term);
+  });
+  return previousTerms;
 }

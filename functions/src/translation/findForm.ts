@@ -3,7 +3,8 @@ import type { Form, Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 
 export const MIN_STEM_LENGTH = 4;
-const MIN_ABBREVIATED_STEM_LENGTH = 6;
+/** An abbreviation, or a word with no ending, serves as a stem from this length. */
+const MIN_BARE_STEM_LENGTH = 6;
 
 export function selectUnambiguous(forms: Form[]): Form | undefined {
   const [first] = forms;
@@ -11,7 +12,7 @@ export function selectUnambiguous(forms: Form[]): Form | undefined {
 }
 
 function isShortAbbreviation({ isAbbreviation, words }: Form): boolean {
-  return !!isAbbreviation && words.join('').length < MIN_ABBREVIATED_STEM_LENGTH;
+  return !!isAbbreviation && words.join('').length < MIN_BARE_STEM_LENGTH;
 }
 
 /** Lists the forms of `foldedKeys` that a guess may rest on: no connector or short abbreviation. */
@@ -24,16 +25,24 @@ export function listGuessableForms(lexicon: Lexicon, foldedKeys: string[]): Form
     );
 }
 
+/**
+ * Whether the accents of `key` make it another word than the listed one. Tone marks do ("dứa" is
+ * not "dừa"), and so does an accent on a consonant, which tills drop but never add ("pića").
+ */
+function isDistinctWord(lexicon: Lexicon, key: string, foldedKey: string): boolean {
+  return (
+    lexicon.grammar.hasToneMarks || (/[čćšžñłśżźğş]/.test(key) && lexicon.formsByKey.has(foldedKey))
+  );
+}
+
 export function findFormByKey(lexicon: Lexicon, key: string, foldedKey: string): Form | undefined {
+  const foldedForm = lexicon.formsByFoldedKey.get(foldedKey);
+  if (foldedForm === undefined) {
+    return undefined;
+  }
   const form = lexicon.formsByKey.get(key);
-  // With other tone marks it is another word: "dứa" is a pineapple and "dừa" a coconut.
-  const hasPrintedTones = lexicon.grammar.hasToneMarks && key !== foldedKey;
-  // Tills drop the accents of consonants but never add one: "pića" is not "pica".
-  const hasAddedAccent =
-    key !== foldedKey && /[čćšžñłśżźğş]/.test(key) && lexicon.formsByKey.has(foldedKey);
-  return form || hasPrintedTones || hasAddedAccent
-    ? form
-    : (lexicon.formsByFoldedKey.get(foldedKey) ?? undefined);
+  const hasOtherAccents = !form && key !== foldedKey && isDistinctWord(lexicon, key, foldedKey);
+  return form ?? (hasOtherAccents ? undefined : (foldedForm ?? undefined));
 }
 
 export function findExactForm(lexicon: Lexicon, text: string): Form | undefined {
@@ -61,19 +70,23 @@ function canInflect({ grammar }: Lexicon, form: Form, word: string): boolean {
   );
 }
 
+function listBaseForms(lexicon: Lexicon, word: string, foldedKeys: string[]): Form[] {
+  return listGuessableForms(lexicon, foldedKeys).filter(form => canInflect(lexicon, form, word));
+}
+
 /** Finds the form that `word` is with an ending removed or, failing that, exchanged or added. */
 export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefined {
   const { endings } = lexicon.grammar;
-  const listForms = (keys: string[]) =>
-    listGuessableForms(lexicon, keys).filter(form => canInflect(lexicon, form, word));
   const stems = listStems(word, endings).sort((first, second) => second.length - first.length);
-  const [baseForm] = listForms(stems);
+  const [baseForm] = listBaseForms(lexicon, word, stems);
   if (baseForm) {
     return baseForm;
   }
-  const allStems = word.length > MIN_STEM_LENGTH ? [word, ...stems] : stems;
+  const allStems = word.length >= MIN_BARE_STEM_LENGTH ? [word, ...stems] : stems;
   const inflections = allStems.flatMap(stem => endings.map(ending => stem + ending));
   return selectUnambiguous(
-    listForms(inflections).filter(form => form.words.length === 1 || form.isPostposition),
+    listBaseForms(lexicon, word, inflections).filter(
+      form => form.words.length === 1 || form.isPostposition,
+    ),
   );
 }

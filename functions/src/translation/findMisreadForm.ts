@@ -1,6 +1,6 @@
 import { listGuessableForms, selectUnambiguous } from './findForm';
 import type { Form, Lexicon } from './lexicon';
-import { foldLetters } from './normalizeText';
+import { foldLetters, removeDoubleLetters } from './normalizeText';
 import { listSimilarWords } from './wordIndex';
 
 const MIN_CAPITALS_LENGTH = 6;
@@ -40,10 +40,6 @@ function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
     (lookalikes[letter] ?? []).map(other => word.slice(0, index) + other + word.slice(index + 1)),
   );
   return [...spellings, word.replace('rn', 'm')];
-}
-
-function removeDoubleLetters(word: string): string {
-  return word.replace(/(.)\1/g, '$1');
 }
 
 /** Whether one replaced, added or lost letter turns `first` into `second`. */

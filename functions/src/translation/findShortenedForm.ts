@@ -95,6 +95,18 @@ function isDifferentWord(lexicon: Lexicon, token: Token, word: string): boolean 
   );
 }
 
+function matchesWord(
+  lexicon: Lexicon,
+  token: Token,
+  word: string,
+  isAbbreviated: boolean,
+): boolean {
+  return (
+    (isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings)) &&
+    !isDifferentWord(lexicon, token, word)
+  );
+}
+
 /** Finds the phrase whose words `tokens` abbreviate or inflect: "Prosc. cotto", "vini rossi". */
 export function findShortenedPhrase(
   lexicon: Lexicon,
@@ -111,13 +123,12 @@ export function findShortenedPhrase(
   ) {
     return undefined;
   }
-  const matchesWord = (token: Token, word = '') =>
-    (isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings)) &&
-    !isDifferentWord(lexicon, token, word);
   const candidates = lexicon.phrasesByInitials.get(getInitials(printedWords)) ?? [];
   return selectCompletion(
     candidates.filter(({ words }) =>
-      tokens.every((token, index) => matchesWord(token, words[index])),
+      tokens.every((token, index) =>
+        matchesWord(lexicon, token, words[index] ?? '', isAbbreviated),
+      ),
     ),
   );
 }

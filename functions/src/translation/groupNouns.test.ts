@@ -1,6 +1,20 @@
 import { translateLine } from '../../../test/support/translateLine';
 
 test.each([
+  [
+    'makes no sauce the main noun of the meat before it',
+    'de',
+    'en',
+    'Bratwurst Sauce',
+    'Grilled sausage with sauce',
+  ],
+  [
+    'keeps the word for flavour with the flavour',
+    'fr',
+    'en',
+    'Sorbet saveur mangue',
+    'Sorbet mango flavour',
+  ],
   ['reads a sweet made of fish as a savoury dish', 'es', 'en', 'Pudin de merluza', 'Hake terrine'],
   [
     'replaces the usual ingredient of a dish with the printed one',

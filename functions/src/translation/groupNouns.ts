@@ -34,6 +34,7 @@ function joinQualifiedNouns(nouns: Phrase[], grammar: Grammar): Phrase[] {
   }
   const isQualified =
     QUALIFIED_NOUNS.has(head.conceptId) &&
+    isFood(modifier.conceptId) &&
     !isSpeciality(modifier) &&
     !isAccompaniment(head.conceptId, modifier.conceptId, grammar);
   return isQualified

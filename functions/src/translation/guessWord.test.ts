@@ -54,6 +54,12 @@ test.each([
   ['does not read a whole number as a fraction', 'es', '12 ración', '12 portion'],
   ['requires tone marks on a line that has them', 'vi', 'Trà chăm sóc da', 'Tea chăm sóc da'],
   ['does not complete a phrase on a menu', 'it', 'Gnocchi alla bava', 'Gnocchi alla bava'],
+  [
+    'does not complete a whole word to a compound',
+    'de',
+    'Intensiv Shampoo 250ml',
+    'Intensiv Shampoo 250ml',
+  ],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -3,6 +3,7 @@ import { getWordClass } from './concepts';
 import { findInflectedForm } from './findForm';
 import { findMisreadForm } from './findMisreadForm';
 import { findCompletedForm, type Shortening } from './findShortenedForm';
+import type { Grammar } from './glossaries';
 import type { IndexedLine, Span } from './indexLine';
 import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
 import { matchShortenedBrand } from './matchBrand';
@@ -60,15 +61,22 @@ function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
   return undefined;
 }
 
-function getShortening({ text, isAbbreviated }: IndexedLine, token: Token): Shortening {
+function getShortening(
+  { text, isAbbreviated }: IndexedLine,
+  token: Token,
+  grammar: Grammar,
+): Shortening {
   if (token.isDotted) {
     return 'dotted';
   }
   if (isAbbreviated && token.end === text.length && text.length >= MIN_TILL_WIDTH) {
     return 'lineEnd';
   }
-  // Within a line, a word that ends in a vowel is more probably complete but unknown.
-  return isAbbreviated && !/[aeio]$/.test(token.folded) ? 'midLine' : 'none';
+  // Within a line, a word is probably complete if it ends in a vowel or if, in lower case, it
+  // could be the first part of a listed compound: "Intensiv" is not "Intensivkur".
+  const mayBeCompoundPart =
+    grammar.compoundLinks.includes('') && /\p{Ll}/u.test(text.slice(token.start, token.end));
+  return isAbbreviated && !mayBeCompoundPart && !/[aeio]$/.test(token.folded) ? 'midLine' : 'none';
 }
 
 /** Guesses an unlisted word, which begins `spans`, trying the most reliable kind of guess first. */
@@ -82,7 +90,7 @@ export function guessWord(
   if (folded.length > MAX_WORD_LENGTH || lexicon.untranslatedWords.has(folded)) {
     return undefined;
   }
-  const shortening = getShortening(line, token);
+  const shortening = getShortening(line, token, lexicon.grammar);
   // A word of a listed phrase, or an English one, is neither cut off nor misread.
   const isWholeWord = !isDotted && (isPhraseWord(lexicon, folded) || listsWord('en', folded));
   const completion = isWholeWord ? undefined : findCompletedForm(lexicon, folded, shortening);

@@ -1,4 +1,4 @@
-import { createKey, foldLetters, normalizeWidth } from './normalizeText';
+import { getKeySuffix, normalizeWidth } from './normalizeText';
 import { tokenizeLine, type Token } from './tokenizeLine';
 
 const MAX_PHRASE_TOKEN_COUNT = 6;
@@ -25,24 +25,37 @@ export interface IndexedLine {
 }
 
 /** No span begins or ends on a separator such as "&", which has no letters. */
-function listSpans(text: string, upcomingTokens: Token[]): Span[] {
+function listSpans(upcomingTokens: Token[]): Span[] {
   const [first] = upcomingTokens;
-  const spans: Span[] = [];
-  for (const [index, { end, folded }] of upcomingTokens.entries()) {
-    if (first?.folded && folded) {
-      const key = createKey(text.slice(first.start, end));
-      const tokens = upcomingTokens.slice(0, index + 1);
-      spans.unshift({ start: first.start, end, key, foldedKey: foldLetters(key), tokens });
-    }
+  if (!first?.folded) {
+    return [];
   }
-  return spans;
+  const spans: Span[] = [];
+  let letters = '';
+  let folded = '';
+  upcomingTokens.forEach((token, index) => {
+    letters += token.letters;
+    folded += token.folded;
+    if (token.folded) {
+      const suffix = getKeySuffix(letters, token.isDotted);
+      const tokens = upcomingTokens.slice(0, index + 1);
+      spans.push({
+        start: first.start,
+        end: token.end,
+        key: letters + suffix,
+        foldedKey: folded + suffix,
+        tokens,
+      });
+    }
+  });
+  return spans.reverse();
 }
 
 export function indexLine(printedText: string, correctedText = printedText): IndexedLine {
   const text = normalizeWidth(correctedText);
   const tokens = tokenizeLine(text);
   const spansByToken = tokens.map((_, index) =>
-    listSpans(text, tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT)),
+    listSpans(tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT)),
   );
   const isAbbreviated =
     !/\p{Ll}{3}/u.test(text) || /\p{L}{2}\.|\p{Ll}{3}\p{Lu}|\d\p{L}/u.test(text);

@@ -56,7 +56,8 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   const phrase =
     findShortenedPhrase(lexicon, tokens, line.isAbbreviated) ??
     findSpanForm(getSpecialityLexicon(), span);
-  return phrase && { start, end, form: phrase };
+  const isGuess = start > 0 && tokens[0]?.folded.length === 1;
+  return phrase && { start, end, form: phrase, isGuess };
 }
 
 /** Matches the first of `spans`, which are ordered longest first, that is a form or a brand. */

@@ -42,15 +42,21 @@ export function foldLetters(lowercaseText: string): string {
     : lowercaseText;
 }
 
+export function removeDoubleLetters(word: string): string {
+  return word.replace(/(.)\1/g, '$1');
+}
+
 export function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[^\s.'’`´&/-]+/g) ?? [];
 }
 
-/**
- * Returns the index key of `text`: lower case without separators, so that "Rot Wein", "Rot-Wein"
- * and "ROTWEIN" are equal. One or two letters keep their dot, since "m." is a word and "m" a size.
- */
+/** One or two letters keep their dot in a key, since "m." is a word and "m" a size. */
+export function getKeySuffix(letters: string, isDotted: boolean): string {
+  return isDotted && letters.length <= MAX_DOTTED_KEY_LENGTH ? '.' : '';
+}
+
+/** Returns the index key of `text`, in which "Rot Wein", "Rot-Wein" and "ROTWEIN" are equal. */
 export function createKey(text: string, words = splitWords(text)): string {
-  const key = words.join('');
-  return key.length <= MAX_DOTTED_KEY_LENGTH && /[./]$/.test(text) ? `${key}.` : key;
+  const letters = words.join('');
+  return letters + getKeySuffix(letters, text.endsWith('.') || text.endsWith('/'));
 }

@@ -13,7 +13,7 @@ import type { Grammar } from './glossaries';
 const MODIFIER_CATEGORIES: Partial<Record<Category, Category[]>> = {
   dish: ['meat', 'cut', 'vegetable', 'fruit', 'seasoning', 'dairy', 'cheese', 'staple'],
   drink: ['fruit', 'seasoning', 'staple'],
-  sauce: ['meat', 'vegetable', 'fruit', 'seasoning', 'dairy', 'cheese', 'staple'],
+  sauce: ['vegetable', 'fruit', 'seasoning', 'dairy', 'cheese', 'staple'],
   dairy: ['fruit', 'seasoning', 'staple'],
   cheese: ['vegetable', 'fruit', 'seasoning'],
   staple: ['fruit', 'seasoning'],

@@ -40,10 +40,12 @@ function findSense(lexicon: Lexicon, line: string, term: Term, marker: string): 
   return findExactForm(lexicon, marker + line.slice(term.start, term.end));
 }
 
+function namesOtherFood({ form, productId }: Term): boolean {
+  return productId !== 'beer' && isFood(form?.conceptId ?? productId);
+}
+
 /** A colour beside a beer measure is a beer, if no other word names a food: "Hausbräu Hell 0,5l". */
 function resolveBeerStyles(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  const namesOtherFood = ({ form, productId }: Term) =>
-    productId !== 'beer' && isFood(form?.conceptId ?? productId);
   if (!BEER_MEASURE.test(line) || terms.some(namesOtherFood)) {
     return terms;
   }

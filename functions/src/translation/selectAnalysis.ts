@@ -1,4 +1,4 @@
-import { analyzeLine, analyzeLineStrictly } from './analyzeLine';
+import { analyzeLine, guessUnknownWords } from './analyzeLine';
 import { isFood } from './categories';
 import { containsScript, detectLanguage } from './detectLanguage';
 import type { SourceLanguage } from './glossaries';
@@ -54,7 +54,7 @@ function analyzeForeignLine(
   // Short unknown words are tolerated, but a language that knows them too is preferred: "au four".
   let fallback: Analysis | undefined;
   for (const language of candidates) {
-    const terms = analyzeLineStrictly(line, getLexicon(language));
+    const terms = analyzeLine(line, getLexicon(language));
     const isReadable =
       isComplete(terms) &&
       countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH &&
@@ -79,7 +79,7 @@ export function selectAnalysis(
       ? detectLanguage([line], target)
       : receiptLanguage;
   const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
-  const terms = analyzeLineStrictly(line, lexicon);
+  const terms = analyzeLine(line, lexicon);
   if (isComplete(terms)) {
     return { language, terms };
   }
@@ -89,5 +89,5 @@ export function selectAnalysis(
   if (foreignAnalysis || language === null || language === target) {
     return foreignAnalysis ?? { language, terms };
   }
-  return { language, terms: analyzeLine(line, lexicon) };
+  return { language, terms: guessUnknownWords(line, lexicon, terms) };
 }

@@ -18,6 +18,14 @@ const MIN_INGREDIENT_HEAD_LENGTH = 5;
 const MIN_NON_FOOD_HEAD_LENGTH = 6;
 const MIN_KNOWN_MODIFIER_LENGTH = 7;
 
+function findStem({ formsByFoldedKey }: Lexicon, stem: string): Form | undefined {
+  const form = formsByFoldedKey.get(stem + NOUN_PLACEHOLDER) ?? formsByFoldedKey.get(stem);
+  const isShortAbbreviation = form?.isAbbreviation && stem.length <= MIN_PART_LENGTH;
+  return form && !isShortAbbreviation && getWordClass(form.conceptId) !== 'connector'
+    ? form
+    : undefined;
+}
+
 function findModifier(lexicon: Lexicon, text: string): Form | undefined {
   const { compoundLinks } = lexicon.grammar;
   // Where a link is compulsory, it replaces the word's ending: "ντομάτα" in "ντοματόσουπα".
@@ -26,17 +34,17 @@ function findModifier(lexicon: Lexicon, text: string): Form | undefined {
       ? (lexicon.formsByFoldedKey.get(text) ?? findInflectedForm(lexicon, text))
       : undefined;
   }
-  return compoundLinks
-    .filter(link => text.endsWith(link) && text.length - link.length >= MIN_PART_LENGTH)
-    .map(link => text.slice(0, text.length - link.length))
-    .flatMap(stem => [stem + NOUN_PLACEHOLDER, stem])
-    .map(key => lexicon.formsByFoldedKey.get(key))
-    .find(
-      (form): form is Form =>
-        !!form &&
-        !(form.isAbbreviation && form.words.join('').length <= MIN_PART_LENGTH) &&
-        getWordClass(form.conceptId) !== 'connector',
-    );
+  for (const link of compoundLinks) {
+    const stemLength = text.length - link.length;
+    const form =
+      text.endsWith(link) &&
+      stemLength >= MIN_PART_LENGTH &&
+      findStem(lexicon, text.slice(0, stemLength));
+    if (form) {
+      return form;
+    }
+  }
+  return undefined;
 }
 
 function findParts(

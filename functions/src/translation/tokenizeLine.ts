@@ -5,7 +5,9 @@ export interface Token {
   kind: 'word' | 'unspaced' | 'literal';
   start: number;
   end: number;
-  /** The letters in lower case, without accents. */
+  /** The letters in lower case. */
+  letters: string;
+  /** `letters` without accents. */
   folded: string;
   isDotted: boolean;
 }
@@ -37,11 +39,16 @@ function getTokenKind(match: RegExpExecArray): Token['kind'] {
 
 /** Splits `line` into tokens. Spaces, apostrophes and hyphens after a word belong to no token. */
 export function tokenizeLine(line: string): Token[] {
-  return Array.from(line.matchAll(TOKEN_PATTERN), match => ({
-    kind: getTokenKind(match),
-    start: match.index,
-    end: match.index + match[0].length,
-    folded: foldLetters(splitWords(match[0]).join('')),
-    isDotted: /[./]$/.test(match[0]),
-  }));
+  return Array.from(line.matchAll(TOKEN_PATTERN), match => {
+    const [text] = match;
+    const letters = splitWords(text).join('');
+    return {
+      kind: getTokenKind(match),
+      start: match.index,
+      end: match.index + text.length,
+      letters,
+      folded: foldLetters(letters),
+      isDotted: text.endsWith('.') || text.endsWith('/'),
+    };
+  });
 }
