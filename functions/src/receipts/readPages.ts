@@ -1,26 +1,17 @@
 import { AppError } from '../../../domain/protocol/errors';
+import { chooseLanguage } from './chooseLanguage';
 import type { ReceiptLanguage } from './languages/receiptLanguage';
 import { joinPages } from './layout/joinPages';
 import { layOutPage, type PageRow } from './layout/layOutPage';
 import { findGrayLevels, type GrayImage } from './pages/grayImage';
-import { detectLanguage } from './parsing/detectLanguage';
 import { parseReceipt, type ParsedReceipt, type ParsingContext } from './parsing/parseReceipt';
-import { getRowText } from './parsing/row';
-import { createSpanRereader } from './recognition/createSpanRereader';
-import { detectScript } from './recognition/detectScript';
-import type { PaddleModels } from './recognition/paddleModels';
+import type { Engines } from './recognition/engines';
 import { recognizePage, type RecognizedPage } from './recognition/recognizePage';
-import { RAW_VIEW, VOTING_VIEWS } from './recognition/recognizeWithTesseract';
+import { reviseSpans } from './recognition/reviseSpans';
 import { straightenPage } from './recognition/straightenPage';
-import type { TesseractPool } from './recognition/tesseractPool';
 import { rereadFigures } from './rereadFigures';
-import { rereadLabels, rereadNames } from './rereadRows';
+import { rereadRows } from './rereadRows';
 import { findMaxBy } from './statistics';
-
-export interface Engines {
-  paddle: PaddleModels;
-  tesseract: TesseractPool;
-}
 
 export interface PagesReading {
   receipt: ParsedReceipt;
@@ -28,11 +19,6 @@ export interface PagesReading {
   rows: PageRow[];
 }
 
-/**
- * With this much evidence, no script is tried. English and Chinese are exempt: receipts in every
- * script print English words, and Japanese ones print ideographs.
- */
-const CERTAIN_LANGUAGE_EVIDENCE = 2;
 /** Any sign or letter may have one row that ends in a number. */
 const MIN_LINE_COUNT_WITHOUT_TOTAL = 2;
 const MAX_EVEN_CONTRAST = 12;
@@ -53,16 +39,12 @@ function isBlank(page: GrayImage): boolean {
   return measureContrast(page, 0.01) < MAX_BLANK_CONTRAST;
 }
 
-async function chooseLanguage(
-  engines: Engines,
-  rows: PageRow[],
-  samplePage: RecognizedPage,
-): Promise<ReceiptLanguage> {
-  const { language, evidence } = detectLanguage(rows.map(getRowText));
-  if (evidence >= CERTAIN_LANGUAGE_EVIDENCE && language.tesseractModel !== null) {
-    return language;
+async function layOutScriptPages(engines: Engines, pages: RecognizedPage[]): Promise<PageRow[][]> {
+  const rowsByPage: PageRow[][] = [];
+  for (const page of pages) {
+    rowsByPage.push(layOutPage(await reviseSpans(engines.paddle, page)));
   }
-  return (await detectScript(engines.tesseract, samplePage)) ?? language;
+  return rowsByPage;
 }
 
 /** Rows that repeat across a page break are an overlap, unless only both copies add up. */
@@ -92,15 +74,12 @@ export async function readPages(
   if (pages.length === 0) {
     throw new AppError(images.every(isBlank) ? 'blankPage' : 'notAReceipt', 'no page has text');
   }
-  const rowsByPage = pages.map(layOutPage);
+  const firstRowsByPage = pages.map(layOutPage);
   const fullestPage = findMaxBy(pages, page => page.spans.length)!;
-  const language = await chooseLanguage(engines, rowsByPage.flat(), fullestPage);
+  const language = await chooseLanguage(engines.tesseract, firstRowsByPage.flat(), fullestPage);
+  const rowsByPage = language.script ? await layOutScriptPages(engines, pages) : firstRowsByPage;
   const context = { ...hints, language };
-  const firstRows = chooseRows(rowsByPage, context);
-  const rereadSpan = createSpanRereader(engines.tesseract, language);
-  let rows = language.script ? await rereadLabels(rereadSpan, firstRows) : firstRows;
-  const nameViews = language.script ? VOTING_VIEWS : [RAW_VIEW];
-  rows = await rereadNames(rereadSpan, rows, parseReceipt(rows, context), nameViews);
+  let rows = await rereadRows(engines, chooseRows(rowsByPage, context), context);
   let receipt = parseReceipt(rows, context);
   if (!receipt.isBalanced && receipt.total !== null) {
     rows = await rereadFigures(engines.paddle, rows);

@@ -1,14 +1,20 @@
-import type { ReceiptLanguage } from './receiptLanguage';
+import type { ScriptLanguage } from './receiptLanguage';
 
-export const greek: ReceiptLanguage = {
+export const greek: ScriptLanguage = {
   code: 'el',
   tesseractModel: 'ell',
-  script: /\p{Script=Greek}/u,
-  resemblesLatin: true,
-  // prettier-ignore
-  lookAlikes: {
-    A: 'ΑΛΔ', B: 'ΒΘ', E: 'ΕΣΞ', F: 'ΓΕ', H: 'Η', I: 'Ι', K: 'Κ', M: 'Μ', N: 'ΝΠ', O: 'ΟΘΩΦΔ',
-    P: 'Ρ', Q: 'ΩΦΟ', T: 'ΤΓΠ', X: 'Χ', Y: 'ΥΨ', Z: 'ΣΖΞ', Λ: 'Λ', Φ: 'Φ', Ω: 'Ω', 中: 'Φ',
+  script: {
+    letterPattern: /(?=\p{sc=Greek})\p{L}/u,
+    // ΣΥΝΟΛΟ, ΜΕΤΡΗΤΑ and ΛΙΑΝΙΚΗΣ.
+    cluePattern: /YN[O0].[O0]|METPHTA|IANIKH/,
+    // prettier-ignore
+    lookAlikes: {
+      A: 'ΑΛΔ', B: 'ΒΘ', E: 'ΕΣΞ', F: 'ΓΕ', H: 'Η', I: 'Ι', K: 'Κ', M: 'Μ', N: 'ΝΠΛ', O: 'ΟΘΩΦΔ',
+      P: 'Ρ', Q: 'ΩΦΟ', T: 'ΤΓΠ', W: 'ΨΜ', X: 'Χ', Y: 'ΥΨ', Z: 'ΣΖΞ',
+      0: '0ΟΘΩΦ', 2: '2ΣΩ', П: 'Π', '△': 'Δ',
+      a: 'αά', e: 'εέ', i: 'ιί', k: 'κ', l: 'ι', n: 'ηήπΠ', o: 'οόσ', p: 'ρ', s: 'ς', t: 'τ',
+      u: 'υύμ', v: 'ν', w: 'ωώ', x: 'χ', y: 'γ',
+    },
   },
   // Each line ends with its VAT rate, whose small percent sign is often misread.
   corrections: [[/(?<=\d[.,] ?\d\d +(?:[469]|13|17|2[34])[.,] ?00?) ?[^0%]?$/, '%']],

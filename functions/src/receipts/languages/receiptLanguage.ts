@@ -21,6 +21,22 @@ export const KEYWORD_ROLES = [
 
 export type KeywordRole = (typeof KEYWORD_ROLES)[number];
 
+/** How to read a script other than Latin. */
+export interface Script {
+  /** Matches one letter or mark that tills print. */
+  letterPattern: RegExp;
+  /** Matches what PaddleOCR reads on most receipts in the script, such as a tax number. */
+  cluePattern: RegExp;
+  /** The OpenCC locale of its ideographs. PaddleOCR prefers their simplified Chinese forms. */
+  ideographLocale?: 'jp' | 'tw';
+  /** Maps a character that PaddleOCR reads to the letters that it stands for, likeliest first. */
+  lookAlikes?: Record<string, string>;
+  /** Maps what is read for a mark that is printed beside its letter to the combining mark. */
+  marksByLookAlike?: Record<string, string>;
+  /** True if tills also print its letters at half their width. */
+  hasHalfWidthForms?: boolean;
+}
+
 /**
  * What tills print in one language. Each list is comma-separated and model-written. Case, accents,
  * spaces and punctuation do not matter when a phrase is matched.
@@ -30,14 +46,10 @@ export interface ReceiptLanguage {
   code: string;
   /** The Tesseract model that has the language's letters; null if PaddleOCR has them all. */
   tesseractModel: string | null;
-  /** Matches one letter of a script that PaddleOCR cannot read. */
-  script?: RegExp;
-  /** True if PaddleOCR reads the script's letters as Latin ones instead of skipping them. */
-  resemblesLatin?: boolean;
-  /** Maps a character that PaddleOCR reads to those that it stands for, likeliest first. */
-  lookAlikes?: Record<string, string>;
-  /** Groups of characters that Tesseract confuses: without marks, the most frequent first. */
-  confusables?: string[];
+  /** Set if PaddleOCR lacks many letters of the language. */
+  script?: Script;
+  /** The same language in another script, which applies where that script's `cluePattern` does. */
+  variant?: ScriptLanguage;
   /** Replacements that undo the usual misreadings of the language's text. */
   corrections?: [RegExp, string][];
   keywords: Partial<Record<KeywordRole, string>>;
@@ -45,6 +57,15 @@ export interface ReceiptLanguage {
   countUnits: string;
   /** Further words that identify the language. */
   commonWords: string;
+}
+
+export interface ScriptLanguage extends ReceiptLanguage {
+  tesseractModel: string;
+  script: Script;
+}
+
+export function hasScript(language: ReceiptLanguage): language is ScriptLanguage {
+  return language.script !== undefined;
 }
 
 export function splitPhrases(list: string): string[] {

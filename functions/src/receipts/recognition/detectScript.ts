@@ -1,91 +1,111 @@
-import type { ReceiptLanguage } from '../languages/receiptLanguage';
-import { RECEIPT_LANGUAGES } from '../languages/receiptLanguages';
-import { computeSum, findMaxBy } from '../statistics';
+import type { Script, ScriptLanguage } from '../languages/receiptLanguage';
+import { computeMedian, computeSum, findMaxBy } from '../statistics';
 import { computeConfidence, omitSpaces, type Glyph } from './glyph';
+import { isLegible } from './isLegible';
 import type { RecognizedPage, TextSpan } from './recognizePage';
 import { recognizeWithTesseract } from './recognizeWithTesseract';
-import { measureUnreadWidth } from './splitSpan';
+import { listSegments } from './rereadSpan';
 import type { TesseractPool } from './tesseractPool';
-import { getRelativeWidth } from './textRegion';
+import { getRelativeWidth, type TextRegion } from './textRegion';
 
-const SCRIPT_LANGUAGES = RECEIPT_LANGUAGES.filter(language => language.script);
+export interface ScriptCandidates {
+  /** Tried first, which saves starting the workers of the other models. */
+  likelyLanguages: ScriptLanguage[];
+  otherLanguages: ScriptLanguage[];
+}
+
+interface Thresholds {
+  /** The share of the text's width that PaddleOCR did not read. */
+  minUnreadShare: number;
+  /** The score of the samples times that share: the more is unread, the likelier a script. */
+  minWeightedScore: number;
+}
+
 const SAMPLE_COUNT = 5;
 /** In line heights. */
+const MIN_SAMPLE_HEIGHT = 0.85;
 const MIN_SAMPLE_WIDTH = 1.8;
-const MAX_SAMPLE_WIDTH = 6;
-const LEGIBLE_CONFIDENCE = 0.88;
-/** Logos and stains leave a smaller share of any receipt illegible. */
-const MIN_ILLEGIBLE_SHARE = 0.12;
+const MAX_SAMPLE_WIDTH = 7;
+const CHARACTER_WIDTH = 0.55;
+const IDEOGRAPH_WIDTH = 0.9;
 /** A model that is given another script stays below this confidence. */
 const CHANCE_CONFIDENCE = 0.72;
-const MIN_SCRIPT_SCORE = 1;
+/** No model reaches this score on another script. */
+const CERTAIN_SCORE = 1.7;
+const LIKELY_THRESHOLDS: Thresholds = { minUnreadShare: 0.04, minWeightedScore: 0.05 };
+/** Logos and stains leave a little of any receipt unread. */
+const OTHER_THRESHOLDS: Thresholds = { minUnreadShare: 0.08, minWeightedScore: 0.4 };
 
-function isIllegible(span: TextSpan): boolean {
-  const width = getRelativeWidth(span.region);
-  const letterCount = omitSpaces(span.glyphs).length;
-  // Double-width type fills its region with few characters, all of them confident.
-  const isWideType =
-    letterCount >= 0.8 * width && span.glyphs.every(({ character }) => character <= '~');
-  return (
-    computeConfidence(span.glyphs) < LEGIBLE_CONFIDENCE ||
-    (measureUnreadWidth(span) > 0.3 * width && !isWideType)
-  );
+/** Returns the width, in line heights, that the confident glyphs of `span` do not explain. */
+function measureUnreadWidth({ region, glyphs }: TextSpan): number {
+  const readWidths = omitSpaces(glyphs)
+    .filter(glyph => glyph.confidence > 0.85)
+    .map(({ character }) => (/\p{Lo}/u.test(character) ? IDEOGRAPH_WIDTH : CHARACTER_WIDTH));
+  return Math.max(getRelativeWidth(region) - computeSum(readWidths), 0);
 }
 
-function scoreReading(reading: Glyph[], script: RegExp): number {
-  const glyphs = omitSpaces(reading);
-  const letters = glyphs.filter(
-    ({ character }) => script.test(character) && /[\p{L}\p{M}]/u.test(character),
-  );
-  const ideographCount = glyphs.filter(({ character }) => /\p{sc=Han}/u.test(character)).length;
-  // A rule reads as one letter repeated, such as "ー".
-  const distinctCount = Math.max(new Set(letters.map(glyph => glyph.character)).size - 0.5, 0);
-  const purity = (letters.length + ideographCount) / Math.max(glyphs.length, 1);
-  return (
-    purity * Math.min(distinctCount, 6) * Math.max(computeConfidence(glyphs) - CHANCE_CONFIDENCE, 0)
-  );
-}
-
-/**
- * Finds the script of the text that PaddleOCR could not read, by giving a few samples to the
- * Tesseract model of each script. Resolves to null if none of them reads the samples.
- */
-export async function detectScript(
-  tesseract: TesseractPool,
-  { image, spans }: RecognizedPage,
-): Promise<ReceiptLanguage | null> {
-  const sumWidths = (selection: TextSpan[]) =>
-    computeSum(selection.map(span => getRelativeWidth(span.region)));
-  const illegibleSpans = spans.filter(
-    span => getRelativeWidth(span.region) >= MIN_SAMPLE_WIDTH && isIllegible(span),
-  );
-
-  if (sumWidths(illegibleSpans) < MIN_ILLEGIBLE_SHARE * sumWidths(spans)) {
-    return null;
-  }
-  // Long illegible spans are often rules and barcodes; short ones say little.
-  const getDeviation = ({ region }: TextSpan) =>
-    Math.abs(Math.log(getRelativeWidth(region) / MAX_SAMPLE_WIDTH));
-  const samples = illegibleSpans
-    .sort((a, b) => getDeviation(a) - getDeviation(b))
+function chooseSamples(segments: TextSpan[], lineHeight: number): TextRegion[] {
+  // Long illegible segments are often rules and barcodes; short ones say little.
+  const getValue = (segment: TextSpan) => {
+    const width = getRelativeWidth(segment.region);
+    return measureUnreadWidth(segment) / width - 0.5 * Math.abs(Math.log(width / MAX_SAMPLE_WIDTH));
+  };
+  return segments
+    .filter(({ region }) => region.height >= MIN_SAMPLE_HEIGHT * lineHeight)
+    .toSorted((a, b) => getValue(b) - getValue(a))
     .slice(0, SAMPLE_COUNT)
     .map(({ region }) => ({
       ...region,
       right: Math.min(region.right, region.left + MAX_SAMPLE_WIDTH * region.height),
     }));
-  const results = await Promise.all(
-    SCRIPT_LANGUAGES.map(async language => {
-      const worker = { model: language.tesseractModel!, workerIndex: 0 };
-      const readings = await Promise.all(
-        samples.map(region => recognizeWithTesseract(tesseract, worker, image, region)),
-      );
-      return {
-        language,
-        score: computeSum(readings.map(reading => scoreReading(reading, language.script!))),
-      };
-    }),
-  );
+}
 
-  const best = findMaxBy(results, result => result.score)!;
-  return best.score >= MIN_SCRIPT_SCORE ? best.language : null;
+function scoreReading(reading: Glyph[], { letterPattern }: Script): number {
+  const glyphs = omitSpaces(reading);
+  const letters = glyphs.map(glyph => glyph.character).filter(text => letterPattern.test(text));
+  // Ideographs may be Chinese, and a rule reads as one letter repeated, such as "ー".
+  const distinctLetters = new Set(letters.filter(letter => !/\p{sc=Han}/u.test(letter)));
+  const variety = Math.min(Math.max(distinctLetters.size - 1, 0), 5);
+  const purity = letters.length / Math.max(glyphs.length, 1);
+  return purity ** 2 * variety * Math.max(computeConfidence(glyphs) - CHANCE_CONFIDENCE, 0);
+}
+
+/**
+ * Finds the script of the words that PaddleOCR could not read, by giving a few samples to the
+ * Tesseract model of each script. Resolves to null if none of them reads the samples.
+ */
+export async function detectScript(
+  tesseract: TesseractPool,
+  { image, spans }: RecognizedPage,
+  { likelyLanguages, otherLanguages }: ScriptCandidates,
+): Promise<ScriptLanguage | null> {
+  const lineHeight = computeMedian(spans.map(span => span.region.height));
+  const segments = spans
+    .flatMap(span => listSegments(image, span, word => !isLegible(word)))
+    .filter(({ isSelected, region }) => isSelected && getRelativeWidth(region) >= MIN_SAMPLE_WIDTH);
+  const unreadShare =
+    computeSum(segments.map(measureUnreadWidth)) /
+    Math.max(computeSum(spans.map(span => getRelativeWidth(span.region))), 1);
+  const samples = chooseSamples(segments, lineHeight);
+  const scoreLanguage = async (language: ScriptLanguage) => {
+    const readings = await Promise.all(
+      samples.map(region =>
+        recognizeWithTesseract(tesseract, language.tesseractModel, image, region),
+      ),
+    );
+    const scores = readings.map(reading => scoreReading(reading, language.script));
+    return { language, score: computeSum(scores) };
+  };
+  const findBestLanguage = async (languages: ScriptLanguage[], thresholds: Thresholds) => {
+    if (unreadShare < thresholds.minUnreadShare) {
+      return null;
+    }
+    const best = findMaxBy(await Promise.all(languages.map(scoreLanguage)), ({ score }) => score);
+    const minScore = Math.min(thresholds.minWeightedScore / unreadShare, CERTAIN_SCORE);
+    return best && best.score >= minScore ? best.language : null;
+  };
+  return (
+    (await findBestLanguage(likelyLanguages, LIKELY_THRESHOLDS)) ??
+    findBestLanguage(otherLanguages, OTHER_THRESHOLDS)
+  );
 }

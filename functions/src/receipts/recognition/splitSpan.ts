@@ -1,5 +1,5 @@
 import type { GrayImage } from '../pages/grayImage';
-import { computeSum, findMaxBy } from '../statistics';
+import { findMaxBy } from '../statistics';
 import { cropRegion } from './cropRegion';
 import { findInkRuns } from './findInkRuns';
 import { createSpace } from './glyph';
@@ -9,8 +9,6 @@ const STRIP_HEIGHT = 32;
 /** In line heights. */
 const MIN_GAP = 0.42;
 const MARGIN = 0.2;
-const MAX_CHARACTER_WIDTH = 0.58;
-const MAX_IDEOGRAPH_WIDTH = 0.95;
 
 /** Splits `span` at the gaps in its ink. A part may have no glyphs: text that was not recognized. */
 export function splitSpan(image: GrayImage, { region, glyphs }: TextSpan): TextSpan[] {
@@ -31,19 +29,6 @@ export function splitSpan(image: GrayImage, { region, glyphs }: TextSpan): TextS
     findMaxBy(parts, getProximity)?.glyphs.push(glyph);
   }
   return parts.length > 0 ? parts : [{ region, glyphs }];
-}
-
-/** Returns the width, in line heights, of the ink of `part` that confident glyphs do not explain. */
-export function measureUnreadWidth({ region, glyphs }: TextSpan): number {
-  const readWidths = glyphs
-    .filter(({ character, confidence }) => character !== ' ' && confidence > 0.8)
-    .map(({ character }) =>
-      /\p{Lo}/u.test(character) ? MAX_IDEOGRAPH_WIDTH : MAX_CHARACTER_WIDTH,
-    );
-  return Math.max(
-    (region.right - region.left) / region.height - 2 * MARGIN - computeSum(readWidths),
-    0,
-  );
 }
 
 /** Joins neighboring parts of one span, with one space between them. */

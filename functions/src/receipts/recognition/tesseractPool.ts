@@ -1,12 +1,11 @@
 import path from 'node:path';
 import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
 import type { GrayImage } from '../pages/grayImage';
+import { findMaxBy } from '../statistics';
 import { createSpace, type Glyph } from './glyph';
 
 export interface TesseractJob {
   model: string;
-  /** Jobs of one model run in parallel if their indexes differ. */
-  workerIndex: number;
   /** One line of text. */
   strip: GrayImage;
   /** True to skip Tesseract's own search for the line in `strip`. */
@@ -19,8 +18,17 @@ export interface TesseractPool {
   close(): Promise<void>;
 }
 
+interface PooledWorker {
+  model: string;
+  start: Promise<Worker>;
+  /** The jobs that are queued or running. */
+  jobCount: number;
+}
+
 /** Each worker holds about 60 MB. */
 const MAX_WORKER_COUNT = 7;
+/** A model's first worker reads this many strips in the time that a second one takes to start. */
+const MAX_SINGLE_WORKER_BACKLOG = 12;
 /** What Tesseract reports, out of 100, for a character that it merely guesses. */
 const GUESS_CONFIDENCE = 80;
 
@@ -65,42 +73,61 @@ function toGlyphs({ blocks, text }: Page): Glyph[] {
   });
 }
 
-async function stopWorker(workerStart: Promise<Worker>): Promise<void> {
-  const [result] = await Promise.allSettled([workerStart]);
+async function runJob(worker: Worker, { strip, isRawLine }: TesseractJob): Promise<Glyph[]> {
+  const parameters = { tessedit_pageseg_mode: isRawLine ? PSM.RAW_LINE : PSM.SINGLE_LINE };
+  const options = { rotateAuto: false, ...parameters };
+  const { data } = await worker.recognize(encodePgm(strip), options, { blocks: true });
+  return toGlyphs(data);
+}
+
+async function stopWorker(worker: PooledWorker): Promise<void> {
+  const [result] = await Promise.allSettled([worker.start]);
   if (result.status === 'fulfilled') {
     await result.value.terminate();
   }
 }
 
 export function createTesseractPool(): TesseractPool {
-  const workerStarts = new Map<string, Promise<Worker>>();
+  /** The least recently used comes first. */
+  let workers: PooledWorker[] = [];
 
-  function acquireWorker({ model, workerIndex }: TesseractJob): Promise<Worker> {
-    const key = `${model} ${workerIndex}`;
-    const workerStart = workerStarts.get(key) ?? startWorker(model);
-    workerStart.catch(() => workerStarts.delete(key));
-    workerStarts.delete(key);
-    workerStarts.set(key, workerStart);
-    const [oldest] = workerStarts;
-    if (oldest && workerStarts.size > MAX_WORKER_COUNT) {
-      workerStarts.delete(oldest[0]);
-      stopWorker(oldest[1]);
+  function removeWorker(worker: PooledWorker): void {
+    workers = workers.filter(other => other !== worker);
+  }
+
+  function chooseWorker(model: string): PooledWorker {
+    const candidates = workers.filter(worker => worker.model === model);
+    const leastBusy = findMaxBy(candidates, worker => -worker.jobCount);
+    if (leastBusy && (candidates.length > 1 || leastBusy.jobCount < MAX_SINGLE_WORKER_BACKLOG)) {
+      return leastBusy;
     }
-    return workerStart;
+    const worker = { model, start: startWorker(model), jobCount: 0 };
+    worker.start.catch(() => removeWorker(worker));
+    return worker;
+  }
+
+  function acquireWorker(model: string): PooledWorker {
+    const worker = chooseWorker(model);
+    removeWorker(worker);
+    workers.push(worker);
+    if (workers.length > MAX_WORKER_COUNT) {
+      stopWorker(workers.shift()!);
+    }
+    return worker;
   }
 
   return {
     async recognize(job) {
-      const worker = await acquireWorker(job);
-      const parameters = { tessedit_pageseg_mode: job.isRawLine ? PSM.RAW_LINE : PSM.SINGLE_LINE };
-      const options = { rotateAuto: false, ...parameters };
-      const { data } = await worker.recognize(encodePgm(job.strip), options, { blocks: true });
-      return toGlyphs(data);
+      const worker = acquireWorker(job.model);
+      worker.jobCount++;
+      try {
+        return await runJob(await worker.start, job);
+      } finally {
+        worker.jobCount--;
+      }
     },
     async close() {
-      const stops = [...workerStarts.values()].map(stopWorker);
-      workerStarts.clear();
-      await Promise.all(stops);
+      await Promise.all(workers.splice(0).map(stopWorker));
     },
   };
 }

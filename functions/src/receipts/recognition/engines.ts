@@ -1,0 +1,7 @@
+import type { PaddleModels } from './paddleModels';
+import type { TesseractPool } from './tesseractPool';
+
+export interface Engines {
+  paddle: PaddleModels;
+  tesseract: TesseractPool;
+}
