@@ -2,7 +2,7 @@ import { guessWord } from './guessWord';
 import type { IndexedLine, Span } from './indexLine';
 import type { Lexicon } from './lexicon';
 import { matchLongestPhrase } from './matchPhrase';
-import { matchSoleWord, resolveSenses } from './resolveSenses';
+import { matchSoleWord } from './resolveSenses';
 import { segmentRun } from './segmentRun';
 import { isUnknown, type Term } from './term';
 import type { Token } from './tokenizeLine';
@@ -24,7 +24,7 @@ export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
       terms.push(...matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []));
     }
   });
-  return resolveSenses(lexicon, line.text, terms);
+  return terms;
 }
 
 function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms: Term[]): Term[] {
@@ -49,5 +49,5 @@ export function guessUnknownWords(
       terms.push(...(isUnknown(term) ? guessTerm(lexicon, line, term, listedTerms) : [term]));
     }
   }
-  return resolveSenses(lexicon, line.text, terms);
+  return terms;
 }

@@ -55,5 +55,6 @@ export function isMeat(conceptId?: string): boolean {
 }
 
 export function isFood(conceptId?: string): boolean {
-  return !hasCategory(conceptId, 'general', 'household', 'other');
+  const category = getCategory(conceptId);
+  return category !== 'general' && category !== 'household' && category !== 'other';
 }

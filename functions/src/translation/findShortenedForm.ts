@@ -49,8 +49,9 @@ export function findCompletedForm(
   if (word.length < minLength) {
     return undefined;
   }
-  const candidates = listSimilarWords(lexicon, word);
-  const form = selectCompletion(candidates.filter(({ words }) => words[0]?.startsWith(word)));
+  const form = selectCompletion(
+    listSimilarWords(lexicon, word, listedWord => listedWord.startsWith(word)),
+  );
   if (!form || shortening === 'dotted') {
     return form;
   }
@@ -114,16 +115,17 @@ export function findShortenedPhrase(
   isAbbreviated: boolean,
 ): Form | undefined {
   const printedWords = tokens.map(token => token.folded);
+  const candidates = lexicon.phrasesByInitials.get(getInitials(printedWords));
   const lastWord = printedWords.at(-1) ?? '';
   // A last word of one letter could begin anything: "TOMATE M." is not "tomate mozzarella".
   if (
+    !candidates ||
     printedWords.join('').length < MIN_PHRASE_LENGTH ||
     lastWord.length === 1 ||
     isConnector(lexicon, `${lastWord}.`)
   ) {
     return undefined;
   }
-  const candidates = lexicon.phrasesByInitials.get(getInitials(printedWords)) ?? [];
   return selectCompletion(
     candidates.filter(({ words }) =>
       tokens.every((token, index) =>

@@ -122,6 +122,9 @@ function groupRun(nouns: Phrase[], next: Phrase | undefined, grammar: Grammar): 
 
 /** Turns each run of nouns into a compound ("succo arancia") or a dish with its toppings. */
 export function groupNouns(phrases: Phrase[], grammar: Grammar): Phrase[] {
+  if (phrases.filter(phrase => phrase.kind === 'noun').length < 2) {
+    return phrases;
+  }
   const grouped: Phrase[] = [];
   let nouns: Phrase[] = [];
   for (const phrase of phrases) {

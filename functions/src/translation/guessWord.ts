@@ -42,10 +42,12 @@ function isBorrowed(language: string, { conceptId, words, isAbbreviation }: Form
     : isFood(conceptId) || getWordClass(conceptId) === 'adjective';
 }
 
+function isDistinctive({ key }: Span): boolean {
+  return key.length >= MIN_LOANWORD_LENGTH || SHORT_LOANWORDS.has(key);
+}
+
 function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
   const languages = LOANWORD_LANGUAGES.filter(language => listsWord(language, token.folded));
-  const isDistinctive = ({ key }: Span) =>
-    key.length >= MIN_LOANWORD_LENGTH || SHORT_LOANWORDS.has(key);
   for (const span of spans.filter(isDistinctive)) {
     for (const language of languages) {
       const form = findSpanForm(getLexicon(language), span);

@@ -51,7 +51,7 @@ export function getInitials(words: string[]): string {
   return words.reduce((initials, word) => initials + word.charAt(0), '');
 }
 
-export function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
+function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
   const forms = index.get(key);
   if (forms) {
     forms.push(form);
@@ -121,7 +121,13 @@ function addEntry(lexicon: Lexicon, conceptId: string, entry: string): void {
       index === 0 && words.length > 1 && explainsSpeciality(conceptId, lowercaseText);
     listSpellings(lowercaseText, lexicon.grammar).forEach(spelling => {
       const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
-      const form = { conceptId, words: foldedWords, isPostposition, isAbbreviation };
+      const form = {
+        conceptId,
+        words: foldedWords,
+        isPostposition,
+        isAbbreviation,
+        adjectiveId: undefined,
+      };
       lexicon.formsByKey.set(key, form);
       addFoldedKey(
         lexicon,

@@ -10,6 +10,9 @@ const BASE_LETTERS: Record<string, string> = {
 
 /** Converts half-width katakana and full-width Latin letters, and leaves "½" or "™" as printed. */
 export function normalizeWidth(text: string): string {
+  if (/^[ -\u024f]*$/.test(text)) {
+    return text;
+  }
   return text
     .replace(/[\uff00-\uffef]+/g, run => run.normalize('NFKC'))
     .replace(/(?<=[ァ-ヺ])-/g, 'ー')

@@ -22,7 +22,8 @@ function isContentWord(phrase: Phrase | undefined): boolean {
 function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
   const result = [...phrases];
   let index = 0;
-  while (index < result.length) {
+  // Every rule needs two phrases.
+  while (index < result.length - 1) {
     const change = rule(result.slice(index, index + MAX_RULE_LENGTH));
     if (change) {
       const separator = result[index]?.separator ?? '';

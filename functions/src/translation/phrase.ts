@@ -14,7 +14,7 @@ export interface Phrase {
   /** Nouns that qualify this one: "beef" in "beef fillet". */
   modifiers: Phrase[];
   /** The container or measure: "glass" in "glass of wine". */
-  portion?: Phrase;
+  portion: Phrase | undefined;
 }
 
 export function createPhrase(conceptId: string): Phrase {
@@ -26,6 +26,7 @@ export function createPhrase(conceptId: string): Phrase {
     isPostposition: false,
     adjectiveIds: [],
     modifiers: [],
+    portion: undefined,
   };
 }
 

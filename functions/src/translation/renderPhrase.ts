@@ -151,13 +151,15 @@ export function renderPhrase(source: Phrase, glossary: Glossary, connectorId = '
   const phrase = splitMissingConcept(mergeConcepts(source, glossary), glossary);
   const noun = getDisplayForm(phrase.conceptId, glossary);
   const baseForm = noun.variants[0] || phrase.printedText;
-  const genderIndex = grammar.genders.indexOf(noun.gender ?? inferGender(baseForm, grammar) ?? '');
 
   let text = addModifiers(noun.cases[connectorId] ?? baseForm, phrase, glossary);
   const innermostFirst = phrase.adjectiveIds.toSorted(
     (first, second) => ADJECTIVE_ORDER.indexOf(second) - ADJECTIVE_ORDER.indexOf(first),
   );
   for (const adjectiveId of innermostFirst) {
+    const genderIndex = grammar.genders.indexOf(
+      noun.gender ?? inferGender(baseForm, grammar) ?? '',
+    );
     const { variants } = getDisplayForm(adjectiveId, glossary);
     text = addAdjective(text, variants[genderIndex] ?? variants[0] ?? '', grammar);
   }

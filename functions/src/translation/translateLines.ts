@@ -3,9 +3,11 @@ import { applyContext } from './applyContext';
 import { detectLanguage, verifyLanguage } from './detectLanguage';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import { indexLine } from './indexLine';
+import { getLexicon } from './lexicon';
 import { splitWords } from './normalizeText';
 import { parsePhrases } from './parsePhrases';
 import { renderLine } from './renderLine';
+import { resolveSenses } from './resolveSenses';
 import { restoreGreekLetters } from './restoreGreekLetters';
 import { selectAnalysis } from './selectAnalysis';
 
@@ -48,13 +50,17 @@ export function translateLines(texts: string[], options: TranslationOptions): st
 
   return lines.map(line => {
     const { language, terms } = selectAnalysis(line, source, target);
+    if (language === target) {
+      return line.printedText;
+    }
     const glossary = GLOSSARIES[language ?? 'en'];
+    const resolvedTerms = language ? resolveSenses(getLexicon(language), line.text, terms) : terms;
     const phrases = parsePhrases(
       line.text,
-      applyContext(line.text, terms, glossary),
+      applyContext(line.text, resolvedTerms, glossary),
       glossary.grammar,
     );
-    if (language === target || phrases.every(phrase => phrase.kind === 'printed')) {
+    if (phrases.every(phrase => phrase.kind === 'printed')) {
       return line.printedText;
     }
     const translation = renderLine(phrases, target);

@@ -1,11 +1,11 @@
-import { appendForm, type Form, type Lexicon } from './lexicon';
+import type { Form, Lexicon } from './lexicon';
 import { removeDoubleLetters } from './normalizeText';
 
-const PREFIX_LENGTH = 3;
+export const PREFIX_LENGTH = 3;
 
 /** The indexes that only guesses need, and so only the receipt's own language. */
 interface WordIndex {
-  wordsByPrefix: Map<string, Form[]>;
+  wordsByPrefix: Map<string, Map<string, Form>>;
   phraseWords: Set<string>;
 }
 
@@ -18,9 +18,11 @@ function getPrefix(foldedWord: string): string {
 }
 
 function buildWordIndex({ singleWords, phrasesByInitials }: Lexicon): WordIndex {
-  const wordsByPrefix = new Map<string, Form[]>();
+  const wordsByPrefix = new Map<string, Map<string, Form>>();
   for (const form of singleWords) {
-    appendForm(wordsByPrefix, getPrefix(form.words[0] ?? ''), form);
+    const word = form.words[0] ?? '';
+    const prefix = getPrefix(word);
+    wordsByPrefix.set(prefix, (wordsByPrefix.get(prefix) ?? new Map()).set(word, form));
   }
   const phrases = [...phrasesByInitials.values()].flat().filter(form => !form.isAbbreviation);
   return { wordsByPrefix, phraseWords: new Set(phrases.flatMap(form => form.words)) };
@@ -32,9 +34,21 @@ function getWordIndex(lexicon: Lexicon): WordIndex {
   return wordIndex;
 }
 
-/** Lists the forms of one word that begin with the same letters as `foldedWord`. */
-export function listSimilarWords(lexicon: Lexicon, foldedWord: string): Form[] {
-  return getWordIndex(lexicon).wordsByPrefix.get(getPrefix(foldedWord)) ?? [];
+/** Lists the forms of one word that begin like `foldedWord` and satisfy `predicate`. */
+export function listSimilarWords(
+  lexicon: Lexicon,
+  foldedWord: string,
+  predicate: (listedWord: string) => boolean,
+): Form[] {
+  const forms: Form[] = [];
+  getWordIndex(lexicon)
+    .wordsByPrefix.get(getPrefix(foldedWord))
+    ?.forEach((form, listedWord) => {
+      if (predicate(listedWord)) {
+        forms.push(form);
+      }
+    });
+  return forms;
 }
 
 export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {
