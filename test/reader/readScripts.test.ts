@@ -58,6 +58,20 @@ test('reads the Latin letters in a Korean name', async () => {
   });
 });
 
+test('reads both rows of a wrapped name in katakana', async () => {
+  const markup = `
+    ^領収書
+    生ビール|¥600
+    スモークサーモンとクリームチーズのサンド
+    イッチ
+    |¥1,200
+    枝豆|¥400
+    ---
+    合計|¥2,200`;
+  const { names } = await readPhoto(markup, 'japanese');
+  expect(names[1]).toMatch(/^スモークサーモン.*イッチ$/);
+});
+
 test('reads traditional Chinese', async () => {
   const markup = `
     單號: 1042|人數: 2

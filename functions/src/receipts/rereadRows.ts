@@ -1,9 +1,9 @@
 import { hasScript } from './languages/receiptLanguage';
 import { toCells, type PageRow } from './layout/layOutPage';
-import { parseReceipt, type ParsingContext } from './parsing/parseReceipt';
+import { parseReceipt, type ParsedReceipt, type ParsingContext } from './parsing/parseReceipt';
 import { endsWithFigure, getRowText } from './parsing/row';
 import { createLatinRereader } from './recognition/createLatinRereader';
-import { createScriptRereaders } from './recognition/createScriptRereaders';
+import { createScriptRereaders, type ScriptRereaders } from './recognition/createScriptRereaders';
 import type { Engines } from './recognition/engines';
 import { rereadSpan, type Rereader } from './recognition/rereadSpan';
 
@@ -16,28 +16,53 @@ async function rereadRow(rereader: Rereader, row: PageRow): Promise<PageRow> {
   return { ...row, cells: toCells(spans, row.frame) };
 }
 
-/** Reads the rows that may hold a keyword, a name, the merchant or the date. */
-function rereadLabels(rereader: Rereader, rows: PageRow[]): Promise<PageRow[]> {
-  const isRelevant = (row: PageRow, index: number) =>
-    index < MERCHANT_ROW_COUNT ||
-    endsWithFigure(row) ||
-    endsWithFigure(rows[index + 1]) ||
-    /\b2[05]\d\d\b/.test(getRowText(row));
+function rereadSelectedRows(
+  rereader: Rereader,
+  rows: PageRow[],
+  isSelected: (index: number) => boolean,
+): Promise<PageRow[]> {
   return Promise.all(
-    rows.map((row, index) => (isRelevant(row, index) ? rereadRow(rereader, row) : row)),
+    rows.map((row, index) => (isSelected(index) ? rereadRow(rereader, row) : row)),
   );
 }
 
-/** Reads the rows that the parser takes for the merchant and the lines. */
-function rereadNames(
-  rereader: Rereader,
+/** True for a row that may hold a keyword, a name, the merchant or the date. */
+function mayHaveLabel(rows: PageRow[], index: number): boolean {
+  return (
+    index < MERCHANT_ROW_COUNT ||
+    endsWithFigure(rows[index]) ||
+    endsWithFigure(rows[index + 1]) ||
+    /\b2[05]\d\d\b/.test(getRowText(rows[index]!))
+  );
+}
+
+/** True for a row among the lines of `draft`, or next to the first or the last. */
+function isNearLines({ lines }: ParsedReceipt, index: number): boolean {
+  const rowIndexes = lines.flatMap(line => line.rowIndexes);
+  return index >= Math.min(...rowIndexes) - 1 && index <= Math.max(...rowIndexes) + 1;
+}
+
+function hasName({ merchant, lines }: ParsedReceipt, index: number): boolean {
+  return merchant?.rowIndex === index || lines.some(line => line.rowIndexes.includes(index));
+}
+
+async function rereadScriptRows(
+  { labelRereader, nameRereader }: ScriptRereaders,
   rows: PageRow[],
   context: ParsingContext,
 ): Promise<PageRow[]> {
-  const { merchant, lines } = parseReceipt(rows, context);
-  const rowIndexes = new Set([merchant?.rowIndex, ...lines.flatMap(line => line.rowIndexes)]);
-  return Promise.all(
-    rows.map((row, index) => (rowIndexes.has(index) ? rereadRow(rereader, row) : row)),
+  const labelledRows = await rereadSelectedRows(labelRereader, rows, index =>
+    mayHaveLabel(rows, index),
+  );
+  const draft = parseReceipt(labelledRows, context);
+  const namedRows = await rereadSelectedRows(nameRereader, labelledRows, index =>
+    hasName(draft, index),
+  );
+  // The rest of a wrapped name looks empty until Tesseract has read it.
+  return rereadSelectedRows(
+    labelRereader,
+    namedRows,
+    index => isNearLines(draft, index) && namedRows[index] === rows[index],
   );
 }
 
@@ -49,9 +74,12 @@ export async function rereadRows(
 ): Promise<PageRow[]> {
   const { language } = context;
   if (hasScript(language)) {
-    const { labelRereader, nameRereader } = createScriptRereaders(engines, language);
-    return rereadNames(nameRereader, await rereadLabels(labelRereader, rows), context);
+    return rereadScriptRows(createScriptRereaders(engines, language), rows, context);
   }
-  const model = language.tesseractModel;
-  return model ? rereadNames(createLatinRereader(engines.tesseract, model), rows, context) : rows;
+  if (language.tesseractModel === null) {
+    return rows;
+  }
+  const draft = parseReceipt(rows, context);
+  const rereader = createLatinRereader(engines.tesseract, language.tesseractModel);
+  return rereadSelectedRows(rereader, rows, index => hasName(draft, index));
 }

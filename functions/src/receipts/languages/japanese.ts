@@ -27,6 +27,9 @@ export const japanese: ScriptLanguage = {
     [/(?<=[ァ-ヶー])口|口(?=[ーッン])/g, 'ロ'],
     [/(?<=[ァ-ヶー])力|力(?=[ーッンツレ])/g, 'カ'],
     [/卜/g, 'ト'],
+    // Small kana that were read at full size.
+    [/(?<=[キシジチ])ヤ(?=[ーン])/g, 'ャ'],
+    [/(?<=[キシジチ])ユ(?=ー)/g, 'ュ'],
     // The signs beside figures.
     [/(?<=\d ?[コ個点] ?)メ(?= ?[単@\d])/g, '×'],
     [/\\(?=\d)/g, '¥'],

@@ -14,6 +14,10 @@ export const thai: ScriptLanguage = {
     [/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33'],
     [/^(?:น้า|นำ)/, 'น้ำ'],
     [/เเ/g, 'แ'],
+    // The narrow font of thermal printers closes the loops that tell consonants apart.
+    [/^[ยธก]?อ[ดตศ]ร[วา][มยบ]$/, 'ยอดรวม'],
+    [/^[ยธก][อส][ดตแ].{1,3}ทธิ์?/, 'ยอดสุทธิ'],
+    [/^[สดคอ]่วน[ลอฮ][ดต]/, 'ส่วนลด'],
     // PaddleOCR has no baht sign.
     [/(?<![a-z])[B$](?=\d[\d,]*\.\d\d)/gi, '฿'],
   ],

@@ -1,0 +1,32 @@
+import { labelRow } from '../parsing/labelRow';
+import { getRowText } from '../parsing/row';
+import { createVocabulary } from '../parsing/vocabulary';
+import { japanese } from './japanese';
+import { korean } from './korean';
+import { thai } from './thai';
+
+function correctText(text, language) {
+  const row = { cells: [{ text, left: 0, right: 5, confidence: 1 }], y: 0, height: 1 };
+  return getRowText(labelRow(row, 0, createVocabulary(language)));
+}
+
+test.each([
+  ['合言十', '合計', japanese],
+  ['コ-ヒ-', 'コーヒー', japanese],
+  ['チヤーハン', 'チャーハン', japanese],
+  ['결제금맥', '결제금액', korean],
+  ['W12,000', '₩12,000', korean],
+  ['B120.00', '฿120.00', thai],
+  ['ยอตรวบ', 'ยอดรวม', thai],
+])('corrects %s to %s', (text, expectedText, language) => {
+  expect(correctText(text, language)).toBe(expectedText);
+});
+
+test.each([
+  ['オレンジヨーグルト', japanese],
+  ['小十勝チーズ', japanese],
+  ['황금맥주', korean],
+  ['ผัดคะน้า', thai],
+])('leaves %s as printed', (text, language) => {
+  expect(correctText(text, language)).toBe(text);
+});
