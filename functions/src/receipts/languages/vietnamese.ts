@@ -24,7 +24,7 @@ export const vietnamese: ReceiptLanguage = {
       số hđ`,
     columnHeader: 'tên hàng, tên món, mặt hàng, sl, số lượng, đơn giá, đ giá, t tiền, đvt, giá',
   },
-  countUnits: 'cái, ly, lon, chai, phần, đĩa, dĩa, tô, suất',
+  countUnits: 'cái, ly, lon, chai, phần, đĩa, dĩa, tô, suất, hộp, gói, túi, lốc, bịch, hũ',
   commonWords: `cảm ơn, cám ơn, quý khách, hẹn gặp lại, đường, quận, phường, cơm, phở, bánh, trà,
     sữa, nước`,
 };

@@ -25,7 +25,7 @@ const ITEM_COSTS: Record<LabelRole, number> = {
   change: 10,
   counter: 6,
   metadata: 4,
-  columnHeader: 3,
+  columnHeader: 1.5,
 };
 
 /** Returns the entry's role, unless its keywords are a small part of a longer name. */

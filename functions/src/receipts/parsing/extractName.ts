@@ -57,7 +57,7 @@ function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number
     (token, index) =>
       index > coreIndex &&
       (quantityIndexes.includes(index) ||
-        isArticleNumber(token) ||
+        (isArticleNumber(token) && (token.gap === 'cell' || token.text.length > 4)) ||
         isScaleWeight(tokens, index) ||
         token.text.startsWith('%') ||
         (token.gap === 'cell' && tokens[index + 1]?.kind !== 'measureUnit')),
@@ -109,7 +109,9 @@ export function extractName(
         !tokens.slice(index + 1).some(isNameWord);
       return isNameCore(token, index) && !isCodePrefix && !isFlagColumn ? [index] : [];
     });
-  if (coreIndexes.length === 0) {
+  // "0.722 kg - 0.002 kg tare"
+  const isWeighing = tokens.filter((_, index) => isScaleWeight(tokens, index)).length > 1;
+  if (coreIndexes.length === 0 || isWeighing) {
     return null;
   }
   const start = tokens[findNameStart(tokens, coreIndexes[0]!, quantityIndexes)]!.start;

@@ -39,7 +39,8 @@ function toFactor(tokens: Token[], tokenIndex: number, format: NumberFormat): Fa
   const next = tokens[tokenIndex + 1];
   const sign = tokens[tokenIndex - 1]?.kind === 'currency' ? tokens[tokenIndex - 1] : undefined;
   const previous = tokens[tokenIndex - (sign ? 2 : 1)];
-  const quantity = parseDecimal(text);
+  // "0005" is a department code.
+  const quantity = /^0\d{3}/.test(text) ? null : parseDecimal(text);
   const prices = [
     parseAmount(text, { ...format, decimalCount: 0 }),
     quantity === null ? null : Math.round(quantity * AMOUNT_SCALE),
@@ -213,9 +214,11 @@ export function findQuantities(
       !factor.isMarkedAsPrice &&
       factor.position !== 'inner',
   );
+  const markedCounts = counts.filter(factor => factor.isMarkedAsQuantity);
   const trailingCounts = counts.filter(factor => factor.position === 'trailing');
   const factorsBySource = {
-    marked: counts.find(factor => factor.isMarkedAsQuantity),
+    // Both numbers of "93x 2" are marked.
+    marked: markedCounts.find(factor => factor.quantity! <= MAX_INFERRED_COUNT) ?? markedCounts[0],
     leading: counts.find(factor => factor.position === 'leading'),
     trailing:
       trailingCounts.find(factor => factor.startsCell && factor.quantity! < 10) ??

@@ -7,7 +7,7 @@ const WORD_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]|(?:(?![${UNSPACED_SCRIPTS
 /** Characters that recognition confuses, and letters that have no Unicode decomposition. */
 // prettier-ignore
 const FOLDED_CHARACTERS: Record<string, string> = {
-  0: 'o', 1: 'l', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a',
+  0: 'o', 1: 'l', 9: 'g', i: 'l', ı: 'l', ł: 'l', ø: 'o', đ: 'd', ß: 'b', æ: 'a',
   α: 'a', β: 'b', ε: 'e', ζ: 'z', η: 'h', ι: 'l', κ: 'k', μ: 'm', ν: 'n', ο: 'o', ρ: 'p', τ: 't',
   υ: 'y', χ: 'x', σ: 'e', ς: 'e', ξ: 'e', λ: 'a', δ: 'a', π: 'n', γ: 't', ω: 'o', θ: 'o',
   // Hangul: ㅎ and ㅁ as ㅇ, initial and final, ㅖ as ㅔ, ㅊ as ㅈ and ㅑ as ㅏ.
@@ -23,8 +23,10 @@ export function foldWords(text: string): string[] {
     .toLowerCase()
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
+    // Many tills print a V with a round bottom.
+    .replace(/(?<=[a-z])v|v(?=[a-z])/g, 'u')
     .replace(
-      /\p{L}|(?<=[a-z])[01](?=[a-z])|(?<=[a-z]{3})[01](?![\d.,])/gu,
+      /\p{L}|(?<=[a-z])[019](?=[a-z])|(?<=[a-z]{3})[019](?![\d.,])/gu,
       character => FOLDED_CHARACTERS[character] ?? character,
     )
     .normalize('NFC');

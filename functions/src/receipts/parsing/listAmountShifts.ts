@@ -1,5 +1,5 @@
 import { countLetters } from './foldText';
-import type { Cell, Row } from './row';
+import { isAmountCell, type Cell, type Row } from './row';
 
 /** A row's cells before its amount, and the amount with its tax letter. */
 interface SplitRow {
@@ -7,12 +7,11 @@ interface SplitRow {
   amountCells: Cell[];
 }
 
-const AMOUNT_CELL_PATTERN = /^\D{0,4}\d[\d ]*[.,] ?\d{2,3}\D{0,4}$/;
 /** In a shorter block, a name above its amount is an ordinary layout. */
 const MIN_BLOCK_LENGTH = 4;
 
 function splitRow({ cells }: Row): SplitRow {
-  const amountIndex = cells.findLastIndex(cell => AMOUNT_CELL_PATTERN.test(cell.text));
+  const amountIndex = cells.findLastIndex(isAmountCell);
   const splitIndex = amountIndex < 0 ? cells.length : amountIndex;
   return { nameCells: cells.slice(0, splitIndex), amountCells: cells.slice(splitIndex) };
 }

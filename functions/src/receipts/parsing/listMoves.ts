@@ -164,7 +164,7 @@ function listSkipMoves(entry: Entry, section: Section, sum: number): Move[] {
       entry.amount.isDamaged && /^\d+$/.test(entry.amount.text) && !entry.quantity;
     // Items rarely follow a total; a net amount and its tax often do, and they add up too.
     const sumCost = role === 'total' ? 4 : 1.5;
-    return [createMove(isHeaderNumber ? 0 : isSum ? sumCost : skipCost, 'header')];
+    return [createMove(isHeaderNumber ? 0.5 : isSum ? sumCost : skipCost, 'header')];
   }
   if (entry.amount.value === sum) {
     const cost = isSum ? -0.3 : Math.min(skipCost, entry.quantity ? skipCost : 2);

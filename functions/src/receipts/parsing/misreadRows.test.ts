@@ -106,3 +106,11 @@ test('matches a Thai keyword whose letters were read as their look-alikes', () =
     ยอตอุทยิ|75.00`);
   expect(receipt.total).toBe(75);
 });
+
+test('matches a keyword whose V was read as U', () => {
+  const receipt = parseMarkup(`
+    Lunch|20.00
+    UAT|4.00
+    Total|24.00`);
+  expect(receipt.adjustments).toEqual([['tax', 4]]);
+});

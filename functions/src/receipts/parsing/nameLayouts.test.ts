@@ -75,4 +75,29 @@ describe('what belongs to a name', () => {
       Total|85.00`);
     expect(receipt.lines[0]).toEqual([2, 'Mixed Seafood Platter', 64]);
   });
+
+  test('an unknown unit among the figures below a barcode is left out', () => {
+    const receipt = parseMarkup(`
+      8930000000017 Rice Crackers
+           2  BAG  3.50|7.00
+      Total|7.00`);
+    expect(receipt.lines).toEqual([[2, 'Rice Crackers', 7]]);
+  });
+
+  test('a row of gross and tare weights is left out', () => {
+    const receipt = parseMarkup(`
+      Oranges
+      0.502 kg - 0.002 kg Tare
+      0.500 kg x 3.00|1.50
+      Total|1.50`);
+    expect(receipt.lines).toEqual([[1, 'Oranges', 1.5]]);
+  });
+
+  test('a department code is neither name nor count', () => {
+    const receipt = parseMarkup(`
+      0001  Onions|0.90
+      0005  Pork|3.35
+      Total|4.25`);
+    expect(receipt.lines[1]).toEqual([1, 'Pork', 3.35]);
+  });
 });

@@ -129,7 +129,8 @@ export function hasStrayName(row: AnalyzedRow, previous: AnalyzedRow | undefined
     previous.cells.length < 3 &&
     areAdjacent(previous, row) &&
     row.name.left > previous.cells[0]!.left + INDENT_TOLERANCE;
-  return isShort && isBelowName && (followsFactors || !startsWithQuantity(row));
+  const mayBeOwnItem = !followsFactors && startsWithQuantity(row) && !startsWithBarcode(previous);
+  return isShort && isBelowName && !mayBeOwnItem;
 }
 
 /** Returns the rows above the amount row at `index` that hold its name or the start of it. */

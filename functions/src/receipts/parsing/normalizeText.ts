@@ -39,6 +39,8 @@ export function normalizeText(text: string): string {
       .replace(/(?<=\d[.,]\d\d ?|\/ ?)[1I]b\b/g, 'lb')
       .replace(/(?<=\d ?[cdm])[1I]\b/g, 'l')
       .replace(/O(?=\d%)/g, '0')
+      // PaddleOCR reads an ideograph for the "@" of "(2 @8.50)".
+      .replace(/(?<=\(\d+ )\p{sc=Han}(?= ?\d)/gu, '@')
       // "Friesx2"
       .replace(/(?<=\p{Ll}{3})(?=x\d\d?$)/u, ' ')
       // "12€50"
@@ -62,6 +64,7 @@ export function repairName(name: string): string {
     )
     .replace(/(?<=\p{Ll})0(?=\p{Ll})|(?<=\p{Ll}{2})0\b(?![.,]\d)/gu, 'o')
     .replace(/(?<=\p{Ll}{2})11\b/gu, 'll')
+    .replace(/(?<=\p{Lu})1(?=\p{Lu}{3})|(?<=\p{Lu}{2})1(?=\p{Lu}{2})(?!KG|LB|LT|PC|ST)/gu, 'I')
     .replace(/(?<=\p{Ll})I(?=\p{Ll})/gu, 'l')
     .replace(/(?<=\b\d+)O+(?= ?(?:G|GR|ML|CL)\b)/gi, letters => '0'.repeat(letters.length))
     .replace(/(?<=\p{Lu})[üöçşšžč](?=\p{Lu})/gu, letter => letter.toUpperCase())

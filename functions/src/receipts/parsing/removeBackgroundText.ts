@@ -1,13 +1,13 @@
 import { computeMedian, computeQuantile } from '../statistics';
-import type { Cell, Row } from './row';
+import { isAmountCell, type Cell, type Row } from './row';
 
 const MIN_PRICED_ROW_COUNT = 4;
-const AMOUNT_CELL_PATTERN = /^\D{0,3}\d[\d ]*[.,] ?\d{2,3}\D{0,3}$/;
+const CLEAR_CONFIDENCE = 0.92;
+const NOISE_CONFIDENCE = 0.72;
 
-/** Removes words that lie beside the receipt, such as those of a menu under it. */
+/** Removes words that lie beside the receipt or show through it, such as those of a menu. */
 export function removeBackgroundText<T extends Row>(rows: T[]): T[] {
-  const findAmountCell = ({ cells }: Row) =>
-    cells.findLast(cell => AMOUNT_CELL_PATTERN.test(cell.text));
+  const findAmountCell = ({ cells }: Row) => cells.findLast(isAmountCell);
   const hasWord = ({ text }: Cell) => /\p{Ll}{3}/u.test(text);
   const pricedRows = rows.filter(row => findAmountCell(row) && row.cells.length > 1);
   if (pricedRows.length < MIN_PRICED_ROW_COUNT) {
@@ -27,8 +27,14 @@ export function removeBackgroundText<T extends Row>(rows: T[]): T[] {
       return row;
     }
     const isNamedBefore = row.cells.some(cell => hasWord(cell) && cell.left < amountCell.left);
+    const hasClearName = row.cells.some(
+      cell => hasWord(cell) && cell.confidence > CLEAR_CONFIDENCE,
+    );
     const isBackground = (cell: Cell) =>
-      hasWord(cell) && (cell.right < left - 1 || (isNamedBefore && cell.left > amountCell.right));
+      hasWord(cell) &&
+      (cell.right < left - 1 ||
+        (isNamedBefore && cell.left > amountCell.left) ||
+        (hasClearName && cell.confidence < NOISE_CONFIDENCE));
     return { ...row, cells: row.cells.filter(cell => !isBackground(cell)) };
   });
 }

@@ -48,3 +48,8 @@ export function endsWithFigure(row: Row | undefined): boolean {
     row !== undefined && /(?:^|[^\d:-])\d{1,6}(?:[.,] ?\d{2,3})*\D{0,3}$/.test(getRowText(row))
   );
 }
+
+/** True for a number with a separator, and at most a sign and a tax letter beside it. */
+export function isAmountCell({ text }: Cell): boolean {
+  return /^\D{0,4}\d[\d ]*[.,] ?\d{2,3}\D{0,4}$/.test(text);
+}

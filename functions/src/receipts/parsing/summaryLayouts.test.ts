@@ -382,4 +382,28 @@ describe('interim sums', () => {
       TOTALE|28.00`);
     expect(receipt.adjustments).toEqual([['service', 3]]);
   });
+
+  test('takes the total that the payment and the change confirm', () => {
+    const receipt = parseMarkup(`
+      Noodles|8.00
+      Rice|4.70
+      Total|12.70
+      Store offer|(2.40)
+      Total|10.30
+      Cash|20.00
+      Change|9.70`);
+    expect(receipt.total).toBe(10.3);
+  });
+
+  test('takes the second of two equal items for no total', () => {
+    const receipt = parseMarkup(`
+      Pencil|1.00
+      Eraser|1.00
+      Ruler|1.00
+      Subtotal|3.00
+      Taxable|3.00
+      Tax|0.30
+      |3.30`);
+    expect(receipt).toMatchObject({ total: 3.3, lines: { length: 3 } });
+  });
 });

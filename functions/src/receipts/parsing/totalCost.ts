@@ -12,14 +12,19 @@ const TOTAL_COSTS: Partial<Record<LabelRole, number>> = {
 };
 const UNLABELLED_TOTAL_COST = 3.5;
 const MISLABELLED_TOTAL_COST = 5.5;
+/** A mismatch with the final total, which the editor shows, is better than a wrong total. */
+const SUPERSEDED_TOTAL_COST = MISMATCH_COST + 2;
+
+/** True if `laterTotal` is `total` converted to euros or dollars. */
+function isSecondCurrency(laterTotal: Entry, total: Entry): boolean {
+  const [laterMark, mark] = [laterTotal, total].map(
+    ({ amountRow }) => amountRow.tokens.find(token => token.kind === 'currency')?.text,
+  );
+  return laterMark !== mark && /eur|€|usd/i.test(laterMark ?? '');
+}
 
 /** The cost of ending the bill at `entry` although `nextTotal` follows after `entriesBetween`. */
 function getInterimCost(entry: Entry, entriesBetween: Entry[], nextTotal: Entry): number {
-  const getCurrencyMark = ({ amountRow }: Entry) =>
-    amountRow.tokens.find(token => token.kind === 'currency')?.text;
-  const nextMark = getCurrencyMark(nextTotal);
-  const isSecondCurrency =
-    nextMark !== undefined && /eur|€|usd/i.test(nextMark) && nextMark !== getCurrencyMark(entry);
   if (nextTotal.amount.value === entry.amount.value) {
     return 0;
   }
@@ -30,7 +35,7 @@ function getInterimCost(entry: Entry, entriesBetween: Entry[], nextTotal: Entry)
     /^(?:tax|service|tip)$/.test(getRole(between) ?? ''),
   );
   const isNear = nextTotal.amount.value < 1.4 * entry.amount.value;
-  return isSecondCurrency ? 0 : hasSurcharge && isNear ? MISMATCH_COST + 1 : 2;
+  return isSecondCurrency(nextTotal, entry) ? 0 : hasSurcharge && isNear ? MISMATCH_COST + 1 : 2;
 }
 
 /** Returns what `entry` may add to a sum: nothing if it is no adjustment. */
@@ -46,8 +51,10 @@ function listAdjustmentValues(entry: Entry): number[] {
   return role === 'tax' || role === 'service' || role === 'tip' ? [magnitude] : [];
 }
 
-/** True if `laterEntries` start with adjustments to `value`, and then print the adjusted sum. */
-function isAdjustedLater(value: number, laterEntries: Entry[]): boolean {
+/** True if `entries` start with adjustments to `value`, and then print the adjusted sum. */
+function isAdjustedLater(value: number, entries: Entry[]): boolean {
+  const isTaxBase = (entry: Entry) => getRole(entry) === 'subtotal' && entry.amount.value <= value;
+  const laterEntries = entries.filter(entry => !isTaxBase(entry) && getRole(entry) !== 'counter');
   const resultIndex = laterEntries.findIndex(later => listAdjustmentValues(later).length === 0);
   const nextEntry = laterEntries[resultIndex + 1];
   // A payment that gets change is not the amount due.
@@ -75,56 +82,83 @@ function isAdjustedLater(value: number, laterEntries: Entry[]): boolean {
   return adjustedSums.some(isResult) || isReducedTotal;
 }
 
+function isPaymentOrChange(entry: Entry): boolean {
+  return /payment|change/.test(getRole(entry) ?? '');
+}
+
+/** Returns the first payment less the change, or null if `entries` have no payment. */
+function findPaidAmount(entries: Entry[]): number | null {
+  const [payment, change] = ['payment', 'change'].map(
+    role => entries.find(entry => getRole(entry) === role)?.amount.value,
+  );
+  return payment === undefined ? null : Math.abs(payment) - Math.abs(change ?? 0);
+}
+
+/** Without a keyword, `entry` may be an item that happens to equal the sum of those above it. */
+function getUnlabelledCost(entry: Entry, billEntries: Entry[], laterEntries: Entry[]): number {
+  const { value } = entry.amount;
+  const sumIndex = billEntries.findIndex(
+    later => /total/.test(getRole(later) ?? '') && later.amount.value >= value,
+  );
+  const followingItemCount = countItems(billEntries.slice(0, sumIndex < 0 ? 3 : sumIndex));
+  const hasLargerSum = (billEntries[sumIndex]?.amount.value ?? 0) > value;
+  const isContradicted =
+    laterEntries.every(later => Math.abs(later.amount.value) !== value) &&
+    laterEntries.some(
+      later =>
+        getRole(later) === 'total' || (getRole(later) === 'payment' && later.amount.value > value),
+    );
+  return (
+    UNLABELLED_TOTAL_COST +
+    followingItemCount +
+    (entry.quantity ? 3 : 0) +
+    (hasLargerSum || isContradicted ? 2 : 0)
+  );
+}
+
+function countItems(entries: Entry[]): number {
+  return entries.filter(entry => getItemCost(entry) === 0).length;
+}
+
 /** The cost of taking `entries[index]` as the total, and of ignoring the entries after it. */
 export function getTotalCost(entries: Entry[], index: number): number {
   const entry = entries[index]!;
   const { value } = entry.amount;
   const role = entry.label?.role === 'total' ? 'total' : getRole(entry);
-  const labelCost = role ? (TOTAL_COSTS[role] ?? MISLABELLED_TOTAL_COST) : UNLABELLED_TOTAL_COST;
   const laterEntries = entries.slice(index + 1);
+  const paymentIndex = laterEntries.findIndex(isPaymentOrChange);
+  const billEntries = paymentIndex < 0 ? laterEntries : laterEntries.slice(0, paymentIndex);
+  const labelCost = role
+    ? (TOTAL_COSTS[role] ?? MISLABELLED_TOTAL_COST) + 0.2 * countItems(billEntries.slice(0, 3))
+    : getUnlabelledCost(entry, billEntries, laterEntries);
+
+  // A larger total before any payment means that this entry is an item or an interim sum.
+  const laterTotals = billEntries.filter(later => getRole(later) === 'total');
+  const nextTotal = laterTotals.find(later => later.amount.value >= value);
+  const interimCost = nextTotal
+    ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
+    : 0;
+  const paidAmount = findPaidAmount(laterEntries);
+  const isOtherTotalPaid =
+    paidAmount !== value &&
+    laterTotals.some(later => later.amount.value === paidAmount && !isSecondCurrency(later, entry));
+  const isSuperseded = isOtherTotalPaid || isAdjustedLater(value, laterEntries);
+
   // A tax base repeats a subtotal without confirming it as the total.
   const isRepeated = laterEntries.some(
     later =>
       Math.abs(later.amount.value) === value &&
       (role !== 'subtotal' || getRole(later) !== 'subtotal'),
   );
-
-  // A larger total before any payment means that this entry is an item or an interim sum.
-  const paymentIndex = laterEntries.findIndex(later => /payment|change/.test(getRole(later) ?? ''));
-  const billEntries = paymentIndex < 0 ? laterEntries : laterEntries.slice(0, paymentIndex);
-  const nextTotal = billEntries.find(
-    later => getRole(later) === 'total' && later.amount.value >= value,
-  );
-  const interimCost = nextTotal
-    ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
-    : 0;
-
-  const adjustedCost = isAdjustedLater(value, laterEntries) ? MISMATCH_COST + 2 : 0;
-
-  const followingItemCount = billEntries
-    .slice(0, nextTotal && role === null ? billEntries.indexOf(nextTotal) : 3)
-    .filter(later => getItemCost(later) === 0).length;
-  const itemCost =
-    role === null ? followingItemCount + (entry.quantity ? 3 : 0) : 0.2 * followingItemCount;
   const hasOpenAdjustment =
     role !== 'total' &&
     !nextTotal &&
     billEntries.slice(0, 2).some(later => /^(?:tax|service|discount)$/.test(getRole(later) ?? ''));
-  const isContradicted =
-    role === null &&
-    !isRepeated &&
-    laterEntries.some(
-      later =>
-        getRole(later) === 'total' || (getRole(later) === 'payment' && later.amount.value > value),
-    );
-  const damageCost = entry.amount.isDamaged ? 1 : 0;
   return (
     labelCost +
-    (isContradicted ? 2 : 0) +
+    (isSuperseded ? SUPERSEDED_TOTAL_COST : interimCost) +
     (hasOpenAdjustment && !isRepeated ? 2.5 : 0) +
-    damageCost +
-    Math.max(interimCost, adjustedCost) +
-    itemCost -
+    (entry.amount.isDamaged ? 1 : 0) -
     (isRepeated ? 0.3 : 0)
   );
 }
