@@ -23,7 +23,7 @@ export function sampleRegion(
     for (let row = 0; row < height; row++) {
       const y = top + (row + 0.5) * stepY;
       const first = samplePixel(image, x - offsetX, y - offsetY);
-      const second = samplePixel(image, x + offsetX, y + offsetY);
+      const second = offsetX + offsetY > 0 ? samplePixel(image, x + offsetX, y + offsetY) : first;
       pixels[row * width + column] = (first + second) / 2;
     }
   }
@@ -53,8 +53,10 @@ function filterWindows(
 export function removeShading(strip: GrayImage): GrayImage {
   const { pixels, width, height } = strip;
   const columnMaxima = new Array<number>(width).fill(1);
-  for (let index = 0; index < pixels.length; index++) {
-    columnMaxima[index % width] = Math.max(columnMaxima[index % width]!, pixels[index]!);
+  for (let rowStart = 0; rowStart < pixels.length; rowStart += width) {
+    for (let column = 0; column < width; column++) {
+      columnMaxima[column] = Math.max(columnMaxima[column]!, pixels[rowStart + column]!);
+    }
   }
   const radius = Math.ceil(height / 6);
   const paperLevels = filterWindows(
@@ -63,8 +65,10 @@ export function removeShading(strip: GrayImage): GrayImage {
     Math.min,
   );
   const flatPixels = new Uint8Array(pixels.length);
-  for (let index = 0; index < pixels.length; index++) {
-    flatPixels[index] = (255 * pixels[index]!) / paperLevels[index % width]!;
+  for (let rowStart = 0; rowStart < pixels.length; rowStart += width) {
+    for (let column = 0; column < width; column++) {
+      flatPixels[rowStart + column] = (255 * pixels[rowStart + column]!) / paperLevels[column]!;
+    }
   }
   return { ...strip, pixels: flatPixels };
 }

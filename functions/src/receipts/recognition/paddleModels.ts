@@ -28,8 +28,8 @@ async function createSession(fileName: string): Promise<InferenceSession> {
     // Input shapes differ on every run, so a cached memory pattern is never reused.
     enableMemPattern: false,
     logSeverityLevel: 3,
-    // Threads must not spin between runs: Tesseract's workers use the same cores.
-    extra: { session: { force_spinning_stop: '1' } },
+    // Idle threads must not spin: Tesseract's workers run on the same cores.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
 }
 

@@ -27,8 +27,8 @@ interface PooledWorker {
 
 /** Each worker holds about 60 MB. */
 const MAX_WORKER_COUNT = 7;
-/** A model's first worker reads this many strips in the time that a second one takes to start. */
-const MAX_SINGLE_WORKER_BACKLOG = 12;
+/** A longer queue starts a second worker. The samples that identify a script do not. */
+const MAX_SINGLE_WORKER_BACKLOG = 5;
 /** What Tesseract reports, out of 100, for a character that it merely guesses. */
 const GUESS_CONFIDENCE = 80;
 
