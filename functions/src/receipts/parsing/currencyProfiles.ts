@@ -33,7 +33,7 @@ function createProfile(
     signs: splitList(signs),
     languages: splitList(languages),
     typicalPrice,
-    locationPatterns,
+    locationPatterns: locationPatterns.map(pattern => new RegExp(pattern, `${pattern.flags}g`)),
   };
 }
 

@@ -108,9 +108,7 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     const codeScore = marks.has(foldMark(code)) ? 3.5 : 0;
     const signScore = signs.some(sign => marks.has(foldMark(sign))) ? 2.5 : 0;
     const totalScore = [code, ...signs].some(mark => totalMarks.has(foldMark(mark))) ? 3 : 0;
-    const locations = locationPatterns.flatMap(
-      pattern => plainText.match(new RegExp(pattern, `${pattern.flags}g`)) ?? [],
-    );
+    const locations = locationPatterns.flatMap(pattern => plainText.match(pattern) ?? []);
     const locationScore = Math.min(
       computeSum(
         [...new Set(locations.map(location => location.toUpperCase()))].map(getLocationWeight),
