@@ -98,3 +98,9 @@ test('takes a blurred English receipt for no other script', async () => {
   const { language } = await readImage(image);
   expect(['el', 'ja', 'ko', 'th']).not.toContain(language);
 });
+
+test('turns over a receipt whose amounts are digits both ways up', async () => {
+  const markup = `^영수증\n${'불고기버거|9,900\n'.repeat(8)}---\n합계|79,200`;
+  const photo = await photographReceipt(await drawReceipt(markup, 'korean'), { rotation: 180 });
+  expect(await readImage(photo)).toMatchObject({ total: 79200 });
+});

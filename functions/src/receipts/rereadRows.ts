@@ -36,10 +36,10 @@ function mayHaveLabel(rows: PageRow[], index: number): boolean {
   );
 }
 
-/** True for a row among the lines of `draft`, or next to the first or the last. */
+/** True for a row among the lines of `draft`, or near the first or the last. A barcode may intervene. */
 function isNearLines({ lines }: ParsedReceipt, index: number): boolean {
   const rowIndexes = lines.flatMap(line => line.rowIndexes);
-  return index >= Math.min(...rowIndexes) - 1 && index <= Math.max(...rowIndexes) + 1;
+  return index >= Math.min(...rowIndexes) - 2 && index <= Math.max(...rowIndexes) + 1;
 }
 
 function hasName({ merchant, lines }: ParsedReceipt, index: number): boolean {

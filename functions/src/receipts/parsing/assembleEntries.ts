@@ -62,8 +62,10 @@ export function assembleEntries(analyzedRows: AnalyzedRow[]): Entry[] {
     const rowsAbove = collectRowsAbove(rows, index, firstFreeIndex, columnRight);
     const rowsBelow = rowsAbove.length > 0 ? [] : collectRowsBelow(rows, index, columnRight);
     const nextRow = rows[index + 1];
-    hasNamesAboveFigures ||= !row.name && row.quantity !== null && rowsAbove.length > 0;
-    if (!hasNamesAboveFigures && !row.name && row.quantity && isFreeText(nextRow)) {
+    const hasArticleNumber = row.amount.tokenIndex > 0 && /^\d{5}/.test(row.tokens[0]!.text);
+    const isUnnamedItem = !row.name && (row.quantity !== null || hasArticleNumber);
+    hasNamesAboveFigures ||= isUnnamedItem && rowsAbove.length > 0;
+    if (!hasNamesAboveFigures && isUnnamedItem && isFreeText(nextRow)) {
       rowsBelow.push(nextRow);
     }
     entries.push(createEntry([...rowsAbove, row, ...rowsBelow], row, row.amount));

@@ -54,6 +54,10 @@ function findFuzzyRole(text: string, { rolesByKeyword }: Vocabulary): KeywordRol
     return undefined;
   }
   for (const [keyword, role] of rolesByKeyword) {
+    // Compounds such as "Pfandgutschein".
+    if (role === 'deposit' && keyword.length >= MIN_FUZZY_LENGTH && text.startsWith(keyword)) {
+      return role;
+    }
     const maxDistance = keyword.length < TWO_EDIT_LENGTH ? 1 : 2;
     if (
       keyword.length >= MIN_FUZZY_LENGTH &&

@@ -20,6 +20,9 @@ const NORTH_AMERICAN_PATTERNS = [
   /\b(?:0?\d|1[0-2])\/(?:1[3-9]|[23]\d)\/\d\d/,
 ];
 
+/** "GST 2" is a number of guests. */
+const GST_PATTERN = /\bGST\b(?! +\d\d?$)/m;
+
 function createProfile(
   code: string,
   signs: string,
@@ -53,15 +56,17 @@ export const CURRENCY_PROFILES: CurrencyProfile[] = [
     /\bCHE[- ]?\d{3}/, /\+ ?41\b|\w\.ch\b|\bCH-\d{4}/i, /\b0\d\d \d{3} \d\d \d\d\b/, /\b(?:8[.,]10?|7[.,]70?|2[.,]60?) ?%/,
     /\b(?:zurich|geneve|basel|bern|lausanne|luzern|lugano|zermatt|interlaken|schweiz|suisse|twint)\b/i),
   createProfile('CAD', '$ C$ CA$', 'en fr', 20,
-    /\b[ABCEGHJ-NPRSTVXY]\d[A-Z] ?\d[A-Z]\d\b/, /\b(?:HST|PST|QST|T\.?P\.?S|T\.?V\.?Q)\b/, /\bGST\b/, ...NORTH_AMERICAN_PATTERNS,
+    /\b[ABCEGHJ-NPRSTVXY]\d[A-Z] ?\d[A-Z]\d\b/, /\b(?:HST|PST|QST|T\.?P\.?S|T\.?V\.?Q)\b/, GST_PATTERN, ...NORTH_AMERICAN_PATTERNS,
     /\b(?:canada|toronto|vancouver|montreal|quebec|ottawa|calgary|ontario)\b|\w\.ca\b/i),
-  createProfile('AUD', '$ A$', 'en', 22, /\bA\.?B\.?N\b/, /\bGST\b/, /\.au\b|\+ ?61\b|\b(?:NSW|QLD|VIC|sydney|melbourne|brisbane|australia)\b/i),
-  createProfile('NZD', '$ NZ$', 'en', 24, /\bGST\b/, /\.nz\b|\+ ?64\b|\b(?:auckland|wellington|christchurch|queenstown|new zealand)\b/i),
-  createProfile('SGD', '$ S$', 'en', 15, /\bGST\b/, /\bUEN\b/, /\.sg\b|\+ ?65\b|singapore|s'pore/i),
+  createProfile('AUD', '$ A$', 'en', 22, /\bA\.?B\.?N\b/, GST_PATTERN, /\.au\b|\+ ?61\b|\b(?:NSW|QLD|VIC|sydney|melbourne|brisbane|australia)\b/i),
+  createProfile('NZD', '$ NZ$', 'en', 24, GST_PATTERN, /\.nz\b|\+ ?64\b|\b(?:auckland|wellington|christchurch|queenstown|new zealand)\b/i),
+  createProfile('SGD', '$ S$', 'en', 15, GST_PATTERN, /\bUEN\b|\b(?:19|20)\d{7}[A-Z]\b/, /\.sg\b|\+ ?65\b|singapore|s'pore/i),
   createProfile('JPY', '¥ 円', 'ja', 700, /\.jp\b|\+ ?81\b|\bT\d{13}\b|\b(?:tokyo|osaka|kyoto|japan)\b/i),
   createProfile('CNY', '¥ 元 RMB', 'zh', 35, /\.cn\b|\+ ?86\b|北京|上海|微信|支付宝|\b(?:beijing|shanghai)\b/i),
-  createProfile('HKD', '$ HK$', 'zh en', 80, /\.hk\b|\+ ?852\b|hong ?kong|kowloon|香港|九龍|新界|八達通|加一|找[贖續]/i, /\$\d+\.\d\b/),
-  createProfile('TWD', '$ NT$ NT 元', 'zh', 150, /\.tw\b|\+ ?886\b|taipei|taiwan|[台臺][北中南灣]|高雄|[統统]一?[編编]|發票|\dTX\b/i),
+  createProfile('HKD', '$ HK$', 'zh en', 80, /\.hk\b|\+ ?852\b|hong ?kong|\bHK[S$]|kowloon|香港|九龍|新界|八達通|加一|找[贖續]/i, 
+    /\$\d+\.\d\b|(?:[合總小]計|總[數金額]).*\d\.\d/),
+  createProfile('TWD', '$ NT$ NT 元', 'zh', 150, /\.tw\b|\+ ?886\b|taipei|taiwan|[台臺][北中南灣]|高雄|[統统]一?[編编]|[一子]發票|\dTX\b/i,
+    /(?:[合總]計|總金?額)[^.\n]*\d元?$/m),
   createProfile('KRW', '₩ 원', 'ko', 9000, /\.kr\b|\+ ?82\b|\b(?:seoul|busan)\b/i, /\b\d{3}-\d{2}-\d{5}\b/),
   createProfile('THB', '฿ บาท baht', 'th en', 120, /\.th\b|\+ ?66\b|\b(?:bangkok|phuket|chiang ?mai|thailand|pattaya|krabi|samui)\b|\(ABB\)/i),
   createProfile('IDR', 'Rp', 'id en', 35_000, /\.id\b|\+ ?62\b|\b(?:NPWP|PB ?1|PPN|Jl|jakarta|bali|bandung|ubud)\b/i),

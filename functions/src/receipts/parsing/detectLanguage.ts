@@ -1,3 +1,4 @@
+import { english } from '../languages/english';
 import type { ReceiptLanguage } from '../languages/receiptLanguage';
 import { RECEIPT_LANGUAGES } from '../languages/receiptLanguages';
 import { findMaxBy } from '../statistics';
@@ -39,9 +40,11 @@ export function detectLanguage(rowTexts: string[]): LanguageGuess {
   );
   const guesses = RECEIPT_LANGUAGES.map(language => ({ language, evidence: 0 }));
   for (const phrase of phrases) {
-    const languages = languagesByPhrase.get(phrase) ?? [];
+    const candidates = languagesByPhrase.get(phrase) ?? [];
+    // Any till may print an English word, such as "credit".
+    const languages = candidates.includes(english) ? [english] : candidates;
     for (const guess of guesses.filter(({ language }) => languages.includes(language))) {
-      guess.evidence += getPhraseWeight(phrase, guess.language) / languages.length ** 2;
+      guess.evidence += getPhraseWeight(phrase, guess.language) / candidates.length ** 2;
     }
   }
   return findMaxBy(guesses, guess => guess.evidence)!;

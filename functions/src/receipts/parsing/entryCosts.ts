@@ -44,6 +44,7 @@ function computeItemCost({ name, label, quantity, amount, amountRow }: Entry): n
     [amount.isDamaged, isVerified ? 0.5 : 1.7],
     [amount.isParenthesized, 3],
     [hasDateOrTime, 2],
+    [amountRow.cells.some(({ text }) => /\p{L}:$/u.test(text)), 1],
     [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
     [/^\d$/.test(amount.text) && !isVerified, 1.5],
     [/^\d{5,}$/.test(amount.text) && !quantity, 1.5],

@@ -17,14 +17,15 @@ function isScaleWeight(tokens: Token[], index: number): boolean {
   return /^\d+[.,]\d{3}$/.test(tokens[index]!.text) && /^k/i.test(tokens[index + 1]?.text ?? '');
 }
 
-/** True for a token that alone shows a name. One ideograph can be a whole name. */
-function isNameCore(token: Token, index: number): boolean {
+/** True for a token that alone shows a name. One ideograph can be a name, or part of a spaced one. */
+function isNameCore(token: Token, previous: Token | undefined): boolean {
   const isIdeograph = token.kind === 'word' && /\p{Lo}/u.test(token.text);
   const isStrayJamo = /^[\u1100-\u11ff]+$/.test(token.text);
   return (
     !isStrayJamo &&
     !(isIdeographicTaxFlag(token) && token.gap === 'cell') &&
-    (isNameWord(token) || (isIdeograph && (index === 0 || token.gap !== 'cell')))
+    (isNameWord(token) ||
+      (isIdeograph && (!previous || token.gap !== 'cell' || /^\p{Lo}$/u.test(previous.text))))
   );
 }
 
@@ -107,7 +108,7 @@ export function extractName(
         token.gap === 'cell' &&
         /^[A-Z]{2}$/.test(token.text) &&
         !tokens.slice(index + 1).some(isNameWord);
-      return isNameCore(token, index) && !isCodePrefix && !isFlagColumn ? [index] : [];
+      return isNameCore(token, tokens[index - 1]) && !isCodePrefix && !isFlagColumn ? [index] : [];
     });
   // "0.722 kg - 0.002 kg tare"
   const isWeighing = tokens.filter((_, index) => isScaleWeight(tokens, index)).length > 1;

@@ -171,7 +171,10 @@ function findQuotient(
     const count = unitPrice ? Math.abs(amount) / unitPrice : 0;
     // "1.00" before an amount is more often a quantity than a price.
     const isQuantityColumn =
-      isCount(factor.quantity) && factor.quantity < 5 && factors.length === 1 && count > 1;
+      isCount(factor.quantity) &&
+      factor.quantity < 5 &&
+      factors.filter(other => !other.isMeasure).length === 1 &&
+      count > 1;
     const isSeparate = factor.startsCell || factor.isMarkedAsPrice || count === 1;
     if (
       isUnitPrice &&

@@ -22,15 +22,15 @@ function joinSplitNumbers(cells: Cell[]): Cell[] {
   return joined;
 }
 
-/** "Total items 3" is a counter, and "Total 3 items 8.79" is the total. */
+/** "Total items 3" is a counter. "Total 3 items 8.79" and "Total items 3  8.79" are totals. */
 function findLabel(text: string, vocabulary: Vocabulary): Label | null {
   const label = classifyLabel(text, vocabulary);
-  const textBeforeCount = /^(\D+)\d+ ?\p{L}\D+\d/u.exec(text)?.[1];
-  if (label?.role !== 'counter' || !textBeforeCount) {
+  const firstWord = /^(\p{L}+)\D+\d+[^\d.,]+\d+[.,]\d/u.exec(text)?.[1];
+  if (label?.role !== 'counter' || !firstWord) {
     return label;
   }
-  const leadingLabel = classifyLabel(textBeforeCount, vocabulary);
-  return leadingLabel?.role === 'total' ? leadingLabel : label;
+  const firstLabel = classifyLabel(firstWord, vocabulary);
+  return firstLabel?.role === 'total' ? firstLabel : label;
 }
 
 /** Normalizes the text of `row` and finds its keywords. */

@@ -22,6 +22,7 @@ const STRAY_MINUS_COST = 2.5;
 const UNLABELLED_ADJUSTMENT_COST = 1.6;
 /** No tax, tip or service charge exceeds this share of the sum before it. */
 const MAX_SURCHARGE_SHARE = 0.6;
+const MAX_UNLABELLED_SURCHARGE_SHARE = 0.3;
 
 /** Returns the amount as read, then its other readings, with the cost of preferring each. */
 export function listAmountReadings({ amount, amountRow }: Entry) {
@@ -143,7 +144,10 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
   return [
     ...roundingValues.flatMap(signed => createMove('rounding', signed, UNLABELLED_ADJUSTMENT_COST)),
     ...createMove('discount', -Math.abs(value), value < 0 ? 0.5 : UNLABELLED_ADJUSTMENT_COST + 1.3),
-    ...(value > 0 && !hasItemFields(entry, sum) && role !== 'deposit'
+    ...(value > 0 &&
+    value < MAX_UNLABELLED_SURCHARGE_SHARE * sum &&
+    !hasItemFields(entry, sum) &&
+    role !== 'deposit'
       ? createMove('tax', value, UNLABELLED_ADJUSTMENT_COST)
       : []),
   ];

@@ -100,4 +100,16 @@ describe('what belongs to a name', () => {
       Total|4.25`);
     expect(receipt.lines[1]).toEqual([1, 'Pork', 3.35]);
   });
+
+  test('a name below its article number and amount is joined', () => {
+    const receipt = parseMarkup(`
+      57267|45.00
+      Hiking Socks
+      Total|45.00`);
+    expect(receipt.lines).toEqual([[1, 'Hiking Socks', 45]]);
+  });
+
+  test('syllables that the till spaces out are one name', () => {
+    expect(parseMarkup('영수증\n소     주|5,000\n합계|5,000').lines).toEqual([[1, '소 주', 5000]]);
+  });
 });

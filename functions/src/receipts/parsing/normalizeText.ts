@@ -2,6 +2,7 @@ const DIGITS_BY_LOOK_ALIKE: Record<string, string> = {
   O: '0',
   o: '0',
   Q: '0',
+  C: '0',
   D: '0',
   U: '0',
   l: '1',
@@ -13,7 +14,7 @@ const DIGITS_BY_LOOK_ALIKE: Record<string, string> = {
 
 function replaceLookAlikes(text: string): string {
   const digitCount = text.match(/\d/g)?.length ?? 0;
-  return digitCount >= 2 || /^\d[.,][Oo]{2}$/.test(text)
+  return digitCount >= 2 || /^\d[.,][COo]{2}$/.test(text)
     ? text.replace(/[a-z]/gi, letter => DIGITS_BY_LOOK_ALIKE[letter] ?? letter)
     : text;
 }
@@ -47,7 +48,7 @@ export function normalizeText(text: string): string {
       .replace(/\b(\d+)€(\d\d)\b/g, '$1,$2 €')
       // "1O.5O"
       .replace(
-        /(?<!\d|\p{L}{2}|[^\P{L}fES])[\dOolI][\dOoQDlISB]*[.,][\dOoQDUlIiSB][\dOoQDUS](?=[A-Z]?(?![\p{L}\d]))/gu,
+        /(?<!\d|\p{L}{2}|[^\P{L}fES])[\dOolI][\dOoQDlISB]*[.,][\dOoQCDUlIiSB][\dOoQDUS](?=[A-Z]?(?![\p{L}\d]))/gu,
         replaceLookAlikes,
       )
       .replace(/(?<=\d[.,])[\dOo]{3}(?![\p{L}\d])/gu, group => group.replace(/o/gi, '0'))
@@ -64,6 +65,7 @@ export function repairName(name: string): string {
     )
     .replace(/(?<=\p{Ll})0(?=\p{Ll})|(?<=\p{Ll}{2})0\b(?![.,]\d)/gu, 'o')
     .replace(/(?<=\p{Ll}{2})11\b/gu, 'll')
+    .replace(/(?<=\p{L}[abeil])1\b(?![.,/]\d)/gu, 'l')
     .replace(/(?<=\p{Lu})1(?=\p{Lu}{3})|(?<=\p{Lu}{2})1(?=\p{Lu}{2})(?!KG|LB|LT|PC|ST)/gu, 'I')
     .replace(/(?<=\p{Ll})I(?=\p{Ll})/gu, 'l')
     .replace(/(?<=\b\d+)O+(?= ?(?:G|GR|ML|CL)\b)/gi, letters => '0'.repeat(letters.length))

@@ -96,6 +96,7 @@ describe('dates', () => {
 describe('currencies', () => {
   test.each([
     ['Seattle, WA 98121', 'USD'],
+    ['TBL 4  GST 2', 'USD'],
     ['Toronto ON M5V 2T6', 'CAD'],
     ['ABN 12 345 678 901', 'AUD'],
     ['Orchard Road, Singapore', 'SGD'],

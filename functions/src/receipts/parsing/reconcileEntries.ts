@@ -118,7 +118,14 @@ export function reconcileEntries(printedEntries: Entry[]): Reconciliation {
     }
     states = advanceStates(states, entry);
   });
-  solutions.push({ state: states[0]!, total: null, cost: states[0]!.cost + NO_TOTAL_COST });
+  const lastState = states[0]!;
+  // A number format that finds nothing must not beat one that finds a mismatch.
+  const emptyCost = lastState.section === 'header' ? NO_TOTAL_COST : 0;
+  solutions.push({
+    state: lastState,
+    total: null,
+    cost: lastState.cost + NO_TOTAL_COST + emptyCost,
+  });
   const { state, total, cost } = findMaxBy(solutions, solution => -solution.cost)!;
   return { assignments: listAssignments(state), total, cost };
 }

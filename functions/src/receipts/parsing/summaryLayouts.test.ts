@@ -16,6 +16,14 @@ describe('discounts, deposits and voids', () => {
     });
   });
 
+  test('takes a compound of a deposit word as a returned deposit', () => {
+    const receipt = parseMarkup(`
+      Brot|1,39
+      Leergutbon|0,25-
+      Summe|1,14`);
+    expect(receipt.lines[1]).toEqual([1, 'Leergutbon', -0.25]);
+  });
+
   test('takes a discount after the subtotal as an adjustment', () => {
     const receipt = parseMarkup(`
       Pizza|12.00
@@ -405,5 +413,24 @@ describe('interim sums', () => {
       Tax|0.30
       |3.30`);
     expect(receipt).toMatchObject({ total: 3.3, lines: { length: 3 } });
+  });
+
+  test('takes a tax and a total whose labels were not read', () => {
+    const receipt = parseMarkup(`
+      Burger|5.25
+      Subtotal|5.25
+      |0.20
+      |5.45`);
+    expect(receipt).toMatchObject({ total: 5.45, adjustments: [['tax', 0.2]] });
+  });
+
+  test('takes unknown labels between the subtotal and the total for taxes', () => {
+    const receipt = parseMarkup(`
+      Pizza|20.00
+      Subtotal:|20.00
+      State:|1.30
+      County:|0.40
+      Total:|21.70`);
+    expect(receipt.lines).toEqual([[1, 'Pizza', 20]]);
   });
 });

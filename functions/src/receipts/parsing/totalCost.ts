@@ -71,7 +71,8 @@ function isAdjustedLater(value: number, entries: Entry[]): boolean {
   const role = getRole(result);
   // A payment that a voucher has reduced does not reduce the bill.
   const isResult = (sum: number) =>
-    readings.includes(sum) && (sum > value || (sum < value && (role === 'total' || role === null)));
+    readings.includes(sum) &&
+    (sum > value || (sum < value && role !== 'payment' && role !== 'change'));
   // A deduction between two totals is one even if a figure is misread.
   const deduction = adjustments[0]!.amount.value;
   const isReducedTotal =
@@ -80,6 +81,16 @@ function isAdjustedLater(value: number, entries: Entry[]): boolean {
     result.amount.value < value &&
     !readings.includes(-deduction);
   return adjustedSums.some(isResult) || isReducedTotal;
+}
+
+/** True if `entries` start with a surcharge on `value` and their sum, both without a keyword. */
+function hasUnlabelledSurcharge(value: number, [surcharge, sum]: Entry[]): boolean {
+  return (
+    surcharge?.label === null &&
+    sum?.label === null &&
+    surcharge.amount.value < value &&
+    value + surcharge.amount.value === sum.amount.value
+  );
 }
 
 function isPaymentOrChange(entry: Entry): boolean {
@@ -142,7 +153,10 @@ export function getTotalCost(entries: Entry[], index: number): number {
   const isOtherTotalPaid =
     paidAmount !== value &&
     laterTotals.some(later => later.amount.value === paidAmount && !isSecondCurrency(later, entry));
-  const isSuperseded = isOtherTotalPaid || isAdjustedLater(value, laterEntries);
+  const isSuperseded =
+    isOtherTotalPaid ||
+    isAdjustedLater(value, laterEntries) ||
+    (role === 'subtotal' && hasUnlabelledSurcharge(value, laterEntries));
 
   // A tax base repeats a subtotal without confirming it as the total.
   const isRepeated = laterEntries.some(

@@ -70,8 +70,12 @@ function listConfidences(spans: TextSpan[]): number[] {
 }
 
 /** Upside-down digits are read with confidence too, but seldom in the spelling of an amount. */
+function hasAmount({ glyphs }: TextSpan): boolean {
+  return AMOUNT_PATTERN.test(joinGlyphs(glyphs));
+}
+
 function scoreLegibility(spans: TextSpan[]): number {
-  const amountCount = spans.filter(span => AMOUNT_PATTERN.test(joinGlyphs(span.glyphs))).length;
+  const amountCount = spans.filter(hasAmount).length;
   const confidences = listConfidences(spans);
   return AMOUNT_SCORE * amountCount + computeSum(confidences.map(confidence => confidence ** 4));
 }
@@ -95,7 +99,10 @@ function ensureDarkText({ image, regions }: DetectedPage): GrayImage {
 
 async function orientPage(models: PaddleModels, page: DetectedPage, wasSideways: boolean) {
   const sampleSpans = await recognizeSample(models, page);
-  if (computeMean(listConfidences(sampleSpans)) >= UPRIGHT_CONFIDENCE) {
+  const isConclusive = sampleSpans.some(
+    span => hasAmount(span) || /\p{L}{3}/u.test(joinGlyphs(span.glyphs)),
+  );
+  if (isConclusive && computeMean(listConfidences(sampleSpans)) >= UPRIGHT_CONFIDENCE) {
     return { page, sampleSpans };
   }
   const flippedPage = flipPage(page);
