@@ -1,19 +1,41 @@
 import { guessWord } from './guessWord';
 import type { IndexedLine, Span } from './indexLine';
 import type { Lexicon } from './lexicon';
+import { matchBrand } from './matchBrand';
 import { matchLongestPhrase } from './matchPhrase';
-import { matchSoleWord } from './resolveSenses';
+import { resolveSoleWord } from './resolveSenses';
 import { segmentRun } from './segmentRun';
-import { isUnknown, type Term } from './term';
+import { isUnknown, isUnknownWord, type Term } from './term';
 import type { Token } from './tokenizeLine';
+
+/** Matches the maker that Korean tills print before a bracket: "프링글스)". */
+function matchMaker({ localBrands }: Lexicon, token: Token): Term | undefined {
+  const name = token.folded.slice(0, -1);
+  return token.folded.endsWith(')')
+    ? (matchBrand(token, name, localBrands) ?? matchBrand(token, name))
+    : undefined;
+}
 
 function matchToken(lexicon: Lexicon, line: IndexedLine, token: Token, spans: Span[]): Term[] {
   const { start, end, kind } = token;
-  const term = matchSoleWord(lexicon, line, token) ?? matchLongestPhrase(lexicon, line, spans);
+  const term = matchLongestPhrase(lexicon, line, spans);
   if (!term && kind === 'unspaced') {
     return segmentRun(lexicon, line.text, token);
   }
-  return [term ?? { start, end, isLiteral: kind === 'literal' }];
+  return [term ?? matchMaker(lexicon, token) ?? { start, end, isLiteral: kind === 'literal' }];
+}
+
+/** Gives the last word of `phrase` to the unknown word after it: "jus | buah naga". */
+function moveBoundary(lexicon: Lexicon, line: IndexedLine, phrase: Term): Term[] | undefined {
+  const firstIndex = line.tokens.findIndex(token => token.start === phrase.start);
+  const lastIndex = line.tokens.findIndex(token => token.end === phrase.end);
+  const shorterSpans = line.spansByToken[firstIndex]?.filter(
+    span => span.tokens.length === lastIndex - firstIndex,
+  );
+  const longerSpans = line.spansByToken[lastIndex]?.filter(span => span.end > phrase.end);
+  const first = matchLongestPhrase(lexicon, line, shorterSpans ?? []);
+  const second = first && matchLongestPhrase(lexicon, line, longerSpans ?? []);
+  return second && [first, second];
 }
 
 /** Matches listed words and phrases only, so `line` need not be in the lexicon's language. */
@@ -21,10 +43,17 @@ export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
   const terms: Term[] = [];
   line.tokens.forEach((token, tokenIndex) => {
     if (token.start >= (terms.at(-1)?.end ?? 0)) {
-      terms.push(...matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []));
+      const matches = matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []);
+      const previous = terms.at(-1);
+      const phrases =
+        previous && matches.every(isUnknownWord) && moveBoundary(lexicon, line, previous);
+      terms.push(...matches);
+      if (phrases) {
+        terms.splice(-2, 2, ...phrases);
+      }
     }
   });
-  return terms;
+  return resolveSoleWord(lexicon, line.text, terms);
 }
 
 function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms: Term[]): Term[] {

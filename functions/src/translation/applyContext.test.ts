@@ -57,7 +57,7 @@ test.each([
     'Ariel kapsule',
     'Ariel detergent capsules',
   ],
-  ['explains a pet food brand beside a dish', 'de', 'Sheba Terrine', 'Sheba cat food terrine'],
+  ['explains a pet food brand beside a dish', 'de', 'Sheba Terrine', 'Sheba cat food with terrine'],
   ['prefers a local brand to a listed word', 'pl', 'MAJONEZ KRAFT', 'Mayonnaise KRAFT'],
   ['prefers a local brand to an international one', 'sv', 'Estrella', 'Estrella crisps'],
   ['reads a counter noun as a piece', 'zh', '鸡蛋 30粒', 'Egg 30 piece'],
@@ -93,6 +93,34 @@ test.each([
   ],
   ['drops a guess after unknown words and abbreviations', 'it', 'FZR SRP.ANTIP', 'FZR SRP.ANTIP'],
   ['splits no kana from its small kana', 'ja', 'ヒューストン', 'ヒューストン'],
+  [
+    'uses no adjective for a food after a connector',
+    'fr',
+    'Gaufre et glace vanille',
+    'Waffle and vanilla ice cream',
+  ],
+  [
+    'keeps the product of a brand as the main noun',
+    'de',
+    'Ritter Sport Joghurt',
+    'Ritter Sport chocolate with yoghurt',
+  ],
+  [
+    'explains a brand of spirits before a mixer',
+    'de',
+    'Smirnoff Orangensaft',
+    'Smirnoff vodka with orange juice',
+  ],
+  ['reads a jar of beer as a glass', 'es', 'Tarro de cerveza negra', 'Glass of dark beer'],
+  ['reads no ice cream in a spirit', 'de', 'Wodka mit Eis', 'Vodka with ice'],
+  ['reads no other goods after a household brand', 'es', 'RAID JARDIN', 'RAID JARDIN insecticide'],
+  [
+    'keeps a count in one piece after a brand',
+    'it',
+    'KINDER BUENO X3',
+    'KINDER BUENO chocolate bar X3',
+  ],
+  ['explains a Korean maker before a bracket', 'ko', '프링글스)매운맛', '프링글스) spicy crisps'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -1,13 +1,22 @@
-import { isFood } from './categories';
-import { getWordClass } from './concepts';
+import { BEERS, hasCategory, isFood, MIXERS, SPIRITS } from './categories';
+import { getWordClass, WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
 import { dropImprobableTerms } from './dropImprobableTerms';
 import type { Glossary, Grammar } from './glossaries';
 import { implyProduct } from './implyProduct';
 import { foldLetters } from './normalizeText';
 import { parseDisplayForm } from './parseEntry';
-import { createImpliedTerm, type Term } from './term';
+import { resolveDrinkColours } from './resolveDrinkColours';
+import {
+  findIndexBeforeNoun,
+  getConceptId,
+  insertConceptAfter,
+  isNoun,
+  replaceConcept,
+  type Term,
+} from './term';
 
 const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
+const BEER_GLASSES = new Set(['portion_mug', 'portion_jar', 'portion_tube', 'portion_pot']);
 const MIN_STEM_LENGTH = 2;
 const FEMININE_ENDING = /as?$/;
 
@@ -18,7 +27,7 @@ function resolveCounter(line: string, term: Term, { hasCounterNouns }: Grammar):
     form &&
     COUNTERS.has(form.conceptId) &&
     /\d ?$/.test(line.slice(0, start))
-    ? { ...term, form: { ...form, conceptId: 'portion_piece' } }
+    ? replaceConcept(term, 'portion_piece')
     : term;
 }
 
@@ -31,14 +40,39 @@ function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Ter
   }
   const ending = form.words[0]?.match(FEMININE_ENDING)?.[0];
   return ending && previousForm.words[0]?.endsWith(ending)
-    ? { ...term, form: { ...form, conceptId: form.adjectiveId } }
+    ? replaceConcept(term, form.adjectiveId)
     : term;
 }
 
-/** Restores the connector that a noun's ending stands for: "burgonyával" is "with potato". */
-function addEndingConnector(line: string, term: Term, { grammar, entries }: Glossary): Term[] {
+/** A "tarro" of beer is no jar, "Eis" in a cola no ice cream, and "integral" milk not wholegrain. */
+function resolveByProduct(term: Term, index: number, terms: Term[]): Term {
+  const [conceptId, productId] = [getConceptId(term), getConceptId(terms.find(isNoun))];
+  if (BEER_GLASSES.has(conceptId) && BEERS.has(productId)) {
+    return replaceConcept(term, 'portion_glass');
+  }
+  const isAddition = [WITH_CONNECTOR, WITHOUT_CONNECTOR].includes(getConceptId(terms[index - 1]));
+  if (
+    conceptId === 'ice_cream' &&
+    isAddition &&
+    (MIXERS.has(productId) || SPIRITS.has(productId))
+  ) {
+    return replaceConcept(term, 'ice');
+  }
+  return conceptId === 'adj_wholegrain' &&
+    hasCategory(productId, 'dairy', 'drink') &&
+    index > terms.findIndex(isNoun)
+    ? replaceConcept(term, 'adj_whole')
+    : term;
+}
+
+/** Finds the connector that a noun's ending stands for: "burgonyával" is "with potato". */
+function findEndingConnector(
+  line: string,
+  term: Term,
+  { grammar, entries }: Glossary,
+): string | undefined {
   if (!grammar.connectorEndings || !term.form || getWordClass(term.form.conceptId) !== 'noun') {
-    return [term];
+    return undefined;
   }
   const word = foldLetters(line.slice(term.start, term.end).toLowerCase());
   const [baseForm = ''] = parseDisplayForm(entries[term.form.conceptId] ?? '').variants;
@@ -47,14 +81,28 @@ function addEndingConnector(line: string, term: Term, { grammar, entries }: Glos
   const [connectorId] =
     Object.entries(grammar.connectorEndings).find(([, endings]) => endings.some(isCaseEnding)) ??
     [];
-  return connectorId ? [createImpliedTerm(connectorId, term.start), term] : [term];
+  // A listed word for "without" names a product: "filtresiz" is unfiltered beer.
+  return connectorId === WITHOUT_CONNECTOR && term.form.words.includes(word)
+    ? undefined
+    : connectorId;
+}
+
+function addEndingConnectors(line: string, terms: Term[], glossary: Glossary): Term[] {
+  return terms.reduceRight((result, term, index) => {
+    const connectorId = findEndingConnector(line, term, glossary);
+    return connectorId
+      ? insertConceptAfter(result, findIndexBeforeNoun(terms, index), connectorId)
+      : result;
+  }, terms);
 }
 
 /** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
 export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
   const { grammar } = glossary;
   const countedTerms = terms.map(term => resolveCounter(line, term, grammar));
-  return implyProduct(line, dropImprobableTerms(line, countedTerms, grammar), grammar)
+  const probableTerms = dropImprobableTerms(line, resolveDrinkColours(line, countedTerms), grammar);
+  const productTerms = implyProduct(line, probableTerms, grammar)
     .map(resolveAgreeingAdjective)
-    .flatMap(term => addEndingConnector(line, term, glossary));
+    .map(resolveByProduct);
+  return addEndingConnectors(line, productTerms, glossary);
 }

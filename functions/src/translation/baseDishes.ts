@@ -1,9 +1,10 @@
-import { hasCategory, isMeat } from './categories';
+import { getEnglishName, hasCategory, isMeat, LAND_ANIMALS, SEA_ANIMALS } from './categories';
 
 /** For a kind of dish, the concepts whose display forms also name their usual main ingredient. */
 // prettier-ignore
 const VARIETIES_BY_BASE_DISH: Record<string, string[]> = {
-  breast: ['duck_breast'],
+  breast: ['duck_breast', 'chicken_breast'],
+  carpaccio: ['sv_gravlax'],
   casserole: ['fr_cassoulet', 'el_moussaka', 'el_giouvetsi'],
   chop: ['de_kassler', 'pork_chop', 'lamb_chops'],
   cordon_bleu: ['es_cachopo', 'es_flamenquin', 'es_san_jacobo', 'hr_zagrebacki_odrezak'],
@@ -12,17 +13,24 @@ const VARIETIES_BY_BASE_DISH: Record<string, string[]> = {
   dumplings: ['fr_quenelle', 'zh_siu_mai', 'id_siomay'],
   escalope: ['it_saltimbocca'],
   fillet: ['pork_fillet', 'beef_fillet', 'fish_fillet'],
+  flatbread: ['zh_roujiamo'],
+  fritters: ['ja_karaage', 'it_fritto_misto'],
   gratin: [
     'it_parmigiana', 'fr_hachis_parmentier', 'fr_brandade', 'fr_tartiflette', 'br_escondidinho',
   ],
+  loin: ['pork_loin'],
   leg: ['leg_of_lamb', 'chicken_leg'],
-  noodles: ['es_fideua', 'vi_hu_tieu'],
+  neck: ['pork_neck'],
+  noodles: ['es_fideua', 'vi_hu_tieu', 'vi_bun_bo_nam_bo'],
+  pressed_juice: ['fresh_orange_juice'],
+  puree: ['mashed_potato'],
   ragout: ['meat_sauce', 'be_vol_au_vent'],
   roast: ['it_porchetta', 'roast_pork', 'roast_beef'],
   sandwich: ['pt_prego', 'pt_bifana'],
   sausage: ['fr_merguez', 'pt_alheira', 'it_cotechino', 'tr_sucuk'],
   schnitzel: [
     'at_wiener_schnitzel', 'it_cotoletta_alla_milanese', 'pl_kotlet_schabowy', 'ja_tonkatsu',
+    'pork_schnitzel',
   ],
   shank: ['it_stinco', 'it_ossobuco', 'pork_knuckle', 'de_eisbein', 'lamb_shank'],
   skewer: ['it_arrosticini', 'es_anticuchos', 'ja_yakitori'],
@@ -39,6 +47,7 @@ const VARIETIES_BY_BASE_DISH: Record<string, string[]> = {
   ],
   tart: ['fr_tarte_tatin', 'fr_clafoutis'],
   tartare: ['beef_tartare'],
+  wrap: ['tr_tantuni'],
 };
 
 const BASE_DISHES = new Map(
@@ -56,10 +65,22 @@ const SAVOURY_DISHES = new Map([
   ['it_cannolo', 'rolls'],
 ]);
 
+/** What a meat dish's name means when it is made of a vegetable: "polpette di melanzane". */
+const MEATLESS_DISHES = new Map([
+  ['meatballs', 'balls'],
+  ['meat_patty', 'fritters'],
+]);
+
 /** Returns what `dishId` is when made of `modifierId`: "stinco di agnello" is no pork shank. */
 export function getBaseDish(dishId: string, modifierId: string): string {
-  const isMainIngredient = hasCategory(modifierId, 'meat', 'cut', 'vegetable', 'fruit');
-  const baseId = isMainIngredient ? BASE_DISHES.get(dishId) : undefined;
-  const savouryId = isMeat(modifierId) ? SAVOURY_DISHES.get(dishId) : undefined;
-  return baseId ?? savouryId ?? dishId;
+  const isMainIngredient =
+    hasCategory(dishId, 'cut') && BASE_DISHES.has(dishId)
+      ? LAND_ANIMALS.has(modifierId) || SEA_ANIMALS.has(modifierId)
+      : hasCategory(modifierId, 'meat', 'cut', 'vegetable', 'fruit');
+  if (!isMainIngredient) {
+    return dishId;
+  }
+  const baseId =
+    BASE_DISHES.get(dishId) ?? (isMeat(modifierId) ? SAVOURY_DISHES : MEATLESS_DISHES).get(dishId);
+  return baseId && !getEnglishName(dishId).includes(getEnglishName(modifierId)) ? baseId : dishId;
 }

@@ -1,5 +1,5 @@
-import { getSpecialityName } from './concepts';
 import { GLOSSARIES } from './glossaries';
+import { parseDisplayForm } from './parseEntry';
 
 /**
  * A `cut` is a piece or preparation of any animal, and a `staple` is sold alone and as a flavour.
@@ -18,15 +18,17 @@ const SECTION_STARTS: Record<string, Category> = {
   omelette: 'dish', barley: 'staple', pasta: 'dish', chocolate: 'staple', chocolate_bar: 'dish',
   caramel: 'staple', sweets: 'dish', honey: 'staple', spread: 'dish', sugar: 'staple',
   flour: 'dish', bag: 'general', toilet_paper: 'household', clothing: 'other', item: 'general',
-  ticket: 'other', person: 'general', dog: 'other', service: 'general',
+  ticket: 'other', person: 'general', dog: 'other', service: 'general', de_currywurst: 'dish',
 };
+
+const CONCEPT_IDS = Object.keys(GLOSSARIES.en.entries);
 
 function indexCategories(): Map<string, Category> {
   const categories = new Map<string, Category>();
   let category: Category = 'general';
-  for (const conceptId of Object.keys(GLOSSARIES.en.entries)) {
+  for (const conceptId of CONCEPT_IDS) {
     category = SECTION_STARTS[conceptId] ?? category;
-    categories.set(conceptId, getSpecialityName(conceptId) === null ? category : 'dish');
+    categories.set(conceptId, category);
   }
   return categories;
 }
@@ -57,4 +59,25 @@ export function isMeat(conceptId?: string): boolean {
 export function isFood(conceptId?: string): boolean {
   const category = getCategory(conceptId);
   return category !== 'general' && category !== 'household' && category !== 'other';
+}
+
+/** Lists the ids of the master list from `firstId` to `lastId`, inclusive. */
+function listSection(firstId: string, lastId: string): Set<string> {
+  return new Set(CONCEPT_IDS.slice(CONCEPT_IDS.indexOf(firstId), CONCEPT_IDS.indexOf(lastId) + 1));
+}
+
+export const WATERS = listSection('water', 'flavoured_water');
+export const MIXERS = listSection('soda_water', 'pressed_juice');
+export const BEERS = listSection('beer', 'fruit_beer');
+export const WINES = listSection('wine', 'tempranillo');
+export const SPIRITS = listSection('spirits', 'digestif');
+export const LAND_ANIMALS = listSection('meat', 'snails');
+export const SEA_ANIMALS = listSection('fish', 'jellyfish');
+export const GOODS = listSection('clothing', 'photo');
+export const LANDMARKS = listSection('gallery', 'garden');
+export const COOKING_ADJECTIVES = listSection('adj_crispy', 'adj_seedless');
+export const COSMETIC_ADJECTIVES = listSection('adj_sensitive', 'adj_anti_dandruff');
+
+export function getEnglishName(conceptId: string): string {
+  return parseDisplayForm(GLOSSARIES.en.entries[conceptId] ?? '').variants[0] ?? '';
 }

@@ -8,6 +8,7 @@ export const STYLE_CONNECTOR = 'link_style';
 export const WITH_CONNECTOR = 'link_with';
 export const WITHOUT_CONNECTOR = 'link_without';
 export const AND_CONNECTOR = 'link_and';
+export const CONJUNCTIONS = [AND_CONNECTOR, 'link_or'];
 export const ARTICLE = 'link_the';
 
 /** Dishes that a qualifying noun tops or fills: a ham pizza is a pizza with ham, not made of it. */
@@ -18,6 +19,16 @@ export const TOPPED_DISHES = new Set([
   'spaghetti', 'noodles', 'rice', 'fried_rice', 'risotto', 'fries', 'nachos', 'caesar_salad',
   'penne', 'tagliatelle', 'linguine', 'rigatoni', 'gnocchi', 'focaccia', 'ciabatta', 'bruschetta',
   'calzone', 'scrambled_eggs', 'baked_potato',
+]);
+
+/** Nouns that are the main one after any food: "Döner Teller". */
+export const SERVINGS = new Set(['plate', 'platter', 'menu', 'selection']);
+
+/** Products that consist of the fruit or spice in their name, which only flavours other foods. */
+// prettier-ignore
+export const EXTRACTS = new Set([
+  'juice', 'nectar', 'syrup', 'wine', 'liqueur', 'schnapps', 'fruit_brandy', 'oil', 'vinegar', 'jam',
+  'compote', 'puree', 'pulp', 'chutney', 'flour', 'salad', 'soup', 'butter', 'honey', 'jelly',
 ]);
 
 /** Dishes that accompany the noun before them and never qualify it: "poulet frites". */
@@ -46,6 +57,7 @@ export const FLAVOURED_PRODUCTS = new Set([
   'cream_cheese', 'instant_noodles', 'cereal', 'baby_food',
   'cat_food', 'dog_food', 'snus', 'gummy_sweets', 'liquorice', 'yoghurt', 'pudding', 'spices', 'soup',
   'pizza', 'cereal_bar', 'protein_bar', 'snack_cakes', 'rice_cakes', 'stock_cubes', 'snack',
+  'sausage', 'baby_formula', 'roasted_seaweed', 'sunflower_seeds', 'popcorn',
 ]);
 
 /** Products that look like a dish on a receipt, so that their brand is always explained. */

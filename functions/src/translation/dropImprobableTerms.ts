@@ -1,7 +1,21 @@
-import { hasCategory, isFlavour, isFood, isIngredient } from './categories';
+import {
+  COOKING_ADJECTIVES,
+  COSMETIC_ADJECTIVES,
+  hasCategory,
+  isFlavour,
+  isFood,
+} from './categories';
 import { getWordClass, NAMESAKES, PRODUCT_FORMS } from './concepts';
 import type { Grammar } from './glossaries';
-import { isUnknown, isUnknownAbbreviation, MAX_CODE_LENGTH, type Term } from './term';
+import { isPartOfName } from './isPartOfName';
+import {
+  hasConcept,
+  isUnknown,
+  isUnknownAbbreviation,
+  isUnknownWord,
+  type Term,
+  type TermContext,
+} from './term';
 
 /** Foods that are also the ingredient or the consistency of toiletries and cleaners. */
 const COSMETIC_INGREDIENTS = new Set([
@@ -15,17 +29,8 @@ const COSMETIC_INGREDIENTS = new Set([
   'avocado',
 ]);
 const MAX_FRAGMENT_LENGTH = 6;
-
-/** A matched term with the rest of its line. */
-interface TermContext {
-  conceptId: string;
-  printedLength: number;
-  isGuess: boolean;
-  previousTerms: Term[];
-  terms: Term[];
-  line: string;
-  grammar: Grammar;
-}
+/** Among abbreviations, a listed word of this length may be the start of any other. */
+const MAX_AMBIGUOUS_LENGTH = 4;
 
 /** Whether the concept is found both on food and on other goods: "capsules", "spray". */
 function isNeutral(conceptId: string): boolean {
@@ -85,37 +90,38 @@ function isPartOfFoodName({
   return !isMainNoun && isEvidence(listCertainIds(previousTerms)[0]);
 }
 
-/** No drink is made of meat, so an animal directly after one is its name: "Cerveza Gallo". */
-function isPartOfDrinkName({ conceptId, isGuess, previousTerms, grammar }: TermContext): boolean {
+/** No meatball is for hair ("saç köfte"), and no toothpaste is seedless ("DEN."). */
+function isAdjectiveOfOtherGoods({ conceptId, terms }: TermContext): boolean {
+  if (COSMETIC_ADJECTIVES.has(conceptId)) {
+    return (
+      hasCategory(listCertainIds(terms)[0], 'dish', 'meat', 'cut') && !hasConcept(terms, 'mousse')
+    );
+  }
+  return COOKING_ADJECTIVES.has(conceptId) && hasCategory(listCertainIds(terms)[0], 'household');
+}
+
+/** A household brand sells no other goods: "RAID JARDIN" is no garden. */
+function isVarietyOfHouseholdBrand({ conceptId, previousTerms }: TermContext): boolean {
   return (
-    grammar.isHeadFirst &&
-    hasCategory(previousTerms[0]?.form?.conceptId, 'drink') &&
-    (hasCategory(conceptId, 'meat', 'cut', 'sauce') ||
-      (isGuess && hasCategory(conceptId, 'dish'))) &&
-    previousTerms.slice(1).every(isUnknown)
+    hasCategory(conceptId, 'other') &&
+    previousTerms.some(term => hasCategory(term.productId, 'household'))
   );
 }
 
-/** An ingredient in the name of a wine estate is part of that name: "Quinta do Cardo". */
-function isPartOfEstateName({ conceptId, previousTerms }: TermContext): boolean {
-  return (
-    previousTerms[0]?.productId === 'wine' &&
-    isIngredient(conceptId) &&
-    !previousTerms.some(term => isFood(term.form?.conceptId))
-  );
-}
-
-/** After unknown words and abbreviations, a short or unusual guess is probably a chance match. */
+/** After unknown words and abbreviations, a short or unusual word is probably a chance match. */
 function isChanceMatch(context: TermContext): boolean {
-  const { conceptId, printedLength, isGuess, previousTerms, terms, line } = context;
-  if (!isGuess || hasCategory(conceptId, 'household')) {
+  const { conceptId, printedText, isGuess, previousTerms, terms, line } = context;
+  const isCertain =
+    !isGuess &&
+    (printedText.length > MAX_AMBIGUOUS_LENGTH ||
+      getWordClass(conceptId) !== 'noun' ||
+      !/\.\p{L}/u.test(line));
+  if (isCertain || hasCategory(conceptId, 'household')) {
     return false;
   }
-  const unknownWords = previousTerms.filter(
-    term => isUnknown(term) && term.end - term.start > MAX_CODE_LENGTH,
-  );
+  const unknownWords = previousTerms.filter(isUnknownWord);
   const isFragment =
-    printedLength <= MAX_FRAGMENT_LENGTH &&
+    printedText.length <= MAX_FRAGMENT_LENGTH &&
     unknownWords.some(term => isUnknownAbbreviation(line, term));
   return (
     unknownWords.length > 1 &&
@@ -139,8 +145,9 @@ function isRepeatedNoun({ conceptId, previousTerms }: TermContext): boolean {
 const PREDICATES = [
   isFoodAfterHouseholdProduct,
   isPartOfFoodName,
-  isPartOfDrinkName,
-  isPartOfEstateName,
+  isPartOfName,
+  isAdjectiveOfOtherGoods,
+  isVarietyOfHouseholdBrand,
   isChanceMatch,
   isConflictingGuess,
   isRepeatedNoun,
@@ -158,7 +165,7 @@ export function dropImprobableTerms(line: string, terms: Term[], grammar: Gramma
     const { start, end, form, isGuess = false } = term;
     const context = form && {
       conceptId: form.conceptId,
-      printedLength: end - start,
+      printedText: line.slice(start, end),
       isGuess,
       previousTerms,
       terms,

@@ -1,16 +1,10 @@
-import { hasCategory } from './categories';
-import { GLOSSARIES } from './glossaries';
-import { parseDisplayForm } from './parseEntry';
+import { getEnglishName, hasCategory } from './categories';
 import type { Phrase } from './phrase';
-
-function getEnglishName({ conceptId }: Phrase): string {
-  return parseDisplayForm(GLOSSARIES.en.entries[conceptId] ?? '').variants[0] ?? '';
-}
 
 /** Whether `general` only repeats the kind of `specific`: "vino" beside "Verdejo white wine". */
 function isImpliedBy(general: Phrase, specific: Phrase): boolean {
-  const specificName = ` ${getEnglishName(specific).replace(/[()]/g, '')} `;
-  const generalName = ` ${getEnglishName(general)} `;
+  const specificName = ` ${getEnglishName(specific.conceptId).replace(/[()]/g, '')} `;
+  const generalName = ` ${getEnglishName(general.conceptId)} `;
   const areDrinks = [general, specific].every(noun => hasCategory(noun.conceptId, 'drink'));
   return (
     general.modifiers.length === 0 &&

@@ -3,25 +3,22 @@ import type { Form, Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 
 export const MIN_STEM_LENGTH = 4;
-/** An abbreviation, or a word with no ending, serves as a stem from this length. */
+/** A word with no ending serves as a stem from this length. */
 const MIN_BARE_STEM_LENGTH = 6;
+const ACCENTED_CONSONANT = /[čćřšžñłśżźğş]/;
 
 export function selectUnambiguous(forms: Form[]): Form | undefined {
   const [first] = forms;
   return forms.every(form => form.conceptId === first?.conceptId) ? first : undefined;
 }
 
-function isShortAbbreviation({ isAbbreviation, words }: Form): boolean {
-  return !!isAbbreviation && words.join('').length < MIN_BARE_STEM_LENGTH;
-}
-
-/** Lists the forms of `foldedKeys` that a guess may rest on: no connector or short abbreviation. */
+/** Lists the forms of `foldedKeys` that a guess may rest on: no connector or abbreviation. */
 export function listGuessableForms(lexicon: Lexicon, foldedKeys: string[]): Form[] {
   return foldedKeys
     .map(key => lexicon.formsByFoldedKey.get(key))
     .filter(
       (form): form is Form =>
-        !!form && !isShortAbbreviation(form) && getWordClass(form.conceptId) !== 'connector',
+        !!form && !form.isAbbreviation && getWordClass(form.conceptId) !== 'connector',
     );
 }
 
@@ -31,8 +28,19 @@ export function listGuessableForms(lexicon: Lexicon, foldedKeys: string[]): Form
  */
 function isDistinctWord(lexicon: Lexicon, key: string, foldedKey: string): boolean {
   return (
-    lexicon.grammar.hasToneMarks || (/[čćšžñłśżźğş]/.test(key) && lexicon.formsByKey.has(foldedKey))
+    lexicon.grammar.hasToneMarks ||
+    (ACCENTED_CONSONANT.test(key) && lexicon.formsByKey.has(foldedKey))
   );
+}
+
+/** Whether an accented `word` begins with other consonants than `form`: "rázná" is not "ražná". */
+export function hasOtherConsonants(word: string, { key = '' }: Form): boolean {
+  const [printedStem = '', listedStem = ''] = [word, key].map(text =>
+    Array.from(text.slice(0, MIN_STEM_LENGTH), letter =>
+      ACCENTED_CONSONANT.test(letter) ? letter : '',
+    ).join(''),
+  );
+  return foldLetters(word) !== word && printedStem !== listedStem;
 }
 
 export function findFormByKey(lexicon: Lexicon, key: string, foldedKey: string): Form | undefined {

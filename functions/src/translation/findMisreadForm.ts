@@ -30,6 +30,15 @@ const LOWERCASE_LOOKALIKES: Lookalikes = {
   m: ['n', 'rn'], n: ['m', 'h'], q: ['g'], t: ['f'], u: ['v', 'w'], v: ['u', 'y', 'w'], y: ['v'],
 };
 
+/** Pairs of letters that text recognition returns for one, with "ü" as in a key without accents. */
+const SPLIT_LETTERS = Object.entries({ rn: 'm', ii: 'u', ti: 'u' });
+
+function listMergedSpellings(word: string): string[] {
+  return SPLIT_LETTERS.filter(([pair]) => word.includes(pair)).map(([pair, letter]) =>
+    word.replace(pair, letter),
+  );
+}
+
 function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
   const minLength = isCapitals ? MIN_CAPITALS_LENGTH : MIN_LOWERCASE_LENGTH;
   if (word.length < minLength && !/\d\D{2}|\D{2}\d/.test(word)) {
@@ -38,7 +47,7 @@ function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
   const lookalikes = isCapitals ? CAPITAL_LOOKALIKES : LOWERCASE_LOOKALIKES;
   // In a long word, `listMisspelledForms` finds every wrong letter after the indexed prefix.
   const letterCount = word.length >= MIN_ANY_LETTER_LENGTH ? PREFIX_LENGTH + 1 : word.length;
-  const spellings = [word.replace('rn', 'm')];
+  const spellings = listMergedSpellings(word);
   for (let index = 0; index < letterCount; index++) {
     for (const letter of lookalikes[word.charAt(index)] ?? []) {
       spellings.push(word.slice(0, index) + letter + word.slice(index + 1));

@@ -80,7 +80,7 @@ function isInflection(token: Token, word: string, endings: string[]): boolean {
   );
 }
 
-function isConnector(lexicon: Lexicon, word: string): boolean {
+export function isConnector(lexicon: Lexicon, word: string): boolean {
   const form = lexicon.formsByFoldedKey.get(word);
   return !!form && getWordClass(form.conceptId) === 'connector';
 }
@@ -108,6 +108,14 @@ function matchesWord(
   );
 }
 
+/** A connector with a listed word needs no guess: "z kapustą" is not "z kapusty". */
+function isCompletePhrase(lexicon: Lexicon, [first, ...others]: Token[]): boolean {
+  return (
+    isConnector(lexicon, first?.folded ?? '') &&
+    others.every(token => !token.isDotted && lexicon.formsByKey.has(token.letters))
+  );
+}
+
 /** Finds the phrase whose words `tokens` abbreviate or inflect: "Prosc. cotto", "vini rossi". */
 export function findShortenedPhrase(
   lexicon: Lexicon,
@@ -122,15 +130,21 @@ export function findShortenedPhrase(
     !candidates ||
     printedWords.join('').length < MIN_PHRASE_LENGTH ||
     lastWord.length === 1 ||
-    isConnector(lexicon, `${lastWord}.`)
+    isConnector(lexicon, `${lastWord}.`) ||
+    isCompletePhrase(lexicon, tokens)
   ) {
     return undefined;
   }
+  // A connector is not the initial of another word: "c/carne" is not "caldo carne".
+  const startsWithConnector =
+    printedWords[0]?.length === 1 && isConnector(lexicon, `${printedWords[0]}.`);
   return selectCompletion(
-    candidates.filter(({ words }) =>
-      tokens.every((token, index) =>
-        matchesWord(lexicon, token, words[index] ?? '', isAbbreviated),
-      ),
+    candidates.filter(
+      ({ words }) =>
+        (!startsWithConnector || isConnector(lexicon, words[0] ?? '')) &&
+        tokens.every((token, index) =>
+          matchesWord(lexicon, token, words[index] ?? '', isAbbreviated),
+        ),
     ),
   );
 }

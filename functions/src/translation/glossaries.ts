@@ -31,6 +31,7 @@ export interface Grammar {
   wordSeparator: string;
   hasToneMarks: boolean;
   hasCounterNouns?: boolean;
+  dropsVowels?: boolean;
   spellings: Record<string, string>;
   endings: string[];
   nounEndingGroups?: string[][];
@@ -43,6 +44,7 @@ export interface Grammar {
   adjectiveTemplate: string;
   compoundTemplate: string;
   portionTemplate: string;
+  flavourTemplates?: string[];
   elisions?: Record<string, string>;
   genders: string[];
   genderEndings: Record<string, string>;

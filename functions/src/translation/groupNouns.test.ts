@@ -101,6 +101,14 @@ test.each([
     'Crema di carciofi',
     'Crema de alcachofa',
   ],
+  [
+    'keeps a list after "of" together',
+    'es',
+    'en',
+    'Crepe de jamón y queso',
+    'Crêpe with ham and cheese',
+  ],
+  ['takes a leading cut as the main noun', 'hr', 'en', 'Fileti lososa', 'Salmon fillet'],
 ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage, targetLanguage)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { getBaseDish } from './baseDishes';
 import { hasCategory, isFlavour, isFood, isIngredient } from './categories';
 import {
   AND_CONNECTOR,
@@ -22,8 +23,16 @@ function isSpeciality({ conceptId }: Phrase): boolean {
 
 /** Restores the connectors that menus omit: "crêpe (with) beurre (and) sucre". */
 function listToppings(nouns: Phrase[]): Phrase[] {
+  const toppingId = nouns[1]?.conceptId ?? '';
+  // Only a meat replaces the dish's own, since a vegetable may be its side dish.
+  const toDish = (noun: Phrase) =>
+    hasCategory(toppingId, 'meat') && isSpeciality(noun)
+      ? { ...noun, conceptId: getBaseDish(noun.conceptId, toppingId) }
+      : noun;
   return nouns.flatMap((noun, index) =>
-    index === 0 ? [noun] : [createPhrase(index === 1 ? WITH_CONNECTOR : AND_CONNECTOR), noun],
+    index === 0
+      ? [toDish(noun)]
+      : [createPhrase(index === 1 ? WITH_CONNECTOR : AND_CONNECTOR), noun],
   );
 }
 
@@ -49,7 +58,9 @@ function joinLeadingHead(first: Phrase, second: Phrase, grammar: Grammar): Phras
   }
   const isHead = grammar.isHeadFirst
     ? canModify(first.conceptId, second.conceptId, grammar)
-    : isNaturalHead(first.conceptId, second.conceptId) && isFlavour(second.conceptId);
+    : isNaturalHead(first.conceptId, second.conceptId) &&
+      (isFlavour(second.conceptId) ||
+        (grammar.wordSeparator !== '' && QUALIFIED_NOUNS.has(first.conceptId)));
   return isHead ? [addModifier(first, second)] : undefined;
 }
 

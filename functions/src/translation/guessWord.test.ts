@@ -22,7 +22,6 @@ test.each([
   ['does not complete a short word on a menu', 'de', 'Teller Zweig Wald', 'Plate Zweig Wald'],
   ['does not complete a phrase from one letter', 'fr', 'TOMATE M.', 'Tomato M.'],
   ['does not shorten the explanation of a speciality', 'pt', 'VINHO TINTO MONTE', 'Red wine MONTE'],
-  ['completes a brand that ends in a dot', 'de', 'KAERGARD.', 'KAERGARD. margarine'],
   ['corrects a capital that tills print alike', 'de', 'HINERALWASSER', 'Mineral water'],
   [
     'does not apply the lookalikes of capitals to lower case',
@@ -60,6 +59,31 @@ test.each([
     'Intensiv Shampoo 250ml',
     'Intensiv Shampoo 250ml',
   ],
+  ['corrects two letters that were read for an umlaut', 'de', 'Ktirbis', 'Pumpkin'],
+  [
+    'translates the inflected last part of a compound',
+    'de',
+    'Zorvitaauberginen',
+    'Zorvita aubergine',
+  ],
+  ['keeps a place in the name of a food as printed', 'de', 'Schlosskartoffeln', 'Schloss potato'],
+  ['uses the meaning after a food within a compound', 'de', 'Lauchtasche', 'Leek turnover'],
+  ['does not inflect a word with other accented consonants', 'cs', 'Rázná', 'Rázná'],
+  [
+    'does not merge a connector into the next word',
+    'it',
+    'Strudel con gelato',
+    'Strudel with ice cream',
+  ],
+  ['does not read a connector as an initial', 'pt', 'Arroz c/carne', 'Rice with meat'],
+  [
+    'does not inflect a listed word after a connector',
+    'pl',
+    'Tofu z warzywami',
+    'Tofu with vegetables',
+  ],
+  ['shortens a phrase that would strand a word', 'id', 'Jus Buah Naga', 'Dragon fruit juice'],
+  ['reads no single French word abroad', 'fi', 'Supreme', 'Supreme'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -1,12 +1,12 @@
 import { hasCategory, isFood } from './categories';
 import { getWordClass } from './concepts';
-import { findInflectedForm } from './findForm';
+import { findInflectedForm, hasOtherConsonants } from './findForm';
 import { findMisreadForm } from './findMisreadForm';
 import { findCompletedForm, type Shortening } from './findShortenedForm';
 import type { Grammar } from './glossaries';
 import type { IndexedLine, Span } from './indexLine';
 import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
-import { matchShortenedBrand } from './matchBrand';
+import { matchContraction } from './matchContraction';
 import { findSpanForm } from './matchPhrase';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
 import type { Term } from './term';
@@ -30,6 +30,11 @@ const MIN_TILL_WIDTH = 12;
 
 function toGuess({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
   return form && [{ start, end, form, isGuess: true }];
+}
+
+function matchInflection(lexicon: Lexicon, token: Token): Term[] | undefined {
+  const form = findInflectedForm(lexicon, token.folded);
+  return form && !hasOtherConsonants(token.letters, form) ? toGuess(token, form) : undefined;
 }
 
 /** Italian lends food and adjectives. English lends all but single words for goods and services. */
@@ -98,12 +103,13 @@ export function guessWord(
   const completion = isWholeWord ? undefined : findCompletedForm(lexicon, folded, shortening);
   const printedWord = line.text.slice(start, end);
   return (
-    (isDotted ? (toGuess(token, completion) ?? matchShortenedBrand(token, folded)) : undefined) ??
-    toGuess(token, findInflectedForm(lexicon, folded)) ??
+    (isDotted ? toGuess(token, completion) : undefined) ??
+    matchInflection(lexicon, token) ??
     matchLoanword(token, spans) ??
     toGuess(token, completion) ??
     splitCompound(lexicon, token, shortening) ??
     (isWholeWord ? undefined : toGuess(token, findMisreadForm(lexicon, printedWord))) ??
+    (isWholeWord || !line.isAbbreviated ? undefined : matchContraction(lexicon, token)) ??
     splitPartlyKnownCompound(lexicon, line.text, token)
   );
 }

@@ -1,36 +1,39 @@
-import { hasCategory, isFood, isIngredient } from './categories';
-import { FLAVOURED_PRODUCTS, getWordClass, PET_FOODS, PRODUCT_FORMS } from './concepts';
+import { hasCategory, isFlavour, isFood, isIngredient, MIXERS, SPIRITS } from './categories';
+import { FLAVOURED_PRODUCTS, PET_FOODS, PRODUCT_FORMS, WITH_CONNECTOR } from './concepts';
 import type { Grammar } from './glossaries';
-import { createImpliedTerm, isUnknown, isUnknownAbbreviation, type Term } from './term';
+import { implyDrink } from './implyDrink';
+import { subordinateIngredients } from './subordinateIngredients';
+import {
+  findIndexBeforeNoun,
+  findNameEnd,
+  getConceptId,
+  hasConcept,
+  insertConceptAfter,
+  isNoun,
+  isUnknownAbbreviation,
+  type Term,
+} from './term';
 
 /** Brands of these also sell related toiletries, which an unknown abbreviation may stand for. */
 const TOILETRY_RANGES = new Set(['shampoo', 'toothpaste', 'deodorant', 'soap']);
-const SPIRIT_MEASURE = /(?<![\d.,])[24] ?cl\b/i;
-const DRINK_MEASURE = /\d ?(?:[mcd]l|l)\b/i;
+/** These also come in the flavour of a dish: "Royco rendang". */
+const DISH_FLAVOURED_PRODUCTS = new Set(['crisps', 'spices', 'instant_noodles', 'stock_cubes']);
 
-function isNoun({ form }: Term): boolean {
-  return !!form && getWordClass(form.conceptId) === 'noun';
-}
-
-function insertConceptAfter(terms: Term[], index: number, conceptId: string): Term[] {
-  return terms.toSpliced(index + 1, 0, createImpliedTerm(conceptId, terms[index]?.end ?? 0));
-}
-
-/** Returns the index of the last term of the name that starts at `index`: "Quinta do Vale Meão". */
-function findNameEnd(terms: Term[], index: number): number {
-  const isConnector = getWordClass(terms[index + 1]?.form?.conceptId ?? '') === 'connector';
-  const nextIndex = index + (isConnector ? 2 : 1);
-  const next = terms[nextIndex];
-  return next && isUnknown(next) ? findNameEnd(terms, nextIndex) : index;
-}
-
-/** "Pringles bacon", "Wall's matcha", "Jack Daniel's honey". */
+/** "Pringles bacon", "Wall's matcha", "Jack Daniel's honey", "Beefeater tonic". */
 function isFlavourOf(conceptId: string, productId: string): boolean {
   if (hasCategory(productId, 'drink')) {
-    return hasCategory(conceptId, 'dairy', 'staple');
+    return (
+      hasCategory(conceptId, 'dairy', 'staple') || (SPIRITS.has(productId) && MIXERS.has(conceptId))
+    );
+  }
+  if (DISH_FLAVOURED_PRODUCTS.has(productId) && hasCategory(conceptId, 'dish')) {
+    return !FLAVOURED_PRODUCTS.has(conceptId) && conceptId !== 'noodles';
+  }
+  if (productId === 'milk') {
+    return isFlavour(conceptId);
   }
   return (
-    FLAVOURED_PRODUCTS.has(productId) &&
+    (FLAVOURED_PRODUCTS.has(productId) || hasCategory(productId, 'household')) &&
     (isIngredient(conceptId) || hasCategory(conceptId, 'drink'))
   );
 }
@@ -46,29 +49,34 @@ function isVariety(conceptId: string, productId: string, isAfterBrand: boolean):
   if (hasCategory(conceptId, 'fruit', 'seasoning')) {
     return !hasCategory(productId, 'fruit', 'seasoning');
   }
-  return PRODUCT_FORMS.has(conceptId) || (isAfterBrand && isFlavourOf(conceptId, productId));
+  // A noun before the brand is the product, except what crisps are made of: "Patatas Lay's".
+  const mayBeFlavour = isAfterBrand || conceptId === 'potato' || conceptId === 'fries';
+  return PRODUCT_FORMS.has(conceptId) || (mayBeFlavour && isFlavourOf(conceptId, productId));
 }
 
 /** Adds what a brand sells if no other word says so: "Jupiler" becomes "Jupiler beer". */
 function explainBrand(terms: Term[], brandIndex: number, productId: string): Term[] {
   const namesProduct = (term: Term, index: number) =>
-    isNoun(term) && !isVariety(term.form?.conceptId ?? '', productId, index > brandIndex);
-  return terms.some(namesProduct)
-    ? terms
-    : insertConceptAfter(terms, findNameEnd(terms, brandIndex), productId);
-}
-
-/** Fruit that is sold by volume is a drink: "Kirsche 2cl", "Mango 330ml". */
-function explainMeasure(line: string, terms: Term[], { isHeadFirst }: Grammar): Term[] {
-  const nouns = terms.filter(isNoun);
-  const isFruitByVolume =
-    nouns.length > 0 &&
-    nouns.every(term => hasCategory(term.form?.conceptId, 'fruit')) &&
-    terms.every(term => term.form || !/\p{L}{3}/u.test(line.slice(term.start, term.end))) &&
-    DRINK_MEASURE.test(line);
-  const productId = SPIRIT_MEASURE.test(line) ? 'schnapps' : 'drink';
-  const previousIndex = isHeadFirst ? terms.findIndex(isNoun) - 1 : terms.findLastIndex(isNoun);
-  return isFruitByVolume ? insertConceptAfter(terms, previousIndex, productId) : terms;
+    isNoun(term) &&
+    !isVariety(getConceptId(term), productId, index > brandIndex) &&
+    !hasConcept(terms.slice(brandIndex, index), WITH_CONNECTOR);
+  if (terms.some(namesProduct)) {
+    return terms;
+  }
+  const nameEnd = findNameEnd(terms, brandIndex);
+  const nounIndex = terms.findIndex(isNoun);
+  const nounId = getConceptId(terms[nounIndex]);
+  // A food directly after the product would read as the main noun: "Milka chocolate yoghurt".
+  const needsConnector =
+    isFood(productId) &&
+    isFood(nounId) &&
+    !isFlavour(nounId) &&
+    findIndexBeforeNoun(terms, nounIndex) === nameEnd;
+  return insertConceptAfter(
+    needsConnector ? insertConceptAfter(terms, nameEnd, WITH_CONNECTOR) : terms,
+    nameEnd,
+    productId,
+  );
 }
 
 /** Adds to `terms` the product that a brand or a measure implies, if no word names it. */
@@ -76,7 +84,7 @@ export function implyProduct(line: string, terms: Term[], grammar: Grammar): Ter
   const brandIndex = terms.findIndex(term => term.productId);
   const productId = terms[brandIndex]?.productId;
   if (!productId) {
-    return explainMeasure(line, terms, grammar);
+    return subordinateIngredients(line, implyDrink(line, terms, grammar), grammar);
   }
   const isUncertain =
     TOILETRY_RANGES.has(productId) && terms.some(term => isUnknownAbbreviation(line, term));

@@ -6,6 +6,8 @@ import { parseSurfaceForms } from './parseEntry';
 
 export interface Form {
   conceptId: string;
+  /** The index key with its accents. An implied concept has none. */
+  key?: string;
   /** The form's words in lower case, without accents. */
   words: string[];
   isPostposition: boolean;
@@ -123,6 +125,7 @@ function addEntry(lexicon: Lexicon, conceptId: string, entry: string): void {
       const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
       const form = {
         conceptId,
+        key,
         words: foldedWords,
         isPostposition,
         isAbbreviation,

@@ -1,19 +1,23 @@
-import { findFormByKey } from './findForm';
-import { findShortenedPhrase } from './findShortenedForm';
+import { findFormByKey, MIN_STEM_LENGTH } from './findForm';
+import { findShortenedPhrase, isConnector } from './findShortenedForm';
 import type { IndexedLine, Span } from './indexLine';
 import { getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
 import { matchBrand } from './matchBrand';
 import { MAX_CODE_LENGTH, type Term } from './term';
 
-/** Keys ignore spaces, but short words do not merge into another word: "con i" is not "coni". */
-function mergesShortWord({ tokens }: Span, form: Form): boolean {
+/** Keys ignore spaces, but short words and connectors stay apart: "con gelato" is not "congelato". */
+function mergesShortWord(lexicon: Lexicon, { tokens, key }: Span, form: Form): boolean {
   const words = tokens.filter(token => token.kind === 'word');
   const [first, second] = words;
-  const isContraction = words.length === 2 && first?.isDotted && first.end === second?.start;
+  const isContraction =
+    words.length === 2 &&
+    first?.isDotted &&
+    first.end === second?.start &&
+    key.length >= MIN_STEM_LENGTH;
   return (
     !isContraction &&
     words.length > form.words.length &&
-    words.some(word => word.folded.length <= MAX_CODE_LENGTH)
+    words.some(word => word.folded.length <= MAX_CODE_LENGTH || isConnector(lexicon, word.folded))
   );
 }
 
@@ -25,7 +29,9 @@ function splitsNumber({ tokens: [first] }: Span, form: Form): boolean {
 
 export function findSpanForm(lexicon: Lexicon, span: Span): Form | undefined {
   const form = findFormByKey(lexicon, span.key, span.foldedKey);
-  return form && !mergesShortWord(span, form) && !splitsNumber(span, form) ? form : undefined;
+  return form && !mergesShortWord(lexicon, span, form) && !splitsNumber(span, form)
+    ? form
+    : undefined;
 }
 
 /** On a line with tone marks, a syllable without them has lost none: "da" is not "đá". */
@@ -53,9 +59,10 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {
     return brand;
   }
+  const hasToneMarks = lexicon.grammar.hasToneMarks && span.key !== foldedKey;
   const phrase =
     findShortenedPhrase(lexicon, tokens, line.isAbbreviated) ??
-    findSpanForm(getSpecialityLexicon(), span);
+    (hasToneMarks ? undefined : findSpanForm(getSpecialityLexicon(), span));
   const isGuess = start > 0 && tokens[0]?.folded.length === 1;
   return phrase && { start, end, form: phrase, isGuess };
 }

@@ -1,23 +1,24 @@
-import { hasCategory } from './categories';
-import { AND_CONNECTOR, ARTICLE, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR } from './concepts';
+import { hasCategory, isIngredient } from './categories';
+import {
+  AND_CONNECTOR,
+  ARTICLE,
+  CONJUNCTIONS,
+  OF_CONNECTOR,
+  SERVINGS,
+  STYLE_CONNECTOR,
+  WITH_CONNECTOR,
+} from './concepts';
 import type { Grammar } from './glossaries';
 import { groupNouns } from './groupNouns';
-import { addModifier, createPhrase, type Phrase } from './phrase';
+import { addModifier, createPhrase, isContentWord, isNominal, type Phrase } from './phrase';
 import { arePeers, isAccompaniment, isNaturalHead } from './relateNouns';
+import { resolveConnector } from './resolveConnector';
 import type { Term } from './term';
 
 const MAX_RULE_LENGTH = 4;
 
 /** Returns the phrases that replace the first `count` of `upcoming`, or undefined for no change. */
 type Rule = (upcoming: Phrase[]) => { count: number; replacement: Phrase[] } | undefined;
-
-function isNominal(phrase: Phrase | undefined): phrase is Phrase {
-  return phrase?.kind === 'noun' || phrase?.kind === 'portion';
-}
-
-function isContentWord(phrase: Phrase | undefined): boolean {
-  return phrase?.kind === 'adjective' || phrase?.kind === 'number' || isNominal(phrase);
-}
 
 function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
   const result = [...phrases];
@@ -64,8 +65,17 @@ function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
 function createCompoundRule(grammar: Grammar): Rule {
   const { isHeadFirst } = grammar;
   return ([first, second]) => {
-    if (first?.kind !== 'noun' || !isNominal(second)) {
+    if (first?.kind !== 'noun' || !second) {
       return undefined;
+    }
+    if (second.kind !== 'noun' && second.kind !== 'portion') {
+      // An unknown last part is still the main noun: a "Kartoffelwolke" is no potato.
+      const isUnknownHead =
+        !isHeadFirst &&
+        second.kind === 'printed' &&
+        isIngredient(first.conceptId) &&
+        /^\p{L}{3}/u.test(second.separator + second.printedText);
+      return isUnknownHead ? { count: 2, replacement: [addModifier(second, first)] } : undefined;
     }
     const isSolid = second.separator === '' && second.printedText === '';
     const isHyphenated =
@@ -82,12 +92,13 @@ function createCompoundRule(grammar: Grammar): Rule {
 /** "Au miel et aux figues" is "with honey and figs". */
 const dropRepeatedConnector: Rule = ([conjunction, connector, next]) => {
   const isRepeated =
-    conjunction?.conceptId === AND_CONNECTOR &&
+    conjunction &&
+    CONJUNCTIONS.includes(conjunction.conceptId) &&
     [STYLE_CONNECTOR, WITH_CONNECTOR, OF_CONNECTOR].includes(connector?.conceptId ?? '');
   return isRepeated && isContentWord(next) ? { count: 2, replacement: [conjunction] } : undefined;
 };
 
-const joinAcrossOf: Rule = ([head, connector, next]) => {
+const joinAcrossOf: Rule = ([head, connector, next, conjunction]) => {
   if (connector?.conceptId !== OF_CONNECTOR || !next) {
     return undefined;
   }
@@ -102,6 +113,16 @@ const joinAcrossOf: Rule = ([head, connector, next]) => {
   // A name of origin or use is listed as an adjective: "crema de cuerpo" is body cream.
   if (head?.kind === 'noun' && next.kind === 'adjective') {
     return { count: 3, replacement: [addAdjective(head, next)] };
+  }
+  // A list stays whole: "crepe de jamón y queso" is no ham crêpe and a cheese.
+  if (
+    head &&
+    conjunction?.conceptId === AND_CONNECTOR &&
+    ((isNaturalHead(head.conceptId, next.conceptId) &&
+      hasCategory(head.conceptId, 'dish', 'drink')) ||
+      SERVINGS.has(head.conceptId))
+  ) {
+    return { count: 2, replacement: [head, createPhrase(WITH_CONNECTOR)] };
   }
   return head?.kind === 'noun' && next.kind === 'noun'
     ? { count: 3, replacement: [addModifier(head, next)] }
@@ -139,30 +160,6 @@ const attachTrailingPortion: Rule = ([noun, portion, next]) =>
 function markLeadingToppings(phrases: Phrase[], grammar: Grammar): Phrase[] {
   const isMarked = phrases.some(phrase => phrase.conceptId === WITH_CONNECTOR);
   return grammar.isHeadFirst || isMarked ? phrases : applyRule(phrases, moveToppingsBehindDish);
-}
-
-/** Connectors are short and occur in names, so one is translated only beside a known word. */
-function isTranslatable(connector: Phrase, previous?: Phrase, next?: Phrase): boolean {
-  // A capital with a dot may abbreviate any word: "C. POLLO" is "caldo de pollo".
-  if (/^[A-Z]\.$/.test(connector.printedText)) {
-    return previous !== undefined && previous.kind !== 'connector' && isNominal(next);
-  }
-  const needsBothSides =
-    [OF_CONNECTOR, STYLE_CONNECTOR, ARTICLE].includes(connector.conceptId) ||
-    /^[a-z]{1,2}$/i.test(connector.printedText);
-  return needsBothSides
-    ? previous !== undefined && isContentWord(next)
-    : isContentWord(next) || (isContentWord(previous) && next !== undefined);
-}
-
-function resolveConnector(phrase: Phrase, index: number, phrases: Phrase[]): Phrase {
-  if (
-    phrase.kind === 'connector' &&
-    !isTranslatable(phrase, phrases[index - 1], phrases[index + 1])
-  ) {
-    return { ...phrase, kind: 'printed' };
-  }
-  return phrase.conceptId === STYLE_CONNECTOR ? { ...phrase, conceptId: WITH_CONNECTOR } : phrase;
 }
 
 /** Groups the `terms` of `line` into phrases by the word order of the source `grammar`. */

@@ -34,3 +34,11 @@ export function addModifier(head: Phrase, modifier: Phrase): Phrase {
   const conceptId = getBaseDish(head.conceptId, modifier.conceptId);
   return { ...head, kind: 'noun', conceptId, modifiers: [...head.modifiers, modifier] };
 }
+
+export function isNominal(phrase: Phrase | undefined): phrase is Phrase {
+  return phrase?.kind === 'noun' || phrase?.kind === 'portion';
+}
+
+export function isContentWord(phrase: Phrase | undefined): boolean {
+  return phrase?.kind === 'adjective' || phrase?.kind === 'number' || isNominal(phrase);
+}

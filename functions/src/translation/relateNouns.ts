@@ -6,7 +6,13 @@ import {
   isMeat,
   type Category,
 } from './categories';
-import { getSpecialityName, SEASONING_PRODUCTS, SIDE_DISHES } from './concepts';
+import {
+  getSpecialityName,
+  SEASONING_PRODUCTS,
+  SERVINGS,
+  SIDE_DISHES,
+  TOPPED_DISHES,
+} from './concepts';
 import type { Grammar } from './glossaries';
 
 /** For the category of a main noun, the categories of what it is made of or flavoured with. */
@@ -56,9 +62,21 @@ export function isAccompaniment(firstId: string, secondId: string, grammar: Gram
   );
 }
 
+/** Whether the second of two dishes holds the first: "Kebab Pizza", "Gyros Teller". */
+function isServedIn(firstId: string, secondId: string): boolean {
+  if (SERVINGS.has(secondId)) {
+    return isFood(firstId);
+  }
+  const isBase = (conceptId: string) => TOPPED_DISHES.has(conceptId) || conceptId === 'salad';
+  return hasCategory(firstId, 'dish') && !isBase(firstId) && isBase(secondId);
+}
+
 /** Whether `modifierId` qualifies `headId`, which stands where `grammar` puts the main noun. */
 export function canModify(headId: string, modifierId: string, grammar: Grammar): boolean {
-  if (isNaturalHead(headId, modifierId)) {
+  if (
+    isNaturalHead(headId, modifierId) ||
+    (!grammar.isHeadFirst && isServedIn(modifierId, headId))
+  ) {
     return true;
   }
   const isExcluded =

@@ -1,4 +1,5 @@
 import type { TranslationLanguage } from '../../../domain/languages';
+import { isIngredient } from './categories';
 import { AND_CONNECTOR, WITH_CONNECTOR } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { NOUN_PLACEHOLDER } from './parseEntry';
@@ -16,7 +17,7 @@ function getSeparator(previous: Phrase, phrase: Phrase, grammar: Grammar): strin
   const needsSpace =
     phrase.kind === 'printed'
       ? /[\p{L}\d(]/u.test(phrase.printedText)
-      : /[\p{L}\d).]/u.test(previous.printedText);
+      : /[\p{L}\d).,%]/u.test(previous.printedText);
   return needsSpace ? ' ' : phrase.separator;
 }
 
@@ -68,9 +69,33 @@ function applyElisions(line: string, { elisions = {} }: Grammar): string {
   );
 }
 
-/** Writes `phrases` in the word order and casing of `language`. */
-export function renderLine(phrases: Phrase[], language: TranslationLanguage): string {
+function isPrintedWord({ kind, printedText }: Phrase): boolean {
+  return kind === 'printed' && /^\p{L}/u.test(printedText);
+}
+
+/** Moves an implied product, or a compound's last part, before its name: "Bière Jupiler". */
+function moveNounBeforeName(phrases: Phrase[]): Phrase[] {
+  const nameIndex = phrases.findIndex(isPrintedWord);
+  const nounIndex = phrases.findIndex(
+    (phrase, index) => index > nameIndex && !isPrintedWord(phrase),
+  );
+  const [name, noun] = [phrases[nameIndex], phrases[nounIndex]];
+  if (!name || noun?.kind !== 'noun' || !['', '-'].includes(noun.separator)) {
+    return phrases;
+  }
+  // A printed ingredient may be the flavour of what the name stands for.
+  if (noun.printedText !== '' && isIngredient(noun.conceptId)) {
+    return phrases;
+  }
+  return phrases
+    .toSpliced(nounIndex, 1)
+    .toSpliced(nameIndex, 1, { ...noun, separator: name.separator }, { ...name, separator: ' ' });
+}
+
+/** Writes `sourcePhrases` in the word order and casing of `language`. */
+export function renderLine(sourcePhrases: Phrase[], language: TranslationLanguage): string {
   const glossary = GLOSSARIES[language];
+  const phrases = glossary.grammar.isHeadFirst ? moveNounBeforeName(sourcePhrases) : sourcePhrases;
   const texts = renderPhrases(phrases, glossary);
   const line = applyElisions(joinPhrases(phrases, texts, glossary.grammar), glossary.grammar);
   return phrases[0]?.kind === 'printed'

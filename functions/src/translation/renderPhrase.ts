@@ -1,5 +1,12 @@
-import { hasCategory, isIngredient, isMeat } from './categories';
-import { ADJECTIVE_PREFIX, TOPPED_DISHES, WITH_CONNECTOR } from './concepts';
+import { hasCategory, isFlavour, isFood, isIngredient, isMeat } from './categories';
+import {
+  ADJECTIVE_PREFIX,
+  AND_CONNECTOR,
+  EXTRACTS,
+  getSpecialityName,
+  TOPPED_DISHES,
+  WITH_CONNECTOR,
+} from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { NOUN_PLACEHOLDER, parseDisplayForm, type DisplayForm } from './parseEntry';
 import { createPhrase, type Phrase } from './phrase';
@@ -24,6 +31,12 @@ function inferGender(noun: string, grammar: Grammar): string | undefined {
     .filter(ending => head.endsWith(ending))
     .sort((first, second) => second.length - first.length);
   return grammar.genderEndings[longestEnding];
+}
+
+function getGenderIndex(nounId: string, glossary: Glossary): number {
+  const { gender, variants } = getDisplayForm(nounId, glossary);
+  const { grammar } = glossary;
+  return grammar.genders.indexOf(gender ?? inferGender(variants[0] ?? '', grammar) ?? '');
 }
 
 /** Turns a grammar template into a pattern in which only the noun is still a placeholder. */
@@ -88,20 +101,39 @@ function splitMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
 function isTopping(modifierId: string, headId: string): boolean {
   return (
     TOPPED_DISHES.has(headId) ||
-    (hasCategory(headId, 'meat') && isIngredient(modifierId) && !isMeat(modifierId))
+    (getSpecialityName(headId) !== null &&
+      isFood(modifierId) &&
+      !hasCategory(modifierId, 'meat')) ||
+    (hasCategory(headId, 'meat', 'cheese') && isIngredient(modifierId) && !isMeat(modifierId))
   );
 }
 
 function addTopping(dish: string, topping: Phrase, glossary: Glossary): string {
-  const connector = getDisplayForm(WITH_CONNECTOR, glossary).variants[0];
-  return [dish, connector, renderPhrase(topping, glossary, WITH_CONNECTOR)].join(' ');
+  const [withText = '', andText = ''] = [WITH_CONNECTOR, AND_CONNECTOR].map(
+    connectorId => ` ${getDisplayForm(connectorId, glossary).variants[0]} `,
+  );
+  const toppingText = renderPhrase(topping, glossary, WITH_CONNECTOR).replace(withText, andText);
+  return dish + (dish.includes(withText) ? andText : withText) + toppingText;
 }
 
 function flattenModifiers(phrase: Phrase): Phrase[] {
   return [...phrase.modifiers.flatMap(flattenModifiers), { ...phrase, modifiers: [] }];
 }
 
-function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string {
+/** French tells a flavour ("tarte au citron") from a material ("jus de citron"). */
+function getCompoundTemplate(headId: string, modifierId: string, glossary: Glossary): string {
+  const { flavourTemplates, compoundTemplate } = glossary.grammar;
+  const isFlavoured =
+    flavourTemplates &&
+    isFlavour(modifierId) &&
+    hasCategory(headId, 'dish', 'drink', 'dairy', 'sauce', 'staple', 'cut', 'household') &&
+    !EXTRACTS.has(headId);
+  return (
+    (isFlavoured && flavourTemplates[getGenderIndex(modifierId, glossary)]) || compoundTemplate
+  );
+}
+
+function addModifier(noun: string, headId: string, modifier: Phrase, glossary: Glossary): string {
   const text = renderPhrase(modifier, glossary);
   // "Birra Pils" is "pilsner beer", not "pilsner beer beer".
   if (containsWords(noun, text) || containsWords(text, noun)) {
@@ -111,7 +143,7 @@ function addModifier(noun: string, modifier: Phrase, glossary: Glossary): string
   const pattern =
     modifierPattern && text === variants[0]
       ? modifierPattern
-      : toPattern(glossary.grammar.compoundTemplate, text);
+      : toPattern(getCompoundTemplate(headId, modifier.conceptId, glossary), text);
   const formsOneWord = /\S~/.test(pattern) && glossary.grammar.wordSeparator !== '';
   return formsOneWord && /[ -]/.test(text + noun)
     ? `${noun} (${text})`
@@ -130,7 +162,7 @@ function addModifiers(noun: string, { conceptId, modifiers }: Phrase, glossary: 
     (text, modifier) =>
       usesWithForToppings && isTopping(modifier.conceptId, conceptId)
         ? addTopping(text, modifier, glossary)
-        : addModifier(text, modifier, glossary),
+        : addModifier(text, conceptId, modifier, glossary),
     noun,
   );
 }
@@ -157,9 +189,7 @@ export function renderPhrase(source: Phrase, glossary: Glossary, connectorId = '
     (first, second) => ADJECTIVE_ORDER.indexOf(second) - ADJECTIVE_ORDER.indexOf(first),
   );
   for (const adjectiveId of innermostFirst) {
-    const genderIndex = grammar.genders.indexOf(
-      noun.gender ?? inferGender(baseForm, grammar) ?? '',
-    );
+    const genderIndex = getGenderIndex(phrase.conceptId, glossary);
     const { variants } = getDisplayForm(adjectiveId, glossary);
     text = addAdjective(text, variants[genderIndex] ?? variants[0] ?? '', grammar);
   }

@@ -1,43 +1,42 @@
-import { hasCategory, isFood, isMeat } from './categories';
-import { BEER_STYLES, SIDE_DISHES } from './concepts';
+import { BEERS, hasCategory, isFood, isMeat, WATERS, WINES } from './categories';
+import { BEER_STYLES, getWordClass, SIDE_DISHES } from './concepts';
 import { findExactForm } from './findForm';
-import type { IndexedLine } from './indexLine';
 import type { Form, Lexicon } from './lexicon';
-import { matchBrand } from './matchBrand';
+import { BEER_MEASURE } from './measures';
 import { FOOD_MARKER, SOLE_WORD_MARKER } from './parseEntry';
-import { MAX_CODE_LENGTH, type Term } from './term';
-import type { Token } from './tokenizeLine';
+import { hasWordClass, type Term } from './term';
 
-const BEER_MEASURE = /\b0[.,](?:25|3|33|4|5)0?(?!\d)|\b[35] ?dl\b/i;
-
-/** A colour is a wine or a beer only beside a brand of one: "Badoit rouge" is water. */
-function contradictsBrand(conceptId: string, productId: string | undefined): boolean {
-  if (productId === undefined) {
-    return false;
-  }
-  return BEER_STYLES.has(conceptId)
-    ? productId !== 'beer'
-    : conceptId.endsWith('wine') && !productId.endsWith('wine');
-}
-
-/** Matches the meaning that `token` has as the line's only word, brands aside. */
-export function matchSoleWord(lexicon: Lexicon, line: IndexedLine, token: Token): Term | undefined {
-  const form = lexicon.formsByFoldedKey.get(SOLE_WORD_MARKER + token.folded);
-  if (!form) {
-    return undefined;
-  }
-  const isSoleWord = line.tokens.every(other => {
-    if (other === token || other.kind === 'literal' || other.folded.length <= MAX_CODE_LENGTH) {
-      return true;
-    }
-    const brand = matchBrand(other, other.folded);
-    return brand && !contradictsBrand(form.conceptId, brand.productId);
-  });
-  return isSoleWord ? { start: token.start, end: token.end, form } : undefined;
-}
+const CODE = /^[a-z]{1,2}[./]?$/i;
 
 function findSense(lexicon: Lexicon, line: string, term: Term, marker: string): Form | undefined {
-  return findExactForm(lexicon, marker + line.slice(term.start, term.end));
+  const text = line.slice(term.start, term.end);
+  return /\p{L}/u.test(text) ? findExactForm(lexicon, marker + text) : undefined;
+}
+
+/** A drink brand keeps its kind: "Badoit rouge" is no wine, and "Média Sagres" no coffee. */
+function contradictsBrand(conceptId: string, { productId = '' }: Term): boolean {
+  return (
+    isFood(conceptId) &&
+    hasCategory(productId, 'drink') &&
+    [WATERS, BEERS, WINES].some(drinks => drinks.has(conceptId) !== drinks.has(productId))
+  );
+}
+
+/** Applies the meaning that a word has as the only one of `line`, brands aside. */
+export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  const words = terms.filter(
+    term => !term.isLiteral && !CODE.test(line.slice(term.start, term.end)),
+  );
+  if (words.length > 1) {
+    return terms;
+  }
+  return terms.map(term => {
+    const form =
+      words.every(word => word === term) && findSense(lexicon, line, term, SOLE_WORD_MARKER);
+    return form && !terms.some(other => other !== term && contradictsBrand(form.conceptId, other))
+      ? { start: term.start, end: term.end, form }
+      : term;
+  });
 }
 
 function namesOtherFood({ form, productId }: Term): boolean {
@@ -61,7 +60,11 @@ function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): 
   const foodIndex = conceptIds.findIndex(isFood);
   return terms.map((term, index) => {
     const form = foodIndex >= 0 && index > foodIndex && findSense(lexicon, line, term, FOOD_MARKER);
-    if (!form) {
+    // A connector or a comma starts another food: "tarte et glace" is not iced.
+    const startsFood =
+      term.form &&
+      (hasWordClass(terms[index - 1], 'connector') || /[,+] ?$/.test(line.slice(0, term.start)));
+    if (!form || (startsFood && getWordClass(form.conceptId) === 'adjective')) {
       return term;
     }
     const mayBeTopping =

@@ -42,6 +42,10 @@ function matchSegment(
   foldedKey: string,
 ): Term | undefined {
   const { start, end } = range;
+  const localBrand = matchBrand(range, foldedKey, lexicon.localBrands);
+  if (localBrand || lexicon.untranslatedWords.has(foldedKey)) {
+    return localBrand ?? { start, end, isLiteral: true };
+  }
   const text = line.slice(start, end);
   const form = findFormByKey(lexicon, text, foldedKey);
   if (form) {

@@ -1,16 +1,27 @@
 import { analyzeLine, guessUnknownWords } from './analyzeLine';
 import { isFood } from './categories';
+import { getSpecialityName } from './concepts';
 import { containsScript, detectLanguage } from './detectLanguage';
+import { findInflectedForm, MIN_STEM_LENGTH } from './findForm';
 import type { SourceLanguage } from './glossaries';
 import type { IndexedLine } from './indexLine';
-import { getLexicon, getSpecialityLexicon } from './lexicon';
-import { countKnownCharacters, countUnknownCharacters, MAX_CODE_LENGTH, type Term } from './term';
+import { getLexicon, getSpecialityLexicon, type Lexicon } from './lexicon';
+import {
+  countKnownCharacters,
+  countUnknownCharacters,
+  getConceptId,
+  isUnknownWord,
+  MAX_CODE_LENGTH,
+  type Term,
+} from './term';
 import { listsWord } from './vocabulary';
 
 /** Languages whose words appear on menus and packaging in every country. */
 const MENU_LANGUAGES: SourceLanguage[] = ['en', 'it', 'fr', 'es'];
 /** Shorter words are too often spelled alike in unrelated languages. */
 const MIN_FOREIGN_LINE_LENGTH = 6;
+/** One French or Spanish word abroad is usually a name or a false friend: "Pommes", "Supreme". */
+const MIN_SOLE_WORD_LENGTHS: Partial<Record<SourceLanguage, number>> = { fr: 9, es: 9 };
 
 interface Analysis {
   language: SourceLanguage | null;
@@ -22,17 +33,32 @@ function isComplete(terms: Term[]): boolean {
   return unknownCount <= MAX_CODE_LENGTH && unknownCount <= countKnownCharacters(terms);
 }
 
-/** A line of mostly local words keeps their meanings: "Salat Crispy Mix" is not Catalan. */
+function isDistinctive(terms: Term[], language: SourceLanguage): boolean {
+  const [first, second] = terms.filter(term => term.form);
+  const isSoleWord = !second && getSpecialityName(getConceptId(first)) === null;
+  const minLength = (isSoleWord && MIN_SOLE_WORD_LENGTHS[language]) || MIN_FOREIGN_LINE_LENGTH;
+  return countKnownCharacters(terms) >= minLength;
+}
+
+/** A local word for a food stays one: "Salat Caprese" is not Catalan. */
 function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolean {
+  const isMostlyLocal = countKnownCharacters(localTerms) >= countUnknownCharacters(localTerms);
   const isContradicted = ({ start, end, form }: Term) =>
     isFood(form?.conceptId) &&
+    (isMostlyLocal || end - start >= MIN_STEM_LENGTH) &&
     foreignTerms.some(
       term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
     );
-  return (
-    countKnownCharacters(localTerms) >= countUnknownCharacters(localTerms) &&
-    localTerms.some(isContradicted)
-  );
+  return localTerms.some(isContradicted);
+}
+
+/** Whether every unlisted word is a local one all the same: "Große Pommes" is not French. */
+function hasOnlyLocalWords(line: IndexedLine, lexicon: Lexicon, terms: Term[]): boolean {
+  return line.tokens
+    .filter(({ start }) => terms.some(term => term.start === start && isUnknownWord(term)))
+    .every(
+      ({ folded }) => lexicon.untranslatedWords.has(folded) || findInflectedForm(lexicon, folded),
+    );
 }
 
 /** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
@@ -57,7 +83,7 @@ function analyzeForeignLine(
     const terms = analyzeLine(line, getLexicon(language));
     const isReadable =
       isComplete(terms) &&
-      countKnownCharacters(terms) >= MIN_FOREIGN_LINE_LENGTH &&
+      isDistinctive(terms, language) &&
       !contradictsLocalWords(terms, localTerms);
     if (isReadable && countUnknownCharacters(terms) === 0) {
       return { language, terms };
@@ -83,9 +109,9 @@ export function selectAnalysis(
   if (isComplete(terms)) {
     return { language, terms };
   }
-  const foreignAnalysis = analyzeForeignLine(line, terms, [
-    ...new Set([target, ...MENU_LANGUAGES]),
-  ]);
+  const foreignAnalysis = hasOnlyLocalWords(line, lexicon, terms)
+    ? undefined
+    : analyzeForeignLine(line, terms, [...new Set([target, ...MENU_LANGUAGES])]);
   if (foreignAnalysis || language === null || language === target) {
     return foreignAnalysis ?? { language, terms };
   }

@@ -4,7 +4,7 @@ import { findExactForm, findInflectedForm } from './findForm';
 import { findCompletedForm, type Shortening } from './findShortenedForm';
 import type { Form, Lexicon } from './lexicon';
 import { foldLetters } from './normalizeText';
-import { NOUN_PLACEHOLDER } from './parseEntry';
+import { FOOD_MARKER, NOUN_PLACEHOLDER } from './parseEntry';
 import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 
@@ -16,6 +16,8 @@ const MIN_DOTTED_PART_LENGTH = 2;
 const MIN_KNOWN_HEAD_LENGTH = 4;
 const MIN_INGREDIENT_HEAD_LENGTH = 5;
 const MIN_NON_FOOD_HEAD_LENGTH = 6;
+/** From this length, a last part is no chance match, even inflected or after three letters. */
+const MIN_CERTAIN_HEAD_LENGTH = 7;
 const MIN_KNOWN_MODIFIER_LENGTH = 7;
 
 function findStem({ formsByFoldedKey }: Lexicon, stem: string): Form | undefined {
@@ -47,6 +49,10 @@ function findModifier(lexicon: Lexicon, text: string): Form | undefined {
   return undefined;
 }
 
+function isInedible({ conceptId }: Form): boolean {
+  return hasCategory(conceptId, 'household', 'other');
+}
+
 function findParts(
   lexicon: Lexicon,
   word: string,
@@ -64,14 +70,26 @@ function findParts(
       !(head.isAbbreviation && shortening === 'none');
     return isHead ? [head] : undefined;
   }
+  // A food rarely qualifies other goods, so another split is preferred: "Filetstreifen" is no tyre.
+  let fallback: Form[] | undefined;
   for (let index = word.length - MIN_PART_LENGTH; index >= MIN_PART_LENGTH; index--) {
     const modifier = findModifier(lexicon, word.slice(0, index));
-    const rest = modifier && findParts(lexicon, word.slice(index), partCount - 1, shortening);
-    if (modifier && rest) {
+    const headAfterFood =
+      isFood(modifier?.conceptId) && lexicon.formsByFoldedKey.get(FOOD_MARKER + word.slice(index));
+    const rest = headAfterFood
+      ? [headAfterFood]
+      : modifier && findParts(lexicon, word.slice(index), partCount - 1, shortening);
+    if (!modifier || !rest) {
+      continue;
+    }
+    if (!isFood(modifier.conceptId) || !rest.some(isInedible)) {
       return [modifier, ...rest];
     }
+    if (word.length - index > MIN_PART_LENGTH) {
+      fallback ??= [modifier, ...rest];
+    }
   }
-  return undefined;
+  return fallback;
 }
 
 /** Splits off a head of two letters, which only a flavour may precede: "mangólé", "Nussöl". */
@@ -97,13 +115,24 @@ export function splitCompound(
     findParts(lexicon, folded, 2, shortening) ??
     findPartsWithShortHead(lexicon, folded) ??
     findParts(lexicon, folded, 3, shortening);
+  // A food is only named after other things: "Schlosskartoffeln".
+  if (
+    isFood(parts?.at(-1)?.conceptId) &&
+    parts?.some(part => hasCategory(part.conceptId, 'other'))
+  ) {
+    return undefined;
+  }
   // Within a word the main noun is last, whatever the order of separate words.
   const orderedParts = lexicon.grammar.isHeadFirst ? parts?.toReversed() : parts;
   return orderedParts?.map((form, index) => ({ start: index === 0 ? start : end, end, form }));
 }
 
 function findNoun(lexicon: Lexicon, text: string): Form | undefined {
-  const form = findExactForm(lexicon, text);
+  const form =
+    findExactForm(lexicon, text) ??
+    (text.length >= MIN_CERTAIN_HEAD_LENGTH
+      ? findInflectedForm(lexicon, foldLetters(text.toLowerCase()))
+      : undefined);
   return form && !form.isAbbreviation && getWordClass(form.conceptId) === 'noun' ? form : undefined;
 }
 
@@ -121,13 +150,18 @@ export function splitPartlyKnownCompound(
   line: string,
   { start, end, isDotted }: Token,
 ): Term[] | undefined {
-  if (lexicon.grammar.compoundLinks.length === 0) {
+  const { compoundLinks } = lexicon.grammar;
+  if (compoundLinks.length === 0) {
     return undefined;
   }
   const lastHeadStart = isDotted ? start : end - MIN_KNOWN_HEAD_LENGTH;
-  for (let index = start + MIN_UNKNOWN_PART_LENGTH; index <= lastHeadStart; index++) {
-    const form = findNoun(lexicon, line.slice(index, end));
-    if (form && end - index >= getMinHeadLength(form)) {
+  for (let index = start + MIN_PART_LENGTH; index <= lastHeadStart; index++) {
+    const firstPart = foldLetters(line.slice(start, index).toLowerCase());
+    const form =
+      compoundLinks.some(link => firstPart.endsWith(link)) &&
+      findNoun(lexicon, line.slice(index, end));
+    const hasShortStart = index - start < MIN_UNKNOWN_PART_LENGTH;
+    if (form && end - index >= (hasShortStart ? MIN_CERTAIN_HEAD_LENGTH : getMinHeadLength(form))) {
       return [
         { start, end: index },
         { start: index, end, form, isGuess: true },

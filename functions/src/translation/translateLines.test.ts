@@ -104,7 +104,7 @@ describe('menu and till shorthand', () => {
       'reads an ingredient after a snack brand as a flavour',
       'de',
       'Pringles Zwiebel',
-      'Pringles crisps onion',
+      'Pringles crisps with onions',
     ],
     ['reads no food after a household brand', 'it', 'SPONTEX PAN.', 'SPONTEX PAN. household goods'],
     ['guesses no household article beside a dish', 'es', 'CHAPATA CRISTAL', 'Ciabatta CRISTAL'],

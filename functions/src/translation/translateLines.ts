@@ -1,5 +1,6 @@
 import { resolveTranslationLanguage } from '../../../domain/languages';
 import { applyContext } from './applyContext';
+import { correctLine } from './correctLine';
 import { detectLanguage, verifyLanguage } from './detectLanguage';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import { indexLine } from './indexLine';
@@ -8,7 +9,6 @@ import { splitWords } from './normalizeText';
 import { parsePhrases } from './parsePhrases';
 import { renderLine } from './renderLine';
 import { resolveSenses } from './resolveSenses';
-import { restoreGreekLetters } from './restoreGreekLetters';
 import { selectAnalysis } from './selectAnalysis';
 
 /** Languages whose words are listed in the glossary of a close relative. */
@@ -45,8 +45,10 @@ export function translateLines(texts: string[], options: TranslationOptions): st
   const source = stated
     ? verifyLanguage(printedLines, stated)
     : detectLanguage(printedLines, target);
-  const lines =
-    source === 'el' ? texts.map(text => indexLine(text, restoreGreekLetters(text))) : printedLines;
+  const lines = printedLines.map(line => {
+    const correctedText = correctLine(line.printedText, source);
+    return correctedText === line.printedText ? line : indexLine(line.printedText, correctedText);
+  });
 
   return lines.map(line => {
     const { language, terms } = selectAnalysis(line, source, target);

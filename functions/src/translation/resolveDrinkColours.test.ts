@@ -1,0 +1,19 @@
+import { translateLine } from '../../../test/support/translateLine';
+
+test.each([
+  [
+    'prefers the printed colour to that of an appellation',
+    'nl',
+    'Sancerre Rouge',
+    'Sancerre red wine',
+  ],
+  [
+    'reads a colour with a wine measure as wine',
+    'it',
+    'Zorvita bianco 0,75',
+    'Zorvita white wine 0,75',
+  ],
+  ['reads no colour as wine after another drink', 'fr', 'Cidre rosé', 'Pink cider'],
+])('%s', (_, sourceLanguage, text, expected) => {
+  expect(translateLine(text, sourceLanguage)).toBe(expected);
+});
