@@ -21,6 +21,7 @@ function isWellFormed(conceptId: string, entry: string, { genders }: Grammar): b
     getWordClass(conceptId) === 'adjective' && variants.length === genders.length;
   return (
     (variants.length === 1 || hasVariantPerGender) &&
+    !/\|.*\//.test(entry) &&
     (gender === undefined || genders.includes(gender)) &&
     parseSurfaceForms(entry).every(({ text }) => text !== '' && !text.includes('#'))
   );

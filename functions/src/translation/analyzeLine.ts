@@ -5,7 +5,7 @@ import { matchBrand } from './matchBrand';
 import { matchLongestPhrase } from './matchPhrase';
 import { resolveSoleWord } from './resolveSenses';
 import { segmentRun } from './segmentRun';
-import { isUnknown, isUnknownWord, type Term } from './term';
+import { isUnknown, type Term } from './term';
 import type { Token } from './tokenizeLine';
 
 /** Matches the maker that Korean tills print before a bracket: "프링글스)". */
@@ -25,32 +25,12 @@ function matchToken(lexicon: Lexicon, line: IndexedLine, token: Token, spans: Sp
   return [term ?? matchMaker(lexicon, token) ?? { start, end, isLiteral: kind === 'literal' }];
 }
 
-/** Gives the last word of `phrase` to the unknown word after it: "jus | buah naga". */
-function moveBoundary(lexicon: Lexicon, line: IndexedLine, phrase: Term): Term[] | undefined {
-  const firstIndex = line.tokens.findIndex(token => token.start === phrase.start);
-  const lastIndex = line.tokens.findIndex(token => token.end === phrase.end);
-  const shorterSpans = line.spansByToken[firstIndex]?.filter(
-    span => span.tokens.length === lastIndex - firstIndex,
-  );
-  const longerSpans = line.spansByToken[lastIndex]?.filter(span => span.end > phrase.end);
-  const first = matchLongestPhrase(lexicon, line, shorterSpans ?? []);
-  const second = first && matchLongestPhrase(lexicon, line, longerSpans ?? []);
-  return second && [first, second];
-}
-
 /** Matches listed words and phrases only, so `line` need not be in the lexicon's language. */
 export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
   const terms: Term[] = [];
   line.tokens.forEach((token, tokenIndex) => {
     if (token.start >= (terms.at(-1)?.end ?? 0)) {
-      const matches = matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []);
-      const previous = terms.at(-1);
-      const phrases =
-        previous && matches.every(isUnknownWord) && moveBoundary(lexicon, line, previous);
-      terms.push(...matches);
-      if (phrases) {
-        terms.splice(-2, 2, ...phrases);
-      }
+      terms.push(...matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []));
     }
   });
   return resolveSoleWord(lexicon, line.text, terms);

@@ -60,7 +60,7 @@ test.each([
   ['explains a pet food brand beside a dish', 'de', 'Sheba Terrine', 'Sheba cat food with terrine'],
   ['prefers a local brand to a listed word', 'pl', 'MAJONEZ KRAFT', 'Mayonnaise KRAFT'],
   ['prefers a local brand to an international one', 'sv', 'Estrella', 'Estrella crisps'],
-  ['reads a counter noun as a piece', 'zh', '鸡蛋 30粒', 'Egg 30 piece'],
+  ['reads a counter noun as a piece', 'zh', '鸡蛋 30粒', 'Egg 30 pieces'],
   ['matches a brand inside a run without spaces', 'ko', '오리온감자', '오리온 potato'],
   ['keeps a Korean maker before a bracket as printed', 'ko', '화이트)우유', '화이트) milk'],
   ['completes a run without spaces that is cut off', 'ko', '미니아스파라거', 'Mini asparagus'],
@@ -102,8 +102,8 @@ test.each([
   [
     'keeps the product of a brand as the main noun',
     'de',
-    'Ritter Sport Joghurt',
-    'Ritter Sport chocolate with yoghurt',
+    'Toblerone Joghurt',
+    'Toblerone chocolate with yoghurt',
   ],
   [
     'explains a brand of spirits before a mixer',
@@ -111,7 +111,7 @@ test.each([
     'Smirnoff Orangensaft',
     'Smirnoff vodka with orange juice',
   ],
-  ['reads a jar of beer as a glass', 'es', 'Tarro de cerveza negra', 'Glass of dark beer'],
+  ['reads a jar of beer as a glass', 'es', 'Tarro grande de cerveza', 'Large glass of beer'],
   ['reads no ice cream in a spirit', 'de', 'Wodka mit Eis', 'Vodka with ice'],
   ['reads no other goods after a household brand', 'es', 'RAID JARDIN', 'RAID JARDIN insecticide'],
   [

@@ -1,4 +1,4 @@
-import { getEnglishName, hasCategory, isMeat, LAND_ANIMALS, SEA_ANIMALS } from './categories';
+import { ANIMALS, getEnglishName, hasCategory, isMeat } from './categories';
 
 /** For a kind of dish, the concepts whose display forms also name their usual main ingredient. */
 // prettier-ignore
@@ -13,7 +13,7 @@ const VARIETIES_BY_BASE_DISH: Record<string, string[]> = {
   dumplings: ['fr_quenelle', 'zh_siu_mai', 'id_siomay'],
   escalope: ['it_saltimbocca'],
   fillet: ['pork_fillet', 'beef_fillet', 'fish_fillet'],
-  flatbread: ['zh_roujiamo'],
+  flatbread: ['zh_roujiamo', 'br_esfiha'],
   fritters: ['ja_karaage', 'it_fritto_misto'],
   gratin: [
     'it_parmigiana', 'fr_hachis_parmentier', 'fr_brandade', 'fr_tartiflette', 'br_escondidinho',
@@ -30,7 +30,7 @@ const VARIETIES_BY_BASE_DISH: Record<string, string[]> = {
   sausage: ['fr_merguez', 'pt_alheira', 'it_cotechino', 'tr_sucuk'],
   schnitzel: [
     'at_wiener_schnitzel', 'it_cotoletta_alla_milanese', 'pl_kotlet_schabowy', 'ja_tonkatsu',
-    'pork_schnitzel',
+    'pork_schnitzel', 'br_parmegiana',
   ],
   shank: ['it_stinco', 'it_ossobuco', 'pork_knuckle', 'de_eisbein', 'lamb_shank'],
   skewer: ['it_arrosticini', 'es_anticuchos', 'ja_yakitori'],
@@ -73,9 +73,10 @@ const MEATLESS_DISHES = new Map([
 
 /** Returns what `dishId` is when made of `modifierId`: "stinco di agnello" is no pork shank. */
 export function getBaseDish(dishId: string, modifierId: string): string {
+  // A cut stays one of its animal whatever it is stuffed with.
   const isMainIngredient =
     hasCategory(dishId, 'cut') && BASE_DISHES.has(dishId)
-      ? LAND_ANIMALS.has(modifierId) || SEA_ANIMALS.has(modifierId)
+      ? ANIMALS.has(modifierId)
       : hasCategory(modifierId, 'meat', 'cut', 'vegetable', 'fruit');
   if (!isMainIngredient) {
     return dishId;

@@ -71,8 +71,10 @@ export const MIXERS = listSection('soda_water', 'pressed_juice');
 export const BEERS = listSection('beer', 'fruit_beer');
 export const WINES = listSection('wine', 'tempranillo');
 export const SPIRITS = listSection('spirits', 'digestif');
-export const LAND_ANIMALS = listSection('meat', 'snails');
-export const SEA_ANIMALS = listSection('fish', 'jellyfish');
+export const ANIMALS = new Set([
+  ...listSection('meat', 'snails'),
+  ...listSection('fish', 'jellyfish'),
+]);
 export const GOODS = listSection('clothing', 'photo');
 export const LANDMARKS = listSection('gallery', 'garden');
 export const COOKING_ADJECTIVES = listSection('adj_crispy', 'adj_seedless');

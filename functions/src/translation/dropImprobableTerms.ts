@@ -50,18 +50,6 @@ function isFoodOnly(conceptId = ''): boolean {
   return isFood(conceptId) && !isFlavour(conceptId) && !COSMETIC_INGREDIENTS.has(conceptId);
 }
 
-/** "KONZ." beside a tomato is not a concert. */
-function isConflictingGuess({ conceptId, isGuess, terms }: TermContext): boolean {
-  return (
-    isGuess &&
-    listCertainIds(terms).some(certainId =>
-      hasCategory(conceptId, 'other')
-        ? !hasCategory(certainId, 'other')
-        : hasCategory(certainId, 'household') && isFoodOnly(conceptId),
-    )
-  );
-}
-
 /** A household product contains no food: "PAN." after "Spontex" is a cloth, not bread. */
 function isFoodAfterHouseholdProduct({ conceptId, previousTerms }: TermContext): boolean {
   return isFoodOnly(conceptId) && hasCategory(listCertainIds(previousTerms)[0], 'household');
@@ -149,7 +137,6 @@ const PREDICATES = [
   isAdjectiveOfOtherGoods,
   isVarietyOfHouseholdBrand,
   isChanceMatch,
-  isConflictingGuess,
   isRepeatedNoun,
 ];
 

@@ -51,7 +51,7 @@ test.each([
     'de',
     'fr',
     'Jog. Banane',
-    'Yaourt de banane',
+    'Yaourt à la banane',
   ],
   [
     'takes a trailing dish as the main noun of separate words',

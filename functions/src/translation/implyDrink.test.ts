@@ -8,6 +8,7 @@ test.each([
   ['reads a name in centilitres as a drink', 'fr', 'Zorvita 25cl', 'Zorvita drink 25cl'],
   ['reads no drink into millilitres', 'fr', 'Zorvita 250ml', 'Zorvita 250ml'],
   ['reads no vintage on a line in capitals', 'fr', 'ZORVITA 2016', 'ZORVITA 2016'],
+  ['reads a name with a beer colour as beer', 'fr', 'Zorvita blonde', 'Zorvita pale beer'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -11,6 +11,8 @@ import {
   type Term,
 } from './term';
 
+const BEER_COLOUR = /\b(?:blonde|ambrée|bionda|ambrata)\b/i;
+
 function inferDrink(line: string, terms: Term[]): string | undefined {
   if (SPIRIT_MEASURE.test(line)) {
     return 'spirits';
@@ -25,7 +27,7 @@ function inferDrink(line: string, terms: Term[]): string | undefined {
   ) {
     return 'wine';
   }
-  if (hasConcept(terms, 'adj_draught', 'portion_pint')) {
+  if (hasConcept(terms, 'adj_draught', 'portion_pint') || BEER_COLOUR.test(line)) {
     return 'beer';
   }
   return DRINK_MEASURE.test(line) ? 'drink' : undefined;

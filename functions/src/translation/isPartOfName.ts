@@ -1,13 +1,4 @@
-import {
-  getEnglishName,
-  GOODS,
-  hasCategory,
-  isFood,
-  isIngredient,
-  LANDMARKS,
-  SEA_ANIMALS,
-  WINES,
-} from './categories';
+import { GOODS, hasCategory, isFood, isIngredient, LANDMARKS, WINES } from './categories';
 import { AND_CONNECTOR, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR } from './concepts';
 import { APPELLATION, SPIRIT_MEASURE } from './measures';
 import {
@@ -55,18 +46,6 @@ function isServedAsDrink({ conceptId, terms, line }: TermContext): boolean {
   );
 }
 
-/** A pizza's name is only a style after another food: "Insalata capricciosa". */
-function isNamedAfterPizza({ conceptId, previousTerms }: TermContext): boolean {
-  const dishId = getConceptId(previousTerms.find(isNoun));
-  const isPizza = (id: string) => /^pizza|pizza\)?$/.test(getEnglishName(id));
-  return (
-    conceptId.startsWith('it_') &&
-    hasCategory(dishId, 'dish', 'meat', 'cut') &&
-    isPizza(conceptId) &&
-    !isPizza(dishId)
-  );
-}
-
 /** Wines and beers are named after landmarks: "Castillo de Albai". */
 function isNamedLandmark({ conceptId, terms }: TermContext): boolean {
   return LANDMARKS.has(conceptId) && terms.some(isUnknownWord) && terms.filter(isNoun).length === 1;
@@ -82,26 +61,7 @@ function isShapeOfFood({ conceptId, previousTerms, terms, grammar }: TermContext
   );
 }
 
-/** Butchers name the centre of a cut after a heart or a nut: "cœur d'entrecôte", "noix de veau". */
-function isNameOfCut({ conceptId, previousTerms, terms }: TermContext): boolean {
-  const [connectorId, nextId = ''] = terms.slice(previousTerms.length + 1).map(getConceptId);
-  if (connectorId !== OF_CONNECTOR) {
-    return false;
-  }
-  return conceptId === 'heart'
-    ? hasCategory(nextId, 'cut', 'cheese') || SEA_ANIMALS.has(nextId)
-    : conceptId === 'walnut' && hasCategory(nextId, 'meat', 'cut');
-}
-
-const PREDICATES = [
-  followsDrink,
-  followsWine,
-  isServedAsDrink,
-  isNamedAfterPizza,
-  isNamedLandmark,
-  isShapeOfFood,
-  isNameOfCut,
-];
+const PREDICATES = [followsDrink, followsWine, isServedAsDrink, isNamedLandmark, isShapeOfFood];
 
 /** Whether a listed word is probably part of the name of a drink or a dish. */
 export function isPartOfName(context: TermContext): boolean {

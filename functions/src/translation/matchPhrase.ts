@@ -5,6 +5,9 @@ import { getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
 import { matchBrand } from './matchBrand';
 import { MAX_CODE_LENGTH, type Term } from './term';
 
+/** A measure that identifies a form ("Weizen 0,5l") stays as printed all the same. */
+const TRAILING_MEASURE = /(?<=\p{L}) ?(?:0[.,]\d+ ?l?|\d+ ?[mcd]?l)$/iu;
+
 /** Keys ignore spaces, but short words and connectors stay apart: "con gelato" is not "congelato". */
 function mergesShortWord(lexicon: Lexicon, { tokens, key }: Span, form: Form): boolean {
   const words = tokens.filter(token => token.kind === 'word');
@@ -53,7 +56,9 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   const form = findSpanForm(lexicon, span);
   if (form && !lacksToneMarks(lexicon, line, span)) {
     // Tills put the product first, so a later abbreviation may stand for anything.
-    return { start, end, form, isGuess: form.isAbbreviation && tokens.length === 1 && start > 0 };
+    const isGuess = form.isAbbreviation && tokens.length === 1 && start > 0;
+    const { length } = line.text.slice(start, end).replace(TRAILING_MEASURE, '');
+    return { start, end: start + length, form, isGuess };
   }
   const brand = matchBrand(span, foldedKey);
   if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {

@@ -25,6 +25,23 @@ test.each([
     'Pizza con gulash',
   ],
   ['does not nest "with"', 'zh', 'es', '奶油鮪魚麵', 'Fideos con atún y nata'],
+  [
+    'writes a French flavour with its article',
+    'de',
+    'fr',
+    'Ingwerlimonade',
+    'Limonade au gingembre',
+  ],
+  ['writes a French material with "de"', 'de', 'fr', 'Quittensaft', 'Jus de coing'],
+  ['writes a counted portion in the plural', 'de', 'es', 'Austern 6 Stück', 'Ostras 6 unidades'],
+  [
+    'makes an adjective agree with a plural after "with"',
+    'de',
+    'fr',
+    'Waffel mit frischen Kirschen',
+    'Gaufre avec cerises fraîches',
+  ],
+  ['elides after a French portion', 'de', 'fr', 'Flasche Olivenöl', "Bouteille d'huile d'olive"],
 ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage, targetLanguage)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { TranslationLanguage } from '../../../domain/languages';
-import { isIngredient } from './categories';
-import { AND_CONNECTOR, WITH_CONNECTOR } from './concepts';
+import { BEERS, isIngredient, SPIRITS, WINES } from './categories';
+import { AND_CONNECTOR, SERVINGS, WITH_CONNECTOR } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
 import { NOUN_PLACEHOLDER } from './parseEntry';
 import { createPhrase, type Phrase } from './phrase';
@@ -73,18 +73,24 @@ function isPrintedWord({ kind, printedText }: Phrase): boolean {
   return kind === 'printed' && /^\p{L}/u.test(printedText);
 }
 
-/** Moves an implied product, or a compound's last part, before its name: "Bière Jupiler". */
+/** Any other noun may be only the flavour of what the name before it stands for. */
+function isProductOfName({ conceptId, printedText, separator }: Phrase): boolean {
+  const endsCompound = ['', '-'].includes(separator) && !isIngredient(conceptId);
+  return (
+    printedText === '' ||
+    endsCompound ||
+    [BEERS, WINES, SPIRITS, SERVINGS].some(ids => ids.has(conceptId))
+  );
+}
+
+/** Moves a product before its name: "Bière Jupiler". */
 function moveNounBeforeName(phrases: Phrase[]): Phrase[] {
   const nameIndex = phrases.findIndex(isPrintedWord);
   const nounIndex = phrases.findIndex(
     (phrase, index) => index > nameIndex && !isPrintedWord(phrase),
   );
   const [name, noun] = [phrases[nameIndex], phrases[nounIndex]];
-  if (!name || noun?.kind !== 'noun' || !['', '-'].includes(noun.separator)) {
-    return phrases;
-  }
-  // A printed ingredient may be the flavour of what the name stands for.
-  if (noun.printedText !== '' && isIngredient(noun.conceptId)) {
+  if (!name || noun?.kind !== 'noun' || !isProductOfName(noun)) {
     return phrases;
   }
   return phrases

@@ -33,10 +33,14 @@ function inferGender(noun: string, grammar: Grammar): string | undefined {
   return grammar.genderEndings[longestEnding];
 }
 
-function getGenderIndex(nounId: string, glossary: Glossary): number {
+/** The form after a connector may be a plural: "avec cerises chaudes". */
+function getGenderIndex(nounId: string, glossary: Glossary, caseForm?: string): number {
   const { gender, variants } = getDisplayForm(nounId, glossary);
   const { grammar } = glossary;
-  return grammar.genders.indexOf(gender ?? inferGender(variants[0] ?? '', grammar) ?? '');
+  const caseGender = caseForm?.endsWith('s') ? inferGender(caseForm, grammar) : undefined;
+  return grammar.genders.indexOf(
+    caseGender ?? gender ?? inferGender(variants[0] ?? '', grammar) ?? '',
+  );
 }
 
 /** Turns a grammar template into a pattern in which only the noun is still a placeholder. */
@@ -189,7 +193,7 @@ export function renderPhrase(source: Phrase, glossary: Glossary, connectorId = '
     (first, second) => ADJECTIVE_ORDER.indexOf(second) - ADJECTIVE_ORDER.indexOf(first),
   );
   for (const adjectiveId of innermostFirst) {
-    const genderIndex = getGenderIndex(phrase.conceptId, glossary);
+    const genderIndex = getGenderIndex(phrase.conceptId, glossary, noun.cases[connectorId]);
     const { variants } = getDisplayForm(adjectiveId, glossary);
     text = addAdjective(text, variants[genderIndex] ?? variants[0] ?? '', grammar);
   }

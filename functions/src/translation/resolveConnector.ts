@@ -15,7 +15,7 @@ function isTranslatable(connector: Phrase, previous?: Phrase, next?: Phrase): bo
     (isContentWord(previous) ? connector : next)?.printedText ?? '',
   );
   const continuesPhrase =
-    isInSentence && [...CONJUNCTIONS, WITH_CONNECTOR].includes(connector.conceptId);
+    isInSentence && [...CONJUNCTIONS, WITH_CONNECTOR, 'link_in'].includes(connector.conceptId);
   const needsBothSides =
     [OF_CONNECTOR, STYLE_CONNECTOR, ARTICLE].includes(connector.conceptId) ||
     (/^[a-z]{1,2}$/i.test(connector.printedText) && !continuesPhrase);

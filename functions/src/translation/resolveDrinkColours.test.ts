@@ -13,7 +13,8 @@ test.each([
     'Zorvita bianco 0,75',
     'Zorvita white wine 0,75',
   ],
-  ['reads no colour as wine after another drink', 'fr', 'Cidre rosé', 'Pink cider'],
+  ['reads no colour as wine after another drink', 'de', 'Wermut Rosé', 'Rosé vermouth'],
+  ['prefers the printed colour to that of a grape', 'de', 'Primitivo Rosé', 'Primitivo rosé wine'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

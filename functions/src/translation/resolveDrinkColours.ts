@@ -1,4 +1,5 @@
 import { getEnglishName, hasCategory, isFood } from './categories';
+import { ARTICLE } from './concepts';
 import { APPELLATION, VINTAGE, WINE_MEASURE } from './measures';
 import { getConceptId, hasConcept, isBrand, isUnknown, replaceConcept, type Term } from './term';
 
@@ -12,7 +13,7 @@ interface Colour {
 const COLOURS: Colour[] = [
   { adjectiveId: 'adj_red', wineId: 'red_wine', pattern: /^(?:rouge|rosso|tinto)$/i },
   { adjectiveId: 'adj_white', wineId: 'white_wine', pattern: /^(?:blanc|b[ilr]anco)$/i },
-  { adjectiveId: 'adj_pink', wineId: 'rose_wine', pattern: /^ros(?:[eéè]|a[dt]o)$/i },
+  { adjectiveId: 'adj_rose', wineId: 'rose_wine', pattern: /^ros(?:[eéè]|a[dt]o)$/i },
 ];
 
 function findColour(line: string, { start, end, form }: Term): Colour | undefined {
@@ -37,7 +38,10 @@ function isServedAsWine(line: string, terms: Term[]): boolean {
 
 /** Decides whether a colour on `line` is a wine ("Sancerre rouge") or not ("Lillet rosé"). */
 export function resolveDrinkColours(line: string, terms: Term[]): Term[] {
-  const colourIndex = terms.findIndex(term => findColour(line, term));
+  // After an article, a colour is part of a name: "Château La Rose".
+  const colourIndex = terms.findIndex(
+    (term, index) => findColour(line, term) && getConceptId(terms[index - 1]) !== ARTICLE,
+  );
   const colourTerm = terms[colourIndex];
   const colour = colourTerm && findColour(line, colourTerm);
   if (!colour) {

@@ -2,15 +2,14 @@ import { analyzeLine, guessUnknownWords } from './analyzeLine';
 import { isFood } from './categories';
 import { getSpecialityName } from './concepts';
 import { containsScript, detectLanguage } from './detectLanguage';
-import { findInflectedForm, MIN_STEM_LENGTH } from './findForm';
+import { MIN_STEM_LENGTH } from './findForm';
 import type { SourceLanguage } from './glossaries';
 import type { IndexedLine } from './indexLine';
-import { getLexicon, getSpecialityLexicon, type Lexicon } from './lexicon';
+import { getLexicon, getSpecialityLexicon } from './lexicon';
 import {
   countKnownCharacters,
   countUnknownCharacters,
   getConceptId,
-  isUnknownWord,
   MAX_CODE_LENGTH,
   type Term,
 } from './term';
@@ -50,15 +49,6 @@ function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolea
       term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
     );
   return localTerms.some(isContradicted);
-}
-
-/** Whether every unlisted word is a local one all the same: "Große Pommes" is not French. */
-function hasOnlyLocalWords(line: IndexedLine, lexicon: Lexicon, terms: Term[]): boolean {
-  return line.tokens
-    .filter(({ start }) => terms.some(term => term.start === start && isUnknownWord(term)))
-    .every(
-      ({ folded }) => lexicon.untranslatedWords.has(folded) || findInflectedForm(lexicon, folded),
-    );
 }
 
 /** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
@@ -109,9 +99,9 @@ export function selectAnalysis(
   if (isComplete(terms)) {
     return { language, terms };
   }
-  const foreignAnalysis = hasOnlyLocalWords(line, lexicon, terms)
-    ? undefined
-    : analyzeForeignLine(line, terms, [...new Set([target, ...MENU_LANGUAGES])]);
+  const foreignAnalysis = analyzeForeignLine(line, terms, [
+    ...new Set([target, ...MENU_LANGUAGES]),
+  ]);
   if (foreignAnalysis || language === null || language === target) {
     return foreignAnalysis ?? { language, terms };
   }
