@@ -8,6 +8,7 @@ const CODE_PATTERNS = [
 /** These are codes only where most names share them: "2% Milk" and "L Latte" are names. */
 const SHARED_CODE_PATTERNS = [
   /^\d\d? ?% /,
+  /^\d\d?:\d\d /,
   / \(?\d\d?(?:[.,]\d+)? ?%\)?$/,
   /^\([A-Z\d]\) ?/,
   /^[x*#外内]{1,2} ?(?=\p{Lo})/iu,

@@ -1,8 +1,8 @@
 import { findGrayLevels, stretchLevels, type GrayImage } from '../pages/grayImage';
-import { computeMean, computeSum } from '../statistics';
 import { sampleRegion } from './cropRegion';
 import { detectTextMask } from './detectTextMask';
-import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from './glyph';
+import { computeConfidence, joinGlyphs, type Glyph } from './glyph';
+import { orientPage, type DetectedPage } from './orientPage';
 import type { PaddleModels } from './paddleModels';
 import { recognizeGlyphs } from './recognizeGlyphs';
 import {
@@ -12,13 +12,7 @@ import {
   removeShowThrough,
 } from './refineRegions';
 import type { StraightPage } from './straightenPage';
-import {
-  flipRegion,
-  getRelativeWidth,
-  spansTwoLines,
-  toTextRegion,
-  type TextRegion,
-} from './textRegion';
+import { getRelativeWidth, spansTwoLines, toTextRegion, type TextRegion } from './textRegion';
 
 export interface TextSpan {
   region: TextRegion;
@@ -31,54 +25,12 @@ export interface RecognizedPage {
   spans: TextSpan[];
 }
 
-interface DetectedPage {
-  image: GrayImage;
-  regions: TextRegion[];
-}
-
 /** The detector separates tight lines and finds single digits at this mask thickness. */
 const DETECTION_MASK_THICKNESS = 9;
 const MAX_DETECTION_PIXELS = 1_600_000;
 /** In line heights: about 90 characters. Longer lines are prose, which is slow to read. */
 const MAX_LINE_WIDTH = 36;
-const ORIENTATION_SAMPLE_COUNT = 8;
-/** A mean confidence that upside-down text does not reach. */
-const UPRIGHT_CONFIDENCE = 0.95;
-const AMOUNT_PATTERN = /(?<!\d)(?:0|[1-9]\d*) ?[.,] ?\d{2,3}(?!\d)/;
-/** As much as this many certain characters. */
-const AMOUNT_SCORE = 4;
-/** People seldom photograph a receipt upside down, so that reading must be this much better. */
-const UPSIDE_DOWN_MARGIN = 1.3;
-
-async function recognizeSample(models: PaddleModels, { image, regions }: DetectedPage) {
-  const spans: TextSpan[] = [];
-  for (const region of regions.slice(0, ORIENTATION_SAMPLE_COUNT)) {
-    spans.push({ region, glyphs: await recognizeGlyphs(models, image, region) });
-  }
-  return spans;
-}
-
-function flipPage({ image, regions }: DetectedPage): DetectedPage {
-  return {
-    image: { ...image, pixels: image.pixels.toReversed() },
-    regions: regions.map(region => flipRegion(region, image.width, image.height)),
-  };
-}
-
-function listConfidences(spans: TextSpan[]): number[] {
-  return spans.flatMap(span => omitSpaces(span.glyphs)).map(glyph => glyph.confidence);
-}
-
-/** Upside-down digits are read with confidence too, but seldom in the spelling of an amount. */
-function hasAmount({ glyphs }: TextSpan): boolean {
-  return AMOUNT_PATTERN.test(joinGlyphs(glyphs));
-}
-
-function scoreLegibility(spans: TextSpan[]): number {
-  const amountCount = spans.filter(hasAmount).length;
-  const confidences = listConfidences(spans);
-  return AMOUNT_SCORE * amountCount + computeSum(confidences.map(confidence => confidence ** 4));
-}
+const POLARITY_SAMPLE_COUNT = 8;
 
 /** Sorts first the regions of about eight characters: cheap to read, and often amounts. */
 function sortBySampleValue(regions: TextRegion[]): TextRegion[] {
@@ -88,29 +40,13 @@ function sortBySampleValue(regions: TextRegion[]): TextRegion[] {
 
 /** Inverts a page of light text on a dark ground, such as a screenshot in dark mode. */
 function ensureDarkText({ image, regions }: DetectedPage): GrayImage {
-  const sample = regions.slice(0, ORIENTATION_SAMPLE_COUNT);
+  const sample = regions.slice(0, POLARITY_SAMPLE_COUNT);
   const lightRegions = sample.filter(region => {
     const strip = sampleRegion(image, region, 96, 24);
     const [dark = 0, ground = 0, light = 0] = findGrayLevels(strip, [0.03, 0.5, 0.97]);
     return light - ground > 2 * (ground - dark);
   });
   return lightRegions.length > sample.length / 2 ? stretchLevels(image, 255, 0) : image;
-}
-
-async function orientPage(models: PaddleModels, page: DetectedPage, wasSideways: boolean) {
-  const sampleSpans = await recognizeSample(models, page);
-  const isConclusive = sampleSpans.some(
-    span => hasAmount(span) || /\p{L}{3}/u.test(joinGlyphs(span.glyphs)),
-  );
-  if (isConclusive && computeMean(listConfidences(sampleSpans)) >= UPRIGHT_CONFIDENCE) {
-    return { page, sampleSpans };
-  }
-  const flippedPage = flipPage(page);
-  const flippedSpans = await recognizeSample(models, flippedPage);
-  const margin = wasSideways ? 1 : UPSIDE_DOWN_MARGIN;
-  return scoreLegibility(flippedSpans) > margin * scoreLegibility(sampleSpans)
-    ? { page: flippedPage, sampleSpans: flippedSpans }
-    : { page, sampleSpans };
 }
 
 /** A lone character needs padding to be read reliably. Padding is slow, so it is added on doubt. */
