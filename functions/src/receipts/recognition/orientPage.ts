@@ -26,6 +26,8 @@ const AMOUNT_PATTERN = /(?<!\d)(?:0|[1-9]\d*) ?[.,] ?\d{2,3}(?!\d)/;
 const AMOUNT_SCORE = 4;
 /** A ratio of legibility that more samples would not reverse. */
 const DECISIVE_RATIO = 1.3;
+/** A region in a script that PaddleOCR lacks scores up to this much, either way up. */
+const NOISE_SCORE = 1.2;
 
 async function extendSample(
   models: PaddleModels,
@@ -80,15 +82,15 @@ export async function orientPage(
     return original;
   }
   let flipped: SampledPage = { page: flipPage(page), sampleSpans: [] };
-  let ratio = 1;
   for (let sampleCount = SAMPLE_STEP; sampleCount <= MAX_SAMPLE_COUNT; sampleCount += SAMPLE_STEP) {
     original = await extendSample(models, original, sampleCount);
     flipped = await extendSample(models, flipped, sampleCount);
-    ratio = scoreLegibility(flipped) / scoreLegibility(original);
-    if (Math.max(ratio, 1 / ratio) > DECISIVE_RATIO) {
+    const scores = [original, flipped].map(scoreLegibility);
+    if (Math.max(...scores) > DECISIVE_RATIO * Math.min(...scores) + NOISE_SCORE * sampleCount) {
       break;
     }
   }
   // People seldom photograph a receipt upside down, but sideways in either direction.
-  return ratio > (wasSideways ? 1 : DECISIVE_RATIO) ? flipped : original;
+  const minRatio = wasSideways ? 1 : DECISIVE_RATIO;
+  return scoreLegibility(flipped) > minRatio * scoreLegibility(original) ? flipped : original;
 }
