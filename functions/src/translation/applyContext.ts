@@ -46,7 +46,8 @@ function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Ter
 
 /** A "tarro" of beer is no jar, "Eis" in a cola no ice cream, and "integral" milk not wholegrain. */
 function resolveByProduct(term: Term, index: number, terms: Term[]): Term {
-  const [conceptId, productId] = [getConceptId(term), getConceptId(terms.find(isNoun))];
+  const conceptId = getConceptId(term);
+  const productId = getConceptId(terms.find(isNoun));
   if (BEER_GLASSES.has(conceptId) && BEERS.has(productId)) {
     return replaceConcept(term, 'portion_glass');
   }
@@ -71,7 +72,7 @@ function findEndingConnector(
   term: Term,
   { grammar, entries }: Glossary,
 ): string | undefined {
-  if (!grammar.connectorEndings || !term.form || getWordClass(term.form.conceptId) !== 'noun') {
+  if (!term.form || getWordClass(term.form.conceptId) !== 'noun') {
     return undefined;
   }
   const word = foldLetters(line.slice(term.start, term.end).toLowerCase());
@@ -79,8 +80,9 @@ function findEndingConnector(
   const isCaseEnding = (ending: string) =>
     word.slice(MIN_STEM_LENGTH).endsWith(ending) && !baseForm.endsWith(ending);
   const [connectorId] =
-    Object.entries(grammar.connectorEndings).find(([, endings]) => endings.some(isCaseEnding)) ??
-    [];
+    Object.entries(grammar.connectorEndings ?? {}).find(([, endings]) =>
+      endings.some(isCaseEnding),
+    ) ?? [];
   // A listed word for "without" names a product: "filtresiz" is unfiltered beer.
   return connectorId === WITHOUT_CONNECTOR && term.form.words.includes(word)
     ? undefined
@@ -88,6 +90,9 @@ function findEndingConnector(
 }
 
 function addEndingConnectors(line: string, terms: Term[], glossary: Glossary): Term[] {
+  if (!glossary.grammar.connectorEndings) {
+    return terms;
+  }
   return terms.reduceRight((result, term, index) => {
     const connectorId = findEndingConnector(line, term, glossary);
     return connectorId

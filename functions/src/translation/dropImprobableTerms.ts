@@ -9,6 +9,7 @@ import { getWordClass, NAMESAKES, PRODUCT_FORMS } from './concepts';
 import type { Grammar } from './glossaries';
 import { isPartOfName } from './isPartOfName';
 import {
+  getConceptId,
   hasConcept,
   isUnknown,
   isUnknownAbbreviation,
@@ -37,13 +38,14 @@ function isNeutral(conceptId: string): boolean {
   return hasCategory(conceptId, 'general') || PRODUCT_FORMS.has(conceptId);
 }
 
-/** Lists the concepts that show what kind of item the line is. */
-function listCertainIds(terms: Term[]): string[] {
-  return terms
-    .flatMap(({ form, productId, isGuess }) =>
-      isGuess ? [] : (form?.conceptId ?? productId ?? []),
-    )
-    .filter(conceptId => !isNeutral(conceptId) && !NAMESAKES.has(conceptId));
+/** Whether `term` shows what kind of item its line is. */
+function isCertain(term: Term): boolean {
+  const conceptId = getConceptId(term);
+  return !term.isGuess && !isNeutral(conceptId) && !NAMESAKES.has(conceptId);
+}
+
+function getFirstCertainId(terms: Term[]): string {
+  return getConceptId(terms.find(isCertain));
 }
 
 function isFoodOnly(conceptId = ''): boolean {
@@ -52,7 +54,7 @@ function isFoodOnly(conceptId = ''): boolean {
 
 /** A household product contains no food: "PAN." after "Spontex" is a cloth, not bread. */
 function isFoodAfterHouseholdProduct({ conceptId, previousTerms }: TermContext): boolean {
-  return isFoodOnly(conceptId) && hasCategory(listCertainIds(previousTerms)[0], 'household');
+  return isFoodOnly(conceptId) && hasCategory(getFirstCertainId(previousTerms), 'household');
 }
 
 /** After a food, a word for anything else is part of a name: "Vino Castello", "JAMON DIA". */
@@ -69,23 +71,23 @@ function isPartOfFoodName({
   const isHousehold = hasCategory(conceptId, 'household');
   const isEvidence = isHousehold ? isFoodOnly : isFood;
   if (isGuess || NAMESAKES.has(conceptId)) {
-    return isEvidence(listCertainIds(terms)[0]);
+    return isEvidence(getFirstCertainId(terms));
   }
   // Any other word is the item itself if it comes first ("Tour vino") or is the main noun
   // ("Wein Tour").
   const isMainNoun =
     !grammar.isHeadFirst && (isHousehold || !terms.some(term => isUnknown(term) || term.productId));
-  return !isMainNoun && isEvidence(listCertainIds(previousTerms)[0]);
+  return !isMainNoun && isEvidence(getFirstCertainId(previousTerms));
 }
 
 /** No meatball is for hair ("saç köfte"), and no toothpaste is seedless ("DEN."). */
 function isAdjectiveOfOtherGoods({ conceptId, terms }: TermContext): boolean {
   if (COSMETIC_ADJECTIVES.has(conceptId)) {
     return (
-      hasCategory(listCertainIds(terms)[0], 'dish', 'meat', 'cut') && !hasConcept(terms, 'mousse')
+      hasCategory(getFirstCertainId(terms), 'dish', 'meat', 'cut') && !hasConcept(terms, 'mousse')
     );
   }
-  return COOKING_ADJECTIVES.has(conceptId) && hasCategory(listCertainIds(terms)[0], 'household');
+  return COOKING_ADJECTIVES.has(conceptId) && hasCategory(getFirstCertainId(terms), 'household');
 }
 
 /** A household brand sells no other goods: "RAID JARDIN" is no garden. */
@@ -99,12 +101,12 @@ function isVarietyOfHouseholdBrand({ conceptId, previousTerms }: TermContext): b
 /** After unknown words and abbreviations, a short or unusual word is probably a chance match. */
 function isChanceMatch(context: TermContext): boolean {
   const { conceptId, printedText, isGuess, previousTerms, terms, line } = context;
-  const isCertain =
+  const isWholeWord =
     !isGuess &&
     (printedText.length > MAX_AMBIGUOUS_LENGTH ||
       getWordClass(conceptId) !== 'noun' ||
       !/\.\p{L}/u.test(line));
-  if (isCertain || hasCategory(conceptId, 'household')) {
+  if (isWholeWord || hasCategory(conceptId, 'household')) {
     return false;
   }
   const unknownWords = previousTerms.filter(isUnknownWord);
@@ -114,7 +116,7 @@ function isChanceMatch(context: TermContext): boolean {
   return (
     unknownWords.length > 1 &&
     (hasCategory(conceptId, 'other') || isFragment) &&
-    !listCertainIds(terms).some(isFood)
+    !terms.some(term => isCertain(term) && isFood(getConceptId(term)))
   );
 }
 

@@ -1,8 +1,7 @@
 import { getWordClass } from './concepts';
-import type { Form, Lexicon } from './lexicon';
+import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 
-export const MIN_STEM_LENGTH = 4;
 /** A word with no ending serves as a stem from this length. */
 const MIN_BARE_STEM_LENGTH = 6;
 const ACCENTED_CONSONANT = /[čćřšžñłśżźğş]/;
@@ -84,6 +83,9 @@ function listBaseForms(lexicon: Lexicon, word: string, foldedKeys: string[]): Fo
 
 /** Finds the form that `word` is with an ending removed or, failing that, exchanged or added. */
 export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefined {
+  if (!lexicon.keyPrefixes.has(word.slice(0, MIN_STEM_LENGTH))) {
+    return undefined;
+  }
   const { endings } = lexicon.grammar;
   const stems = listStems(word, endings).sort((first, second) => second.length - first.length);
   const [baseForm] = listBaseForms(lexicon, word, stems);

@@ -1,6 +1,7 @@
 import { getSpecialityName, getWordClass } from './concepts';
-import { listStems, MIN_STEM_LENGTH } from './findForm';
-import { getInitials, type Form, type Lexicon } from './lexicon';
+import { listStems } from './findForm';
+import type { Span } from './indexLine';
+import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import type { Token } from './tokenizeLine';
 import { listSimilarWords } from './wordIndex';
 
@@ -108,36 +109,40 @@ function matchesWord(
   );
 }
 
-/** A connector with a listed word needs no guess: "z kapustą" is not "z kapusty". */
-function isCompletePhrase(lexicon: Lexicon, [first, ...others]: Token[]): boolean {
-  return (
-    isConnector(lexicon, first?.folded ?? '') &&
-    others.every(token => !token.isDotted && lexicon.formsByKey.has(token.letters))
+function mayBeShortenedPhrase(lexicon: Lexicon, { tokens, foldedKey }: Span): boolean {
+  const lastWord = tokens.at(-1)?.folded ?? '';
+  // A connector with a listed word needs no guess: "z kapustą" is not "z kapusty".
+  const isComplete =
+    isConnector(lexicon, tokens[0]?.folded ?? '') &&
+    tokens.slice(1).every(token => !token.isDotted && lexicon.formsByKey.has(token.letters));
+  // A last word of one letter could begin anything: "TOMATE M." is not "tomate mozzarella".
+  const hasOpenEnd = lastWord.length === 1 || isConnector(lexicon, `${lastWord}.`);
+  return foldedKey.length >= MIN_PHRASE_LENGTH && !isComplete && !hasOpenEnd;
+}
+
+/** A cheap test that rejects most of the phrases with the same initials. */
+function hasSameSecondLetters(tokens: Token[], { words }: Form): boolean {
+  return tokens.every(
+    ({ folded }, index) => folded.length === 1 || folded[1] === words[index]?.[1],
   );
 }
 
-/** Finds the phrase whose words `tokens` abbreviate or inflect: "Prosc. cotto", "vini rossi". */
+/** Finds the phrase whose words `span` abbreviates or inflects: "Prosc. cotto", "vini rossi". */
 export function findShortenedPhrase(
   lexicon: Lexicon,
-  tokens: Token[],
+  span: Span,
   isAbbreviated: boolean,
 ): Form | undefined {
-  const printedWords = tokens.map(token => token.folded);
-  const candidates = lexicon.phrasesByInitials.get(getInitials(printedWords));
-  const lastWord = printedWords.at(-1) ?? '';
-  // A last word of one letter could begin anything: "TOMATE M." is not "tomate mozzarella".
-  if (
-    !candidates ||
-    printedWords.join('').length < MIN_PHRASE_LENGTH ||
-    lastWord.length === 1 ||
-    isConnector(lexicon, `${lastWord}.`) ||
-    isCompletePhrase(lexicon, tokens)
-  ) {
+  const { tokens, initials } = span;
+  const candidates = lexicon.phrasesByInitials
+    .get(initials)
+    ?.filter(form => hasSameSecondLetters(tokens, form));
+  if (!candidates?.length || !mayBeShortenedPhrase(lexicon, span)) {
     return undefined;
   }
   // A connector is not the initial of another word: "c/carne" is not "caldo carne".
   const startsWithConnector =
-    printedWords[0]?.length === 1 && isConnector(lexicon, `${printedWords[0]}.`);
+    tokens[0]?.folded.length === 1 && isConnector(lexicon, `${initials[0]}.`);
   return selectCompletion(
     candidates.filter(
       ({ words }) =>

@@ -9,6 +9,8 @@ export interface Span {
   end: number;
   key: string;
   foldedKey: string;
+  /** The first letter of each token, without its accent. */
+  initials: string;
   tokens: Token[];
 }
 
@@ -33,9 +35,11 @@ function listSpans(upcomingTokens: Token[]): Span[] {
   const spans: Span[] = [];
   let letters = '';
   let folded = '';
+  let initials = '';
   upcomingTokens.forEach((token, index) => {
     letters += token.letters;
     folded += token.folded;
+    initials += token.folded.charAt(0);
     if (token.folded) {
       const suffix = getKeySuffix(letters, token.isDotted);
       const tokens = upcomingTokens.slice(0, index + 1);
@@ -44,6 +48,7 @@ function listSpans(upcomingTokens: Token[]): Span[] {
         end: token.end,
         key: letters + suffix,
         foldedKey: folded + suffix,
+        initials,
         tokens,
       });
     }

@@ -26,11 +26,14 @@ export interface Lexicon {
   formsByFoldedKey: Map<string, Form | null>;
   /** Candidates for a shortened phrase, by the first letter of each word. */
   phrasesByInitials: Map<string, Form[]>;
+  /** The first letters of the keys without accents, which no ending changes. */
+  keyPrefixes: Set<string>;
   singleWords: Form[];
   untranslatedWords: Set<string>;
   localBrands: BrandIndex;
 }
 
+export const MIN_STEM_LENGTH = 4;
 const NAME_PREFIX_LENGTH = 3;
 
 const lexicons = new Map<SourceLanguage, Lexicon>();
@@ -49,7 +52,7 @@ function listSpellings(text: string, { spellings }: Grammar): string[] {
   return respelled === text ? [folded] : [folded, foldLetters(respelled)];
 }
 
-export function getInitials(words: string[]): string {
+function getInitials(words: string[]): string {
   return words.reduce((initials, word) => initials + word.charAt(0), '');
 }
 
@@ -62,7 +65,12 @@ function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
   }
 }
 
-function addFoldedKey({ formsByFoldedKey }: Lexicon, foldedKey: string, form: Form): void {
+function addFoldedKey(
+  { formsByFoldedKey, keyPrefixes }: Lexicon,
+  foldedKey: string,
+  form: Form,
+): void {
+  keyPrefixes.add(foldedKey.slice(0, MIN_STEM_LENGTH));
   const existing = formsByFoldedKey.get(foldedKey);
   if (existing === undefined || existing?.conceptId === form.conceptId) {
     formsByFoldedKey.set(foldedKey, existing ?? form);
@@ -155,6 +163,7 @@ export function buildLexicon({
     formsByKey: new Map(),
     formsByFoldedKey: new Map(),
     phrasesByInitials: new Map(),
+    keyPrefixes: new Set(),
     singleWords: [],
     untranslatedWords: new Set(foldLetters(untranslated.toLowerCase()).split('|')),
     localBrands: indexBrands(brands),

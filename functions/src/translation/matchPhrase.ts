@@ -1,7 +1,7 @@
-import { findFormByKey, MIN_STEM_LENGTH } from './findForm';
+import { findFormByKey } from './findForm';
 import { findShortenedPhrase, isConnector } from './findShortenedForm';
 import type { IndexedLine, Span } from './indexLine';
-import { getSpecialityLexicon, type Form, type Lexicon } from './lexicon';
+import { getSpecialityLexicon, MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { matchBrand } from './matchBrand';
 import { MAX_CODE_LENGTH, type Term } from './term';
 
@@ -66,7 +66,7 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   }
   const hasToneMarks = lexicon.grammar.hasToneMarks && span.key !== foldedKey;
   const phrase =
-    findShortenedPhrase(lexicon, tokens, line.isAbbreviated) ??
+    findShortenedPhrase(lexicon, span, line.isAbbreviated) ??
     (hasToneMarks ? undefined : findSpanForm(getSpecialityLexicon(), span));
   const isGuess = start > 0 && tokens[0]?.folded.length === 1;
   return phrase && { start, end, form: phrase, isGuess };

@@ -15,22 +15,25 @@ import { arePeers, isAccompaniment, isNaturalHead } from './relateNouns';
 import { resolveConnector } from './resolveConnector';
 import type { Term } from './term';
 
-const MAX_RULE_LENGTH = 4;
-
-/** Returns the phrases that replace the first `count` of `upcoming`, or undefined for no change. */
-type Rule = (upcoming: Phrase[]) => { count: number; replacement: Phrase[] } | undefined;
+/** Returns the phrases that replace the first `count` arguments, or undefined for no change. */
+type Rule = (
+  first: Phrase,
+  second: Phrase,
+  third?: Phrase,
+  fourth?: Phrase,
+) => { count: number; replacement: Phrase[] } | undefined;
 
 function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
   const result = [...phrases];
   let index = 0;
-  // Every rule needs two phrases.
   while (index < result.length - 1) {
-    const change = rule(result.slice(index, index + MAX_RULE_LENGTH));
+    const first = result[index];
+    const second = result[index + 1];
+    const change = first && second && rule(first, second, result[index + 2], result[index + 3]);
     if (change) {
-      const separator = result[index]?.separator ?? '';
       const replacement = change.replacement.map((phrase, offset) => ({
         ...phrase,
-        separator: offset === 0 ? separator : ' ',
+        separator: offset === 0 ? first.separator : ' ',
       }));
       result.splice(index, change.count, ...replacement);
     }
@@ -40,11 +43,11 @@ function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
   return result;
 }
 
-const dropFunctionWord: Rule = ([word, next]) => {
+const dropFunctionWord: Rule = (word, next) => {
   const isRedundant =
-    (word?.conceptId === ARTICLE && isContentWord(next)) ||
-    (word?.conceptId === STYLE_CONNECTOR && next?.kind === 'adjective');
-  return isRedundant && next ? { count: 2, replacement: [next] } : undefined;
+    (word.conceptId === ARTICLE && isContentWord(next)) ||
+    (word.conceptId === STYLE_CONNECTOR && next?.kind === 'adjective');
+  return isRedundant ? { count: 2, replacement: [next] } : undefined;
 };
 
 function addAdjective(head: Phrase, adjective: Phrase): Phrase {
@@ -53,9 +56,10 @@ function addAdjective(head: Phrase, adjective: Phrase): Phrase {
 
 /** Attaches an adjective to the word of class `kind` that it precedes (`isLeading`) or follows. */
 function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
-  return ([first, second]) => {
-    const [adjective, head] = isLeading ? [first, second] : [second, first];
-    return head?.kind === kind && adjective?.kind === 'adjective'
+  return (first, second) => {
+    const adjective = isLeading ? first : second;
+    const head = isLeading ? second : first;
+    return head.kind === kind && adjective.kind === 'adjective'
       ? { count: 2, replacement: [addAdjective(head, adjective)] }
       : undefined;
   };
@@ -64,11 +68,11 @@ function createAdjectiveRule(kind: Phrase['kind'], isLeading: boolean): Rule {
 /** Joins the parts of one printed word: "Lachsfilet", "Lachs-Filet". */
 function createCompoundRule(grammar: Grammar): Rule {
   const { isHeadFirst } = grammar;
-  return ([first, second]) => {
-    if (first?.kind !== 'noun' || !second) {
+  return (first, second) => {
+    if (first.kind !== 'noun') {
       return undefined;
     }
-    if (second.kind !== 'noun' && second.kind !== 'portion') {
+    if (!isNominal(second)) {
       // An unknown last part is still the main noun: a "Kartoffelwolke" is no potato.
       const isUnknownHead =
         !isHeadFirst &&
@@ -90,33 +94,31 @@ function createCompoundRule(grammar: Grammar): Rule {
 }
 
 /** "Au miel et aux figues" is "with honey and figs". */
-const dropRepeatedConnector: Rule = ([conjunction, connector, next]) => {
+const dropRepeatedConnector: Rule = (conjunction, connector, next) => {
   const isRepeated =
-    conjunction &&
     CONJUNCTIONS.includes(conjunction.conceptId) &&
-    [STYLE_CONNECTOR, WITH_CONNECTOR, OF_CONNECTOR].includes(connector?.conceptId ?? '');
+    [STYLE_CONNECTOR, WITH_CONNECTOR, OF_CONNECTOR].includes(connector.conceptId);
   return isRepeated && isContentWord(next) ? { count: 2, replacement: [conjunction] } : undefined;
 };
 
-const joinAcrossOf: Rule = ([head, connector, next, conjunction]) => {
-  if (connector?.conceptId !== OF_CONNECTOR || !next) {
+const joinAcrossOf: Rule = (head, connector, next, conjunction) => {
+  if (connector.conceptId !== OF_CONNECTOR || !next) {
     return undefined;
   }
   // The contents may be a name that stays as printed: "pint of Guinness".
-  if (head?.kind === 'portion' && (next.kind === 'noun' || next.kind === 'printed')) {
+  if (head.kind === 'portion' && (next.kind === 'noun' || next.kind === 'printed')) {
     return { count: 3, replacement: [{ ...next, kind: 'noun', portion: head }] };
   }
   // An adjective used as a noun: "brasato di manzo" is braised beef.
-  if (head?.kind === 'adjective' && next.kind === 'noun') {
+  if (head.kind === 'adjective' && next.kind === 'noun') {
     return { count: 3, replacement: [addAdjective(next, head)] };
   }
   // A name of origin or use is listed as an adjective: "crema de cuerpo" is body cream.
-  if (head?.kind === 'noun' && next.kind === 'adjective') {
+  if (head.kind === 'noun' && next.kind === 'adjective') {
     return { count: 3, replacement: [addAdjective(head, next)] };
   }
   // A list stays whole: "crepe de jamón y queso" is no ham crêpe and a cheese.
   if (
-    head &&
     conjunction?.conceptId === AND_CONNECTOR &&
     ((isNaturalHead(head.conceptId, next.conceptId) &&
       hasCategory(head.conceptId, 'dish', 'drink')) ||
@@ -124,35 +126,34 @@ const joinAcrossOf: Rule = ([head, connector, next, conjunction]) => {
   ) {
     return { count: 2, replacement: [head, createPhrase(WITH_CONNECTOR)] };
   }
-  return head?.kind === 'noun' && next.kind === 'noun'
+  return head.kind === 'noun' && next.kind === 'noun'
     ? { count: 3, replacement: [addModifier(head, next)] }
     : undefined;
 };
 
 /** Rewrites "ham and cheese sandwich" as "sandwich with ham and cheese". */
-const moveToppingsBehindDish: Rule = ([first, connector, second, dish]) => {
-  const isList = first?.kind === 'noun' && connector?.conceptId === AND_CONNECTOR;
+const moveToppingsBehindDish: Rule = (first, connector, second, dish) => {
+  const isList = first.kind === 'noun' && connector.conceptId === AND_CONNECTOR;
   return isList && second?.kind === 'noun' && dish && isNaturalHead(dish.conceptId, first.conceptId)
     ? { count: 4, replacement: [dish, createPhrase(WITH_CONNECTOR), first, connector, second] }
     : undefined;
 };
 
-const attachPortion: Rule = ([portion, noun]) =>
-  portion?.kind === 'portion' && noun?.kind === 'noun' && !noun.portion
+const attachPortion: Rule = (portion, noun) =>
+  portion.kind === 'portion' && noun.kind === 'noun' && !noun.portion
     ? { count: 2, replacement: [{ ...noun, portion }] }
     : undefined;
 
-const movePostposition: Rule = ([noun, connector]) =>
-  isNominal(noun) && connector?.kind === 'connector' && connector.isPostposition
+const movePostposition: Rule = (noun, connector) =>
+  isNominal(noun) && connector.kind === 'connector' && connector.isPostposition
     ? { count: 2, replacement: [{ ...connector, isPostposition: false }, noun] }
     : undefined;
 
 /** "Cerveza lata" is a can of beer, but "Leberwurst Glas" is no glass of sausage. */
-const attachTrailingPortion: Rule = ([noun, portion, next]) =>
-  noun &&
+const attachTrailingPortion: Rule = (noun, portion, next) =>
   hasCategory(noun.conceptId, 'drink') &&
   !noun.portion &&
-  portion?.kind === 'portion' &&
+  portion.kind === 'portion' &&
   next === undefined
     ? { count: 2, replacement: [{ ...noun, portion }] }
     : undefined;

@@ -35,7 +35,7 @@ export function addModifier(head: Phrase, modifier: Phrase): Phrase {
   return { ...head, kind: 'noun', conceptId, modifiers: [...head.modifiers, modifier] };
 }
 
-export function isNominal(phrase: Phrase | undefined): phrase is Phrase {
+export function isNominal(phrase: Phrase | undefined): boolean {
   return phrase?.kind === 'noun' || phrase?.kind === 'portion';
 }
 

@@ -42,7 +42,8 @@ function joinPhrases(phrases: Phrase[], texts: string[], grammar: Grammar): stri
   let line = '';
   let pendingPostposition = '';
   for (const [index, phrase] of phrases.entries()) {
-    const [previous, next] = [phrases[index - 1], phrases[index + 1]];
+    const previous = phrases[index - 1];
+    const next = phrases[index + 1];
     const text = texts[index] ?? '';
     if (phrase.kind === 'connector' && text.startsWith(NOUN_PLACEHOLDER)) {
       line += `${pendingPostposition} `;
@@ -89,7 +90,8 @@ function moveNounBeforeName(phrases: Phrase[]): Phrase[] {
   const nounIndex = phrases.findIndex(
     (phrase, index) => index > nameIndex && !isPrintedWord(phrase),
   );
-  const [name, noun] = [phrases[nameIndex], phrases[nounIndex]];
+  const name = phrases[nameIndex];
+  const noun = phrases[nounIndex];
   if (!name || noun?.kind !== 'noun' || !isProductOfName(noun)) {
     return phrases;
   }

@@ -2,10 +2,9 @@ import { analyzeLine, guessUnknownWords } from './analyzeLine';
 import { isFood } from './categories';
 import { getSpecialityName } from './concepts';
 import { containsScript, detectLanguage } from './detectLanguage';
-import { MIN_STEM_LENGTH } from './findForm';
 import type { SourceLanguage } from './glossaries';
 import type { IndexedLine } from './indexLine';
-import { getLexicon, getSpecialityLexicon } from './lexicon';
+import { getLexicon, getSpecialityLexicon, MIN_STEM_LENGTH } from './lexicon';
 import {
   countKnownCharacters,
   countUnknownCharacters,

@@ -26,7 +26,12 @@ export interface TranslationOptions {
 }
 
 function hasSameWords(first: string, second: string): boolean {
-  return splitWords(first).sort().join(' ') === splitWords(second).sort().join(' ');
+  const firstWords = splitWords(first);
+  const secondWords = splitWords(second);
+  return (
+    firstWords.length === secondWords.length &&
+    firstWords.sort().join(' ') === secondWords.sort().join(' ')
+  );
 }
 
 function findSupportedLanguage(languageTag: string | null): SourceLanguage | undefined {

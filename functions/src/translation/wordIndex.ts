@@ -3,9 +3,14 @@ import { removeDoubleLetters } from './normalizeText';
 
 export const PREFIX_LENGTH = 3;
 
+interface ListedWord {
+  word: string;
+  form: Form;
+}
+
 /** The indexes that only guesses need, and so only the receipt's own language. */
 interface WordIndex {
-  wordsByPrefix: Map<string, Map<string, Form>>;
+  wordsByPrefix: Map<string, ListedWord[]>;
   phraseWords: Set<string>;
 }
 
@@ -18,11 +23,13 @@ function getPrefix(foldedWord: string): string {
 }
 
 function buildWordIndex({ singleWords, phrasesByInitials }: Lexicon): WordIndex {
-  const wordsByPrefix = new Map<string, Map<string, Form>>();
+  const wordsByPrefix = new Map<string, ListedWord[]>();
   for (const form of singleWords) {
     const word = form.words[0] ?? '';
     const prefix = getPrefix(word);
-    wordsByPrefix.set(prefix, (wordsByPrefix.get(prefix) ?? new Map()).set(word, form));
+    const words = wordsByPrefix.get(prefix) ?? [];
+    words.push({ word, form });
+    wordsByPrefix.set(prefix, words);
   }
   const phrases = [...phrasesByInitials.values()].flat().filter(form => !form.isAbbreviation);
   return { wordsByPrefix, phraseWords: new Set(phrases.flatMap(form => form.words)) };
@@ -40,15 +47,8 @@ export function listSimilarWords(
   foldedWord: string,
   predicate: (listedWord: string) => boolean,
 ): Form[] {
-  const forms: Form[] = [];
-  getWordIndex(lexicon)
-    .wordsByPrefix.get(getPrefix(foldedWord))
-    ?.forEach((form, listedWord) => {
-      if (predicate(listedWord)) {
-        forms.push(form);
-      }
-    });
-  return forms;
+  const words = getWordIndex(lexicon).wordsByPrefix.get(getPrefix(foldedWord)) ?? [];
+  return words.filter(({ word }) => predicate(word)).map(({ form }) => form);
 }
 
 export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {
