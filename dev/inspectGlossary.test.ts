@@ -38,6 +38,7 @@ test.each([
   ['an empty form', 'apple', 'mela|'],
   ['an unknown gender', 'apple', 'mela#n'],
   ['too few gender variants', 'adj_red', 'rosso/rossa'],
+  ['a slash after the display form', 'adj_still', 'naturale|s/g'],
 ])('reports %s', (_, conceptId, entry) => {
   expect(inspectEntries({ [conceptId]: entry }).malformedIds).toEqual([conceptId]);
 });

@@ -121,6 +121,8 @@ test.each([
     'KINDER BUENO chocolate bar X3',
   ],
   ['explains a Korean maker before a bracket', 'ko', '프링글스)매운맛', '프링글스) spicy crisps'],
+  ['keeps an adjective in an unknown name as printed', 'pt', 'Zorvita Velho', 'Zorvita Velho'],
+  ['reads no sundae on a line with a weight', 'de', 'Kefir Becher 200g', 'Kefir tub 200g'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

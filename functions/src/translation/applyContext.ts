@@ -1,22 +1,27 @@
-import { BEERS, hasCategory, isFood, MIXERS, SPIRITS } from './categories';
-import { getWordClass, WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
+import { APPEARANCE_ADJECTIVES, BEERS, hasCategory, isFood, MIXERS, SPIRITS } from './categories';
+import { getWordClass, WITHOUT_CONNECTOR } from './concepts';
 import { dropImprobableTerms } from './dropImprobableTerms';
 import type { Glossary, Grammar } from './glossaries';
 import { implyProduct } from './implyProduct';
+import { WEIGHT } from './measures';
 import { foldLetters } from './normalizeText';
 import { parseDisplayForm } from './parseEntry';
 import { resolveDrinkColours } from './resolveDrinkColours';
 import {
   findIndexBeforeNoun,
   getConceptId,
+  hasWordClass,
   insertConceptAfter,
   isNoun,
+  isUnknownWord,
   replaceConcept,
   type Term,
 } from './term';
 
 const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
 const BEER_GLASSES = new Set(['portion_mug', 'portion_jar', 'portion_tube', 'portion_pot']);
+/** Words for both ice and ice cream. */
+const ICE_WORDS = new Set(['eis', 'ijs', 'is', 'glace']);
 const MIN_STEM_LENGTH = 2;
 const FEMININE_ENDING = /as?$/;
 
@@ -44,26 +49,38 @@ function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Ter
     : term;
 }
 
-/** A "tarro" of beer is no jar, "Eis" in a cola no ice cream, and "integral" milk not wholegrain. */
-function resolveByProduct(term: Term, index: number, terms: Term[]): Term {
+/** Selects the meaning of `term` that fits the first noun of its line. */
+function resolveByProduct(line: string, term: Term, index: number, terms: Term[]): Term {
   const conceptId = getConceptId(term);
-  const productId = getConceptId(terms.find(isNoun));
+  const productIndex = terms.findIndex(isNoun);
+  const productId = getConceptId(terms[productIndex]);
+  // A "tarro" of beer is no jar.
   if (BEER_GLASSES.has(conceptId) && BEERS.has(productId)) {
     return replaceConcept(term, 'portion_glass');
   }
-  const isAddition = [WITH_CONNECTOR, WITHOUT_CONNECTOR].includes(getConceptId(terms[index - 1]));
-  if (
-    conceptId === 'ice_cream' &&
-    isAddition &&
-    (MIXERS.has(productId) || SPIRITS.has(productId))
-  ) {
-    return replaceConcept(term, 'ice');
+  // A "Becher" that is sold by weight is no sundae.
+  if (conceptId === 'sundae' && index > productIndex && WEIGHT.test(line)) {
+    return replaceConcept(term, 'portion_tub');
   }
-  return conceptId === 'adj_wholegrain' &&
-    hasCategory(productId, 'dairy', 'drink') &&
-    index > terms.findIndex(isNoun)
-    ? replaceConcept(term, 'adj_whole')
-    : term;
+  // "Leite integral" is whole milk.
+  if (conceptId === 'adj_wholegrain' && index > productIndex) {
+    return hasCategory(productId, 'dairy', 'drink') ? replaceConcept(term, 'adj_whole') : term;
+  }
+  const isIceInDrink =
+    ICE_WORDS.has(term.form?.key ?? '') &&
+    hasWordClass(terms[index - 1], 'connector') &&
+    (MIXERS.has(productId) || SPIRITS.has(productId));
+  return isIceInDrink ? replaceConcept(term, 'ice') : term;
+}
+
+/** With no noun, a colour, age or shape beside an unknown word is part of a name: "Arca Nova". */
+function dropAdjectivesOfName(terms: Term[]): Term[] {
+  if (terms.some(isNoun) || !terms.some(isUnknownWord)) {
+    return terms;
+  }
+  return terms.map(term =>
+    APPEARANCE_ADJECTIVES.has(getConceptId(term)) ? { start: term.start, end: term.end } : term,
+  );
 }
 
 /** Finds the connector that a noun's ending stands for: "burgonyával" is "with potato". */
@@ -108,6 +125,6 @@ export function applyContext(line: string, terms: Term[], glossary: Glossary): T
   const probableTerms = dropImprobableTerms(line, resolveDrinkColours(line, countedTerms), grammar);
   const productTerms = implyProduct(line, probableTerms, grammar)
     .map(resolveAgreeingAdjective)
-    .map(resolveByProduct);
-  return addEndingConnectors(line, productTerms, glossary);
+    .map((term, index, allTerms) => resolveByProduct(line, term, index, allTerms));
+  return addEndingConnectors(line, dropAdjectivesOfName(productTerms), glossary);
 }

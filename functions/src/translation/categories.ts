@@ -77,6 +77,7 @@ export const ANIMALS = new Set([
 ]);
 export const GOODS = listSection('clothing', 'photo');
 export const LANDMARKS = listSection('gallery', 'garden');
+export const APPEARANCE_ADJECTIVES = listSection('adj_red', 'adj_flat');
 export const COOKING_ADJECTIVES = listSection('adj_crispy', 'adj_seedless');
 export const COSMETIC_ADJECTIVES = listSection('adj_sensitive', 'adj_anti_dandruff');
 

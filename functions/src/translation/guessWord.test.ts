@@ -84,6 +84,7 @@ test.each([
   ],
   ['reads no single French word abroad', 'fi', 'Supreme', 'Supreme'],
   ['restores the vowels that a till dropped', 'id', 'SMNGKA', 'Watermelon'],
+  ['adds no meat to a compound', 'nl', 'Kaasballetjes', 'Cheese balls'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -4,14 +4,13 @@ import {
   ARTICLE,
   CONJUNCTIONS,
   OF_CONNECTOR,
-  SERVINGS,
   STYLE_CONNECTOR,
   WITH_CONNECTOR,
 } from './concepts';
 import type { Grammar } from './glossaries';
 import { groupNouns } from './groupNouns';
 import { addModifier, createPhrase, isContentWord, isNominal, type Phrase } from './phrase';
-import { arePeers, isAccompaniment, isNaturalHead } from './relateNouns';
+import { arePeers, canContain, isAccompaniment, isNaturalHead } from './relateNouns';
 import { resolveConnector } from './resolveConnector';
 import type { Term } from './term';
 
@@ -46,7 +45,7 @@ function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
 const dropFunctionWord: Rule = (word, next) => {
   const isRedundant =
     (word.conceptId === ARTICLE && isContentWord(next)) ||
-    (word.conceptId === STYLE_CONNECTOR && next?.kind === 'adjective');
+    (word.conceptId === STYLE_CONNECTOR && next.kind === 'adjective');
   return isRedundant ? { count: 2, replacement: [next] } : undefined;
 };
 
@@ -118,12 +117,7 @@ const joinAcrossOf: Rule = (head, connector, next, conjunction) => {
     return { count: 3, replacement: [addAdjective(head, next)] };
   }
   // A list stays whole: "crepe de jamón y queso" is no ham crêpe and a cheese.
-  if (
-    conjunction?.conceptId === AND_CONNECTOR &&
-    ((isNaturalHead(head.conceptId, next.conceptId) &&
-      hasCategory(head.conceptId, 'dish', 'drink')) ||
-      SERVINGS.has(head.conceptId))
-  ) {
+  if (conjunction?.conceptId === AND_CONNECTOR && canContain(head.conceptId, next.conceptId)) {
     return { count: 2, replacement: [head, createPhrase(WITH_CONNECTOR)] };
   }
   return head.kind === 'noun' && next.kind === 'noun'

@@ -36,6 +36,13 @@ export function isNaturalHead(headId: string, modifierId: string): boolean {
   );
 }
 
+export function canContain(headId: string, ingredientId: string): boolean {
+  return (
+    SERVINGS.has(headId) ||
+    (hasCategory(headId, 'dish', 'drink') && isNaturalHead(headId, ingredientId))
+  );
+}
+
 /** Whether two nouns are probably items of one list: "raspberry lemon", "vodka cola". */
 export function arePeers(firstId: string, secondId: string): boolean {
   return (

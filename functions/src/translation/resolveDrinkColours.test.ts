@@ -15,6 +15,13 @@ test.each([
   ],
   ['reads no colour as wine after another drink', 'de', 'Wermut Rosé', 'Rosé vermouth'],
   ['prefers the printed colour to that of a grape', 'de', 'Primitivo Rosé', 'Primitivo rosé wine'],
+  [
+    'reads a bracketed colour after a name as wine',
+    'pt',
+    'Zorvita (Branco)',
+    'Zorvita (white wine)',
+  ],
+  ['reads no colour of other goods as wine', 'de', 'Kerze rot 0,75', 'Red candles 0,75'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

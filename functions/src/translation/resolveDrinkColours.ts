@@ -1,7 +1,15 @@
 import { getEnglishName, hasCategory, isFood } from './categories';
 import { ARTICLE } from './concepts';
 import { APPELLATION, VINTAGE, WINE_MEASURE } from './measures';
-import { getConceptId, hasConcept, isBrand, isUnknown, replaceConcept, type Term } from './term';
+import {
+  getConceptId,
+  hasConcept,
+  isBrand,
+  isNoun,
+  isUnknown,
+  replaceConcept,
+  type Term,
+} from './term';
 
 interface Colour {
   adjectiveId: string;
@@ -15,6 +23,8 @@ const COLOURS: Colour[] = [
   { adjectiveId: 'adj_white', wineId: 'white_wine', pattern: /^(?:blanc|b[ilr]anco)$/i },
   { adjectiveId: 'adj_rose', wineId: 'rose_wine', pattern: /^ros(?:[eéè]|a[dt]o)$/i },
 ];
+
+const BRACKETED_COLOUR = /\((?:Tinto|Branco)\)/i;
 
 function findColour(line: string, { start, end, form }: Term): Colour | undefined {
   return COLOURS.find(
@@ -32,7 +42,7 @@ function isColouredWine(conceptId: string): boolean {
 function isServedAsWine(line: string, terms: Term[]): boolean {
   return (
     hasConcept(terms, 'portion_glass', 'portion_carafe', 'portion_jug') ||
-    [WINE_MEASURE, APPELLATION, VINTAGE].some(pattern => pattern.test(line))
+    [WINE_MEASURE, APPELLATION, VINTAGE, BRACKETED_COLOUR].some(pattern => pattern.test(line))
   );
 }
 
@@ -52,9 +62,8 @@ export function resolveDrinkColours(line: string, terms: Term[]): Term[] {
   const foodIndex = terms.findIndex(term => term !== colourTerm && isFood(getConceptId(term)));
   const food = terms[foodIndex];
   if (!food) {
-    return isServedAsWine(line, terms) && !terms.some(term => isBrand(line, term))
-      ? readColourAs(colour.wineId)
-      : terms;
+    const namesProduct = terms.some(term => isNoun(term) || isBrand(line, term));
+    return !namesProduct && isServedAsWine(line, terms) ? readColourAs(colour.wineId) : terms;
   }
   const foodId = getConceptId(food);
   if (foodId === 'wine' || (food.productId && isColouredWine(foodId))) {

@@ -1,4 +1,4 @@
-import { hasCategory, isFlavour, isFood } from './categories';
+import { hasCategory, isFlavour, isFood, isMeat } from './categories';
 import { getWordClass } from './concepts';
 import { findExactForm, findInflectedForm } from './findForm';
 import { findCompletedForm, type Shortening } from './findShortenedForm';
@@ -53,6 +53,12 @@ function isInedible({ conceptId }: Form): boolean {
   return hasCategory(conceptId, 'household', 'other');
 }
 
+/** A "Spinattasche" is a turnover, but "kaasballetjes" contain no meat. */
+function findHeadAfterFood(lexicon: Lexicon, modifier: Form, word: string): Form[] | undefined {
+  const head = isFood(modifier.conceptId) && lexicon.formsByFoldedKey.get(FOOD_MARKER + word);
+  return head && !isMeat(head.conceptId) ? [head] : undefined;
+}
+
 function findParts(
   lexicon: Lexicon,
   word: string,
@@ -74,18 +80,18 @@ function findParts(
   let fallback: Form[] | undefined;
   for (let index = word.length - MIN_PART_LENGTH; index >= MIN_PART_LENGTH; index--) {
     const modifier = findModifier(lexicon, word.slice(0, index));
-    const headAfterFood =
-      isFood(modifier?.conceptId) && lexicon.formsByFoldedKey.get(FOOD_MARKER + word.slice(index));
-    const rest = headAfterFood
-      ? [headAfterFood]
-      : modifier && findParts(lexicon, word.slice(index), partCount - 1, shortening);
+    const remainder = word.slice(index);
+    const rest =
+      modifier &&
+      (findHeadAfterFood(lexicon, modifier, remainder) ??
+        findParts(lexicon, remainder, partCount - 1, shortening));
     if (!modifier || !rest) {
       continue;
     }
     if (!isFood(modifier.conceptId) || !rest.some(isInedible)) {
       return [modifier, ...rest];
     }
-    if (word.length - index > MIN_PART_LENGTH) {
+    if (remainder.length > MIN_PART_LENGTH) {
       fallback ??= [modifier, ...rest];
     }
   }
