@@ -57,7 +57,7 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'reader',
-      testEnvironment: '<rootDir>/test/support/hostArraysEnvironment.js',
+      testEnvironment: '<rootDir>/test/support/readerEnvironment.js',
       testMatch: ['<rootDir>/test/reader/**/*.test.ts'],
       // Looking up a global through the sandbox is slow, and pixel loops call Math constantly.
       sandboxInjectedGlobals: ['Math'],

@@ -4,6 +4,9 @@ import { build, type BuildOptions, context, type Metafile } from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import { resolveFromRoot, ROOT_DIRECTORY } from './paths';
 
+/** The reader starts this module in worker threads, so it needs a file of its own. */
+const WORKER_ENTRY = { inferenceWorker: 'functions/src/receipts/recognition/inferenceWorker.ts' };
+
 const SHARED_OPTIONS = {
   absWorkingDir: ROOT_DIRECTORY,
   bundle: true,
@@ -11,7 +14,7 @@ const SHARED_OPTIONS = {
   // CommonJS, because the reader finds its model files with require.resolve().
   format: 'cjs',
   charset: 'utf8',
-  external: Object.keys(functionsPackage.dependencies),
+  external: [...Object.keys(functionsPackage.dependencies), './inferenceWorker'],
   sourcemap: true,
   logLevel: 'warning',
 } satisfies BuildOptions;
@@ -21,8 +24,8 @@ export async function buildDeployedFunctions(): Promise<Metafile> {
   await rm(resolveFromRoot('functions/lib'), { recursive: true, force: true });
   const { metafile } = await build({
     ...SHARED_OPTIONS,
-    entryPoints: ['functions/src/index.ts'],
-    outfile: 'functions/lib/index.js',
+    entryPoints: { index: 'functions/src/index.ts', ...WORKER_ENTRY },
+    outdir: 'functions/lib',
     target: 'node22',
     metafile: true,
   });
@@ -52,8 +55,8 @@ export async function buildDevFunctions({
   );
   const buildContext = await context({
     ...SHARED_OPTIONS,
-    entryPoints: ['dev/functions/index.ts'],
-    outfile: path.join(outputDirectory, 'index.js'),
+    entryPoints: { index: 'dev/functions/index.ts', ...WORKER_ENTRY },
+    outdir: outputDirectory,
     target: 'node20',
     // The emulator lists the functions in a process that inherits no environment variables.
     define: { 'process.env.TABAWAY_DATA_DIRECTORY': JSON.stringify(dataDirectory) },

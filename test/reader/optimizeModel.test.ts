@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { onnx } from 'onnx-proto';
-import { InferenceSession } from 'onnxruntime-node';
 import sharp from 'sharp';
 import { drawReceipt } from '../../dev/receipts/drawReceipt';
 import { toGrayImage } from '../../functions/src/receipts/pages/grayImage';
+import { createModelRunner } from '../../functions/src/receipts/recognition/modelRunner';
 import { optimizeModel } from '../../functions/src/receipts/recognition/optimizeModel';
-import { resolveAsset, runModel } from '../../functions/src/receipts/recognition/paddleModels';
+import { resolveAsset } from '../../functions/src/receipts/recognition/paddleModels';
 
 describe.each([
   ['ch_PP-OCRv4_det_infer.onnx', 64],
@@ -16,8 +16,7 @@ describe.each([
     const image = await toGrayImage(
       sharp(await drawReceipt('Kaffee|4,50')).resize(320, inputHeight),
     );
-    const computeOutput = async bytes =>
-      runModel(await InferenceSession.create(bytes, { logSeverityLevel: 3 }), image);
+    const computeOutput = async bytes => (await createModelRunner(bytes, 1))(image);
 
     const expected = await computeOutput(modelBytes);
     const actual = await computeOutput(optimizeModel(modelBytes));

@@ -31,8 +31,12 @@ export function createReceiptReader(): ClosableReceiptReader {
     return toReceiptReading(receipt, language.code, targetLanguage);
   }
 
+  async function closeEngines(): Promise<void> {
+    await Promise.all([paddle?.close(), tesseract.close()]);
+  }
+
   return {
     read: request => enqueueTask(() => readRequest(request)),
-    close: () => enqueueTask(tesseract.close),
+    close: () => enqueueTask(closeEngines),
   };
 }

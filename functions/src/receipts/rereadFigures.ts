@@ -1,8 +1,10 @@
 import type { PageRow } from './layout/layOutPage';
+import type { GrayImage } from './pages/grayImage';
 import { endsWithFigure } from './parsing/row';
 import { joinGlyphs, omitSpaces } from './recognition/glyph';
 import type { PaddleModels } from './recognition/paddleModels';
 import { recognizeGlyphs } from './recognition/recognizeGlyphs';
+import type { TextRegion } from './recognition/textRegion';
 
 const MAX_REREAD_FIGURE_COUNT = 12;
 /** In line heights. */
@@ -11,6 +13,23 @@ const FIGURE_VIEWS = [
   { heightFactor: 0.85, stretch: 1.25 },
   { heightFactor: 1.15, stretch: 0.9 },
 ];
+
+/** Reads the right end of `region` once for each of FIGURE_VIEWS. */
+function readFigureViews(
+  models: PaddleModels,
+  image: GrayImage,
+  region: TextRegion,
+): Promise<string[]> {
+  const margin = 0.2 * region.height;
+  const left = Math.max(region.left - margin, region.right - MAX_FIGURE_WIDTH * region.height);
+  const right = region.right + margin;
+  return Promise.all(
+    FIGURE_VIEWS.map(async ({ heightFactor, stretch }) => {
+      const crop = { ...region, left, right, height: region.height * heightFactor };
+      return joinGlyphs(await recognizeGlyphs(models, image, crop, { stretch, minWidth: 192 }));
+    }),
+  );
+}
 
 /** Reads the least certain figures again from other crops, as alternatives for the arithmetic. */
 export async function rereadFigures(models: PaddleModels, rows: PageRow[]): Promise<PageRow[]> {
@@ -25,25 +44,9 @@ export async function rereadFigures(models: PaddleModels, rows: PageRow[]): Prom
     })
     .sort((a, b) => a.confidence - b.confidence)
     .slice(0, MAX_REREAD_FIGURE_COUNT);
-  const textsByRow = new Map<PageRow, string[]>();
-  for (const { row, region } of figures) {
-    const texts: string[] = [];
-    const margin = 0.2 * region.height;
-    const left = Math.max(region.left - margin, region.right - MAX_FIGURE_WIDTH * region.height);
-    for (const { heightFactor, stretch } of FIGURE_VIEWS) {
-      const crop = {
-        ...region,
-        left,
-        right: region.right + margin,
-        height: region.height * heightFactor,
-      };
-      texts.push(
-        joinGlyphs(
-          await recognizeGlyphs(models, row.frame.image, crop, { stretch, minWidth: 192 }),
-        ),
-      );
-    }
-    textsByRow.set(row, texts);
-  }
+  const texts = await Promise.all(
+    figures.map(({ row, region }) => readFigureViews(models, row.frame.image, region)),
+  );
+  const textsByRow = new Map(figures.map(({ row }, index) => [row, texts[index]]));
   return rows.map(row => ({ ...row, alternativeTexts: textsByRow.get(row) }));
 }

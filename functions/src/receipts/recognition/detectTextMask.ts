@@ -1,5 +1,5 @@
 import { resizeImage, type GrayImage } from '../pages/grayImage';
-import { runModel, type PaddleModels } from './paddleModels';
+import type { PaddleModels } from './paddleModels';
 
 /** A connected component of the detector's mask: the core of one run of text. */
 export interface MaskComponent {
@@ -55,7 +55,7 @@ export async function detectTextMask(
 ): Promise<MaskComponent[]> {
   const width = roundToStride(image.width * scale);
   const height = roundToStride(image.height * scale);
-  const mask = await runModel(models.detector, await resizeImage(image, width, height));
+  const mask = await models.runDetector(await resizeImage(image, width, height));
   const isVisited = new Uint8Array(mask.length);
   const components: MaskComponent[] = [];
   for (let seedIndex = 0; seedIndex < mask.length; seedIndex++) {

@@ -2,7 +2,7 @@ import type { GrayImage } from '../pages/grayImage';
 import { computeMean, computeSum } from '../statistics';
 import { joinGlyphs, omitSpaces } from './glyph';
 import type { PaddleModels } from './paddleModels';
-import { recognizeGlyphs } from './recognizeGlyphs';
+import { recognizeSpans } from './recognizeGlyphs';
 import type { TextSpan } from './recognizePage';
 import { flipRegion, type TextRegion } from './textRegion';
 
@@ -34,11 +34,9 @@ async function extendSample(
   { page, sampleSpans }: SampledPage,
   sampleCount: number,
 ): Promise<SampledPage> {
-  const spans = [...sampleSpans];
-  for (const region of page.regions.slice(spans.length, sampleCount)) {
-    spans.push({ region, glyphs: await recognizeGlyphs(models, page.image, region) });
-  }
-  return { page, sampleSpans: spans };
+  const regions = page.regions.slice(sampleSpans.length, sampleCount);
+  const newSpans = await recognizeSpans(models, page.image, regions);
+  return { page, sampleSpans: [...sampleSpans, ...newSpans] };
 }
 
 function flipPage({ image, regions }: DetectedPage): DetectedPage {

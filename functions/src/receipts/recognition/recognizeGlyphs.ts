@@ -2,8 +2,9 @@ import { padImage, type GrayImage } from '../pages/grayImage';
 import { clampValue } from '../statistics';
 import { cropRegion } from './cropRegion';
 import type { Glyph } from './glyph';
-import { runModel, type PaddleModels } from './paddleModels';
+import type { PaddleModels } from './paddleModels';
 import { insertSpaces, type DecodedGlyph } from './insertSpaces';
+import type { TextSpan } from './recognizePage';
 import { getRelativeWidth, type TextRegion } from './textRegion';
 
 export interface StripOptions {
@@ -67,9 +68,19 @@ export async function recognizeGlyphs(
     { left: 0, right: Math.max(minWidth - width, 0), vertical: 0 },
     PADDING_LEVEL,
   );
-  const glyphs = decodeFrames(await runModel(models.recognizer, input), models);
+  const glyphs = decodeFrames(await models.runRecognizer(input), models);
   return insertSpaces(glyphs, strip).map(glyph => ({
     ...glyph,
     x: region.left + (Math.min(glyph.x, width) * (region.right - region.left)) / width,
   }));
+}
+
+export function recognizeSpans(
+  models: PaddleModels,
+  image: GrayImage,
+  regions: TextRegion[],
+): Promise<TextSpan[]> {
+  return Promise.all(
+    regions.map(async region => ({ region, glyphs: await recognizeGlyphs(models, image, region) })),
+  );
 }

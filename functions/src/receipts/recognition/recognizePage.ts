@@ -86,10 +86,12 @@ export async function recognizePage(
   );
   const darkTextPage = { image: ensureDarkText({ image, regions }), regions };
   const { page, sampleSpans } = await orientPage(models, darkTextPage, wasSideways);
-  const spans: TextSpan[] = [];
-  for (const region of addLoneDigits(page.image, page.regions)) {
-    const sampleSpan = sampleSpans.find(span => span.region === region);
-    spans.push(sampleSpan ?? (await recognizeRegion(models, page.image, region)));
-  }
+  const spans = await Promise.all(
+    addLoneDigits(page.image, page.regions).map(
+      region =>
+        sampleSpans.find(span => span.region === region) ??
+        recognizeRegion(models, page.image, region),
+    ),
+  );
   return { image: page.image, spans };
 }

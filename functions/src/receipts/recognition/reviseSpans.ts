@@ -2,7 +2,7 @@ import { computeMedian, computeSum } from '../statistics';
 import { detectTextMask } from './detectTextMask';
 import { joinGlyphs } from './glyph';
 import type { PaddleModels } from './paddleModels';
-import { recognizeGlyphs } from './recognizeGlyphs';
+import { recognizeSpans } from './recognizeGlyphs';
 import type { RecognizedPage, TextSpan } from './recognizePage';
 import { isNarrowRegion, removeShowThrough } from './refineRegions';
 import { getCenterY, toTextRegion, type TextRegion } from './textRegion';
@@ -52,13 +52,11 @@ export async function reviseSpans(
       !isNarrowRegion(region) &&
       isMissed(region, spans),
   );
-  const revisedSpans = spans.filter(span =>
+  const keptSpans = spans.filter(span =>
     missedRegions.every(
       region => measureOverlap(region, span.region) < (span.region.right - span.region.left) / 2,
     ),
   );
-  for (const region of missedRegions) {
-    revisedSpans.push({ region, glyphs: await recognizeGlyphs(models, image, region) });
-  }
-  return { image, spans: removeSpecks(revisedSpans) };
+  const missedSpans = await recognizeSpans(models, image, missedRegions);
+  return { image, spans: removeSpecks([...keptSpans, ...missedSpans]) };
 }

@@ -12,7 +12,7 @@ export interface TesseractJob {
   isRawLine: boolean;
 }
 
-/** Tesseract workers by model. The least recently used ends when there are too many. */
+/** Tesseract workers by model. An idle one ends when there are too many. */
 export interface TesseractPool {
   recognize(job: TesseractJob): Promise<Glyph[]>;
   close(): Promise<void>;
@@ -29,6 +29,8 @@ interface PooledWorker {
 const MAX_WORKER_COUNT = 7;
 /** A longer queue starts a second worker. The samples that identify a script do not. */
 const MAX_SINGLE_WORKER_BACKLOG = 5;
+/** In a full pool, the queue must outlast the start of a worker, which takes as long as this. */
+const MAX_FULL_POOL_BACKLOG = 12;
 /** What Tesseract reports, out of 100, for a character that it merely guesses. */
 const GUESS_CONFIDENCE = 80;
 
@@ -98,7 +100,9 @@ export function createTesseractPool(): TesseractPool {
   function chooseWorker(model: string): PooledWorker {
     const candidates = workers.filter(worker => worker.model === model);
     const leastBusy = findMaxBy(candidates, worker => -worker.jobCount);
-    if (leastBusy && (candidates.length > 1 || leastBusy.jobCount < MAX_SINGLE_WORKER_BACKLOG)) {
+    const maxBacklog =
+      workers.length < MAX_WORKER_COUNT ? MAX_SINGLE_WORKER_BACKLOG : MAX_FULL_POOL_BACKLOG;
+    if (leastBusy && (candidates.length > 1 || leastBusy.jobCount < maxBacklog)) {
       return leastBusy;
     }
     const worker = { model, start: startWorker(model), jobCount: 0 };
@@ -106,13 +110,25 @@ export function createTesseractPool(): TesseractPool {
     return worker;
   }
 
+  /** Evicts a model's second worker before any model's only one. */
+  function evictIdleWorker(): void {
+    const idleWorkers = workers.filter(worker => worker.jobCount === 0);
+    const isDuplicate = (worker: PooledWorker) =>
+      workers.some(other => other !== worker && other.model === worker.model);
+    const worker = idleWorkers.find(isDuplicate) ?? idleWorkers[0];
+    if (worker) {
+      removeWorker(worker);
+      stopWorker(worker);
+    }
+  }
+
   function acquireWorker(model: string): PooledWorker {
     const worker = chooseWorker(model);
     removeWorker(worker);
-    workers.push(worker);
-    if (workers.length > MAX_WORKER_COUNT) {
-      stopWorker(workers.shift()!);
+    if (workers.length >= MAX_WORKER_COUNT) {
+      evictIdleWorker();
     }
+    workers.push(worker);
     return worker;
   }
 
