@@ -57,7 +57,7 @@ export const FLAVOURED_PRODUCTS = new Set([
   'cream_cheese', 'instant_noodles', 'cereal', 'baby_food',
   'cat_food', 'dog_food', 'snus', 'gummy_sweets', 'liquorice', 'yoghurt', 'pudding', 'spices', 'soup',
   'pizza', 'cereal_bar', 'protein_bar', 'snack_cakes', 'rice_cakes', 'stock_cubes', 'snack',
-  'sausage', 'baby_formula', 'roasted_seaweed', 'sunflower_seeds', 'popcorn',
+  'sausage', 'baby_formula', 'roasted_seaweed', 'sunflower_seeds', 'popcorn', 'bread',
 ]);
 
 /** Products that look like a dish on a receipt, so that their brand is always explained. */
@@ -88,7 +88,7 @@ export const NAMESAKES = new Set([
 
 const SPECIALITY_PREFIX = /^[a-z]{2}_/;
 
-export function getWordClass(conceptId: string): WordClass {
+function readWordClass(conceptId: string): WordClass {
   if (conceptId.startsWith(ADJECTIVE_PREFIX)) {
     return 'adjective';
   }
@@ -99,6 +99,18 @@ export function getWordClass(conceptId: string): WordClass {
     return 'number';
   }
   return conceptId.startsWith('portion_') ? 'portion' : 'noun';
+}
+
+const wordClasses = new Map<string, WordClass>();
+
+/** Caches its result, since every rule calls it for every term. */
+export function getWordClass(conceptId: string): WordClass {
+  let wordClass = wordClasses.get(conceptId);
+  if (wordClass === undefined) {
+    wordClass = readWordClass(conceptId);
+    wordClasses.set(conceptId, wordClass);
+  }
+  return wordClass;
 }
 
 /** Returns the local name in a speciality's id ("pad kra pao" for `th_pad_kra_pao`), or null. */

@@ -7,6 +7,8 @@ const GREEK_LETTERS = 'ΑΒΕΖΗΙΚΜΝΟΡΤΥΧον';
 /** A capital B after these stems is a misread "ß", not the start of another word. */
 const MISREAD_SHARP_S =
   /(?<=[WwHh]ei|[Gg]rie|[Ss]pie|[Ss][uü]|[Gg]r[oö]|[Kk]l[oö])B|(?<=[Ss]o)B(?=en?\b)/g;
+/** Some tills mark a cut-off name with several dots: "TORTELLI..". */
+const TRAILING_ELLIPSIS = /(?<=\p{L})(?:\.{2,3}|…)$/u;
 const DETACHED_DOT = /(?<=\p{L}) \.(?= ?\p{L})/gu;
 
 /**
@@ -26,7 +28,7 @@ function restoreGreekLetters(text: string): string {
 
 /** Corrects the reading errors in `text` that would change how it is split into words. */
 export function correctLine(text: string, language: SourceLanguage | null): string {
-  const dottedText = text.replace(DETACHED_DOT, '.');
+  const dottedText = text.replace(DETACHED_DOT, '.').replace(TRAILING_ELLIPSIS, '.');
   if (language === 'de') {
     return dottedText.replace(MISREAD_SHARP_S, 'ß');
   }

@@ -9,6 +9,8 @@ import { getWordClass, NAMESAKES, PRODUCT_FORMS } from './concepts';
 import type { Grammar } from './glossaries';
 import { isPartOfName } from './isPartOfName';
 import {
+  countKnownCharacters,
+  countUnknownCharacters,
   getConceptId,
   hasConcept,
   isUnknown,
@@ -32,6 +34,10 @@ const COSMETIC_INGREDIENTS = new Set([
 const MAX_FRAGMENT_LENGTH = 6;
 /** Among abbreviations, a listed word of this length may be the start of any other. */
 const MAX_AMBIGUOUS_LENGTH = 4;
+const SHORT_WORD = /^[a-z]{1,3}$/i;
+/** Capitals are excluded, since tills print them as codes: "H&B". */
+const STRAY_LETTERS = /^[a-z]{1,2}$/;
+const MIN_STRAY_COUNT = 3;
 
 /** Whether the concept is found both on food and on other goods: "capsules", "spray". */
 function isNeutral(conceptId: string): boolean {
@@ -120,6 +126,21 @@ function isChanceMatch(context: TermContext): boolean {
   );
 }
 
+/** Among stray letters, on a mostly unknown line, a short word is a piece of a misread one. */
+function isPieceOfMisreadWord({ printedText, terms, line, grammar }: TermContext): boolean {
+  if (grammar.hasToneMarks || !SHORT_WORD.test(printedText)) {
+    return false;
+  }
+  const strayLetters = terms.filter(
+    term => isUnknown(term) && STRAY_LETTERS.test(line.slice(term.start, term.end)),
+  );
+  return (
+    strayLetters.length >= MIN_STRAY_COUNT &&
+    terms.every(term => !term.form || SHORT_WORD.test(line.slice(term.start, term.end))) &&
+    countUnknownCharacters(terms) > countKnownCharacters(terms)
+  );
+}
+
 /** A second word for the same noun is more informative as printed: "black tea Earl Grey". */
 function isRepeatedNoun({ conceptId, previousTerms }: TermContext): boolean {
   const firstIndex = previousTerms.findIndex(term => term.form?.conceptId === conceptId);
@@ -139,6 +160,7 @@ const PREDICATES = [
   isAdjectiveOfOtherGoods,
   isVarietyOfHouseholdBrand,
   isChanceMatch,
+  isPieceOfMisreadWord,
   isRepeatedNoun,
 ];
 

@@ -1,9 +1,12 @@
+import { isFood } from './categories';
 import { getWordClass } from './concepts';
 import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
 
 /** A word with no ending serves as a stem from this length. */
 const MIN_BARE_STEM_LENGTH = 6;
+/** The diminutive of a shorter word is too often another thing: "perilla" is no pear. */
+const MIN_DIMINUTIVE_BASE_LENGTH = 5;
 const ACCENTED_CONSONANT = /[čćřšžñłśżźğş]/;
 
 export function selectUnambiguous(forms: Form[]): Form | undefined {
@@ -99,4 +102,17 @@ export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefi
       form => form.words.length === 1 || form.isPostposition,
     ),
   );
+}
+
+/** Finds the food or meal of which `word` is a diminutive: "filetillos", "Frühstückchen". */
+export function findDiminutiveBase(lexicon: Lexicon, word: string): Form | undefined {
+  const singular = word.endsWith('s') ? word.slice(0, -1) : word;
+  const baseWords = Object.entries(lexicon.grammar.diminutiveEndings ?? {})
+    .filter(([ending]) => singular.endsWith(ending))
+    .flatMap(([ending, baseEndings]) =>
+      baseEndings.map(baseEnding => singular.slice(0, -ending.length) + baseEnding),
+    )
+    .filter(baseWord => baseWord.length >= MIN_DIMINUTIVE_BASE_LENGTH);
+  const form = selectUnambiguous(listGuessableForms(lexicon, baseWords));
+  return isFood(form?.conceptId) || form?.conceptId === 'breakfast' ? form : undefined;
 }

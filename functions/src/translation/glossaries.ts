@@ -35,6 +35,7 @@ export interface Grammar {
   spellings: Record<string, string>;
   endings: string[];
   nounEndingGroups?: string[][];
+  diminutiveEndings?: Record<string, string[]>;
   connectorEndings?: Record<string, string[]>;
   compoundLinks: string[];
   isHeadFirst: boolean;

@@ -1,6 +1,6 @@
 import { hasCategory, isFood } from './categories';
 import { getWordClass } from './concepts';
-import { findInflectedForm, hasOtherConsonants } from './findForm';
+import { findDiminutiveBase, findInflectedForm, hasOtherConsonants } from './findForm';
 import { findMisreadForm } from './findMisreadForm';
 import { findCompletedForm, type Shortening } from './findShortenedForm';
 import type { Grammar } from './glossaries';
@@ -108,6 +108,7 @@ export function guessWord(
     matchLoanword(token, spans) ??
     toGuess(token, completion) ??
     splitCompound(lexicon, token, shortening) ??
+    toGuess(token, findDiminutiveBase(lexicon, folded)) ??
     (isWholeWord ? undefined : toGuess(token, findMisreadForm(lexicon, printedWord))) ??
     (isWholeWord || !line.isAbbreviated ? undefined : matchContraction(lexicon, token)) ??
     splitPartlyKnownCompound(lexicon, line.text, token)

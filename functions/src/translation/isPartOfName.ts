@@ -61,7 +61,23 @@ function isShapeOfFood({ conceptId, previousTerms, terms, grammar }: TermContext
   );
 }
 
-const PREDICATES = [followsDrink, followsWine, isServedAsDrink, isNamedLandmark, isShapeOfFood];
+/** A quoted drink after a fruit or a vegetable is its variety or its pack: 'Tomaten "Cocktail"'. */
+function isQuotedVariety({ conceptId, previousTerms, terms, line }: TermContext): boolean {
+  return (
+    hasCategory(conceptId, 'drink') &&
+    /["„“«] ?$/.test(line.slice(0, terms[previousTerms.length]?.start)) &&
+    hasCategory(getConceptId(previousTerms.find(isNoun)), 'fruit', 'vegetable')
+  );
+}
+
+const PREDICATES = [
+  followsDrink,
+  followsWine,
+  isServedAsDrink,
+  isNamedLandmark,
+  isShapeOfFood,
+  isQuotedVariety,
+];
 
 /** Whether a listed word is probably part of the name of a drink or a dish. */
 export function isPartOfName(context: TermContext): boolean {

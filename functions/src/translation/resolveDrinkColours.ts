@@ -24,7 +24,7 @@ const COLOURS: Colour[] = [
   { adjectiveId: 'adj_rose', wineId: 'rose_wine', pattern: /^ros(?:[eéè]|a[dt]o)$/i },
 ];
 
-const BRACKETED_COLOUR = /\((?:Tinto|Branco)\)/i;
+const BRACKETED_COLOUR = /\((?:Tinto|Branco)\)|\((?:赤|白|ロゼ)\) ?(?:360|375|720|750) ?ml/i;
 
 function findColour(line: string, { start, end, form }: Term): Colour | undefined {
   return COLOURS.find(
@@ -46,8 +46,34 @@ function isServedAsWine(line: string, terms: Term[]): boolean {
   );
 }
 
-/** Decides whether a colour on `line` is a wine ("Sancerre rouge") or not ("Lillet rosé"). */
-export function resolveDrinkColours(line: string, terms: Term[]): Term[] {
+function isGenericWine(conceptId: string): boolean {
+  return COLOURS.some(({ wineId }) => wineId === conceptId);
+}
+
+function hasOtherColour(conceptId: string, wineId: string): boolean {
+  return isColouredWine(conceptId) && !getEnglishName(conceptId).endsWith(getEnglishName(wineId));
+}
+
+function keepAsPrinted({ start, end }: Term): Term {
+  return { start, end, isLiteral: true };
+}
+
+/** A grape directly beside a wine of another colour is only its name: "Zweigelt rozé". */
+function dropUsualColours(line: string, terms: Term[]): Term[] {
+  const wine = terms.find(term => isGenericWine(term.form?.conceptId ?? ''));
+  if (!wine) {
+    return terms;
+  }
+  return terms.map(term => {
+    const conceptId = term.form?.conceptId ?? '';
+    const gap = line.slice(Math.min(term.end, wine.end), Math.max(term.start, wine.start));
+    return gap === ' ' && !isGenericWine(conceptId) && hasOtherColour(conceptId, getConceptId(wine))
+      ? keepAsPrinted(term)
+      : term;
+  });
+}
+
+function resolveColourAdjective(line: string, terms: Term[]): Term[] {
   // After an article, a colour is part of a name: "Château La Rose".
   const colourIndex = terms.findIndex(
     (term, index) => findColour(line, term) && getConceptId(terms[index - 1]) !== ARTICLE,
@@ -77,11 +103,12 @@ export function resolveDrinkColours(line: string, terms: Term[]): Term[] {
     return terms;
   }
   // The printed colour replaces a grape's usual one: "Primitivo rosato".
-  return isColouredWine(foodId) && !getEnglishName(foodId).endsWith(getEnglishName(colour.wineId))
-    ? readColourAs(colour.wineId).with(foodIndex, {
-        start: food.start,
-        end: food.end,
-        isLiteral: true,
-      })
+  return hasOtherColour(foodId, colour.wineId)
+    ? readColourAs(colour.wineId).with(foodIndex, keepAsPrinted(food))
     : readColourAs(colour.adjectiveId);
+}
+
+/** Decides whether a colour on `line` is a wine ("Sancerre rouge") or not ("Lillet rosé"). */
+export function resolveDrinkColours(line: string, terms: Term[]): Term[] {
+  return dropUsualColours(line, resolveColourAdjective(line, terms));
 }
