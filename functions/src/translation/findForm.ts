@@ -2,6 +2,7 @@ import { isFood } from './categories';
 import { getWordClass } from './concepts';
 import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { createKey, foldLetters } from './normalizeText';
+import { hasListedPrefix } from './wordIndex';
 
 /** A word with no ending serves as a stem from this length. */
 const MIN_BARE_STEM_LENGTH = 6;
@@ -86,7 +87,7 @@ function listBaseForms(lexicon: Lexicon, word: string, foldedKeys: string[]): Fo
 
 /** Finds the form that `word` is with an ending removed or, failing that, exchanged or added. */
 export function findInflectedForm(lexicon: Lexicon, word: string): Form | undefined {
-  if (!lexicon.keyPrefixes.has(word.slice(0, MIN_STEM_LENGTH))) {
+  if (!hasListedPrefix(lexicon, word)) {
     return undefined;
   }
   const { endings } = lexicon.grammar;

@@ -72,14 +72,13 @@ function listMisspelledForms(lexicon: Lexicon, word: string): Form[] {
     return [];
   }
   const singleLetters = removeDoubleLetters(word);
-  return listSimilarWords(
-    lexicon,
-    word,
-    listedWord =>
-      Math.abs(listedWord.length - word.length) <= 1 &&
-      ((word.length >= MIN_ANY_LETTER_LENGTH && differsByOneLetter(word, listedWord)) ||
-        (listedWord.at(-1) === word.at(-1) && removeDoubleLetters(listedWord) === singleLetters)),
-  );
+  return listSimilarWords(lexicon, word).filter(({ words }) => {
+    const listedWord = words[0] ?? '';
+    return (
+      (word.length >= MIN_ANY_LETTER_LENGTH && differsByOneLetter(word, listedWord)) ||
+      (listedWord.at(-1) === word.at(-1) && removeDoubleLetters(listedWord) === singleLetters)
+    );
+  });
 }
 
 /** Corrects one letter of `printedWord` that was misread or mistyped. */

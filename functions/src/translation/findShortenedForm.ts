@@ -2,8 +2,9 @@ import { getSpecialityName, getWordClass } from './concepts';
 import { listStems } from './findForm';
 import type { Span } from './indexLine';
 import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
+import { listSimilarPhrases } from './phraseIndex';
 import type { Token } from './tokenizeLine';
-import { listSimilarWords } from './wordIndex';
+import { listCompletions } from './wordIndex';
 
 const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
@@ -50,9 +51,7 @@ export function findCompletedForm(
   if (word.length < minLength) {
     return undefined;
   }
-  const form = selectCompletion(
-    listSimilarWords(lexicon, word, listedWord => listedWord.startsWith(word)),
-  );
+  const form = selectCompletion(listCompletions(lexicon, word));
   if (!form || shortening === 'dotted') {
     return form;
   }
@@ -120,13 +119,6 @@ function mayBeShortenedPhrase(lexicon: Lexicon, { tokens, foldedKey }: Span): bo
   return foldedKey.length >= MIN_PHRASE_LENGTH && !isComplete && !hasOpenEnd;
 }
 
-/** A cheap test that rejects most of the phrases with the same initials. */
-function hasSameSecondLetters(tokens: Token[], { words }: Form): boolean {
-  return tokens.every(
-    ({ folded }, index) => folded.length === 1 || folded[1] === words[index]?.[1],
-  );
-}
-
 /** Finds the phrase whose words `span` abbreviates or inflects: "Prosc. cotto", "vini rossi". */
 export function findShortenedPhrase(
   lexicon: Lexicon,
@@ -134,10 +126,8 @@ export function findShortenedPhrase(
   isAbbreviated: boolean,
 ): Form | undefined {
   const { tokens, initials } = span;
-  const candidates = lexicon.phrasesByInitials
-    .get(initials)
-    ?.filter(form => hasSameSecondLetters(tokens, form));
-  if (!candidates?.length || !mayBeShortenedPhrase(lexicon, span)) {
+  const candidates = listSimilarPhrases(lexicon, span);
+  if (candidates.length === 0 || !mayBeShortenedPhrase(lexicon, span)) {
     return undefined;
   }
   // A connector is not the initial of another word: "c/carne" is not "caldo carne".

@@ -1,7 +1,7 @@
 import { getSpecialityName, getWordClass } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from './glossaries';
 import { indexBrands, type BrandIndex } from './matchBrand';
-import { createKey, foldLetters, splitWords } from './normalizeText';
+import { createKey, foldLetters, splitLowercaseWords, splitWords } from './normalizeText';
 import { parseSurfaceForms } from './parseEntry';
 
 export interface Form {
@@ -24,14 +24,14 @@ export interface Lexicon {
   formsByKey: Map<string, Form>;
   /** Keys without accents. Null marks a key that only accents tell apart: "bò" and "bơ". */
   formsByFoldedKey: Map<string, Form | null>;
-  /** Candidates for a shortened phrase, by the first letter of each word. */
-  phrasesByInitials: Map<string, Form[]>;
-  /** The first letters of the keys without accents, which no ending changes. */
-  keyPrefixes: Set<string>;
-  singleWords: Form[];
+  /** The forms that a shortened or misread word may stand for. */
+  guessCandidates: Form[];
   untranslatedWords: Set<string>;
   localBrands: BrandIndex;
 }
+
+/** The entries of `Grammar.spellings`. */
+type Substitutes = [letter: string, substitute: string][];
 
 export const MIN_STEM_LENGTH = 4;
 const NAME_PREFIX_LENGTH = 3;
@@ -40,37 +40,16 @@ const lexicons = new Map<SourceLanguage, Lexicon>();
 let specialityLexicon: Lexicon | undefined;
 
 /** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
-function listSpellings(text: string, { spellings }: Grammar): string[] {
+function listSpellings(text: string, substitutes: Substitutes): string[] {
   const folded = foldLetters(text);
   if (folded === text) {
     return [text];
   }
-  const respelled = Object.entries(spellings).reduce(
-    (result, [from, to]) => result.replaceAll(from, to),
-    text,
-  );
+  const respelled = substitutes.reduce((result, [from, to]) => result.replaceAll(from, to), text);
   return respelled === text ? [folded] : [folded, foldLetters(respelled)];
 }
 
-function getInitials(words: string[]): string {
-  return words.reduce((initials, word) => initials + word.charAt(0), '');
-}
-
-function appendForm(index: Map<string, Form[]>, key: string, form: Form): void {
-  const forms = index.get(key);
-  if (forms) {
-    forms.push(form);
-  } else {
-    index.set(key, [form]);
-  }
-}
-
-function addFoldedKey(
-  { formsByFoldedKey, keyPrefixes }: Lexicon,
-  foldedKey: string,
-  form: Form,
-): void {
-  keyPrefixes.add(foldedKey.slice(0, MIN_STEM_LENGTH));
+function addFoldedKey({ formsByFoldedKey }: Lexicon, foldedKey: string, form: Form): void {
   const existing = formsByFoldedKey.get(foldedKey);
   if (existing === undefined || existing?.conceptId === form.conceptId) {
     formsByFoldedKey.set(foldedKey, existing ?? form);
@@ -81,18 +60,6 @@ function addFoldedKey(
   formsByFoldedKey.set(foldedKey, others.length === 0 ? (wholeWord ?? null) : null);
 }
 
-function addGuessCandidate(lexicon: Lexicon, form: Form): void {
-  // Words of one syllable, told apart by tones, cannot be guessed from a part.
-  if (lexicon.grammar.hasToneMarks) {
-    return;
-  }
-  if (form.words.length === 1) {
-    lexicon.singleWords.push(form);
-  } else {
-    appendForm(lexicon.phrasesByInitials, getInitials(form.words), form);
-  }
-}
-
 /** Where concepts share a form, the lowest rank has it: "tostada" is toast before it is toasted. */
 function getRank(conceptId: string): number {
   if (getWordClass(conceptId) === 'adjective') {
@@ -101,9 +68,10 @@ function getRank(conceptId: string): number {
   return getSpecialityName(conceptId) === null ? 0 : 1;
 }
 
-const RANKED_CONCEPT_IDS = Object.keys(GLOSSARIES.en.entries).sort(
-  (first, second) => getRank(first) - getRank(second),
-);
+const RANKED_CONCEPT_IDS = Object.keys(GLOSSARIES.en.entries)
+  .map(conceptId => ({ conceptId, rank: getRank(conceptId) }))
+  .sort((first, second) => first.rank - second.rank)
+  .map(({ conceptId }) => conceptId);
 
 /** A speciality's id holds its name, so a display form in other Latin words explains it. */
 function explainsSpeciality(conceptId: string, lowercaseText: string): boolean {
@@ -115,41 +83,42 @@ function explainsSpeciality(conceptId: string, lowercaseText: string): boolean {
   );
 }
 
-function addEntry(lexicon: Lexicon, conceptId: string, entry: string): void {
-  parseSurfaceForms(entry).forEach(({ text, isPostposition }, index) => {
-    const lowercaseText = text.toLowerCase();
-    const words = splitWords(lowercaseText);
-    const key = createKey(lowercaseText, words);
+function addEntry(
+  lexicon: Lexicon,
+  conceptId: string,
+  entry: string,
+  substitutes: Substitutes,
+): void {
+  const surfaceForms = parseSurfaceForms(entry.toLowerCase());
+  for (const surfaceForm of surfaceForms) {
+    const { text, isPostposition } = surfaceForm;
+    const words = splitLowercaseWords(text);
+    const key = createKey(text, words);
     const existing = lexicon.formsByKey.get(key);
     if (existing) {
       existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
-      return;
+      continue;
     }
     const isAbbreviation = text.includes('.');
     // No till shortens the words that describe a foreign speciality.
     const isExplanation =
-      index === 0 && words.length > 1 && explainsSpeciality(conceptId, lowercaseText);
-    listSpellings(lowercaseText, lexicon.grammar).forEach(spelling => {
-      const foldedWords = spelling === lowercaseText ? words : splitWords(spelling);
+      surfaceForm === surfaceForms[0] && words.length > 1 && explainsSpeciality(conceptId, text);
+    for (const spelling of listSpellings(text, substitutes)) {
       const form = {
         conceptId,
         key,
-        words: foldedWords,
+        words: spelling === text ? words : splitWords(spelling),
         isPostposition,
         isAbbreviation,
         adjectiveId: undefined,
       };
       lexicon.formsByKey.set(key, form);
-      addFoldedKey(
-        lexicon,
-        spelling === lowercaseText ? key : createKey(spelling, foldedWords),
-        form,
-      );
+      addFoldedKey(lexicon, spelling === text ? key : createKey(spelling, form.words), form);
       if (!isExplanation) {
-        addGuessCandidate(lexicon, form);
+        lexicon.guessCandidates.push(form);
       }
-    });
-  });
+    }
+  }
 }
 
 export function buildLexicon({
@@ -162,17 +131,20 @@ export function buildLexicon({
     grammar,
     formsByKey: new Map(),
     formsByFoldedKey: new Map(),
-    phrasesByInitials: new Map(),
-    keyPrefixes: new Set(),
-    singleWords: [],
+    guessCandidates: [],
     untranslatedWords: new Set(foldLetters(untranslated.toLowerCase()).split('|')),
     localBrands: indexBrands(brands),
   };
+  const substitutes = Object.entries(grammar.spellings);
   for (const conceptId of RANKED_CONCEPT_IDS) {
     const entry = entries[conceptId];
     if (entry) {
-      addEntry(lexicon, conceptId, entry);
+      addEntry(lexicon, conceptId, entry, substitutes);
     }
+  }
+  // Words of one syllable, told apart by tones, cannot be guessed from a part.
+  if (grammar.hasToneMarks) {
+    lexicon.guessCandidates = [];
   }
   return lexicon;
 }

@@ -46,11 +46,18 @@ export function foldLetters(lowercaseText: string): string {
 }
 
 export function removeDoubleLetters(word: string): string {
-  return word.replace(/(.)\1/g, '$1');
+  return /(.)\1/.test(word) ? word.replace(/(.)\1/g, '$1') : word;
+}
+
+export function splitLowercaseWords(lowercaseText: string): string[] {
+  // Most texts are one plain word, which is far cheaper to test for than to match.
+  return /^[a-zß-ž]+$/.test(lowercaseText)
+    ? [lowercaseText]
+    : (lowercaseText.match(/[^\s.'’`´&/-]+/g) ?? []);
 }
 
 export function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[^\s.'’`´&/-]+/g) ?? [];
+  return splitLowercaseWords(text.toLowerCase());
 }
 
 /** One or two letters keep their dot in a key, since "m." is a word and "m" a size. */

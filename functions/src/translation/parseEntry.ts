@@ -30,7 +30,10 @@ export interface DisplayForm {
 }
 
 function parseSurfaceForm(form: string): SurfaceForm {
-  const text = /[<>~]/.test(form) ? form.replace(/^[<>~]|~(?<!\p{sc=Latin}~)$/u, '').trim() : form;
+  if (!/[<>~]/.test(form)) {
+    return { text: form, isPostposition: false };
+  }
+  const text = form.replace(/^[<>~]|~(?<!\p{sc=Latin}~)$/u, '').trim();
   return { text, isPostposition: form.startsWith(NOUN_PLACEHOLDER) };
 }
 
@@ -62,7 +65,10 @@ const displayForms = new Map<string, DisplayForm>();
 
 /** Caches its result, since common entries have hundreds of forms. */
 export function parseDisplayForm(entry: string): DisplayForm {
-  const displayForm = displayForms.get(entry) ?? readDisplayForm(entry);
-  displayForms.set(entry, displayForm);
+  let displayForm = displayForms.get(entry);
+  if (!displayForm) {
+    displayForm = readDisplayForm(entry);
+    displayForms.set(entry, displayForm);
+  }
   return displayForm;
 }

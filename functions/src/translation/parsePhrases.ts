@@ -23,7 +23,7 @@ type Rule = (
 ) => { count: number; replacement: Phrase[] } | undefined;
 
 function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
-  const result = [...phrases];
+  let result = phrases;
   let index = 0;
   while (index < result.length - 1) {
     const first = result[index];
@@ -34,7 +34,7 @@ function applyRule(phrases: Phrase[], rule: Rule): Phrase[] {
         ...phrase,
         separator: offset === 0 ? first.separator : ' ',
       }));
-      result.splice(index, change.count, ...replacement);
+      result = result.toSpliced(index, change.count, ...replacement);
     }
     // The new phrase may combine with the one before it.
     index = change ? Math.max(0, index - 1) : index + 1;

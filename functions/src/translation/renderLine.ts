@@ -63,9 +63,17 @@ function joinPhrases(phrases: Phrase[], texts: string[], grammar: Grammar): stri
   return (line + pendingPostposition).trim();
 }
 
+const elisionPatterns = new Map<string, RegExp>();
+
+function getElisionPattern(source: string): RegExp {
+  const pattern = elisionPatterns.get(source) ?? new RegExp(source, 'g');
+  elisionPatterns.set(source, pattern);
+  return pattern;
+}
+
 function applyElisions(line: string, { elisions = {} }: Grammar): string {
   return Object.entries(elisions).reduce(
-    (text, [pattern, replacement]) => text.replace(new RegExp(pattern, 'g'), replacement),
+    (text, [source, replacement]) => text.replace(getElisionPattern(source), replacement),
     line,
   );
 }

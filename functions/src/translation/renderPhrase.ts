@@ -35,8 +35,11 @@ function inferGender(noun: string, grammar: Grammar): string | undefined {
 
 /** The form after a connector may be a plural: "avec cerises chaudes". */
 function getGenderIndex(nounId: string, glossary: Glossary, caseForm?: string): number {
-  const { gender, variants } = getDisplayForm(nounId, glossary);
   const { grammar } = glossary;
+  if (grammar.genders.length === 0) {
+    return -1;
+  }
+  const { gender, variants } = getDisplayForm(nounId, glossary);
   const caseGender = caseForm?.endsWith('s') ? inferGender(caseForm, grammar) : undefined;
   return grammar.genders.indexOf(
     caseGender ?? gender ?? inferGender(variants[0] ?? '', grammar) ?? '',
@@ -63,6 +66,9 @@ function containsWords(text: string, words: string): boolean {
 
 /** Uses the target's own word for a combination where it has one: `orange` + `juice`. */
 function mergeConcepts(phrase: Phrase, { entries }: Glossary): Phrase {
+  if (phrase.modifiers.length === 0 && phrase.adjectiveIds.length === 0) {
+    return phrase;
+  }
   const merged: Phrase = { ...phrase, modifiers: [], adjectiveIds: [] };
   for (const modifier of phrase.modifiers) {
     const combinedId = `${modifier.conceptId}_${merged.conceptId}`;

@@ -7,6 +7,7 @@ import { foldLetters } from './normalizeText';
 import { FOOD_MARKER, NOUN_PLACEHOLDER } from './parseEntry';
 import type { Term } from './term';
 import type { Token } from './tokenizeLine';
+import { hasListedPrefix } from './wordIndex';
 
 const MIN_PART_LENGTH = 3;
 const SHORT_HEAD_LENGTH = 2;
@@ -115,6 +116,10 @@ export function splitCompound(
 ): Term[] | undefined {
   const { start, end, folded } = token;
   if (lexicon.grammar.compoundLinks.length === 0 || folded.length < MIN_COMPOUND_LENGTH) {
+    return undefined;
+  }
+  // Most unknown words begin like no listed one, and then only a part of three letters can fit.
+  if (!hasListedPrefix(lexicon, folded) && !findStem(lexicon, folded.slice(0, MIN_PART_LENGTH))) {
     return undefined;
   }
   const parts =

@@ -10,7 +10,10 @@ function buildVocabulary(language: SourceLanguage): Set<string> {
 
 /** Whether a form of `language` has `foldedWord` in it. Far cheaper than building the lexicon. */
 export function listsWord(language: SourceLanguage, foldedWord: string): boolean {
-  const vocabulary = vocabularies.get(language) ?? buildVocabulary(language);
-  vocabularies.set(language, vocabulary);
+  let vocabulary = vocabularies.get(language);
+  if (!vocabulary) {
+    vocabulary = buildVocabulary(language);
+    vocabularies.set(language, vocabulary);
+  }
   return vocabulary.has(foldedWord);
 }

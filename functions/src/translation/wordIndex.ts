@@ -1,17 +1,22 @@
-import type { Form, Lexicon } from './lexicon';
+import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { removeDoubleLetters } from './normalizeText';
 
 export const PREFIX_LENGTH = 3;
 
-interface ListedWord {
-  word: string;
-  form: Form;
+/** The forms of one word that have the same prefix. */
+interface WordGroup {
+  forms: Form[];
+  /** These two lists parallel `forms`, and reject most of them without reading the form. */
+  lengths: number[];
+  fourthLetters: string[];
 }
 
 /** The indexes that only guesses need, and so only the receipt's own language. */
 interface WordIndex {
-  wordsByPrefix: Map<string, ListedWord[]>;
+  groupsByPrefix: Map<string, WordGroup>;
   phraseWords: Set<string>;
+  /** The first letters of the keys without accents, which no ending changes. */
+  keyPrefixes: Set<string>;
 }
 
 const wordIndexes = new WeakMap<Lexicon, WordIndex>();
@@ -22,35 +27,73 @@ function getPrefix(foldedWord: string): string {
   return (hasDoubleLetter ? removeDoubleLetters(foldedWord) : foldedWord).slice(0, PREFIX_LENGTH);
 }
 
-function buildWordIndex({ singleWords, phrasesByInitials }: Lexicon): WordIndex {
-  const wordsByPrefix = new Map<string, ListedWord[]>();
-  for (const form of singleWords) {
-    const word = form.words[0] ?? '';
-    const prefix = getPrefix(word);
-    const words = wordsByPrefix.get(prefix) ?? [];
-    words.push({ word, form });
-    wordsByPrefix.set(prefix, words);
+function getFourthLetter(foldedWord: string): string {
+  return foldedWord.slice(PREFIX_LENGTH, PREFIX_LENGTH + 1);
+}
+
+function createGroup(): WordGroup {
+  return { forms: [], lengths: [], fourthLetters: [] };
+}
+
+function addWord(groupsByPrefix: Map<string, WordGroup>, form: Form): void {
+  const word = form.words[0] ?? '';
+  const prefix = getPrefix(word);
+  const group = groupsByPrefix.get(prefix) ?? createGroup();
+  group.forms.push(form);
+  group.lengths.push(word.length);
+  group.fourthLetters.push(getFourthLetter(word));
+  groupsByPrefix.set(prefix, group);
+}
+
+function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordIndex {
+  const groupsByPrefix = new Map<string, WordGroup>();
+  const phraseWords = new Set<string>();
+  for (const form of guessCandidates) {
+    if (form.words.length === 1) {
+      addWord(groupsByPrefix, form);
+    } else if (!form.isAbbreviation) {
+      form.words.forEach(word => phraseWords.add(word));
+    }
   }
-  const phrases = [...phrasesByInitials.values()].flat().filter(form => !form.isAbbreviation);
-  return { wordsByPrefix, phraseWords: new Set(phrases.flatMap(form => form.words)) };
+  const keyPrefixes = new Set(
+    [...formsByFoldedKey.keys()].map(key => key.slice(0, MIN_STEM_LENGTH)),
+  );
+  return { groupsByPrefix, phraseWords, keyPrefixes };
 }
 
 function getWordIndex(lexicon: Lexicon): WordIndex {
-  const wordIndex = wordIndexes.get(lexicon) ?? buildWordIndex(lexicon);
-  wordIndexes.set(lexicon, wordIndex);
+  let wordIndex = wordIndexes.get(lexicon);
+  if (!wordIndex) {
+    wordIndex = buildWordIndex(lexicon);
+    wordIndexes.set(lexicon, wordIndex);
+  }
   return wordIndex;
 }
 
-/** Lists the forms of one word that begin like `foldedWord` and satisfy `predicate`. */
-export function listSimilarWords(
-  lexicon: Lexicon,
-  foldedWord: string,
-  predicate: (listedWord: string) => boolean,
-): Form[] {
-  const words = getWordIndex(lexicon).wordsByPrefix.get(getPrefix(foldedWord)) ?? [];
-  return words.filter(({ word }) => predicate(word)).map(({ form }) => form);
+function getGroup(lexicon: Lexicon, foldedWord: string): WordGroup {
+  return getWordIndex(lexicon).groupsByPrefix.get(getPrefix(foldedWord)) ?? createGroup();
+}
+
+/** Lists the forms of one word that begin with `foldedWord`, which has at least four letters. */
+export function listCompletions(lexicon: Lexicon, foldedWord: string): Form[] {
+  const { forms, fourthLetters } = getGroup(lexicon, foldedWord);
+  const fourthLetter = getFourthLetter(foldedWord);
+  return forms.filter(
+    (form, index) => fourthLetters[index] === fourthLetter && form.words[0]?.startsWith(foldedWord),
+  );
+}
+
+/** Lists the forms of one word that begin like `foldedWord` and differ in length by at most one. */
+export function listSimilarWords(lexicon: Lexicon, foldedWord: string): Form[] {
+  const { forms, lengths } = getGroup(lexicon, foldedWord);
+  return forms.filter((_, index) => Math.abs((lengths[index] ?? 0) - foldedWord.length) <= 1);
 }
 
 export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {
   return getWordIndex(lexicon).phraseWords.has(foldedWord);
+}
+
+/** Whether some key begins with the same `MIN_STEM_LENGTH` letters as `foldedWord`. */
+export function hasListedPrefix(lexicon: Lexicon, foldedWord: string): boolean {
+  return getWordIndex(lexicon).keyPrefixes.has(foldedWord.slice(0, MIN_STEM_LENGTH));
 }
