@@ -17,6 +17,8 @@ export const KEYWORD_ROLES = [
   // Table, cashier, phone, order number.
   'metadata',
   'columnHeader',
+  // A product whose name contains a keyword: "rib tips".
+  'product',
 ] as const;
 
 export type KeywordRole = (typeof KEYWORD_ROLES)[number];

@@ -27,13 +27,26 @@ export interface AnalyzedRow extends TokenizedRow {
 }
 
 const MIN_SIGNED_AMOUNT_COUNT = 2;
+/** "฿" and "$" are read as 8, 6 or 5, and "£" as 2. */
+const MISREAD_SIGN_PATTERN = /^[2568]\d/;
 
-/**
- * Returns `amount` without its first digit if that may be the currency sign that other amounts of
- * the receipt have: "฿" and "$" are read as 8, 6 or 5, and "£" as 2.
- */
+function countSigns(amounts: RowAmount[]): number {
+  return amounts.filter(amount => amount.hasSign).length;
+}
+
+/** Many tills print the currency sign beside their sums and payments, but not beside items. */
+function areMostlyUnsigned(amounts: RowAmount[]): boolean {
+  const unsignedAmounts = amounts.filter(
+    ({ hasSign, text }) => !hasSign && !MISREAD_SIGN_PATTERN.test(text),
+  );
+  return unsignedAmounts.length > countSigns(amounts);
+}
+
+/** Returns `amount` without its first digit if that may be a misread currency sign. */
 function listUnsignedAmounts(amount: RowAmount, format: NumberFormat): number[] {
-  const value = /^[2568]\d/.test(amount.text) ? parseAmount(amount.text.slice(1), format) : null;
+  const value = MISREAD_SIGN_PATTERN.test(amount.text)
+    ? parseAmount(amount.text.slice(1), format)
+    : null;
   return value ? [Math.sign(amount.value) * value] : [];
 }
 
@@ -56,10 +69,14 @@ export function analyzeRows(
     const quantities = findQuantities(factors, amount?.value ?? null, format);
     return { row, amount, leadingTokens, factors, quantities };
   });
-  const amounts = evidence.flatMap(({ amount }) => (amount?.isAligned ? amount : []));
-  const printsSigns = amounts.filter(amount => amount.hasSign).length >= MIN_SIGNED_AMOUNT_COUNT;
+  const listAlignedAmounts = (rowEvidence: typeof evidence) =>
+    rowEvidence.flatMap(({ amount }) => (amount?.isAligned ? amount : []));
+  const printsSigns = countSigns(listAlignedAmounts(evidence)) >= MIN_SIGNED_AMOUNT_COUNT;
+  const itemAmounts = listAlignedAmounts(evidence.filter(({ row }) => row.label === null));
+  const printsItemSigns = printsSigns && !areMostlyUnsigned(itemAmounts);
   return chooseQuantities(evidence).map(({ quantity, excludedIndexes }, index) => {
     const { row, amount, leadingTokens } = evidence[index]!;
+    const expectsSign = row.label ? printsSigns : printsItemSigns;
     const name = extractName(getRowText(row), leadingTokens, excludedIndexes);
     return {
       ...row,
@@ -75,7 +92,7 @@ export function analyzeRows(
           const match = amount?.isDamaged ? findDamagedAmount(tokens, format) : null;
           return (match ?? findAmount(tokens, format))?.value ?? [];
         }),
-        ...(printsSigns && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
+        ...(expectsSign && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
       ],
       quantity,
       factors: listFactors(row.tokens, format),

@@ -38,22 +38,24 @@ function createLine({ entry, value }: Assignment): ParsedLine {
 
 /** Removes the units that `entry` cancels from `lines`. Returns false if it cancels none. */
 function applyVoid(lines: ParsedLine[], entry: Entry, voidedValue: number): boolean {
-  const index = lines.findLastIndex(
-    ({ name, amount, quantity }) =>
-      (entry.label?.role === 'void' ||
-        (entry.label?.role !== 'discount' &&
-          computeSimilarity(name, entry.name) >= MIN_VOID_SIMILARITY)) &&
-      voidedValue <= amount &&
-      (voidedValue * quantity) % amount === 0,
+  const role = entry.label?.role;
+  const getSimilarity = ({ name }: ParsedLine) => computeSimilarity(name, entry.name);
+  const candidates = lines.filter(
+    ({ amount, quantity }) => voidedValue <= amount && (voidedValue * quantity) % amount === 0,
   );
-  const line = lines[index];
+  const line =
+    role === 'void'
+      ? (candidates.findLast(({ name }) => entry.name.includes(name)) ?? candidates.at(-1))
+      : candidates.findLast(
+          candidate => role !== 'discount' && getSimilarity(candidate) >= MIN_VOID_SIMILARITY,
+        );
   if (!line) {
     return false;
   }
   line.quantity -= (voidedValue * line.quantity) / line.amount;
   line.amount -= voidedValue;
   if (line.quantity === 0) {
-    lines.splice(index, 1);
+    lines.splice(lines.indexOf(line), 1);
   }
   return true;
 }

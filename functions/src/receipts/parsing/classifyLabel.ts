@@ -4,7 +4,7 @@ import { computeSum } from '../statistics';
 import { foldWords, listWordRuns, type WordRun } from './foldText';
 import type { Vocabulary } from './vocabulary';
 
-export type LabelRole = Exclude<KeywordRole, 'included'> | 'includedTax';
+export type LabelRole = Exclude<KeywordRole, 'included' | 'product'> | 'includedTax';
 
 export interface Label {
   role: LabelRole;

@@ -9,6 +9,8 @@ interface SplitRow {
 
 /** In a shorter block, a name above its amount is an ordinary layout. */
 const MIN_BLOCK_LENGTH = 4;
+/** More blocks are the till's own layout. Each one costs a parse of the whole receipt. */
+const MAX_BLOCK_COUNT = 3;
 
 function splitRow({ cells }: Row): SplitRow {
   const amountIndex = cells.findLastIndex(isAmountCell);
@@ -31,7 +33,7 @@ function hasAmount({ amountCells }: SplitRow): boolean {
  */
 export function listAmountShifts(rows: Row[]): Row[][] {
   const splitRows = rows.map(splitRow);
-  return splitRows.flatMap((first, startIndex) => {
+  const shifts = splitRows.flatMap((first, startIndex) => {
     const endIndex = splitRows.findIndex(
       (row, index) => index > startIndex && !(hasName(row) && hasAmount(row)),
     );
@@ -50,8 +52,11 @@ export function listAmountShifts(rows: Row[]): Row[][] {
     const shiftedRows = block.map(({ nameCells }, index) => {
       const amountCells = block[index + sourceOffset]?.amountCells ?? [];
       const { y, height } = rows[startIndex + index]!;
-      return { y, height, cells: [...nameCells, ...amountCells] };
+      // The sum cannot confirm which name an amount belongs to, so these lines need a review.
+      const doubtfulCells = amountCells.map(cell => ({ ...cell, confidence: 0 }));
+      return { y, height, cells: [...nameCells, ...doubtfulCells] };
     });
     return [rows.toSpliced(startIndex, block.length, ...shiftedRows)];
   });
+  return shifts.length <= MAX_BLOCK_COUNT ? shifts : [];
 }

@@ -17,6 +17,7 @@ import { listAmountShifts } from './listAmountShifts';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
 import { removeBackgroundText } from './removeBackgroundText';
+import { removeTipSuggestions } from './removeTipSuggestions';
 import { getRowText, type Row } from './row';
 import { createVocabulary } from './vocabulary';
 
@@ -83,8 +84,8 @@ function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
 
   const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
     const analyzedRows = attachQuantityRows(analyzeRows(labelledRows, format, vocabulary));
-    const entries = labelSurcharge(labelCategorySums(assembleEntries(analyzedRows)));
-    const reconciliation = reconcileEntries(entries);
+    const entries = removeTipSuggestions(assembleEntries(analyzedRows));
+    const reconciliation = reconcileEntries(labelSurcharge(labelCategorySums(entries)));
     return { ...reconciliation, cost: reconciliation.cost + cost };
   });
   const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;

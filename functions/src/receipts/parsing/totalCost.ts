@@ -1,4 +1,5 @@
 import { MAX_ADJUSTMENTS_PER_BILL } from '../../../../domain/limits';
+import { computeSum } from '../statistics';
 import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { getItemCost, getRole, MISMATCH_COST } from './entryCosts';
@@ -15,12 +16,13 @@ const MISLABELLED_TOTAL_COST = 5.5;
 /** A mismatch with the final total, which the editor shows, is better than a wrong total. */
 const SUPERSEDED_TOTAL_COST = MISMATCH_COST + 2;
 
-/** True if `laterTotal` is `total` converted to euros or dollars. */
+/** True if `laterTotal` is `total` converted to euros, dollars or another currency code. */
 function isSecondCurrency(laterTotal: Entry, total: Entry): boolean {
   const [laterMark, mark] = [laterTotal, total].map(
-    ({ amountRow }) => amountRow.tokens.find(token => token.kind === 'currency')?.text,
+    ({ amountRow }) => amountRow.tokens.find(token => token.kind === 'currency')?.text ?? '',
   );
-  return laterMark !== mark && /eur|€|usd/i.test(laterMark ?? '');
+  const areCodes = /^[A-Z]{3} [A-Z]{3}$/.test(`${laterMark} ${mark}`);
+  return laterMark !== mark && (areCodes || /eur|€|usd/i.test(laterMark!));
 }
 
 /** The cost of ending the bill at `entry` although `nextTotal` follows after `entriesBetween`. */
@@ -93,6 +95,30 @@ function hasUnlabelledSurcharge(value: number, [surcharge, sum]: Entry[]): boole
   );
 }
 
+/** True if `entries` start with a deduction without a keyword or a minus, and the reduced total. */
+function hasUnlabelledDiscount(value: number, [discount, total]: Entry[]): boolean {
+  return (
+    discount?.label === null &&
+    total?.label?.role === 'total' &&
+    value - discount.amount.value === total.amount.value
+  );
+}
+
+/** True if the last of `laterTotals` is the sum of `value` and the others, as on a bill by seat. */
+function isPartOfGrandTotal(value: number, laterTotals: Entry[]): boolean {
+  const values = laterTotals.map(total => total.amount.value);
+  return values.length > 1 && value + computeSum(values.slice(0, -1)) === values.at(-1);
+}
+
+/** True if `laterTotal` is lower than `total` without a deduction: one payer's part of it. */
+function isPartialPayment(total: Entry, entriesBetween: Entry[], laterTotal: Entry): boolean {
+  const hasDeduction = entriesBetween.some(
+    between =>
+      between.amount.isParenthesized || listAdjustmentValues(between).some(added => added < 0),
+  );
+  return laterTotal.amount.value < total.amount.value && !hasDeduction;
+}
+
 function isPaymentOrChange(entry: Entry): boolean {
   return /payment|change/.test(getRole(entry) ?? '');
 }
@@ -146,17 +172,25 @@ export function getTotalCost(entries: Entry[], index: number): number {
   // A larger total before any payment means that this entry is an item or an interim sum.
   const laterTotals = billEntries.filter(later => getRole(later) === 'total');
   const nextTotal = laterTotals.find(later => later.amount.value >= value);
+  const listEntriesBefore = (later: Entry) => billEntries.slice(0, billEntries.indexOf(later));
   const interimCost = nextTotal
-    ? getInterimCost(entry, billEntries.slice(0, billEntries.indexOf(nextTotal)), nextTotal)
+    ? getInterimCost(entry, listEntriesBefore(nextTotal), nextTotal)
     : 0;
   const paidAmount = findPaidAmount(laterEntries);
   const isOtherTotalPaid =
     paidAmount !== value &&
-    laterTotals.some(later => later.amount.value === paidAmount && !isSecondCurrency(later, entry));
+    laterTotals.some(
+      later =>
+        later.amount.value === paidAmount &&
+        !isSecondCurrency(later, entry) &&
+        !(role === 'total' && isPartialPayment(entry, listEntriesBefore(later), later)),
+    );
   const isSuperseded =
     isOtherTotalPaid ||
     isAdjustedLater(value, laterEntries) ||
-    (role === 'subtotal' && hasUnlabelledSurcharge(value, laterEntries));
+    isPartOfGrandTotal(value, laterTotals) ||
+    (role === 'subtotal' &&
+      (hasUnlabelledSurcharge(value, laterEntries) || hasUnlabelledDiscount(value, laterEntries)));
 
   // A tax base repeats a subtotal without confirming it as the total.
   const isRepeated = laterEntries.some(

@@ -1,0 +1,106 @@
+import { parseMarkup, parseRows, toRows } from '../../../../test/support/receiptText';
+import { listAmountShifts } from './listAmountShifts';
+
+function parseSummary(...summaryRows: string[]) {
+  return parseMarkup(['Risotto|30.00', 'Barolo|50.00', ...summaryRows].join('\n'));
+}
+
+describe('a lower amount below the total', () => {
+  test.each([
+    [
+      'a split payment',
+      ['Total|80.00', 'Amount|40.00', 'Visa|40.00', 'Amount|40.00', 'Visa|40.00'],
+    ],
+    ['a share for each guest', ['Total TTC|80.00', 'Total / pers.|20.00', 'CB|20.00']],
+    ['an unknown tender', ['Total TTC|80.00', 'TR|19.00', 'Reste à payer|61.00', 'CB|61.00']],
+    ['a prepayment', ['Total TTC|80.00', 'Acompte|-30.00', 'Net à payer|50.00']],
+    ['a gift card', ['Totalt|80.00', 'Presentkort|-30.00', 'Att betala|50.00', 'Kort|50.00']],
+  ])('does not replace the total if it comes from %s', (_, summaryRows) => {
+    expect(parseSummary(...summaryRows)).toMatchObject({ total: 80, adjustments: [] });
+  });
+});
+
+test('keeps the total when the bill is paid in another currency', () => {
+  expect(parseSummary('Summe EUR|80.00', 'Summe PLN|344.00', 'Bar|344.00').total).toBe(80);
+});
+
+test('ignores suggested tips that each have a total row', () => {
+  const receipt = parseSummary(
+    'Total|80.00',
+    '18% Tip|14.40',
+    'Total|94.40',
+    '20% Tip|16.00',
+    'Total|96.00',
+  );
+  expect(receipt).toMatchObject({ total: 80, adjustments: [] });
+});
+
+test('takes an unknown row that reduces the subtotal as a discount', () => {
+  const receipt = parseSummary('Subtotal|80.00', 'Birthday|20.00', 'Total|60.00');
+  expect(receipt).toMatchObject({ total: 60, adjustments: [['discount', -20]] });
+});
+
+test('takes the grand total of a bill with a total for each seat', () => {
+  const receipt = parseMarkup(`
+    Burger|15.00
+    Beer|6.00
+    Tax|2.10
+    Total|23.10
+    Salad|12.00
+    Wine|8.00
+    Tax|2.00
+    Total|22.00
+    Grand Total|45.10`);
+  expect(receipt).toMatchObject({ total: 45.1, isBalanced: true, lines: { length: 4 } });
+});
+
+test('voids the line that is named, not a later one of the same price', () => {
+  const receipt = parseMarkup(`
+    3 IPA|24.00
+    1 Fries|8.00
+    VOID IPA|-8.00
+    Total|24.00`);
+  expect(receipt.lines).toEqual([
+    [2, 'IPA', 16],
+    [1, 'Fries', 8],
+  ]);
+});
+
+test('keeps every digit of an item when only the sums have currency signs', () => {
+  expect(parseMarkup('Burger|15.00\nSteak|25.00\nTotal|£20.00\nCard|£20.00').lines).toEqual([
+    [1, 'Burger', 15],
+    [1, 'Steak', 25],
+  ]);
+});
+
+test('takes a dish whose name contains a keyword as an item', () => {
+  expect(parseSummary('Rib Tips|12.00', 'Total|92.00').lines[2]).toEqual([1, 'Rib Tips', 12]);
+});
+
+describe('a percentage in a name', () => {
+  test('is no surcharge if its amount is only near that share', () => {
+    expect(parseSummary('Lager 5%|3.95', 'Total|83.95').adjustments).toEqual([]);
+  });
+
+  test('is no surcharge above another item', () => {
+    expect(parseSummary('Lager 5%|4.00', 'Bread|2.00', 'Total|86.00').adjustments).toEqual([]);
+  });
+
+  test('does not hide a surcharge below it', () => {
+    const receipt = parseSummary('Lager 5%|8.00', 'Discretionary 12.5%|11.00', 'Total|99.00');
+    expect(receipt.adjustments).toEqual([['service', 11]]);
+  });
+});
+
+describe('amounts that may be shifted by a row', () => {
+  const BLOCK = '|3.50\nSoup|6.00\nSteak|24.00\nBurger|15.00\nSalad\n';
+
+  test('are marked for review once they are moved', () => {
+    const { lines } = parseRows(toRows(`${BLOCK}Total|48.50`));
+    expect(lines.map(line => line.needsReview)).toEqual([true, true, true, true]);
+  });
+
+  test('stay in place when the pattern repeats down the receipt', () => {
+    expect(listAmountShifts(toRows(BLOCK.repeat(20)))).toEqual([]);
+  });
+});
