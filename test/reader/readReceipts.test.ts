@@ -121,6 +121,13 @@ describe('sample receipts', () => {
 });
 
 describe('scripts and accents', () => {
+  test('reads a name that resembles a number', async () => {
+    const markup =
+      '^Kvitto\n2  Öl|158,00\n1  Köttbullar|195,00\nAtt betala|353,00\n^Välkommen åter';
+    const reading = await readFiles(await drawReceipt(markup));
+    expect(summarizeLines(reading)[0]).toEqual([2, 'Öl', 15800]);
+  });
+
   test.each([
     ['ko', 'korean', '영수증', '김치찌개', '비빔밥', '합계', '18,000', '9,000', '27,000'],
     ['th', 'thai', 'ใบเสร็จรับเงิน', 'ผัดไทย', 'ข้าวเหนียวมะม่วง', 'ยอดรวม', '240.00', '120.00', '360.00'],

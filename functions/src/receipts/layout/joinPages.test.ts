@@ -30,3 +30,9 @@ test('keeps an item that was ordered again on the next page', () => {
 test('keeps a page that was photographed twice once', () => {
   expect(joinNames('Tea|3.00\nCake|4.00', 'Tea|3.00\nCake|4.00')).toEqual(['Tea', 'Cake']);
 });
+
+test('keeps rows that repeat across a page break with other amounts', () => {
+  const upperRows = toRows('Organic Mountain Cheese|4.10\nSourdough Farmhouse Loaf|3.20');
+  const lowerRows = toRows('Organic Mountain Cheese|5.75\nSourdough Farmhouse Loaf|2.95');
+  expect(joinPages([upperRows, lowerRows])).toHaveLength(4);
+});

@@ -20,6 +20,10 @@ function areSameRow(first: Row | undefined, second: Row | undefined): boolean {
   );
 }
 
+function getLastDigits(row: Row): string {
+  return getRowText(row).replace(/\D/g, '').slice(-3);
+}
+
 /** Follows matching rows down both pages from `start`, across a few rows that do not match. */
 function followMatches(upper: Row[], lower: Row[], start: RowMatch): RowMatch[] {
   const distances = Array.from({ length: MAX_SKIPPED_ROW_COUNT + 1 }, (_, index) => index + 1);
@@ -41,6 +45,10 @@ function followMatches(upper: Row[], lower: Row[], start: RowMatch): RowMatch[] 
 function findOverlap(upper: Row[], lower: Row[]): RowMatch[] {
   const countEdgeRows = (matches: RowMatch[]) =>
     Math.max(matches[0]![1], upper.length - 1 - matches.at(-1)![0]);
+  // Long names make rows similar although their amounts differ.
+  const hasEqualAmounts = (matches: RowMatch[]) =>
+    matches.filter(([a, b]) => getLastDigits(upper[a]!) === getLastDigits(lower[b]!)).length >=
+    matches.length / 2;
   const overlaps = lower
     .slice(0, MAX_EDGE_ROW_COUNT + 1)
     .flatMap((lowerRow, lowerIndex) =>
@@ -50,7 +58,8 @@ function findOverlap(upper: Row[], lower: Row[]): RowMatch[] {
           : [],
       ),
     )
-    .filter(matches => countEdgeRows(matches) <= Math.min(matches.length, MAX_EDGE_ROW_COUNT));
+    .filter(matches => countEdgeRows(matches) <= Math.min(matches.length, MAX_EDGE_ROW_COUNT))
+    .filter(hasEqualAmounts);
   // Identical rows outweigh similar ones, so that "Beer 0.3" does not overlap "Beer 0.5".
   const scoreOverlap = (matches: RowMatch[]) =>
     matches.reduce(

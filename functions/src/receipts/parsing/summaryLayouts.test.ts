@@ -362,6 +362,15 @@ describe('interim sums', () => {
     expect(receipt.isBalanced).toBe(false);
   });
 
+  test('keeps the total when a card named by its initials pays a part of it', () => {
+    const receipt = parseMarkup(`
+      Paella|60.00
+      Total|60.00
+      MC 4432|-40.00
+      Balance due|20.00`);
+    expect(receipt.total).toBe(60);
+  });
+
   test('keeps the total when the cash given happens to equal it plus its tax', () => {
     const receipt = parseMarkup(`
       Lunch|250,00

@@ -10,7 +10,8 @@ export function createLatinRereader(tesseract: TesseractPool, model: string): Re
     needsRereading({ glyphs }) {
       const text = joinGlyphs(glyphs).trim();
       // A lone letter is a tax class or a multiplication sign, unless it is a word such as "à".
-      return /\p{L}{2}|^[aeiou]?$/u.test(text);
+      // PaddleOCR reads "Öl" and "Øl" as "01".
+      return /\p{L}{2}|^[aeiou]?$|^[0O][1l]$/u.test(text);
     },
     async rereadWords(image, { region, glyphs }) {
       return mergeGlyphs(glyphs, await recognizeWithTesseract(tesseract, model, image, region));
