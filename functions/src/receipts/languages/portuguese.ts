@@ -7,7 +7,7 @@ export const portuguese: ReceiptLanguage = {
     total: `total, total a pagar, a pagar, valor total, valor a pagar, total geral,
       total do documento, total da conta, total da fatura`,
     subtotal: `incidência, incid, base, total líquido, líquido, sem iva, total produtos,
-      total ilíquido, total sem iva`,
+      total ilíquido, total sem iva, total s iva`,
     tax: 'iva, imposto, impostos, tributos, icms, trib',
     included: 'incluído, incluso, com iva, incidentes, aprox',
     tip: 'gorjeta, gratificação',

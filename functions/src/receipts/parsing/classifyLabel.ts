@@ -79,7 +79,11 @@ function getMatchWeight({ text, isExact }: KeywordMatch): number {
 function matchKeywords(words: string[], vocabulary: Vocabulary): KeywordMatch[] {
   const candidates = listWordRuns(words).flatMap(run => {
     const exactRole = vocabulary.rolesByKeyword.get(run.text);
-    const role = exactRole ?? findFuzzyRole(run.text, vocabulary);
+    // "IVA total" is two keywords, not a misread "subtotal".
+    const areKeywords = words
+      .slice(run.startIndex, run.endIndex)
+      .every(word => vocabulary.rolesByKeyword.has(word));
+    const role = exactRole ?? (areKeywords ? undefined : findFuzzyRole(run.text, vocabulary));
     return role ? [{ ...run, role, isExact: role === exactRole }] : [];
   });
   const matches: KeywordMatch[] = [];
@@ -110,6 +114,11 @@ function chooseRole(roles: KeywordRole[]): LabelRole | undefined {
 export function classifyLabel(text: string, vocabulary: Vocabulary): Label | null {
   const words = foldWords(text);
   const matches = matchKeywords(words, vocabulary);
+  // "Dont éco-part. 0,01" is a part of the amount above it, whatever follows the keyword.
+  const [first] = matches;
+  if (first?.role === 'included' && first.startIndex === 0 && /^[a-z]{4}/.test(first.text)) {
+    return { role: 'includedTax', coverage: 1 };
+  }
   const role = chooseRole(matches.map(match => match.role));
   const coverage = computeSum(matches.map(getMatchWeight)) / words.join('').length;
   return role ? { role, coverage } : null;

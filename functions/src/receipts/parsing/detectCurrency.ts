@@ -99,7 +99,7 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
     .join('\n')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/(?<=[A-Z]{2})0(?=[A-Z])/g, 'O');
+    .replace(/(?<=[A-Z]{2})0(?=[A-Z])/gi, 'O');
 
   const hasDecimalComma = /\d,\d\d\b/.test(totalRowText);
 

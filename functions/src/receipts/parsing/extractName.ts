@@ -110,8 +110,10 @@ export function extractName(
         !tokens.slice(index + 1).some(isNameWord);
       return isNameCore(token, tokens[index - 1]) && !isCodePrefix && !isFlagColumn ? [index] : [];
     });
-  // "0.722 kg - 0.002 kg tare"
-  const isWeighing = tokens.filter((_, index) => isScaleWeight(tokens, index)).length > 1;
+  // "0.722 kg - 0.002 kg tare" and "0.512 kg NET @ 5.00/kg"
+  const isWeighing =
+    tokens.filter((_, index) => isScaleWeight(tokens, index)).length > 1 ||
+    /^[\d.,]+ ?(?:kg|lb) net\b/i.test(rowText);
   if (coreIndexes.length === 0 || isWeighing) {
     return null;
   }

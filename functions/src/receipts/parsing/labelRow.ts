@@ -25,12 +25,12 @@ function joinSplitNumbers(cells: Cell[]): Cell[] {
 /** "Total items 3" is a counter. "Total 3 items 8.79" and "Total items 3  8.79" are totals. */
 function findLabel(text: string, vocabulary: Vocabulary): Label | null {
   const label = classifyLabel(text, vocabulary);
-  const firstWord = /^(\p{L}+)\D+\d+[^\d.,]+\d+[.,]\d/u.exec(text)?.[1];
-  if (label?.role !== 'counter' || !firstWord) {
+  const hasCountAndAmount = /^\D*\d+[^\d.,]+\d+[.,]\d/.test(text);
+  if (label?.role !== 'counter' || !hasCountAndAmount) {
     return label;
   }
-  const firstLabel = classifyLabel(firstWord, vocabulary);
-  return firstLabel?.role === 'total' ? firstLabel : label;
+  const wordLabels = text.split(' ').map(word => classifyLabel(word, vocabulary));
+  return wordLabels.find(wordLabel => /total/.test(wordLabel?.role ?? '')) ?? label;
 }
 
 /** Normalizes the text of `row` and finds its keywords. */

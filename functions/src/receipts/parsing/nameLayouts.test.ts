@@ -6,6 +6,9 @@ describe('what belongs to a name', () => {
     ['a size before the name stays', '5  5dl Cider  2.92|14.60', [5, '5dl Cider', 14.6]],
     ['a size that ends in zeros stays', '1x 100 cl Water|14.60', [1, '100 cl Water', 14.6]],
     ['initials before a wide gap stay', '1 x G.V.  Reserve|14.60', [1, 'G.V. Reserve', 14.6]],
+    ['a count joined to its price is left out', 'Avocado  2pcx7.30|14.60', [2, 'Avocado', 14.6]],
+    ['a net weight is left out', 'Plums\n 2.920 kg NET @ $5.00/kg|14.60', [1, 'Plums', 14.6]],
+    ['the label of a count is left out', 'Mango\n  Quantity:  2|14.60', [2, 'Mango', 14.6]],
     ['the tax letter G is left out', 'Album|14.60 G', [1, 'Album', 14.6]],
     [
       'a name that starts after a barcode is joined',

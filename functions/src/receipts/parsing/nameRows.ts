@@ -1,6 +1,7 @@
 import { computeMedian } from '../statistics';
 import type { AnalyzedRow, RowName } from './analyzeRows';
 import { countLetters } from './foldText';
+import { getRowText } from './row';
 import { isDateOrTime, isNameWord } from './tokenizeRow';
 
 type NamedRow = AnalyzedRow & { name: RowName };
@@ -28,7 +29,7 @@ export function isFreeText(row: AnalyzedRow | undefined): row is NamedRow {
     !row.amount &&
     !isKeywordRow(row) &&
     !hasDateOrTime &&
-    !/[x*]{4}/i.test(row.name.text)
+    !/[x*]{4}/i.test(getRowText(row))
   );
 }
 
@@ -111,12 +112,13 @@ function startsName(
   return isFlush && !isHeaderText && !isOtherScript && isWrapped(upper, lower, columnRight);
 }
 
-/** True if the name of `row` is only a tax class or a misread unit, such as "€/ud", among figures. */
+/** True if the name of `row` is only a label, a tax class or a misread unit among figures. */
 export function hasStrayName(row: AnalyzedRow, previous: AnalyzedRow | undefined): boolean {
   if (!row.name || !isFreeText(previous)) {
     return false;
   }
-  if (row.label?.role === 'tax' && startsWithBarcode(previous)) {
+  const isFieldLabel = row.label?.role === 'columnHeader' && row.tokens[1]?.text === ':';
+  if (isFieldLabel || (row.label?.role === 'tax' && startsWithBarcode(previous))) {
     return true;
   }
   if (row.quantity?.source !== 'product') {

@@ -35,6 +35,10 @@ export function normalizeText(text: string): string {
       .replace(/(?<=\d[.,]) (?=\d{3}[.,]\d\d\b)|(?<=\b0[.,]) (?=\d)/g, '')
       // Double-width type: "¥3 3 0" and "¥4,51 5"
       .replace(/(?<=^| )[¥₩][\d, ]+$/, amount => amount.replaceAll(' ', ''))
+      // ",12" for 0,12
+      .replace(/^, ?(?=\d\d(?: ?[A-Z])?$)/, '0,')
+      // "2stx13,90"
+      .replace(/(?<=\d\p{Ll}{2,3})x(?=\d+[.,])/u, ' x ')
       // "12.5 0" at the end of a cell
       .replace(/(?<=^\D{0,3}\d+[.,]\d) (?=\d$)/, '')
       .replace(/(?<=\d[.,]\d\d ?|\/ ?)[1I]b\b/g, 'lb')
@@ -60,7 +64,7 @@ export function repairName(name: string): string {
   return name
     .replace(/\b(0[.,](?:[1-5]|25|33|75|[1-5]0)|1[.,][05])[1I|](?![\p{L}\d])/gu, '$1l')
     .replace(
-      /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,] ?\d)|(?<![\d.,])\b0(?=\p{L}{3})/gu,
+      /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,] ?\d)|(?<![\d.,])\b0(?=\p{L}{3}|1\p{Ll}{4})/gu,
       zeros => 'O'.repeat(zeros.length),
     )
     .replace(/(?<=\p{Ll})0(?=\p{Ll})|(?<=\p{Ll}{2})0\b(?![.,]\d)/gu, 'o')

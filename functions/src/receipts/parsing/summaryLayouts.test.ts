@@ -442,4 +442,21 @@ describe('interim sums', () => {
       Total:|21.70`);
     expect(receipt.lines).toEqual([[1, 'Pizza', 20]]);
   });
+
+  test('leaves out a fee that the amount above it includes', () => {
+    const receipt = parseMarkup(`
+      Bouilloire|19,90
+      Dont éco-participation|0,20
+      Total à payer|20,10`);
+    expect(receipt.lines).toEqual([[1, 'Bouilloire', 19.9]]);
+  });
+
+  test('takes a tax word before "total" for a tax', () => {
+    const receipt = parseMarkup(`
+      Fatura
+      Lâmpada|5,00
+      IVA total|1,15
+      Total|6,15`);
+    expect(receipt.adjustments).toEqual([['tax', 1.15]]);
+  });
 });
