@@ -95,6 +95,7 @@ const RECEIPT_LINES = {
     ['ΕΛΛΗΝΙΚΟΣ', 'Greek coffee'],
   ],
   tr: [
+    ['Rosto köfte', 'Meatloaf'],
     ['MERCİMEK ÇORBASI', 'Lentil soup'],
     ['KUZU SIS', 'Lamb skewer'],
     ['LEVREK IZGARA', 'Grilled sea bass'],
@@ -104,6 +105,7 @@ const RECEIPT_LINES = {
     ['KUVER', 'Cover charge'],
   ],
   sv: [
+    ['Jordnötsmör', 'Peanut butter'],
     ['KÖTTBULLAR M. POTATISMOS', 'Meatballs with mashed potato'],
     ['STOR STARK 50CL', 'Draught beer 50CL'],
     ['RAKMACKA', 'Open prawn sandwich'],
@@ -131,6 +133,7 @@ const RECEIPT_LINES = {
     ['HERNEKEITT', 'Pea soup'],
   ],
   hu: [
+    ['Gyümölcslevek', 'Fruit juice'],
     ['GULYASLEVES', 'Goulash soup'],
     ['Fogasfilé roston', 'Grilled pike-perch fillet'],
     ['Meggyes rétes', 'Sour cherry strudel'],
@@ -216,6 +219,7 @@ const RECEIPT_LINES = {
     ['KLARSPUELER', 'Rinse aid'],
   ],
   it: [
+    ['Cicoria saltata', 'Sautéed greens'],
     ['PASTO COMPLETO', 'Meal'],
     ['Sarde fritte', 'Fried sardines'],
     ['Pollo alla diavola', 'Spicy grilled chicken'],
