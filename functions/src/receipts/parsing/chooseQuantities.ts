@@ -20,7 +20,8 @@ type ColumnKind = 'quantity' | 'code' | 'none';
 type Columns = Record<'leading' | 'trailing', ColumnKind>;
 
 const MAX_USUAL_COUNT = 12;
-const MIN_TAX_PERCENT = 5;
+/** A group often orders a smaller number of every item. */
+const MIN_TAX_PERCENT = 10;
 const MIN_COLUMN_SHARE = 0.4;
 const MIN_PLAUSIBLE_SHARE = 0.6;
 

@@ -81,6 +81,14 @@ describe('a misread mark beside an amount', () => {
     expect(receipt.lines.map(line => line[0])).toEqual([1, 1]);
   });
 
+  test('keeps a column of counts when a group has six of everything', () => {
+    const receipt = parseMarkup(`
+      Menu      6|90,00
+      Birra     6|24,00
+      TOTALE COMPLESSIVO|114,00`);
+    expect(receipt.lines.map(line => line[0])).toEqual([6, 6]);
+  });
+
   test('joins the digits of double-width type', () => {
     const receipt = parseMarkup(`
       おにぎり|¥130
