@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../common/memoizeByKey';
 import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
 
 /** Stands for the noun that a form attaches to: "~ nélkül", "Birnen~", "~ z łososia". */
@@ -61,14 +62,5 @@ function readDisplayForm(entry: string): DisplayForm {
   };
 }
 
-const displayForms = new Map<string, DisplayForm>();
-
 /** Caches its result, since common entries have hundreds of forms. */
-export function parseDisplayForm(entry: string): DisplayForm {
-  let displayForm = displayForms.get(entry);
-  if (!displayForm) {
-    displayForm = readDisplayForm(entry);
-    displayForms.set(entry, displayForm);
-  }
-  return displayForm;
-}
+export const parseDisplayForm = memoizeByKey(readDisplayForm);

@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../common/memoizeByKey';
 import type { Span } from './indexLine';
 import type { Form, Lexicon } from './lexicon';
 
@@ -7,8 +8,6 @@ interface PhraseGroup {
   /** The second letter of each form, which rejects most of them without reading the form. */
   secondLetters: string[];
 }
-
-const phraseIndexes = new WeakMap<Lexicon, Map<string, PhraseGroup>>();
 
 function indexByInitials({ guessCandidates }: Lexicon): Map<string, PhraseGroup> {
   const groups = new Map<string, PhraseGroup>();
@@ -22,14 +21,7 @@ function indexByInitials({ guessCandidates }: Lexicon): Map<string, PhraseGroup>
   return groups;
 }
 
-function getPhraseIndex(lexicon: Lexicon): Map<string, PhraseGroup> {
-  let phraseIndex = phraseIndexes.get(lexicon);
-  if (!phraseIndex) {
-    phraseIndex = indexByInitials(lexicon);
-    phraseIndexes.set(lexicon, phraseIndex);
-  }
-  return phraseIndex;
-}
+const getPhraseIndex = memoizeByKey(indexByInitials);
 
 /** Lists the phrases whose words begin with the same two letters as the tokens of a span. */
 export function listSimilarPhrases(lexicon: Lexicon, { tokens, initials }: Span): Form[] {

@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../common/memoizeByKey';
 import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { removeDoubleLetters } from './normalizeText';
 
@@ -18,8 +19,6 @@ interface WordIndex {
   /** The first letters of the keys without accents, which no ending changes. */
   keyPrefixes: Set<string>;
 }
-
-const wordIndexes = new WeakMap<Lexicon, WordIndex>();
 
 /** Ignores double letters, which are the commonest misspelling. */
 function getPrefix(foldedWord: string): string {
@@ -61,14 +60,7 @@ function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordInd
   return { groupsByPrefix, phraseWords, keyPrefixes };
 }
 
-function getWordIndex(lexicon: Lexicon): WordIndex {
-  let wordIndex = wordIndexes.get(lexicon);
-  if (!wordIndex) {
-    wordIndex = buildWordIndex(lexicon);
-    wordIndexes.set(lexicon, wordIndex);
-  }
-  return wordIndex;
-}
+const getWordIndex = memoizeByKey(buildWordIndex);
 
 function getGroup(lexicon: Lexicon, foldedWord: string): WordGroup {
   return getWordIndex(lexicon).groupsByPrefix.get(getPrefix(foldedWord)) ?? createGroup();

@@ -1,4 +1,5 @@
 import { Converter } from 'opencc-js/cn2t';
+import { memoizeByKey } from '../../common/memoizeByKey';
 import type { Script } from '../languages/receiptLanguage';
 import { computeConfidence, type Glyph } from './glyph';
 
@@ -26,13 +27,9 @@ const NEIGHBORHOOD_RADIUS = 1.2;
 /** Above this confidence, a letter that resembles a mark is a letter. */
 const MAX_MARK_CONFIDENCE = 0.8;
 
-const convertersByLocale = new Map<string, (text: string) => string>();
-
-function convertIdeograph(character: string, locale: 'jp' | 'tw'): string {
-  const convertText = convertersByLocale.get(locale) ?? Converter({ from: 'cn', to: locale });
-  convertersByLocale.set(locale, convertText);
-  return convertText(character);
-}
+const getIdeographConverter = memoizeByKey((locale: 'jp' | 'tw') =>
+  Converter({ from: 'cn', to: locale }),
+);
 
 function createShares(firstChoices: string[], secondChoices: string[]): Vote['shares'] {
   return new Map([
@@ -45,7 +42,7 @@ function interpretPaddleCharacter(character: string, script: Script): Vote['shar
   const { ideographLocale, lookAlikes = {} } = script;
   if (/\p{Lo}/u.test(character)) {
     return ideographLocale
-      ? createShares([convertIdeograph(character, ideographLocale)], [character])
+      ? createShares([getIdeographConverter(ideographLocale)(character)], [character])
       : new Map();
   }
   const [likeliest = character, ...others] = lookAlikes[character] ?? '';
