@@ -1,5 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
-
 export type WordClass = 'noun' | 'adjective' | 'portion' | 'connector' | 'number';
 
 export const ADJECTIVE_PREFIX = 'adj_';
@@ -103,8 +101,17 @@ function readWordClass(conceptId: string): WordClass {
   return conceptId.startsWith('portion_') ? 'portion' : 'noun';
 }
 
+const wordClasses = new Map<string, WordClass>();
+
 /** Caches its result, since every rule calls it for every term. */
-export const getWordClass = memoizeByKey(readWordClass);
+export function getWordClass(conceptId: string): WordClass {
+  let wordClass = wordClasses.get(conceptId);
+  if (wordClass === undefined) {
+    wordClass = readWordClass(conceptId);
+    wordClasses.set(conceptId, wordClass);
+  }
+  return wordClass;
+}
 
 /** Returns the local name in a speciality's id ("pad kra pao" for `th_pad_kra_pao`), or null. */
 export function getSpecialityName(conceptId: string): string | null {

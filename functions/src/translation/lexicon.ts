@@ -1,4 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
 import { getSpecialityName, getWordClass } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from './glossaries';
 import { indexBrands, type BrandIndex } from './matchBrand';
@@ -37,6 +36,7 @@ type Substitutes = [letter: string, substitute: string][];
 export const MIN_STEM_LENGTH = 4;
 const NAME_PREFIX_LENGTH = 3;
 
+const lexicons = new Map<SourceLanguage, Lexicon>();
 let specialityLexicon: Lexicon | undefined;
 
 /** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
@@ -150,9 +150,11 @@ export function buildLexicon({
 }
 
 /** Builds the indexes of `language` on first use, so that a cold call pays only for what it reads. */
-export const getLexicon = memoizeByKey((language: SourceLanguage) =>
-  buildLexicon(GLOSSARIES[language]),
-);
+export function getLexicon(language: SourceLanguage): Lexicon {
+  const lexicon = lexicons.get(language) ?? buildLexicon(GLOSSARIES[language]);
+  lexicons.set(language, lexicon);
+  return lexicon;
+}
 
 /** Indexes the specialities by their names in Latin letters, as menus abroad print them. */
 export function getSpecialityLexicon(): Lexicon {

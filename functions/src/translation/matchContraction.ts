@@ -1,4 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
 import { listGuessableForms, selectUnambiguous } from './findForm';
 import type { Lexicon } from './lexicon';
 import { GLOBAL_BRANDS, matchBrand } from './matchBrand';
@@ -7,6 +6,8 @@ import type { Term } from './term';
 import type { Token } from './tokenizeLine';
 
 const MIN_CONSONANT_COUNT = 4;
+
+const consonantIndexes = new WeakMap<Lexicon, Map<string, string[]>>();
 
 /** Keeps the first letter, which tills never drop. */
 function removeVowels(word: string): string {
@@ -26,8 +27,6 @@ function indexByConsonants({ formsByFoldedKey, localBrands }: Lexicon): Map<stri
   return index;
 }
 
-const getConsonantIndex = memoizeByKey(indexByConsonants);
-
 function isSubsequence(word: string, key: string): boolean {
   return (
     [...key].reduce((count, letter) => count + Number(letter === word[count]), 0) === word.length
@@ -41,7 +40,8 @@ export function matchContraction(lexicon: Lexicon, token: Token): Term[] | undef
   if (consonants.length < MIN_CONSONANT_COUNT + Number(/[aeiou]/.test(token.folded))) {
     return undefined;
   }
-  const index = getConsonantIndex(lexicon);
+  const index = consonantIndexes.get(lexicon) ?? indexByConsonants(lexicon);
+  consonantIndexes.set(lexicon, index);
   const keys = (index.get(consonants) ?? []).filter(key => isSubsequence(token.folded, key));
   const brands = keys.flatMap(
     key => matchBrand(token, key, lexicon.localBrands) ?? matchBrand(token, key) ?? [],

@@ -1,5 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
-
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 const MAX_DOTTED_KEY_LENGTH = 2;
 
@@ -22,16 +20,23 @@ export function normalizeWidth(text: string): string {
     .normalize('NFC');
 }
 
-const foldLetter = memoizeByKey((letter: string) => {
-  const folded = letter
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFKC')
-    .replace(/[ぁ-ゖ]/g, kana =>
-      String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
-    );
-  return BASE_LETTERS[folded] ?? folded;
-});
+const foldedLetters = new Map<string, string>();
+
+function foldLetter(letter: string): string {
+  let folded = foldedLetters.get(letter);
+  if (folded === undefined) {
+    folded = letter
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .normalize('NFKC')
+      .replace(/[ぁ-ゖ]/g, kana =>
+        String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+      );
+    folded = BASE_LETTERS[folded] ?? folded;
+    foldedLetters.set(letter, folded);
+  }
+  return folded;
+}
 
 /** Removes from `lowercaseText` the distinctions that tills drop: accents and kana variants. */
 export function foldLetters(lowercaseText: string): string {

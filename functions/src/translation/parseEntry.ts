@@ -1,4 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
 import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
 
 /** Stands for the noun that a form attaches to: "~ nélkül", "Birnen~", "~ z łososia". */
@@ -62,5 +61,14 @@ function readDisplayForm(entry: string): DisplayForm {
   };
 }
 
+const displayForms = new Map<string, DisplayForm>();
+
 /** Caches its result, since common entries have hundreds of forms. */
-export const parseDisplayForm = memoizeByKey(readDisplayForm);
+export function parseDisplayForm(entry: string): DisplayForm {
+  let displayForm = displayForms.get(entry);
+  if (!displayForm) {
+    displayForm = readDisplayForm(entry);
+    displayForms.set(entry, displayForm);
+  }
+  return displayForm;
+}

@@ -1,4 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
 import type { Span } from './indexLine';
 import type { Form, Lexicon } from './lexicon';
 
@@ -8,6 +7,8 @@ interface PhraseGroup {
   /** The second letter of each form, which rejects most of them without reading the form. */
   secondLetters: string[];
 }
+
+const phraseIndexes = new WeakMap<Lexicon, Map<string, PhraseGroup>>();
 
 function indexByInitials({ guessCandidates }: Lexicon): Map<string, PhraseGroup> {
   const groups = new Map<string, PhraseGroup>();
@@ -21,7 +22,14 @@ function indexByInitials({ guessCandidates }: Lexicon): Map<string, PhraseGroup>
   return groups;
 }
 
-const getPhraseIndex = memoizeByKey(indexByInitials);
+function getPhraseIndex(lexicon: Lexicon): Map<string, PhraseGroup> {
+  let phraseIndex = phraseIndexes.get(lexicon);
+  if (!phraseIndex) {
+    phraseIndex = indexByInitials(lexicon);
+    phraseIndexes.set(lexicon, phraseIndex);
+  }
+  return phraseIndex;
+}
 
 /** Lists the phrases whose words begin with the same two letters as the tokens of a span. */
 export function listSimilarPhrases(lexicon: Lexicon, { tokens, initials }: Span): Form[] {

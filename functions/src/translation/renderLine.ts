@@ -1,5 +1,4 @@
 import type { TranslationLanguage } from '../../../domain/languages';
-import { memoizeByKey } from '../common/memoizeByKey';
 import { BEERS, isIngredient, SPIRITS, WINES } from './categories';
 import { AND_CONNECTOR, SERVINGS, WITH_CONNECTOR } from './concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from './glossaries';
@@ -64,7 +63,13 @@ function joinPhrases(phrases: Phrase[], texts: string[], grammar: Grammar): stri
   return (line + pendingPostposition).trim();
 }
 
-const getElisionPattern = memoizeByKey((source: string) => new RegExp(source, 'g'));
+const elisionPatterns = new Map<string, RegExp>();
+
+function getElisionPattern(source: string): RegExp {
+  const pattern = elisionPatterns.get(source) ?? new RegExp(source, 'g');
+  elisionPatterns.set(source, pattern);
+  return pattern;
+}
 
 function applyElisions(line: string, { elisions = {} }: Grammar): string {
   return Object.entries(elisions).reduce(

@@ -1,4 +1,3 @@
-import { memoizeByKey } from '../common/memoizeByKey';
 import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { removeDoubleLetters } from './normalizeText';
 
@@ -19,6 +18,8 @@ interface WordIndex {
   /** The first letters of the keys without accents, which no ending changes. */
   keyPrefixes: Set<string>;
 }
+
+const wordIndexes = new WeakMap<Lexicon, WordIndex>();
 
 /** Ignores double letters, which are the commonest misspelling. */
 function getPrefix(foldedWord: string): string {
@@ -60,7 +61,14 @@ function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordInd
   return { groupsByPrefix, phraseWords, keyPrefixes };
 }
 
-const getWordIndex = memoizeByKey(buildWordIndex);
+function getWordIndex(lexicon: Lexicon): WordIndex {
+  let wordIndex = wordIndexes.get(lexicon);
+  if (!wordIndex) {
+    wordIndex = buildWordIndex(lexicon);
+    wordIndexes.set(lexicon, wordIndex);
+  }
+  return wordIndex;
+}
 
 function getGroup(lexicon: Lexicon, foldedWord: string): WordGroup {
   return getWordIndex(lexicon).groupsByPrefix.get(getPrefix(foldedWord)) ?? createGroup();

@@ -1,5 +1,4 @@
 import { Converter } from 'opencc-js/cn2t';
-import { memoizeByKey } from '../../common/memoizeByKey';
 import type { Script } from '../languages/receiptLanguage';
 import { computeConfidence, type Glyph } from './glyph';
 
@@ -27,9 +26,13 @@ const NEIGHBORHOOD_RADIUS = 1.2;
 /** Above this confidence, a letter that resembles a mark is a letter. */
 const MAX_MARK_CONFIDENCE = 0.8;
 
-const getIdeographConverter = memoizeByKey((locale: 'jp' | 'tw') =>
-  Converter({ from: 'cn', to: locale }),
-);
+const convertersByLocale = new Map<string, (text: string) => string>();
+
+function convertIdeograph(character: string, locale: 'jp' | 'tw'): string {
+  const convertText = convertersByLocale.get(locale) ?? Converter({ from: 'cn', to: locale });
+  convertersByLocale.set(locale, convertText);
+  return convertText(character);
+}
 
 function createShares(firstChoices: string[], secondChoices: string[]): Vote['shares'] {
   return new Map([
@@ -42,7 +45,7 @@ function interpretPaddleCharacter(character: string, script: Script): Vote['shar
   const { ideographLocale, lookAlikes = {} } = script;
   if (/\p{Lo}/u.test(character)) {
     return ideographLocale
-      ? createShares([getIdeographConverter(ideographLocale)(character)], [character])
+      ? createShares([convertIdeograph(character, ideographLocale)], [character])
       : new Map();
   }
   const [likeliest = character, ...others] = lookAlikes[character] ?? '';
