@@ -1,7 +1,7 @@
-import { getSpecialityName, getWordClass } from '../functions/src/translation/concepts';
+import { getSpecialityName, getWordClass } from '../functions/src/translation/concepts/concepts';
 import type { Glossary, Grammar } from '../functions/src/translation/glossaries';
-import { createKey, foldLetters } from '../functions/src/translation/normalizeText';
 import { parseDisplayForm, parseSurfaceForms } from '../functions/src/translation/parseEntry';
+import { createKey, foldLetters } from '../functions/src/translation/text/normalizeText';
 
 export interface GlossaryReport {
   conceptCount: number;

@@ -1,4 +1,4 @@
-import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts';
+import { WITH_CONNECTOR, WITHOUT_CONNECTOR } from './concepts/concepts';
 
 /** Stands for the noun that a form attaches to: "~ nélkül", "Birnen~", "~ z łososia". */
 export const NOUN_PLACEHOLDER = '~';

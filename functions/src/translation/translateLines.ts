@@ -1,15 +1,15 @@
 import { resolveTranslationLanguage } from '../../../domain/languages';
-import { applyContext } from './applyContext';
-import { correctLine } from './correctLine';
-import { detectLanguage, verifyLanguage } from './detectLanguage';
+import { applyContext } from './context/applyContext';
+import { resolveSenses } from './context/resolveSenses';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
-import { indexLine } from './indexLine';
-import { getLexicon } from './lexicon';
-import { splitWords } from './normalizeText';
-import { parsePhrases } from './parsePhrases';
-import { renderLine } from './renderLine';
-import { resolveSenses } from './resolveSenses';
-import { selectAnalysis } from './selectAnalysis';
+import { getLexicon } from './lexicon/lexicon';
+import { detectLanguage, verifyLanguage } from './matching/detectLanguage';
+import { selectAnalysis } from './matching/selectAnalysis';
+import { parsePhrases } from './parsing/parsePhrases';
+import { renderLine } from './rendering/renderLine';
+import { correctLine } from './text/correctLine';
+import { indexLine } from './text/indexLine';
+import { splitWords } from './text/normalizeText';
 
 /** Languages whose words are listed in the glossary of a close relative. */
 // prettier-ignore

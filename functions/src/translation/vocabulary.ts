@@ -1,5 +1,5 @@
 import { GLOSSARIES, type SourceLanguage } from './glossaries';
-import { foldLetters } from './normalizeText';
+import { foldLetters } from './text/normalizeText';
 
 const vocabularies = new Map<SourceLanguage, Set<string>>();
 

@@ -1,0 +1,137 @@
+import {
+  APPEARANCE_ADJECTIVES,
+  BEERS,
+  hasCategory,
+  isFood,
+  MIXERS,
+  SPIRITS,
+} from '../concepts/categories';
+import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
+import type { Glossary, Grammar } from '../glossaries';
+import {
+  findIndexBeforeNoun,
+  getConceptId,
+  hasWordClass,
+  insertConceptAfter,
+  isNoun,
+  isUnknownWord,
+  replaceConcept,
+  type Term,
+} from '../matching/term';
+import { parseDisplayForm } from '../parseEntry';
+import { WEIGHT } from '../text/measures';
+import { foldLetters } from '../text/normalizeText';
+import { dropImprobableTerms } from './dropImprobableTerms';
+import { implyProduct } from './implyProduct';
+import { resolveDrinkColours } from './resolveDrinkColours';
+
+const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
+const BEER_GLASSES = new Set(['portion_mug', 'portion_jar', 'portion_tube', 'portion_pot']);
+/** Words for both ice and ice cream. */
+const ICE_WORDS = new Set(['eis', 'ijs', 'is', 'glace']);
+const MIN_STEM_LENGTH = 2;
+const FEMININE_ENDING = /as?$/;
+
+/** Chinese, Thai and Vietnamese count pieces with nouns for shapes: "30粒", "12 ใบ". */
+function resolveCounter(line: string, term: Term, { hasCounterNouns }: Grammar): Term {
+  const { form, start } = term;
+  return hasCounterNouns &&
+    form &&
+    COUNTERS.has(form.conceptId) &&
+    /\d ?$/.test(line.slice(0, start))
+    ? replaceConcept(term, 'portion_piece')
+    : term;
+}
+
+/** Reads a noun as an adjective after a noun with the same ending: "avellana tostada". */
+function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Term {
+  const { form } = term;
+  const previousForm = terms[index - 1]?.form;
+  if (!form?.adjectiveId || !previousForm || !isFood(previousForm.conceptId)) {
+    return term;
+  }
+  const ending = form.words[0]?.match(FEMININE_ENDING)?.[0];
+  return ending && previousForm.words[0]?.endsWith(ending)
+    ? replaceConcept(term, form.adjectiveId)
+    : term;
+}
+
+/** Selects the meaning of `term` that fits the first noun of its line. */
+function resolveByProduct(line: string, term: Term, index: number, terms: Term[]): Term {
+  const conceptId = getConceptId(term);
+  const productIndex = terms.findIndex(isNoun);
+  const productId = getConceptId(terms[productIndex]);
+  // A "tarro" of beer is no jar.
+  if (BEER_GLASSES.has(conceptId) && BEERS.has(productId)) {
+    return replaceConcept(term, 'portion_glass');
+  }
+  // A "Becher" that is sold by weight is no sundae.
+  if (conceptId === 'sundae' && index > productIndex && WEIGHT.test(line)) {
+    return replaceConcept(term, 'portion_tub');
+  }
+  // "Leite integral" is whole milk.
+  if (conceptId === 'adj_wholegrain' && index > productIndex) {
+    return hasCategory(productId, 'dairy', 'drink') ? replaceConcept(term, 'adj_whole') : term;
+  }
+  const isIceInDrink =
+    ICE_WORDS.has(term.form?.key ?? '') &&
+    hasWordClass(terms[index - 1], 'connector') &&
+    (MIXERS.has(productId) || SPIRITS.has(productId));
+  return isIceInDrink ? replaceConcept(term, 'ice') : term;
+}
+
+/** With no noun, a colour, age or shape beside an unknown word is part of a name: "Arca Nova". */
+function dropAdjectivesOfName(terms: Term[]): Term[] {
+  if (terms.some(isNoun) || !terms.some(isUnknownWord)) {
+    return terms;
+  }
+  return terms.map(term =>
+    APPEARANCE_ADJECTIVES.has(getConceptId(term)) ? { start: term.start, end: term.end } : term,
+  );
+}
+
+/** Finds the connector that a noun's ending stands for: "burgonyával" is "with potato". */
+function findEndingConnector(
+  line: string,
+  term: Term,
+  { grammar, entries }: Glossary,
+): string | undefined {
+  if (!term.form || getWordClass(term.form.conceptId) !== 'noun') {
+    return undefined;
+  }
+  const word = foldLetters(line.slice(term.start, term.end).toLowerCase());
+  const [baseForm = ''] = parseDisplayForm(entries[term.form.conceptId] ?? '').variants;
+  const isCaseEnding = (ending: string) =>
+    word.slice(MIN_STEM_LENGTH).endsWith(ending) && !baseForm.endsWith(ending);
+  const [connectorId] =
+    Object.entries(grammar.connectorEndings ?? {}).find(([, endings]) =>
+      endings.some(isCaseEnding),
+    ) ?? [];
+  // A listed word for "without" names a product: "filtresiz" is unfiltered beer.
+  return connectorId === WITHOUT_CONNECTOR && term.form.words.includes(word)
+    ? undefined
+    : connectorId;
+}
+
+function addEndingConnectors(line: string, terms: Term[], glossary: Glossary): Term[] {
+  if (!glossary.grammar.connectorEndings) {
+    return terms;
+  }
+  return terms.reduceRight((result, term, index) => {
+    const connectorId = findEndingConnector(line, term, glossary);
+    return connectorId
+      ? insertConceptAfter(result, findIndexBeforeNoun(terms, index), connectorId)
+      : result;
+  }, terms);
+}
+
+/** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
+export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
+  const { grammar } = glossary;
+  const countedTerms = terms.map(term => resolveCounter(line, term, grammar));
+  const probableTerms = dropImprobableTerms(line, resolveDrinkColours(line, countedTerms), grammar);
+  const productTerms = implyProduct(line, probableTerms, grammar)
+    .map(resolveAgreeingAdjective)
+    .map((term, index, allTerms) => resolveByProduct(line, term, index, allTerms));
+  return addEndingConnectors(line, dropAdjectivesOfName(productTerms), glossary);
+}

@@ -1,0 +1,65 @@
+import { hasCategory } from '../concepts/categories';
+import type { Grammar } from '../glossaries';
+import {
+  findNameEnd,
+  hasConcept,
+  insertConceptAfter,
+  isBrand,
+  isNoun,
+  isUnknownWord,
+  type Term,
+} from '../matching/term';
+import { APPELLATION, DRINK_MEASURE, SPIRIT_MEASURE, VINTAGE, VOLUME } from '../text/measures';
+
+const BEER_COLOUR = /\b(?:blonde|ambrée|bionda|ambrata)\b/i;
+
+function inferDrink(line: string, terms: Term[]): string | undefined {
+  if (SPIRIT_MEASURE.test(line)) {
+    return 'spirits';
+  }
+  // In capitals or in English, "dry" describes hair, fruit or gin as often.
+  const isDry = hasConcept(terms, 'adj_dry') && /\p{Ll}{3}/u.test(line) && !/dry/i.test(line);
+  if (
+    isDry ||
+    hasConcept(terms, 'adj_medium_dry', 'adj_medium_sweet') ||
+    APPELLATION.test(line) ||
+    VINTAGE.test(line)
+  ) {
+    return 'wine';
+  }
+  if (hasConcept(terms, 'adj_draught', 'portion_pint') || BEER_COLOUR.test(line)) {
+    return 'beer';
+  }
+  return DRINK_MEASURE.test(line) ? 'drink' : undefined;
+}
+
+/** Says what an unknown name is by how it is served: "Zirbelfeuer 2cl". */
+function explainName(line: string, terms: Term[]): Term[] {
+  const nameIndex = terms.findIndex(isUnknownWord);
+  const hasBrand = terms.some(term => isBrand(line, term));
+  const drinkId = nameIndex >= 0 && inferDrink(line, terms);
+  return drinkId && !(hasBrand && drinkId === 'drink')
+    ? insertConceptAfter(terms, findNameEnd(terms, nameIndex), drinkId)
+    : terms;
+}
+
+/** Fruit that is sold by volume is a drink: "Kirsche 2cl", "Mango 330ml". */
+function explainFruit(line: string, terms: Term[], { isHeadFirst }: Grammar): Term[] {
+  const hasName = terms.some(term => isUnknownWord(term) || isBrand(line, term));
+  if (!(hasName ? DRINK_MEASURE : VOLUME).test(line)) {
+    return terms;
+  }
+  const previousIndex = isHeadFirst ? terms.findIndex(isNoun) - 1 : terms.findLastIndex(isNoun);
+  return insertConceptAfter(terms, previousIndex, SPIRIT_MEASURE.test(line) ? 'schnapps' : 'drink');
+}
+
+/** Adds to `terms` the drink that `line` implies, if no word names a product. */
+export function implyDrink(line: string, terms: Term[], grammar: Grammar): Term[] {
+  const nouns = terms.filter(isNoun);
+  if (nouns.length === 0) {
+    return explainName(line, terms);
+  }
+  return nouns.every(term => hasCategory(term.form?.conceptId, 'fruit'))
+    ? explainFruit(line, terms, grammar)
+    : terms;
+}

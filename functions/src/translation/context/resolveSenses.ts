@@ -1,0 +1,96 @@
+import { BEERS, hasCategory, isFood, isMeat, WATERS, WINES } from '../concepts/categories';
+import { BEER_STYLES, getWordClass, SIDE_DISHES } from '../concepts/concepts';
+import { findExactForm } from '../lexicon/findForm';
+import type { Form, Lexicon } from '../lexicon/lexicon';
+import { hasWordClass, type Term } from '../matching/term';
+import { FOOD_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
+import { BEER_MEASURE } from '../text/measures';
+
+const CODE = /^[a-z]{1,2}[./]?$/i;
+
+function findSense(lexicon: Lexicon, line: string, term: Term, marker: string): Form | undefined {
+  const text = line.slice(term.start, term.end);
+  return /\p{L}/u.test(text) ? findExactForm(lexicon, marker + text) : undefined;
+}
+
+/** A drink brand keeps its kind: "Badoit rouge" is no wine, and "Média Sagres" no coffee. */
+function contradictsBrand(conceptId: string, { productId = '' }: Term): boolean {
+  return (
+    isFood(conceptId) &&
+    hasCategory(productId, 'drink') &&
+    [WATERS, BEERS, WINES].some(drinks => drinks.has(conceptId) !== drinks.has(productId))
+  );
+}
+
+/** Applies the meaning that a word has as the only one of `line`, brands aside. */
+export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  const words = terms.filter(
+    term => !term.isLiteral && !CODE.test(line.slice(term.start, term.end)),
+  );
+  if (words.length > 1) {
+    return terms;
+  }
+  return terms.map(term => {
+    const form =
+      words.every(word => word === term) && findSense(lexicon, line, term, SOLE_WORD_MARKER);
+    return form && !terms.some(other => other !== term && contradictsBrand(form.conceptId, other))
+      ? { start: term.start, end: term.end, form }
+      : term;
+  });
+}
+
+function namesOtherFood({ form, productId }: Term): boolean {
+  return productId !== 'beer' && isFood(form?.conceptId ?? productId);
+}
+
+/** A colour beside a beer measure is a beer, if no other word names a food: "Hausbräu Hell 0,5l". */
+function resolveBeerStyles(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  if (!BEER_MEASURE.test(line) || terms.some(namesOtherFood)) {
+    return terms;
+  }
+  return terms.map(term => {
+    const form = findSense(lexicon, line, term, SOLE_WORD_MARKER);
+    return form && BEER_STYLES.has(form.conceptId) ? { ...term, form } : term;
+  });
+}
+
+/** "Cortado" after a food is chopped. "Crudo" is ham on a dish, but "salmone crudo" is raw. */
+function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  const conceptIds = terms.map(term => term.form?.conceptId);
+  const foodIndex = conceptIds.findIndex(isFood);
+  return terms.map((term, index) => {
+    const form = foodIndex >= 0 && index > foodIndex && findSense(lexicon, line, term, FOOD_MARKER);
+    // A connector or a comma starts another food: "tarte et glace" is not iced.
+    const startsFood =
+      term.form &&
+      (hasWordClass(terms[index - 1], 'connector') || /[,+] ?$/.test(line.slice(0, term.start)));
+    if (!form || (startsFood && getWordClass(form.conceptId) === 'adjective')) {
+      return term;
+    }
+    const mayBeTopping =
+      hasCategory(conceptIds[foodIndex], 'dish') && !isMeat(conceptIds[index - 1]);
+    return mayBeTopping || !isMeat(form.conceptId)
+      ? { start: term.start, end: term.end, form }
+      : term;
+  });
+}
+
+/** "Berliner" before a food is its origin, not a doughnut. */
+function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  return terms.map((term, index) => {
+    const nextId = terms[index + 1]?.form?.conceptId ?? '';
+    const form =
+      hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') &&
+      !SIDE_DISHES.has(nextId) &&
+      findExactForm(lexicon, line.slice(term.start, term.end) + FOOD_MARKER);
+    return form ? { ...term, form } : term;
+  });
+}
+
+/** Applies the marked meanings that depend on the other `terms` of `line`. */
+export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  return [resolveSensesBeforeFood, resolveSensesAfterFood, resolveBeerStyles].reduce(
+    (resolvedTerms, resolve) => resolve(lexicon, line, resolvedTerms),
+    terms,
+  );
+}

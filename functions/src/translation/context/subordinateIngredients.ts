@@ -1,0 +1,70 @@
+import { hasCategory, isFlavour, isIngredient } from '../concepts/categories';
+import { WITH_CONNECTOR } from '../concepts/concepts';
+import type { Grammar } from '../glossaries';
+import {
+  findIndexBeforeNoun,
+  getConceptId,
+  hasConcept,
+  hasWordClass,
+  insertConceptAfter,
+  isNoun,
+  isUnknown,
+  type Term,
+} from '../matching/term';
+
+/** Shorter unknown words are mostly the codes of own labels. */
+const MIN_PRODUCT_NAME_LENGTH = 4;
+
+/** Ingredients that follow a name more often as its flavour than as the product. */
+// prettier-ignore
+const FLAVOURS = new Set([
+  'fruit', 'apple', 'pear', 'banana', 'orange', 'blood_orange', 'lemon', 'lime', 'grapefruit', 'citrus',
+  'strawberry', 'raspberry', 'blueberry', 'blackberry', 'cranberry', 'blackcurrant', 'berries',
+  'elderflower', 'cherry', 'sour_cherry', 'peach', 'apricot', 'plum', 'pineapple', 'mango',
+  'passion_fruit', 'pomegranate', 'lychee', 'coconut', 'rhubarb', 'hazelnut', 'pistachio', 'sesame',
+  'herbs', 'mint', 'ginger', 'cinnamon', 'vanilla', 'lavender', 'aloe_vera', 'woodruff', 'caramel',
+]);
+/** These are the product after a maker's name, so only the word order shows that they are not. */
+const FILLINGS = new Set(['cheese', 'cream', 'chocolate', 'ham', 'bacon', 'meat_sauce']);
+/** Words that describe the ingredient itself, and so show that it is the product. */
+// prettier-ignore
+const PRODUCE_WORDS = [
+  'adj_loose', 'adj_dried', 'adj_frozen', 'adj_ground', 'adj_peeled', 'adj_salted', 'adj_toasted',
+  'adj_sliced', 'adj_grated', 'adj_in_syrup', 'portion_piece', 'portion_bunch', 'portion_slice',
+];
+
+function isProbableFlavour(conceptId: string, { isHeadFirst }: Grammar): boolean {
+  return (
+    FLAVOURS.has(conceptId) ||
+    (isHeadFirst && (FILLINGS.has(conceptId) || hasCategory(conceptId, 'meat', 'vegetable')))
+  );
+}
+
+/**
+ * Keeps an ingredient from reading as the product where an unknown word before it probably names
+ * that: "GIRANDOLES QUESO" is "GIRANDOLES with cheese".
+ */
+export function subordinateIngredients(line: string, terms: Term[], grammar: Grammar): Term[] {
+  const nounIndex = terms.findIndex(isNoun);
+  if (!isProbableFlavour(getConceptId(terms[nounIndex]), grammar)) {
+    return terms;
+  }
+  const leadingTerms = terms.slice(0, nounIndex);
+  const nameIndex = findIndexBeforeNoun(terms, nounIndex);
+  const name = terms[nameIndex];
+  // The last part of a compound is its main noun: "Paradiesapfel".
+  const isSeparateName =
+    name && !name.form && /^\.|[\p{L}\p{M}] /u.test(line.slice(name.end - 1, name.end + 1));
+  const isSubordinate =
+    isSeparateName &&
+    leadingTerms.some(
+      term => isUnknown(term) && term.end - term.start >= MIN_PRODUCT_NAME_LENGTH,
+    ) &&
+    !leadingTerms.some(term => hasWordClass(term, 'connector')) &&
+    terms
+      .filter(isNoun)
+      .map(getConceptId)
+      .every(id => (grammar.isHeadFirst ? isIngredient(id) : isFlavour(id))) &&
+    !hasConcept(terms, ...PRODUCE_WORDS);
+  return isSubordinate ? insertConceptAfter(terms, nameIndex, WITH_CONNECTOR) : terms;
+}

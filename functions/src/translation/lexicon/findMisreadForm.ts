@@ -1,0 +1,92 @@
+import { foldLetters, removeDoubleLetters } from '../text/normalizeText';
+import { listGuessableForms, selectUnambiguous } from './findForm';
+import type { Form, Lexicon } from './lexicon';
+import { listSimilarWords, PREFIX_LENGTH } from './wordIndex';
+
+const MIN_CAPITALS_LENGTH = 6;
+const MIN_LOWERCASE_LENGTH = 7;
+const MIN_RESPELLING_LENGTH = 7;
+const MIN_ANY_LETTER_LENGTH = 10;
+
+/** What text recognition returned, and the letters that it may have been. */
+type Lookalikes = Record<string, string[]>;
+
+// prettier-ignore
+const DIGIT_LOOKALIKES: Lookalikes = {
+  0: ['o', 'd'], 1: ['i', 'l', 't'], 2: ['z'], 3: ['e'], 4: ['a'], 5: ['s'], 6: ['g'], 7: ['t'],
+  8: ['b'], 9: ['g'],
+};
+// prettier-ignore
+const CAPITAL_LOOKALIKES: Lookalikes = {
+  ...DIGIT_LOOKALIKES,
+  b: ['ss'], c: ['g'], d: ['o'], e: ['f'], f: ['e'], g: ['c'], h: ['m', 'n', 'w'], i: ['l', 't'],
+  l: ['i'], m: ['h', 'n', 'w'], n: ['m', 'h', 'w'], o: ['d', 'q'], q: ['o'], t: ['i'], u: ['v', 'w'],
+  v: ['u', 'w', 'y'], w: ['v', 'm'], y: ['v'],
+};
+// prettier-ignore
+const LOWERCASE_LOOKALIKES: Lookalikes = {
+  ...DIGIT_LOOKALIKES,
+  b: ['h', 'ss'], c: ['e'], e: ['c'], f: ['t'], g: ['q'], h: ['n', 'b'], i: ['l'], j: ['i'], l: ['i'],
+  m: ['n', 'rn'], n: ['m', 'h'], q: ['g'], t: ['f'], u: ['v', 'w'], v: ['u', 'y', 'w'], y: ['v'],
+};
+
+/** Pairs of letters that text recognition returns for one, with "ü" as in a key without accents. */
+const SPLIT_LETTERS = Object.entries({ rn: 'm', ii: 'u', ti: 'u' });
+
+function listMergedSpellings(word: string): string[] {
+  return SPLIT_LETTERS.filter(([pair]) => word.includes(pair)).map(([pair, letter]) =>
+    word.replace(pair, letter),
+  );
+}
+
+function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
+  const minLength = isCapitals ? MIN_CAPITALS_LENGTH : MIN_LOWERCASE_LENGTH;
+  if (word.length < minLength && !/\d\D{2}|\D{2}\d/.test(word)) {
+    return [];
+  }
+  const lookalikes = isCapitals ? CAPITAL_LOOKALIKES : LOWERCASE_LOOKALIKES;
+  // In a long word, `listMisspelledForms` finds every wrong letter after the indexed prefix.
+  const letterCount = word.length >= MIN_ANY_LETTER_LENGTH ? PREFIX_LENGTH + 1 : word.length;
+  const spellings = listMergedSpellings(word);
+  for (let index = 0; index < letterCount; index++) {
+    for (const letter of lookalikes[word.charAt(index)] ?? []) {
+      spellings.push(word.slice(0, index) + letter + word.slice(index + 1));
+    }
+  }
+  return spellings;
+}
+
+/** Whether one replaced, added or lost letter turns `first` into `second`. */
+function differsByOneLetter(first: string, second: string): boolean {
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) {
+    index++;
+  }
+  const tailLength = Math.max(first.length, second.length) - index - 1;
+  return first.endsWith(second.slice(second.length - tailLength));
+}
+
+/** Lists the words that `word` misspells by a double letter or, if it is long, by any letter. */
+function listMisspelledForms(lexicon: Lexicon, word: string): Form[] {
+  if (word.length < MIN_RESPELLING_LENGTH) {
+    return [];
+  }
+  const singleLetters = removeDoubleLetters(word);
+  return listSimilarWords(lexicon, word).filter(({ words }) => {
+    const listedWord = words[0] ?? '';
+    return (
+      (word.length >= MIN_ANY_LETTER_LENGTH && differsByOneLetter(word, listedWord)) ||
+      (listedWord.at(-1) === word.at(-1) && removeDoubleLetters(listedWord) === singleLetters)
+    );
+  });
+}
+
+/** Corrects one letter of `printedWord` that was misread or mistyped. */
+export function findMisreadForm(lexicon: Lexicon, printedWord: string): Form | undefined {
+  const word = foldLetters(printedWord.toLowerCase().replace('.', ''));
+  const spellings = listLookalikeSpellings(word, !/\p{Ll}{2}/u.test(printedWord));
+  return selectUnambiguous([
+    ...listGuessableForms(lexicon, spellings).filter(form => form.words.length === 1),
+    ...listMisspelledForms(lexicon, word),
+  ]);
+}

@@ -1,0 +1,145 @@
+import { getSpecialityName, getWordClass } from '../concepts/concepts';
+import type { Span } from '../text/indexLine';
+import type { Token } from '../text/tokenizeLine';
+import { listStems } from './findForm';
+import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
+import { listSimilarPhrases } from './phraseIndex';
+import { listCompletions } from './wordIndex';
+
+const MIN_PHRASE_WORD_LENGTH = 3;
+const MIN_PHRASE_LENGTH = 6;
+/** A line that is not abbreviated may still lack an ending: "tomate séchée". */
+const MAX_ENDING_LENGTH = 2;
+
+/** The evidence that a word is incomplete: a dot, the end or middle of a till's line, or none. */
+export type Shortening = 'dotted' | 'lineEnd' | 'midLine' | 'none';
+
+/** How many letters, and what share of the complete word, must be printed. */
+const COMPLETION_LIMITS: Record<Shortening, { minLength: number; minShare: number }> = {
+  dotted: { minLength: 4, minShare: 0 },
+  lineEnd: { minLength: 4, minShare: 0.5 },
+  midLine: { minLength: 6, minShare: 0.6 },
+  none: { minLength: 10, minShare: 0.7 },
+};
+
+/** Accepts completions of one concept, or the shortest if all others extend it ("Schokol"). */
+function selectCompletion(forms: Form[]): Form | undefined {
+  if (forms.length <= 1) {
+    return forms[0];
+  }
+  const commonForms = forms.filter(form => getSpecialityName(form.conceptId) === null);
+  const candidates = commonForms.length > 0 ? commonForms : forms;
+  const [shortest] = candidates.toSorted(
+    (first, second) => first.words.join('').length - second.words.join('').length,
+  );
+  const stem = shortest?.words.join('').slice(0, -1) ?? '';
+  const isExtension = (text: string) => text.startsWith(stem) && text.length > stem.length + 1;
+  return candidates.every(
+    form => form.conceptId === shortest?.conceptId || isExtension(form.words.join('')),
+  )
+    ? shortest
+    : undefined;
+}
+
+/** Completes one word that ends in a dot or that the till cut off. */
+export function findCompletedForm(
+  lexicon: Lexicon,
+  word: string,
+  shortening: Shortening,
+): Form | undefined {
+  const { minLength, minShare } = COMPLETION_LIMITS[shortening];
+  if (word.length < minLength) {
+    return undefined;
+  }
+  const form = selectCompletion(listCompletions(lexicon, word));
+  if (!form || shortening === 'dotted') {
+    return form;
+  }
+  const completeWord = form.words.join('');
+  const missingText = completeWord.slice(word.length);
+  // A whole missing word means another thing: "Leberknödel" is not "Leberknödelsuppe".
+  const lacksWord =
+    missingText.length >= MIN_STEM_LENGTH && lexicon.formsByFoldedKey.has(missingText);
+  return !lacksWord && word.length / completeWord.length >= minShare ? form : undefined;
+}
+
+function isPrefix(token: Token, word: string, isAbbreviated: boolean): boolean {
+  const mayBeShortened =
+    token.isDotted ||
+    (token.folded.length >= MIN_PHRASE_WORD_LENGTH &&
+      (isAbbreviated || word.length - token.folded.length <= MAX_ENDING_LENGTH));
+  return mayBeShortened ? word.startsWith(token.folded) : word === token.folded;
+}
+
+function isInflection(token: Token, word: string, endings: string[]): boolean {
+  return (
+    word[MIN_STEM_LENGTH - 1] === token.folded[MIN_STEM_LENGTH - 1] &&
+    listStems(token.folded, endings).some(
+      stem => word === stem || (word.startsWith(stem) && endings.includes(word.slice(stem.length))),
+    )
+  );
+}
+
+export function isConnector(lexicon: Lexicon, word: string): boolean {
+  const form = lexicon.formsByFoldedKey.get(word);
+  return !!form && getWordClass(form.conceptId) === 'connector';
+}
+
+/** A complete word is not the start of another: "pesca" does not stand for "pescatora". */
+function isDifferentWord(lexicon: Lexicon, token: Token, word: string): boolean {
+  const printedForm = lexicon.formsByFoldedKey.get(token.folded);
+  return (
+    !!printedForm &&
+    !token.isDotted &&
+    token.folded !== word &&
+    printedForm.conceptId !== lexicon.formsByFoldedKey.get(word)?.conceptId
+  );
+}
+
+function matchesWord(
+  lexicon: Lexicon,
+  token: Token,
+  word: string,
+  isAbbreviated: boolean,
+): boolean {
+  return (
+    (isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings)) &&
+    !isDifferentWord(lexicon, token, word)
+  );
+}
+
+function mayBeShortenedPhrase(lexicon: Lexicon, { tokens, foldedKey }: Span): boolean {
+  const lastWord = tokens.at(-1)?.folded ?? '';
+  // A connector with a listed word needs no guess: "z kapustą" is not "z kapusty".
+  const isComplete =
+    isConnector(lexicon, tokens[0]?.folded ?? '') &&
+    tokens.slice(1).every(token => !token.isDotted && lexicon.formsByKey.has(token.letters));
+  // A last word of one letter could begin anything: "TOMATE M." is not "tomate mozzarella".
+  const hasOpenEnd = lastWord.length === 1 || isConnector(lexicon, `${lastWord}.`);
+  return foldedKey.length >= MIN_PHRASE_LENGTH && !isComplete && !hasOpenEnd;
+}
+
+/** Finds the phrase whose words `span` abbreviates or inflects: "Prosc. cotto", "vini rossi". */
+export function findShortenedPhrase(
+  lexicon: Lexicon,
+  span: Span,
+  isAbbreviated: boolean,
+): Form | undefined {
+  const { tokens, initials } = span;
+  const candidates = listSimilarPhrases(lexicon, span);
+  if (candidates.length === 0 || !mayBeShortenedPhrase(lexicon, span)) {
+    return undefined;
+  }
+  // A connector is not the initial of another word: "c/carne" is not "caldo carne".
+  const startsWithConnector =
+    tokens[0]?.folded.length === 1 && isConnector(lexicon, `${initials[0]}.`);
+  return selectCompletion(
+    candidates.filter(
+      ({ words }) =>
+        (!startsWithConnector || isConnector(lexicon, words[0] ?? '')) &&
+        tokens.every((token, index) =>
+          matchesWord(lexicon, token, words[index] ?? '', isAbbreviated),
+        ),
+    ),
+  );
+}

@@ -1,0 +1,171 @@
+import { getSpecialityName, getWordClass } from '../concepts/concepts';
+import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from '../glossaries';
+import { parseSurfaceForms } from '../parseEntry';
+import { createKey, foldLetters, splitLowercaseWords, splitWords } from '../text/normalizeText';
+import { indexBrands, type BrandIndex } from './matchBrand';
+
+export interface Form {
+  conceptId: string;
+  /** The index key with its accents. An implied concept has none. */
+  key?: string;
+  /** The form's words in lower case, without accents. */
+  words: string[];
+  isPostposition: boolean;
+  /** Set on a form with a dot, which may also stand for unrelated words. */
+  isAbbreviation?: boolean;
+  /** The adjective that this noun's form also inflects. */
+  adjectiveId?: string;
+}
+
+/** The lookup indexes of one glossary. */
+export interface Lexicon {
+  grammar: Grammar;
+  /** Keys keep their accents. */
+  formsByKey: Map<string, Form>;
+  /** Keys without accents. Null marks a key that only accents tell apart: "bò" and "bơ". */
+  formsByFoldedKey: Map<string, Form | null>;
+  /** The forms that a shortened or misread word may stand for. */
+  guessCandidates: Form[];
+  untranslatedWords: Set<string>;
+  localBrands: BrandIndex;
+}
+
+/** The entries of `Grammar.spellings`. */
+type Substitutes = [letter: string, substitute: string][];
+
+export const MIN_STEM_LENGTH = 4;
+const NAME_PREFIX_LENGTH = 3;
+
+const lexicons = new Map<SourceLanguage, Lexicon>();
+let specialityLexicon: Lexicon | undefined;
+
+/** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
+function listSpellings(text: string, substitutes: Substitutes): string[] {
+  const folded = foldLetters(text);
+  if (folded === text) {
+    return [text];
+  }
+  const respelled = substitutes.reduce((result, [from, to]) => result.replaceAll(from, to), text);
+  return respelled === text ? [folded] : [folded, foldLetters(respelled)];
+}
+
+function addFoldedKey({ formsByFoldedKey }: Lexicon, foldedKey: string, form: Form): void {
+  const existing = formsByFoldedKey.get(foldedKey);
+  if (existing === undefined || existing?.conceptId === form.conceptId) {
+    formsByFoldedKey.set(foldedKey, existing ?? form);
+    return;
+  }
+  // A whole word takes precedence over an abbreviation: "Brot" over "Bröt.".
+  const [wholeWord, ...others] = [existing, form].filter(candidate => !candidate?.isAbbreviation);
+  formsByFoldedKey.set(foldedKey, others.length === 0 ? (wholeWord ?? null) : null);
+}
+
+/** Where concepts share a form, the lowest rank has it: "tostada" is toast before it is toasted. */
+function getRank(conceptId: string): number {
+  if (getWordClass(conceptId) === 'adjective') {
+    return 2;
+  }
+  return getSpecialityName(conceptId) === null ? 0 : 1;
+}
+
+const RANKED_CONCEPT_IDS = Object.keys(GLOSSARIES.en.entries)
+  .map(conceptId => ({ conceptId, rank: getRank(conceptId) }))
+  .sort((first, second) => first.rank - second.rank)
+  .map(({ conceptId }) => conceptId);
+
+/** A speciality's id holds its name, so a display form in other Latin words explains it. */
+function explainsSpeciality(conceptId: string, lowercaseText: string): boolean {
+  const name = getSpecialityName(conceptId);
+  return (
+    name !== null &&
+    /^[a-z]/.test(lowercaseText) &&
+    !foldLetters(lowercaseText).startsWith(name.slice(0, NAME_PREFIX_LENGTH))
+  );
+}
+
+function addEntry(
+  lexicon: Lexicon,
+  conceptId: string,
+  entry: string,
+  substitutes: Substitutes,
+): void {
+  const surfaceForms = parseSurfaceForms(entry.toLowerCase());
+  for (const surfaceForm of surfaceForms) {
+    const { text, isPostposition } = surfaceForm;
+    const words = splitLowercaseWords(text);
+    const key = createKey(text, words);
+    const existing = lexicon.formsByKey.get(key);
+    if (existing) {
+      existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
+      continue;
+    }
+    const isAbbreviation = text.includes('.');
+    // No till shortens the words that describe a foreign speciality.
+    const isExplanation =
+      surfaceForm === surfaceForms[0] && words.length > 1 && explainsSpeciality(conceptId, text);
+    for (const spelling of listSpellings(text, substitutes)) {
+      const form = {
+        conceptId,
+        key,
+        words: spelling === text ? words : splitWords(spelling),
+        isPostposition,
+        isAbbreviation,
+        adjectiveId: undefined,
+      };
+      lexicon.formsByKey.set(key, form);
+      addFoldedKey(lexicon, spelling === text ? key : createKey(spelling, form.words), form);
+      if (!isExplanation) {
+        lexicon.guessCandidates.push(form);
+      }
+    }
+  }
+}
+
+export function buildLexicon({
+  grammar,
+  entries,
+  untranslated = '',
+  brands = {},
+}: Glossary): Lexicon {
+  const lexicon: Lexicon = {
+    grammar,
+    formsByKey: new Map(),
+    formsByFoldedKey: new Map(),
+    guessCandidates: [],
+    untranslatedWords: new Set(foldLetters(untranslated.toLowerCase()).split('|')),
+    localBrands: indexBrands(brands),
+  };
+  const substitutes = Object.entries(grammar.spellings);
+  for (const conceptId of RANKED_CONCEPT_IDS) {
+    const entry = entries[conceptId];
+    if (entry) {
+      addEntry(lexicon, conceptId, entry, substitutes);
+    }
+  }
+  // Words of one syllable, told apart by tones, cannot be guessed from a part.
+  if (grammar.hasToneMarks) {
+    lexicon.guessCandidates = [];
+  }
+  return lexicon;
+}
+
+/** Builds the indexes of `language` on first use, so that a cold call pays only for what it reads. */
+export function getLexicon(language: SourceLanguage): Lexicon {
+  const lexicon = lexicons.get(language) ?? buildLexicon(GLOSSARIES[language]);
+  lexicons.set(language, lexicon);
+  return lexicon;
+}
+
+/** Indexes the specialities by their names in Latin letters, as menus abroad print them. */
+export function getSpecialityLexicon(): Lexicon {
+  specialityLexicon ??= buildLexicon({
+    grammar: { ...GLOSSARIES.en.grammar, endings: [] },
+    entries: Object.fromEntries(
+      Object.keys(GLOSSARIES.en.entries).flatMap(conceptId => {
+        const name = getSpecialityName(conceptId);
+        return name ? [[conceptId, name]] : [];
+      }),
+    ),
+  });
+  return specialityLexicon;
+}

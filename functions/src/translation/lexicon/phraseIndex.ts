@@ -1,0 +1,46 @@
+import type { Span } from '../text/indexLine';
+import type { Form, Lexicon } from './lexicon';
+
+/** The phrases whose words have the same first letters. */
+interface PhraseGroup {
+  forms: Form[];
+  /** The second letter of each form, which rejects most of them without reading the form. */
+  secondLetters: string[];
+}
+
+const phraseIndexes = new WeakMap<Lexicon, Map<string, PhraseGroup>>();
+
+function indexByInitials({ guessCandidates }: Lexicon): Map<string, PhraseGroup> {
+  const groups = new Map<string, PhraseGroup>();
+  for (const form of guessCandidates.filter(({ words }) => words.length > 1)) {
+    const initials = form.words.reduce((letters, word) => letters + word.charAt(0), '');
+    const group = groups.get(initials) ?? { forms: [], secondLetters: [] };
+    group.forms.push(form);
+    group.secondLetters.push(form.words[0]?.slice(1, 2) ?? '');
+    groups.set(initials, group);
+  }
+  return groups;
+}
+
+function getPhraseIndex(lexicon: Lexicon): Map<string, PhraseGroup> {
+  let phraseIndex = phraseIndexes.get(lexicon);
+  if (!phraseIndex) {
+    phraseIndex = indexByInitials(lexicon);
+    phraseIndexes.set(lexicon, phraseIndex);
+  }
+  return phraseIndex;
+}
+
+/** Lists the phrases whose words begin with the same two letters as the tokens of a span. */
+export function listSimilarPhrases(lexicon: Lexicon, { tokens, initials }: Span): Form[] {
+  const group = getPhraseIndex(lexicon).get(initials);
+  if (!group) {
+    return [];
+  }
+  const secondLetter = tokens[0]?.folded.slice(1, 2);
+  return group.forms
+    .filter((_, index) => !secondLetter || group.secondLetters[index] === secondLetter)
+    .filter(({ words }) =>
+      tokens.every(({ folded }, index) => folded.length === 1 || folded[1] === words[index]?.[1]),
+    );
+}

@@ -1,0 +1,62 @@
+import { resolveSoleWord } from '../context/resolveSenses';
+import type { Lexicon } from '../lexicon/lexicon';
+import { matchBrand } from '../lexicon/matchBrand';
+import type { IndexedLine, Span } from '../text/indexLine';
+import type { Token } from '../text/tokenizeLine';
+import { guessWord } from './guessWord';
+import { matchLongestPhrase } from './matchPhrase';
+import { segmentRun } from './segmentRun';
+import { isUnknown, type Term } from './term';
+
+/** Matches the maker that Korean tills print before a bracket: "프링글스)". */
+function matchMaker({ localBrands }: Lexicon, token: Token): Term | undefined {
+  const name = token.folded.slice(0, -1);
+  return token.folded.endsWith(')')
+    ? (matchBrand(token, name, localBrands) ?? matchBrand(token, name))
+    : undefined;
+}
+
+function matchToken(lexicon: Lexicon, line: IndexedLine, token: Token, spans: Span[]): Term[] {
+  const { start, end, kind } = token;
+  const term = matchLongestPhrase(lexicon, line, spans);
+  if (!term && kind === 'unspaced') {
+    return segmentRun(lexicon, line.text, token);
+  }
+  return [term ?? matchMaker(lexicon, token) ?? { start, end, isLiteral: kind === 'literal' }];
+}
+
+/** Matches listed words and phrases only, so `line` need not be in the lexicon's language. */
+export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
+  const terms: Term[] = [];
+  line.tokens.forEach((token, tokenIndex) => {
+    if (token.start >= (terms.at(-1)?.end ?? 0)) {
+      terms.push(...matchToken(lexicon, line, token, line.spansByToken[tokenIndex] ?? []));
+    }
+  });
+  return resolveSoleWord(lexicon, line.text, terms);
+}
+
+function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms: Term[]): Term[] {
+  const tokenIndex = line.tokens.findIndex(({ start }) => start === term.start);
+  const token = line.tokens[tokenIndex];
+  // A borrowed phrase may replace the next terms, but only whole ones.
+  const spans = (line.spansByToken[tokenIndex] ?? []).filter(span =>
+    listedTerms.some(({ end }) => end === span.end),
+  );
+  return (token?.kind === 'word' && guessWord(lexicon, line, token, spans)) || [term];
+}
+
+/** Guesses the words that `listedTerms` leave unknown, for a line in the lexicon's language. */
+export function guessUnknownWords(
+  line: IndexedLine,
+  lexicon: Lexicon,
+  listedTerms: Term[],
+): Term[] {
+  const terms: Term[] = [];
+  for (const term of listedTerms) {
+    if (term.start >= (terms.at(-1)?.end ?? 0)) {
+      terms.push(...(isUnknown(term) ? guessTerm(lexicon, line, term, listedTerms) : [term]));
+    }
+  }
+  return terms;
+}

@@ -1,0 +1,88 @@
+import { findFormByKey } from '../lexicon/findForm';
+import { findShortenedPhrase, isConnector } from '../lexicon/findShortenedForm';
+import { getSpecialityLexicon, MIN_STEM_LENGTH, type Form, type Lexicon } from '../lexicon/lexicon';
+import { matchBrand } from '../lexicon/matchBrand';
+import type { IndexedLine, Span } from '../text/indexLine';
+import { MAX_CODE_LENGTH, type Term } from './term';
+
+/** A measure that identifies a form ("Weizen 0,5l") stays as printed all the same. */
+const TRAILING_MEASURE = /(?<=\p{L}) ?(?:0[.,]\d+ ?l?|\d+ ?[mcd]?l)$/iu;
+
+/** Keys ignore spaces, but short words and connectors stay apart: "con gelato" is not "congelato". */
+function mergesShortWord(lexicon: Lexicon, { tokens, key }: Span, form: Form): boolean {
+  const words = tokens.filter(token => token.kind === 'word');
+  const [first, second] = words;
+  const isContraction =
+    words.length === 2 &&
+    first?.isDotted &&
+    first.end === second?.start &&
+    key.length >= MIN_STEM_LENGTH;
+  return (
+    !isContraction &&
+    words.length > form.words.length &&
+    words.some(word => word.folded.length <= MAX_CODE_LENGTH || isConnector(lexicon, word.folded))
+  );
+}
+
+/** Keys ignore slashes, but a whole number is no fraction: "12 ración" is not "1/2 ración". */
+function splitsNumber({ tokens: [first] }: Span, form: Form): boolean {
+  const isUndivided = !!first && first.end - first.start === first.folded.length;
+  return isUndivided && /^\d\d$/.test(first.folded) && form.words[0]?.length === 1;
+}
+
+export function findSpanForm(lexicon: Lexicon, span: Span): Form | undefined {
+  const form = findFormByKey(lexicon, span.key, span.foldedKey);
+  return form && !mergesShortWord(lexicon, span, form) && !splitsNumber(span, form)
+    ? form
+    : undefined;
+}
+
+/** On a line with tone marks, a syllable without them has lost none: "da" is not "đá". */
+function lacksToneMarks(lexicon: Lexicon, line: IndexedLine, span: Span): boolean {
+  return (
+    lexicon.grammar.hasToneMarks &&
+    span.tokens.length === 1 &&
+    !lexicon.formsByKey.has(span.key) &&
+    /\p{M}/u.test(line.text.normalize('NFD'))
+  );
+}
+
+function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | undefined {
+  const { start, end, tokens, foldedKey } = span;
+  const localBrand = matchBrand(span, foldedKey, lexicon.localBrands);
+  if (localBrand) {
+    return localBrand;
+  }
+  const form = findSpanForm(lexicon, span);
+  if (form && !lacksToneMarks(lexicon, line, span)) {
+    // Tills put the product first, so a later abbreviation may stand for anything.
+    const isGuess = form.isAbbreviation && tokens.length === 1 && start > 0;
+    const { length } = line.text.slice(start, end).replace(TRAILING_MEASURE, '');
+    return { start, end: start + length, form, isGuess };
+  }
+  const brand = matchBrand(span, foldedKey);
+  if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {
+    return brand;
+  }
+  const hasToneMarks = lexicon.grammar.hasToneMarks && span.key !== foldedKey;
+  const phrase =
+    findShortenedPhrase(lexicon, span, line.isAbbreviated) ??
+    (hasToneMarks ? undefined : findSpanForm(getSpecialityLexicon(), span));
+  const isGuess = start > 0 && tokens[0]?.folded.length === 1;
+  return phrase && { start, end, form: phrase, isGuess };
+}
+
+/** Matches the first of `spans`, which are ordered longest first, that is a form or a brand. */
+export function matchLongestPhrase(
+  lexicon: Lexicon,
+  line: IndexedLine,
+  spans: Span[],
+): Term | undefined {
+  for (const span of spans) {
+    const term = matchSpan(lexicon, line, span);
+    if (term) {
+      return term;
+    }
+  }
+  return undefined;
+}

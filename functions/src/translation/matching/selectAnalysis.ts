@@ -1,0 +1,108 @@
+import { isFood } from '../concepts/categories';
+import { getSpecialityName } from '../concepts/concepts';
+import type { SourceLanguage } from '../glossaries';
+import { getLexicon, getSpecialityLexicon, MIN_STEM_LENGTH } from '../lexicon/lexicon';
+import type { IndexedLine } from '../text/indexLine';
+import { listsWord } from '../vocabulary';
+import { analyzeLine, guessUnknownWords } from './analyzeLine';
+import { containsScript, detectLanguage } from './detectLanguage';
+import {
+  countKnownCharacters,
+  countUnknownCharacters,
+  getConceptId,
+  MAX_CODE_LENGTH,
+  type Term,
+} from './term';
+
+/** Languages whose words appear on menus and packaging in every country. */
+const MENU_LANGUAGES: SourceLanguage[] = ['en', 'it', 'fr', 'es'];
+/** Shorter words are too often spelled alike in unrelated languages. */
+const MIN_FOREIGN_LINE_LENGTH = 6;
+/** One French or Spanish word abroad is usually a name or a false friend: "Pommes", "Supreme". */
+const MIN_SOLE_WORD_LENGTHS: Partial<Record<SourceLanguage, number>> = { fr: 9, es: 9 };
+
+interface Analysis {
+  language: SourceLanguage | null;
+  terms: Term[];
+}
+
+function isComplete(terms: Term[]): boolean {
+  const unknownCount = countUnknownCharacters(terms);
+  return unknownCount <= MAX_CODE_LENGTH && unknownCount <= countKnownCharacters(terms);
+}
+
+function isDistinctive(terms: Term[], language: SourceLanguage): boolean {
+  const [first, second] = terms.filter(term => term.form);
+  const isSoleWord = !second && getSpecialityName(getConceptId(first)) === null;
+  const minLength = (isSoleWord && MIN_SOLE_WORD_LENGTHS[language]) || MIN_FOREIGN_LINE_LENGTH;
+  return countKnownCharacters(terms) >= minLength;
+}
+
+/** A local word for a food stays one: "Salat Caprese" is not Catalan. */
+function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolean {
+  const isMostlyLocal = countKnownCharacters(localTerms) >= countUnknownCharacters(localTerms);
+  const isContradicted = ({ start, end, form }: Term) =>
+    isFood(form?.conceptId) &&
+    (isMostlyLocal || end - start >= MIN_STEM_LENGTH) &&
+    foreignTerms.some(
+      term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
+    );
+  return localTerms.some(isContradicted);
+}
+
+/** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */
+function analyzeForeignLine(
+  line: IndexedLine,
+  localTerms: Term[],
+  languages: SourceLanguage[],
+): Analysis | undefined {
+  const words = line.tokens.filter(
+    ({ kind, start, folded }) =>
+      kind === 'word' &&
+      folded.length > MAX_CODE_LENGTH &&
+      !localTerms.some(term => term.isLiteral && term.start <= start && start < term.end),
+  );
+  const candidates = languages.filter(
+    language =>
+      containsScript(line.text, language) && words.every(word => listsWord(language, word.folded)),
+  );
+  // Short unknown words are tolerated, but a language that knows them too is preferred: "au four".
+  let fallback: Analysis | undefined;
+  for (const language of candidates) {
+    const terms = analyzeLine(line, getLexicon(language));
+    const isReadable =
+      isComplete(terms) &&
+      isDistinctive(terms, language) &&
+      !contradictsLocalWords(terms, localTerms);
+    if (isReadable && countUnknownCharacters(terms) === 0) {
+      return { language, terms };
+    }
+    fallback ??= isReadable ? { language, terms } : undefined;
+  }
+  return fallback;
+}
+
+/** Analyzes `line` in the receipt's language, unless another language reads all of it. */
+export function selectAnalysis(
+  line: IndexedLine,
+  receiptLanguage: SourceLanguage | null,
+  target: SourceLanguage,
+): Analysis {
+  const isOtherScript = receiptLanguage !== null && !containsScript(line.text, receiptLanguage);
+  const language =
+    isOtherScript && !containsScript(line.text, 'en')
+      ? detectLanguage([line], target)
+      : receiptLanguage;
+  const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
+  const terms = analyzeLine(line, lexicon);
+  if (isComplete(terms)) {
+    return { language, terms };
+  }
+  const foreignAnalysis = analyzeForeignLine(line, terms, [
+    ...new Set([target, ...MENU_LANGUAGES]),
+  ]);
+  if (foreignAnalysis || language === null || language === target) {
+    return foreignAnalysis ?? { language, terms };
+  }
+  return { language, terms: guessUnknownWords(line, lexicon, terms) };
+}

@@ -1,0 +1,9 @@
+import { translateLine } from '../../../../test/support/translateLine';
+
+test.each([
+  ['reads a capital B after a German stem as a sharp s', 'de', 'GrieBbrei', 'Semolina pudding'],
+  ['splits at any other capital B', 'de', 'BioBanane', 'Organic banana'],
+  ['attaches a detached dot to its abbreviation', 'de', 'Orangens .frisch', 'Fresh orange juice'],
+])('%s', (_, sourceLanguage, text, expected) => {
+  expect(translateLine(text, sourceLanguage)).toBe(expected);
+});
