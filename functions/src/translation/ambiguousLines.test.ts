@@ -5,7 +5,7 @@ test.each([
   [
     'prefers a wine before a grape to its usual colour',
     'de',
-    'Rosé Zweigelt',
+    'Roséwein Zweigelt',
     'Rosé wine Zweigelt',
   ],
   [

@@ -140,7 +140,7 @@ describe('menu and till shorthand', () => {
     ['says what a brand sells', 'nl', 'Jupiler 25cl', 'Jupiler beer 25cl'],
     ['adds no product where the line names one', 'de', 'Paulaner Limonade', 'Paulaner lemonade'],
     ['drops a guess that does not fit the line', 'de', 'TOMATE MUSE.', 'Tomato MUSE.'],
-    ['does not read a leading capital as a connector', 'es', 'C. POLLO', 'C. chicken'],
+    ['does not read a leading capital as a connector', 'es', 'C. PIZZA GRANDE', 'C. large pizza'],
     ['reads a connector that ends in a slash', 'da', 'Kaffe m/mælk', 'Coffee with milk'],
     ['reads a case ending as "with"', 'hu', 'Csirke rizzsel', 'Chicken with rice'],
     ['does not read a base form as a case ending', 'fi', 'Iso tortilla', 'Large tortilla'],

@@ -1,14 +1,16 @@
-import { resolveTranslationLanguage } from '../../../domain/languages';
+import { resolveTranslationLanguage, type TranslationLanguage } from '../../../domain/languages';
 import { applyContext } from './context/applyContext';
+import { classifyVenue, type AnalyzedLine } from './context/classifyVenue';
 import { resolveSenses } from './context/resolveSenses';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
 import { getLexicon } from './lexicon/lexicon';
 import { detectLanguage, verifyLanguage } from './matching/detectLanguage';
 import { selectAnalysis } from './matching/selectAnalysis';
+import type { Venue } from './matching/term';
 import { parsePhrases } from './parsing/parsePhrases';
 import { renderLine } from './rendering/renderLine';
 import { correctLine } from './text/correctLine';
-import { indexLine } from './text/indexLine';
+import { findTillWidth, indexLine } from './text/indexLine';
 import { splitWords } from './text/normalizeText';
 
 /** Languages whose words are listed in the glossary of a close relative. */
@@ -39,38 +41,47 @@ function findSupportedLanguage(languageTag: string | null): SourceLanguage | und
   return SOURCE_LANGUAGES.find(language => language === subtag) ?? RELATED_LANGUAGES.get(subtag);
 }
 
+function translateLine(
+  { line, language, terms }: AnalyzedLine,
+  venue: Venue,
+  target: TranslationLanguage,
+): string {
+  const { text, printedText } = line;
+  if (language === target) {
+    return printedText;
+  }
+  const glossary = GLOSSARIES[language ?? 'en'];
+  const resolvedTerms = language ? resolveSenses(getLexicon(language), text, terms, venue) : terms;
+  const probableTerms = applyContext(text, resolvedTerms, glossary, venue);
+  const phrases = parsePhrases(text, probableTerms, glossary.grammar);
+  if (phrases.every(phrase => phrase.kind === 'printed')) {
+    return printedText;
+  }
+  const translation = renderLine(phrases, target);
+  return hasSameWords(translation, text) ? printedText : translation;
+}
+
 /**
  * Translates the item names of one receipt. The result has one text for each of `texts`; a text
  * with no known word, or already in the target language, is returned unchanged.
  */
 export function translateLines(texts: string[], options: TranslationOptions): string[] {
   const target = resolveTranslationLanguage(options.targetLanguage);
-  const printedLines = texts.map(text => indexLine(text));
+  const tillWidth = findTillWidth(texts);
+  const printedLines = texts.map(text => indexLine(text, tillWidth));
   const stated = findSupportedLanguage(options.sourceLanguage);
   const source = stated
     ? verifyLanguage(printedLines, stated)
     : detectLanguage(printedLines, target);
-  const lines = printedLines.map(line => {
-    const correctedText = correctLine(line.printedText, source);
-    return correctedText === line.printedText ? line : indexLine(line.printedText, correctedText);
+  const analyzedLines = printedLines.map(printedLine => {
+    const { printedText } = printedLine;
+    const correctedText = correctLine(printedText, source);
+    const line =
+      correctedText === printedText
+        ? printedLine
+        : indexLine(printedText, tillWidth, correctedText);
+    return { line, ...selectAnalysis(line, source, target) };
   });
-
-  return lines.map(line => {
-    const { language, terms } = selectAnalysis(line, source, target);
-    if (language === target) {
-      return line.printedText;
-    }
-    const glossary = GLOSSARIES[language ?? 'en'];
-    const resolvedTerms = language ? resolveSenses(getLexicon(language), line.text, terms) : terms;
-    const phrases = parsePhrases(
-      line.text,
-      applyContext(line.text, resolvedTerms, glossary),
-      glossary.grammar,
-    );
-    if (phrases.every(phrase => phrase.kind === 'printed')) {
-      return line.printedText;
-    }
-    const translation = renderLine(phrases, target);
-    return hasSameWords(translation, line.text) ? line.printedText : translation;
-  });
+  const venue = classifyVenue(analyzedLines);
+  return analyzedLines.map(analyzedLine => translateLine(analyzedLine, venue, target));
 }

@@ -5,7 +5,7 @@ const vocabularies = new Map<SourceLanguage, Set<string>>();
 
 function buildVocabulary(language: SourceLanguage): Set<string> {
   const text = Object.values(GLOSSARIES[language].entries).join('|').toLowerCase();
-  return new Set(foldLetters(text).split(/[\s|/#~<>=+*().,'’&-]+/));
+  return new Set(foldLetters(text).split(/[\s|/#~<>=+*$^().,'’&-]+/));
 }
 
 /** Whether a form of `language` has `foldedWord` in it. Far cheaper than building the lexicon. */

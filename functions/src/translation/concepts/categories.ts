@@ -75,6 +75,7 @@ export const ANIMALS = new Set([
   ...listSection('meat', 'snails'),
   ...listSection('fish', 'jellyfish'),
 ]);
+export const TOILETRIES = listSection('toiletries', 'wet_wipes');
 export const GOODS = listSection('clothing', 'photo');
 export const LANDMARKS = listSection('gallery', 'garden');
 export const APPEARANCE_ADJECTIVES = listSection('adj_red', 'adj_flat');

@@ -10,6 +10,8 @@ export const WITHOUT_CONNECTOR = 'link_without';
 export const AND_CONNECTOR = 'link_and';
 export const CONJUNCTIONS = [AND_CONNECTOR, 'link_or'];
 export const ARTICLE = 'link_the';
+/** The connectors that tills leave out of a phrase. */
+export const OMITTED_CONNECTORS = new Set([OF_CONNECTOR, STYLE_CONNECTOR, ARTICLE, 'link_for']);
 
 /** Dishes that a qualifying noun tops or fills: a ham pizza is a pizza with ham, not made of it. */
 // prettier-ignore
@@ -57,7 +59,9 @@ export const FLAVOURED_PRODUCTS = new Set([
   'cream_cheese', 'instant_noodles', 'cereal', 'baby_food',
   'cat_food', 'dog_food', 'snus', 'gummy_sweets', 'liquorice', 'yoghurt', 'pudding', 'spices', 'soup',
   'pizza', 'cereal_bar', 'protein_bar', 'snack_cakes', 'rice_cakes', 'stock_cubes', 'snack',
-  'sausage', 'baby_formula', 'roasted_seaweed', 'sunflower_seeds', 'popcorn', 'bread',
+  'sausage', 'baby_formula', 'roasted_seaweed', 'sunflower_seeds', 'popcorn', 'bread', 'ice_lolly',
+  'rice_crackers', 'pretzel_sticks', 'snack_bar', 'mints', 'jelly', 'drinking_yoghurt', 'cigarettes',
+  'turnover', 'compote', 'breadsticks', 'rusks', 'dessert', 'brioche', 'ready_meal', 'seasoning_mix',
 ]);
 
 /** Products that look like a dish on a receipt, so that their brand is always explained. */
@@ -69,6 +73,12 @@ export const PRODUCT_FORMS = new Set([
   'paste', 'powder', 'gel', 'spray', 'capsules', 'tablets', 'drops', 'foam', 'sticks', 'balls',
   'rolls', 'rings', 'strips', 'cubes', 'flakes', 'leaves', 'heart', 'flavour', 'selection', 'duo',
   'trio', 'bag', 'packaging', 'refill', 'top_up', 'protein', 'vitamins',
+]);
+
+/** Nouns that say nothing, or suggest a wrong product, unless another noun is known. */
+// prettier-ignore
+export const SHAPES = new Set([
+  'balls', 'rolls', 'rings', 'cubes', 'flakes', 'leaves', 'heart', 'crust', 'duo', 'trio', 'halves',
 ]);
 
 /** Seasonings and plant parts that are themselves the product in "Pizza Gewürz" or "lemon zest". */

@@ -123,6 +123,14 @@ test.each([
   ['explains a Korean maker before a bracket', 'ko', '프링글스)매운맛', '프링글스) spicy crisps'],
   ['keeps an adjective in an unknown name as printed', 'pt', 'Zorvita Velho', 'Zorvita Velho'],
   ['reads no sundae on a line with a weight', 'de', 'Kefir Becher 200g', 'Kefir tub 200g'],
+  [
+    'explains a brand before an English word',
+    'nl',
+    'Powerade Cherry',
+    'Powerade cherry sports drink',
+  ],
+  ['explains a brand after its flavour in Korean', 'ko', '치즈프링글스', 'Cheese 프링글스 crisps'],
+  ['keeps a synonym in brackets as printed', 'de', 'Möhre (Karotte)', 'Carrot (Karotte)'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -1,11 +1,4 @@
-import {
-  APPEARANCE_ADJECTIVES,
-  BEERS,
-  hasCategory,
-  isFood,
-  MIXERS,
-  SPIRITS,
-} from '../concepts/categories';
+import { APPEARANCE_ADJECTIVES, isFood, MIXERS, SPIRITS } from '../concepts/categories';
 import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
 import type { Glossary, Grammar } from '../glossaries';
 import {
@@ -17,16 +10,16 @@ import {
   isUnknownWord,
   replaceConcept,
   type Term,
+  type Venue,
 } from '../matching/term';
 import { parseDisplayForm } from '../parseEntry';
-import { WEIGHT } from '../text/measures';
 import { foldLetters } from '../text/normalizeText';
 import { dropImprobableTerms } from './dropImprobableTerms';
 import { implyProduct } from './implyProduct';
+import { resolveByProduct } from './resolveByProduct';
 import { resolveDrinkColours } from './resolveDrinkColours';
 
 const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
-const BEER_GLASSES = new Set(['portion_mug', 'portion_jar', 'portion_tube', 'portion_pot']);
 /** Words for both ice and ice cream. */
 const ICE_WORDS = new Set(['eis', 'ijs', 'is', 'glace']);
 const MIN_STEM_LENGTH = 2;
@@ -56,23 +49,8 @@ function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Ter
     : term;
 }
 
-/** Selects the meaning of `term` that fits the first noun of its line. */
-function resolveByProduct(line: string, term: Term, index: number, terms: Term[]): Term {
-  const conceptId = getConceptId(term);
-  const productIndex = terms.findIndex(isNoun);
-  const productId = getConceptId(terms[productIndex]);
-  // A "tarro" of beer is no jar.
-  if (BEER_GLASSES.has(conceptId) && BEERS.has(productId)) {
-    return replaceConcept(term, 'portion_glass');
-  }
-  // A "Becher" that is sold by weight is no sundae.
-  if (conceptId === 'sundae' && index > productIndex && WEIGHT.test(line)) {
-    return replaceConcept(term, 'portion_tub');
-  }
-  // "Leite integral" is whole milk.
-  if (conceptId === 'adj_wholegrain' && index > productIndex) {
-    return hasCategory(productId, 'dairy', 'drink') ? replaceConcept(term, 'adj_whole') : term;
-  }
+function resolveIce(term: Term, index: number, terms: Term[]): Term {
+  const productId = getConceptId(terms.find(isNoun));
   const isIceInDrink =
     ICE_WORDS.has(term.form?.key ?? '') &&
     hasWordClass(terms[index - 1], 'connector') &&
@@ -126,12 +104,22 @@ function addEndingConnectors(line: string, terms: Term[], glossary: Glossary): T
 }
 
 /** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */
-export function applyContext(line: string, terms: Term[], glossary: Glossary): Term[] {
+export function applyContext(
+  line: string,
+  terms: Term[],
+  glossary: Glossary,
+  venue: Venue,
+): Term[] {
   const { grammar } = glossary;
   const countedTerms = terms.map(term => resolveCounter(line, term, grammar));
-  const probableTerms = dropImprobableTerms(line, resolveDrinkColours(line, countedTerms), grammar);
-  const productTerms = implyProduct(line, probableTerms, grammar)
+  const probableTerms = dropImprobableTerms(
+    line,
+    resolveDrinkColours(line, countedTerms),
+    grammar,
+    venue,
+  );
+  const productTerms = implyProduct(line, resolveByProduct(line, probableTerms), grammar)
     .map(resolveAgreeingAdjective)
-    .map((term, index, allTerms) => resolveByProduct(line, term, index, allTerms));
+    .map(resolveIce);
   return addEndingConnectors(line, dropAdjectivesOfName(productTerms), glossary);
 }

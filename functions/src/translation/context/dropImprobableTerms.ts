@@ -12,12 +12,15 @@ import {
   countUnknownCharacters,
   getConceptId,
   hasConcept,
+  isCompoundPart,
   isUnknown,
   isUnknownAbbreviation,
   isUnknownWord,
   type Term,
   type TermContext,
+  type Venue,
 } from '../matching/term';
+import { isContradicted } from './isContradicted';
 import { isPartOfName } from './isPartOfName';
 
 /** Foods that are also the ingredient or the consistency of toiletries and cleaners. */
@@ -148,15 +151,14 @@ function isRepeatedNoun({ conceptId, previousTerms }: TermContext): boolean {
     return false;
   }
   const termsBetween = previousTerms.slice(firstIndex + 1);
-  return (
-    termsBetween.some(term => term.end - term.start > 1) && termsBetween.every(term => !term.form)
-  );
+  return termsBetween.length > 0 && termsBetween.every(term => !term.form);
 }
 
 const PREDICATES = [
   isFoodAfterHouseholdProduct,
   isPartOfFoodName,
   isPartOfName,
+  isContradicted,
   isAdjectiveOfOtherGoods,
   isVarietyOfHouseholdBrand,
   isChanceMatch,
@@ -164,17 +166,18 @@ const PREDICATES = [
   isRepeatedNoun,
 ];
 
-/** The parts of a compound share one printed word, which only the first part's term spans. */
-function isCompoundPart(terms: Term[], index: number): boolean {
-  return terms.slice(index, index + 2).some(({ start, end }) => start === end);
-}
-
 /** Leaves as printed the `terms` whose meaning does not fit the rest of `line`. */
-export function dropImprobableTerms(line: string, terms: Term[], grammar: Grammar): Term[] {
+export function dropImprobableTerms(
+  line: string,
+  terms: Term[],
+  grammar: Grammar,
+  venue: Venue,
+): Term[] {
   const previousTerms: Term[] = [];
   terms.forEach((term, index) => {
     const { start, end, form, isGuess = false } = term;
     const context = form && {
+      term,
       conceptId: form.conceptId,
       printedText: line.slice(start, end),
       isGuess,
@@ -182,6 +185,7 @@ export function dropImprobableTerms(line: string, terms: Term[], grammar: Gramma
       terms,
       line,
       grammar,
+      venue,
     };
     const isImprobable =
       context && !isCompoundPart(terms, index) && PREDICATES.some(predicate => predicate(context));

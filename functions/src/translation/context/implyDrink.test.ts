@@ -9,6 +9,18 @@ test.each([
   ['reads no drink into millilitres', 'fr', 'Zorvita 250ml', 'Zorvita 250ml'],
   ['reads no vintage on a line in capitals', 'fr', 'ZORVITA 2016', 'ZORVITA 2016'],
   ['reads a name with a beer colour as beer', 'fr', 'Zorvita blonde', 'Zorvita pale beer'],
+  [
+    'reads a fruit with a name and litres as a drink',
+    'de',
+    'Zorvita Zitrone 1l',
+    'Zorvita lemon drink 1l',
+  ],
+  [
+    'reads a fruit with a name and millilitres as a flavour',
+    'de',
+    'Zorvita Pfirsich 200ml',
+    'Zorvita peach flavour 200ml',
+  ],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

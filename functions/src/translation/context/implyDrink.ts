@@ -2,6 +2,7 @@ import { hasCategory } from '../concepts/categories';
 import type { Grammar } from '../glossaries';
 import {
   findNameEnd,
+  getConceptId,
   hasConcept,
   insertConceptAfter,
   isBrand,
@@ -9,9 +10,17 @@ import {
   isUnknownWord,
   type Term,
 } from '../matching/term';
-import { APPELLATION, DRINK_MEASURE, SPIRIT_MEASURE, VINTAGE, VOLUME } from '../text/measures';
+import {
+  APPELLATION,
+  DRINK_MEASURE,
+  LITRES,
+  SPIRIT_MEASURE,
+  VINTAGE,
+  VOLUME,
+} from '../text/measures';
 
 const BEER_COLOUR = /\b(?:blonde|ambrée|bionda|ambrata)\b/i;
+const SOLID_FLAVOURS = new Set(['chocolate', 'caramel', 'vanilla', 'mint', 'ginger', 'liquorice']);
 
 function inferDrink(line: string, terms: Term[]): string | undefined {
   if (SPIRIT_MEASURE.test(line)) {
@@ -43,14 +52,27 @@ function explainName(line: string, terms: Term[]): Term[] {
     : terms;
 }
 
-/** Fruit that is sold by volume is a drink: "Kirsche 2cl", "Mango 330ml". */
-function explainFruit(line: string, terms: Term[], { isHeadFirst }: Grammar): Term[] {
+/** With a name, millilitres may also be of an ice cream or a shampoo, so only the flavour is certain. */
+function inferLiquid(line: string, terms: Term[]): string {
+  const isFruit = terms.filter(isNoun).every(term => hasCategory(getConceptId(term), 'fruit'));
   const hasName = terms.some(term => isUnknownWord(term) || isBrand(line, term));
-  if (!(hasName ? DRINK_MEASURE : VOLUME).test(line)) {
-    return terms;
+  if (isFruit && SPIRIT_MEASURE.test(line)) {
+    return 'schnapps';
   }
+  return DRINK_MEASURE.test(line) || (isFruit && (!hasName || LITRES.test(line)))
+    ? 'drink'
+    : 'flavour';
+}
+
+/** A flavour that is sold by volume is not the product: "Kirsche 2cl", "Mango 330ml". */
+function explainFlavour(line: string, terms: Term[], { isHeadFirst }: Grammar): Term[] {
   const previousIndex = isHeadFirst ? terms.findIndex(isNoun) - 1 : terms.findLastIndex(isNoun);
-  return insertConceptAfter(terms, previousIndex, SPIRIT_MEASURE.test(line) ? 'schnapps' : 'drink');
+  return insertConceptAfter(terms, previousIndex, inferLiquid(line, terms));
+}
+
+function isSolidFlavour(term: Term): boolean {
+  const conceptId = getConceptId(term);
+  return hasCategory(conceptId, 'fruit') || SOLID_FLAVOURS.has(conceptId);
 }
 
 /** Adds to `terms` the drink that `line` implies, if no word names a product. */
@@ -59,7 +81,7 @@ export function implyDrink(line: string, terms: Term[], grammar: Grammar): Term[
   if (nouns.length === 0) {
     return explainName(line, terms);
   }
-  return nouns.every(term => hasCategory(term.form?.conceptId, 'fruit'))
-    ? explainFruit(line, terms, grammar)
+  return nouns.every(isSolidFlavour) && VOLUME.test(line)
+    ? explainFlavour(line, terms, grammar)
     : terms;
 }

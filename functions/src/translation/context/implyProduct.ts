@@ -18,31 +18,52 @@ import {
   isUnknownAbbreviation,
   type Term,
 } from '../matching/term';
+import { isNaturalHead } from '../parsing/relateNouns';
 import { implyDrink } from './implyDrink';
 import { subordinateIngredients } from './subordinateIngredients';
 
 /** Brands of these also sell related toiletries, which an unknown abbreviation may stand for. */
 const TOILETRY_RANGES = new Set(['shampoo', 'toothpaste', 'deodorant', 'soap']);
 /** These also come in the flavour of a dish: "Royco rendang". */
-const DISH_FLAVOURED_PRODUCTS = new Set(['crisps', 'spices', 'instant_noodles', 'stock_cubes']);
+// prettier-ignore
+const DISH_FLAVOURED_PRODUCTS = new Set([
+  'crisps', 'spices', 'instant_noodles', 'stock_cubes', 'snack', 'corn_puffs', 'rice_crackers',
+  'tortilla_chips', 'seasoning_mix', 'ice_cream',
+]);
+/** Dishes that are another word for one of those products. */
+const PRODUCT_SYNONYMS = new Set(['noodles', 'broth', 'cone', 'sorbet', 'sundae']);
+/** After a brand, these name one of its ranges: "Hohes C Frühstück". */
+const RANGE_NAMES = new Set([
+  'breakfast',
+  'speciality',
+  'food',
+  'night',
+  'day',
+  'calcium',
+  'fibre',
+  'flowers',
+]);
 
 /** "Pringles bacon", "Wall's matcha", "Jack Daniel's honey", "Beefeater tonic". */
 function isFlavourOf(conceptId: string, productId: string): boolean {
-  if (hasCategory(productId, 'drink')) {
+  if (hasCategory(conceptId, 'dish')) {
     return (
-      hasCategory(conceptId, 'dairy', 'staple') || (SPIRITS.has(productId) && MIXERS.has(conceptId))
+      DISH_FLAVOURED_PRODUCTS.has(productId) &&
+      !FLAVOURED_PRODUCTS.has(conceptId) &&
+      !PRODUCT_SYNONYMS.has(conceptId)
     );
   }
-  if (DISH_FLAVOURED_PRODUCTS.has(productId) && hasCategory(conceptId, 'dish')) {
-    return !FLAVOURED_PRODUCTS.has(conceptId) && conceptId !== 'noodles';
+  if (hasCategory(productId, 'drink')) {
+    return (
+      hasCategory(conceptId, 'dairy', 'staple') ||
+      (hasCategory(conceptId, 'vegetable') && ['juice', 'tea'].includes(productId)) ||
+      (SPIRITS.has(productId) && MIXERS.has(conceptId))
+    );
   }
-  if (productId === 'milk') {
-    return isFlavour(conceptId);
+  if (FLAVOURED_PRODUCTS.has(productId) || hasCategory(productId, 'household')) {
+    return isIngredient(conceptId) || hasCategory(conceptId, 'drink');
   }
-  return (
-    (FLAVOURED_PRODUCTS.has(productId) || hasCategory(productId, 'household')) &&
-    (isIngredient(conceptId) || hasCategory(conceptId, 'drink'))
-  );
+  return hasCategory(productId, 'dairy', 'cheese') && isNaturalHead(productId, conceptId);
 }
 
 /** Whether `conceptId` only describes a variety of the product that a brand sells. */
@@ -58,14 +79,27 @@ function isVariety(conceptId: string, productId: string, isAfterBrand: boolean):
   }
   // A noun before the brand is the product, except what crisps are made of: "Patatas Lay's".
   const mayBeFlavour = isAfterBrand || conceptId === 'potato' || conceptId === 'fries';
-  return PRODUCT_FORMS.has(conceptId) || (mayBeFlavour && isFlavourOf(conceptId, productId));
+  return (
+    PRODUCT_FORMS.has(conceptId) ||
+    (isAfterBrand && RANGE_NAMES.has(conceptId)) ||
+    (mayBeFlavour && isFlavourOf(conceptId, productId))
+  );
 }
 
 /** Adds what a brand sells if no other word says so: "Jupiler" becomes "Jupiler beer". */
-function explainBrand(terms: Term[], brandIndex: number, productId: string): Term[] {
+function explainBrand(
+  terms: Term[],
+  brandIndex: number,
+  productId: string,
+  grammar: Grammar,
+): Term[] {
+  // Japanese, Korean and Chinese print the flavour before a product's name.
+  const isFlavourFirst = /Han/.test(grammar.script);
+  const flavourOffset = grammar.isHeadFirst ? -1 : 1;
   const namesProduct = (term: Term, index: number) =>
     isNoun(term) &&
-    !isVariety(getConceptId(term), productId, index > brandIndex) &&
+    !isVariety(getConceptId(term), productId, index > brandIndex || isFlavourFirst) &&
+    getConceptId(terms[index + flavourOffset]) !== 'flavour' &&
     !hasConcept(terms.slice(brandIndex, index), WITH_CONNECTOR);
   if (terms.some(namesProduct)) {
     return terms;
@@ -95,5 +129,5 @@ export function implyProduct(line: string, terms: Term[], grammar: Grammar): Ter
   }
   const isUncertain =
     TOILETRY_RANGES.has(productId) && terms.some(term => isUnknownAbbreviation(line, term));
-  return explainBrand(terms, brandIndex, isUncertain ? 'toiletries' : productId);
+  return explainBrand(terms, brandIndex, isUncertain ? 'toiletries' : productId, grammar);
 }

@@ -1,10 +1,18 @@
-import { BEERS, hasCategory, isFood, isMeat, WATERS, WINES } from '../concepts/categories';
+import {
+  BEERS,
+  hasCategory,
+  isFlavour,
+  isFood,
+  isMeat,
+  WATERS,
+  WINES,
+} from '../concepts/categories';
 import { BEER_STYLES, getWordClass, SIDE_DISHES } from '../concepts/concepts';
 import { findExactForm } from '../lexicon/findForm';
 import type { Form, Lexicon } from '../lexicon/lexicon';
-import { hasWordClass, type Term } from '../matching/term';
-import { FOOD_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
-import { BEER_MEASURE } from '../text/measures';
+import { hasWordClass, type Term, type Venue } from '../matching/term';
+import { FOOD_MARKER, SHOP_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
+import { BEER_MEASURE, VOLUME, WEIGHT } from '../text/measures';
 
 const CODE = /^[a-z]{1,2}[./]?$/i;
 
@@ -13,11 +21,13 @@ function findSense(lexicon: Lexicon, line: string, term: Term, marker: string): 
   return /\p{L}/u.test(text) ? findExactForm(lexicon, marker + text) : undefined;
 }
 
-/** A drink brand keeps its kind: "Badoit rouge" is no wine, and "Média Sagres" no coffee. */
+/** A brand keeps its kind: "Badoit rouge" is no wine, and "Média Sagres" no coffee. */
 function contradictsBrand(conceptId: string, { productId = '' }: Term): boolean {
+  if (!hasCategory(productId, 'drink')) {
+    return isFood(productId) && hasCategory(conceptId, 'drink');
+  }
   return (
     isFood(conceptId) &&
-    hasCategory(productId, 'drink') &&
     [WATERS, BEERS, WINES].some(drinks => drinks.has(conceptId) !== drinks.has(productId))
   );
 }
@@ -79,18 +89,43 @@ function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): 
 function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
   return terms.map((term, index) => {
     const nextId = terms[index + 1]?.form?.conceptId ?? '';
+    const isProduct =
+      hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') && !SIDE_DISHES.has(nextId);
     const form =
-      hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') &&
-      !SIDE_DISHES.has(nextId) &&
+      (isProduct || isFlavour(nextId)) &&
       findExactForm(lexicon, line.slice(term.start, term.end) + FOOD_MARKER);
-    return form ? { ...term, form } : term;
+    // Before a flavour, the word must still name the product: "Berliner Erdbeer".
+    return form && (isProduct || getWordClass(form.conceptId) === 'noun')
+      ? { ...term, form }
+      : term;
+  });
+}
+
+function isShopLine(line: string, terms: Term[], venue: Venue): boolean {
+  const isGroceryBrand = (term: Term) => !!term.productId && !hasCategory(term.productId, 'drink');
+  return venue === 'grocery' || WEIGHT.test(line) || terms.some(isGroceryBrand);
+}
+
+/** A shop's "patatine" are crisps, and its "noisette" is a hazelnut where a bar's is a coffee. */
+function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  return terms.map(term => {
+    const { start, end, form, isLiteral } = term;
+    const shopForm = !isLiteral && findSense(lexicon, line, term, SHOP_MARKER);
+    if (shopForm) {
+      return { start, end, form: shopForm };
+    }
+    const isBarSense =
+      form?.key?.startsWith(SOLE_WORD_MARKER) && hasCategory(form.conceptId, 'drink');
+    const plainForm = isBarSense ? findSense(lexicon, line, term, '') : undefined;
+    const isSolid = isFood(plainForm?.conceptId) ? !VOLUME.test(line) : WEIGHT.test(line);
+    return isBarSense && isSolid ? { start, end, form: plainForm } : term;
   });
 }
 
 /** Applies the marked meanings that depend on the other `terms` of `line`. */
-export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[], venue: Venue): Term[] {
   return [resolveSensesBeforeFood, resolveSensesAfterFood, resolveBeerStyles].reduce(
     (resolvedTerms, resolve) => resolve(lexicon, line, resolvedTerms),
-    terms,
+    isShopLine(line, terms, venue) ? resolveShopSenses(lexicon, line, terms) : terms,
   );
 }

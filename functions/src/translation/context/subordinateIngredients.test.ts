@@ -21,6 +21,12 @@ test.each([
   ],
   ['keeps a fruit after a short code as the product', 'de', 'ZRV BANANE', 'ZRV banana'],
   ['keeps the last part of a compound as the product', 'de', 'Zillertalbirne', 'Zillertal pear'],
+  [
+    'reads a meat after an unknown abbreviation as its ingredient',
+    'de',
+    'ZORVITA ZRV. ENTE',
+    'ZORVITA ZRV. with duck',
+  ],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -9,6 +9,7 @@ import {
   insertConceptAfter,
   isNoun,
   isUnknown,
+  isUnknownAbbreviation,
   type Term,
 } from '../matching/term';
 
@@ -40,31 +41,43 @@ function isProbableFlavour(conceptId: string, { isHeadFirst }: Grammar): boolean
   );
 }
 
+/** An abbreviation directly before a meat, cheese or fruit is more often the product than a maker. */
+function isAbbreviatedProduct(line: string, name: Term, nounId: string, grammar: Grammar): boolean {
+  return (
+    isUnknownAbbreviation(line, name) &&
+    hasCategory(nounId, 'meat', 'cheese', 'fruit', 'staple') &&
+    // Where the main noun is last, the first word is a maker or an adjective.
+    (grammar.isHeadFirst || name.start > 0)
+  );
+}
+
 /**
  * Keeps an ingredient from reading as the product where an unknown word before it probably names
  * that: "GIRANDOLES QUESO" is "GIRANDOLES with cheese".
  */
 export function subordinateIngredients(line: string, terms: Term[], grammar: Grammar): Term[] {
   const nounIndex = terms.findIndex(isNoun);
-  if (!isProbableFlavour(getConceptId(terms[nounIndex]), grammar)) {
+  const nounId = getConceptId(terms[nounIndex]);
+  const nameIndex = findIndexBeforeNoun(terms, nounIndex);
+  const name = terms[nameIndex];
+  if (!name || name.form || !isIngredient(nounId)) {
     return terms;
   }
   const leadingTerms = terms.slice(0, nounIndex);
-  const nameIndex = findIndexBeforeNoun(terms, nounIndex);
-  const name = terms[nameIndex];
+  const followsName =
+    isProbableFlavour(nounId, grammar) &&
+    leadingTerms.some(term => isUnknown(term) && term.end - term.start >= MIN_PRODUCT_NAME_LENGTH);
+  const followsProduct = isAbbreviatedProduct(line, name, nounId, grammar);
   // The last part of a compound is its main noun: "Paradiesapfel".
-  const isSeparateName =
-    name && !name.form && /^\.|[\p{L}\p{M}] /u.test(line.slice(name.end - 1, name.end + 1));
+  const isSeparateName = /^\.|[\p{L}\p{M}] /u.test(line.slice(name.end - 1, name.end + 1));
   const isSubordinate =
     isSeparateName &&
-    leadingTerms.some(
-      term => isUnknown(term) && term.end - term.start >= MIN_PRODUCT_NAME_LENGTH,
-    ) &&
+    (followsName || followsProduct) &&
     !leadingTerms.some(term => hasWordClass(term, 'connector')) &&
     terms
       .filter(isNoun)
       .map(getConceptId)
-      .every(id => (grammar.isHeadFirst ? isIngredient(id) : isFlavour(id))) &&
+      .every(id => (grammar.isHeadFirst || followsProduct ? isIngredient(id) : isFlavour(id))) &&
     !hasConcept(terms, ...PRODUCE_WORDS);
   return isSubordinate ? insertConceptAfter(terms, nameIndex, WITH_CONNECTOR) : terms;
 }

@@ -10,6 +10,16 @@ const MIN_BARE_STEM_LENGTH = 6;
 const MIN_DIMINUTIVE_BASE_LENGTH = 5;
 const ACCENTED_CONSONANT = /[čćřšžñłśżźğş]/;
 
+/** Returns the id of the connector that `foldedWord` is, if it is one. */
+export function findConnectorId(lexicon: Lexicon, foldedWord: string): string | undefined {
+  const conceptId = lexicon.formsByFoldedKey.get(foldedWord)?.conceptId;
+  return conceptId && getWordClass(conceptId) === 'connector' ? conceptId : undefined;
+}
+
+export function isConnector(lexicon: Lexicon, foldedWord: string): boolean {
+  return findConnectorId(lexicon, foldedWord) !== undefined;
+}
+
 export function selectUnambiguous(forms: Form[]): Form | undefined {
   const [first] = forms;
   return forms.every(form => form.conceptId === first?.conceptId) ? first : undefined;

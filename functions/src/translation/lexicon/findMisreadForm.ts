@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { foldLetters, removeDoubleLetters } from '../text/normalizeText';
 import { listGuessableForms, selectUnambiguous } from './findForm';
 import type { Form, Lexicon } from './lexicon';
@@ -7,6 +8,10 @@ const MIN_CAPITALS_LENGTH = 6;
 const MIN_LOWERCASE_LENGTH = 7;
 const MIN_RESPELLING_LENGTH = 7;
 const MIN_ANY_LETTER_LENGTH = 10;
+/** From this length, a letter before the ending may be wrong or lost, but not added. */
+const MIN_INNER_LETTER_LENGTH = 8;
+const ENDING_LENGTH = 2;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** What text recognition returned, and the letters that it may have been. */
 type Lookalikes = Record<string, string[]>;
@@ -56,14 +61,9 @@ function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
   return spellings;
 }
 
-/** Whether one replaced, added or lost letter turns `first` into `second`. */
-function differsByOneLetter(first: string, second: string): boolean {
-  let index = 0;
-  while (index < first.length && first[index] === second[index]) {
-    index++;
-  }
-  const tailLength = Math.max(first.length, second.length) - index - 1;
-  return first.endsWith(second.slice(second.length - tailLength));
+/** A photograph's edge or a fold in the paper often takes a name's first letter. */
+function listSpellingsWithInitial(word: string): string[] {
+  return word.length >= MIN_RESPELLING_LENGTH ? ALPHABET.map(letter => letter + word) : [];
 }
 
 /** Lists the words that `word` misspells by a double letter or, if it is long, by any letter. */
@@ -74,8 +74,13 @@ function listMisspelledForms(lexicon: Lexicon, word: string): Form[] {
   const singleLetters = removeDoubleLetters(word);
   return listSimilarWords(lexicon, word).filter(({ words }) => {
     const listedWord = words[0] ?? '';
+    const mayDiffer =
+      word.length >= MIN_ANY_LETTER_LENGTH ||
+      (word.length >= MIN_INNER_LETTER_LENGTH &&
+        word.length <= listedWord.length &&
+        listedWord.endsWith(word.slice(-ENDING_LENGTH)));
     return (
-      (word.length >= MIN_ANY_LETTER_LENGTH && differsByOneLetter(word, listedWord)) ||
+      (mayDiffer && distance(word, listedWord) <= 1) ||
       (listedWord.at(-1) === word.at(-1) && removeDoubleLetters(listedWord) === singleLetters)
     );
   });
@@ -84,7 +89,10 @@ function listMisspelledForms(lexicon: Lexicon, word: string): Form[] {
 /** Corrects one letter of `printedWord` that was misread or mistyped. */
 export function findMisreadForm(lexicon: Lexicon, printedWord: string): Form | undefined {
   const word = foldLetters(printedWord.toLowerCase().replace('.', ''));
-  const spellings = listLookalikeSpellings(word, !/\p{Ll}{2}/u.test(printedWord));
+  const spellings = [
+    ...listLookalikeSpellings(word, !/\p{Ll}{2}/u.test(printedWord)),
+    ...listSpellingsWithInitial(word),
+  ];
   return selectUnambiguous([
     ...listGuessableForms(lexicon, spellings).filter(form => form.words.length === 1),
     ...listMisspelledForms(lexicon, word),

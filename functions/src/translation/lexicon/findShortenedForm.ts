@@ -1,11 +1,16 @@
 import { getSpecialityName, getWordClass } from '../concepts/concepts';
 import type { Span } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
-import { listStems } from './findForm';
+import { isConnector, listStems } from './findForm';
 import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
 import { listSimilarPhrases } from './phraseIndex';
+import { findDominantForm, getShare, rankCompletions } from './rankCompletions';
 import { listCompletions } from './wordIndex';
 
+/** Up to `maxLength` letters, a completion needs `minShare` of the weight of all completions. */
+const AMBIGUOUS_PREFIX = { maxLength: 6, minShare: 0.4 };
+/** Compounds outnumber the word that they begin with, but mostly contain its meaning. */
+const AMBIGUOUS_COMPOUND_PREFIX = { maxLength: 5, minShare: 0.15 };
 const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
 /** A line that is not abbreviated may still lack an ending: "tomate séchée". */
@@ -41,6 +46,34 @@ function selectCompletion(forms: Form[]): Form | undefined {
     : undefined;
 }
 
+function findProbableCompletion(
+  lexicon: Lexicon,
+  word: string,
+  isDotted: boolean,
+): Form | undefined {
+  const forms = listCompletions(lexicon, word);
+  if (forms.length === 0) {
+    return undefined;
+  }
+  const form = selectCompletion(forms);
+  const { maxLength, minShare } = lexicon.grammar.compoundLinks.includes('')
+    ? AMBIGUOUS_COMPOUND_PREFIX
+    : AMBIGUOUS_PREFIX;
+  // A dot rarely replaces one letter: "CANNELL." is not "cannelle".
+  const isAmbiguous =
+    word.length <= maxLength || (isDotted && form?.words[0]?.length === word.length + 1);
+  // A wrong adjective does not name another product.
+  if (form && (!isAmbiguous || getWordClass(form.conceptId) !== 'noun')) {
+    return form;
+  }
+  const ranking = rankCompletions(lexicon, word, isDotted);
+  if (form && getShare(ranking, form) >= minShare) {
+    return form;
+  }
+  const conceptId = findDominantForm(ranking)?.conceptId;
+  return selectCompletion(forms.filter(candidate => candidate.conceptId === conceptId));
+}
+
 /** Completes one word that ends in a dot or that the till cut off. */
 export function findCompletedForm(
   lexicon: Lexicon,
@@ -51,7 +84,7 @@ export function findCompletedForm(
   if (word.length < minLength) {
     return undefined;
   }
-  const form = selectCompletion(listCompletions(lexicon, word));
+  const form = findProbableCompletion(lexicon, word, shortening === 'dotted');
   if (!form || shortening === 'dotted') {
     return form;
   }
@@ -80,31 +113,22 @@ function isInflection(token: Token, word: string, endings: string[]): boolean {
   );
 }
 
-export function isConnector(lexicon: Lexicon, word: string): boolean {
-  const form = lexicon.formsByFoldedKey.get(word);
-  return !!form && getWordClass(form.conceptId) === 'connector';
-}
-
-/** A complete word is not the start of another: "pesca" does not stand for "pescatora". */
-function isDifferentWord(lexicon: Lexicon, token: Token, word: string): boolean {
-  const printedForm = lexicon.formsByFoldedKey.get(token.folded);
-  return (
-    !!printedForm &&
-    !token.isDotted &&
-    token.folded !== word &&
-    printedForm.conceptId !== lexicon.formsByFoldedKey.get(word)?.conceptId
-  );
-}
-
 function matchesWord(
   lexicon: Lexicon,
   token: Token,
   word: string,
   isAbbreviated: boolean,
 ): boolean {
+  const isSimilar =
+    isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings);
+  const printedForm = !token.isDotted && lexicon.formsByFoldedKey.get(token.folded);
+  if (!printedForm) {
+    return isSimilar;
+  }
+  // A listed word keeps its concept: "noci" stands for "noce", but "pesca" not for "pescatora".
   return (
-    (isPrefix(token, word, isAbbreviated) || isInflection(token, word, lexicon.grammar.endings)) &&
-    !isDifferentWord(lexicon, token, word)
+    (isSimilar || token.folded.slice(0, -1) === word.slice(0, -1)) &&
+    printedForm.conceptId === lexicon.formsByFoldedKey.get(word)?.conceptId
   );
 }
 

@@ -1,7 +1,14 @@
 import { getSpecialityName, getWordClass } from '../concepts/concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from '../glossaries';
 import { parseSurfaceForms } from '../parseEntry';
-import { createKey, foldLetters, splitLowercaseWords, splitWords } from '../text/normalizeText';
+import {
+  createKey,
+  foldLetters,
+  listSpellings,
+  splitLowercaseWords,
+  splitWords,
+  type Substitutes,
+} from '../text/normalizeText';
 import { indexBrands, type BrandIndex } from './matchBrand';
 
 export interface Form {
@@ -30,24 +37,11 @@ export interface Lexicon {
   localBrands: BrandIndex;
 }
 
-/** The entries of `Grammar.spellings`. */
-type Substitutes = [letter: string, substitute: string][];
-
 export const MIN_STEM_LENGTH = 4;
 const NAME_PREFIX_LENGTH = 3;
 
 const lexicons = new Map<SourceLanguage, Lexicon>();
 let specialityLexicon: Lexicon | undefined;
-
-/** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
-function listSpellings(text: string, substitutes: Substitutes): string[] {
-  const folded = foldLetters(text);
-  if (folded === text) {
-    return [text];
-  }
-  const respelled = substitutes.reduce((result, [from, to]) => result.replaceAll(from, to), text);
-  return respelled === text ? [folded] : [folded, foldLetters(respelled)];
-}
 
 function addFoldedKey({ formsByFoldedKey }: Lexicon, foldedKey: string, form: Form): void {
   const existing = formsByFoldedKey.get(foldedKey);
@@ -127,15 +121,17 @@ export function buildLexicon({
   untranslated = '',
   brands = {},
 }: Glossary): Lexicon {
+  const substitutes = Object.entries(grammar.spellings);
   const lexicon: Lexicon = {
     grammar,
     formsByKey: new Map(),
     formsByFoldedKey: new Map(),
     guessCandidates: [],
-    untranslatedWords: new Set(foldLetters(untranslated.toLowerCase()).split('|')),
-    localBrands: indexBrands(brands),
+    untranslatedWords: new Set(
+      listSpellings(untranslated.toLowerCase(), substitutes).flatMap(words => words.split('|')),
+    ),
+    localBrands: indexBrands(brands, substitutes),
   };
-  const substitutes = Object.entries(grammar.spellings);
   for (const conceptId of RANKED_CONCEPT_IDS) {
     const entry = entries[conceptId];
     if (entry) {

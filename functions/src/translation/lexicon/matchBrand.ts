@@ -1,36 +1,72 @@
 import brands from '../brands.json';
+import { GLOSSARIES } from '../glossaries';
 import type { Term } from '../matching/term';
-import { createKey, foldLetters } from '../text/normalizeText';
+import { createKey, listSpellings, type Substitutes } from '../text/normalizeText';
 
 /** The key of the brands that sell many things or need no explanation. */
 const UNEXPLAINED = 'unexplained';
+const PREFIX_LENGTH = 3;
 
-/** Brands by their key without accents, with the concept that each sells, if it sells only one. */
-export type BrandIndex = Map<string, string | undefined>;
+export interface BrandIndex {
+  /** For each key without accents, the concept that the brand sells, if it sells only one. */
+  productIdsByKey: Map<string, string | undefined>;
+  keysByPrefix: Map<string, string[]>;
+}
 
 export interface TextRange {
   start: number;
   end: number;
 }
 
-export function indexBrands(namesByProduct: Record<string, string>): BrandIndex {
-  return new Map(
+export function indexBrands(
+  namesByProduct: Record<string, string>,
+  substitutes: Substitutes,
+): BrandIndex {
+  const productIdsByKey = new Map(
     Object.entries(namesByProduct).flatMap(([productId, names]) =>
-      foldLetters(names.toLowerCase())
+      names
+        .toLowerCase()
         .split('|')
+        .flatMap(name => listSpellings(name, substitutes))
         .map(name => [createKey(name), productId === UNEXPLAINED ? undefined : productId] as const),
     ),
   );
+  const keysByPrefix = new Map<string, string[]>();
+  for (const key of productIdsByKey.keys()) {
+    const prefix = key.slice(0, PREFIX_LENGTH);
+    const keys = keysByPrefix.get(prefix) ?? [];
+    keys.push(key);
+    keysByPrefix.set(prefix, keys);
+  }
+  return { productIdsByKey, keysByPrefix };
 }
 
-export const GLOBAL_BRANDS = indexBrands(brands);
+/** Most international brands with umlauts are German, and tills print them so: "ROTKAEPPCHEN". */
+export const GLOBAL_BRANDS = indexBrands(brands, Object.entries(GLOSSARIES.de.grammar.spellings));
 
 export function matchBrand(
   { start, end }: TextRange,
   foldedKey: string,
-  index = GLOBAL_BRANDS,
+  { productIdsByKey } = GLOBAL_BRANDS,
 ): Term | undefined {
-  return index.has(foldedKey)
-    ? { start, end, isLiteral: true, productId: index.get(foldedKey) }
+  return productIdsByKey.has(foldedKey)
+    ? { start, end, isLiteral: true, productId: productIdsByKey.get(foldedKey) }
     : undefined;
+}
+
+/** Matches one of `localBrands` or, failing that, an international brand. */
+export function matchAnyBrand(
+  range: TextRange,
+  foldedKey: string,
+  localBrands: BrandIndex,
+): Term | undefined {
+  return matchBrand(range, foldedKey, localBrands) ?? matchBrand(range, foldedKey);
+}
+
+/** Lists the keys of the local and international brands that begin with `prefix`. */
+export function listBrandKeys(localBrands: BrandIndex, prefix: string): string[] {
+  return [localBrands, GLOBAL_BRANDS].flatMap(
+    ({ keysByPrefix }) =>
+      keysByPrefix.get(prefix.slice(0, PREFIX_LENGTH))?.filter(key => key.startsWith(prefix)) ?? [],
+  );
 }

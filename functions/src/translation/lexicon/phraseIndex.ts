@@ -1,4 +1,6 @@
+import { OMITTED_CONNECTORS } from '../concepts/concepts';
 import type { Span } from '../text/indexLine';
+import { findConnectorId } from './findForm';
 import type { Form, Lexicon } from './lexicon';
 
 /** The phrases whose words have the same first letters. */
@@ -10,9 +12,18 @@ interface PhraseGroup {
 
 const phraseIndexes = new WeakMap<Lexicon, Map<string, PhraseGroup>>();
 
-function indexByInitials({ guessCandidates }: Lexicon): Map<string, PhraseGroup> {
+/** Lists `form` and, if it differs, the phrase as tills print it: "pasta (de) dientes". */
+function listVariants(lexicon: Lexicon, form: Form): Form[] {
+  const words = form.words.filter(
+    (word, index) => index === 0 || !OMITTED_CONNECTORS.has(findConnectorId(lexicon, word) ?? ''),
+  );
+  return words.length > 1 && words.length < form.words.length ? [form, { ...form, words }] : [form];
+}
+
+function indexByInitials(lexicon: Lexicon): Map<string, PhraseGroup> {
   const groups = new Map<string, PhraseGroup>();
-  for (const form of guessCandidates.filter(({ words }) => words.length > 1)) {
+  const phrases = lexicon.guessCandidates.filter(({ words }) => words.length > 1);
+  for (const form of phrases.flatMap(phrase => listVariants(lexicon, phrase))) {
     const initials = form.words.reduce((letters, word) => letters + word.charAt(0), '');
     const group = groups.get(initials) ?? { forms: [], secondLetters: [] };
     group.forms.push(form);

@@ -15,6 +15,8 @@ interface WordGroup {
 interface WordIndex {
   groupsByPrefix: Map<string, WordGroup>;
   phraseWords: Set<string>;
+  /** For each prefix, its words with the number of forms that contain them. */
+  wordCountsByPrefix: Map<string, Map<string, number>>;
   /** The first letters of the keys without accents, which no ending changes. */
   keyPrefixes: Set<string>;
 }
@@ -45,6 +47,16 @@ function addWord(groupsByPrefix: Map<string, WordGroup>, form: Form): void {
   groupsByPrefix.set(prefix, group);
 }
 
+function countWords(forms: Form[]): Map<string, Map<string, number>> {
+  const wordCountsByPrefix = new Map<string, Map<string, number>>();
+  for (const word of forms.flatMap(form => (form.isAbbreviation ? [] : form.words))) {
+    const prefix = word.slice(0, PREFIX_LENGTH);
+    const wordCounts = wordCountsByPrefix.get(prefix) ?? new Map<string, number>();
+    wordCountsByPrefix.set(prefix, wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1));
+  }
+  return wordCountsByPrefix;
+}
+
 function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordIndex {
   const groupsByPrefix = new Map<string, WordGroup>();
   const phraseWords = new Set<string>();
@@ -58,7 +70,8 @@ function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordInd
   const keyPrefixes = new Set(
     [...formsByFoldedKey.keys()].map(key => key.slice(0, MIN_STEM_LENGTH)),
   );
-  return { groupsByPrefix, phraseWords, keyPrefixes };
+  const wordCountsByPrefix = countWords(guessCandidates);
+  return { groupsByPrefix, phraseWords, wordCountsByPrefix, keyPrefixes };
 }
 
 function getWordIndex(lexicon: Lexicon): WordIndex {
@@ -87,6 +100,18 @@ export function listCompletions(lexicon: Lexicon, foldedWord: string): Form[] {
 export function listSimilarWords(lexicon: Lexicon, foldedWord: string): Form[] {
   const { forms, lengths } = getGroup(lexicon, foldedWord);
   return forms.filter((_, index) => Math.abs((lengths[index] ?? 0) - foldedWord.length) <= 1);
+}
+
+/** Lists the words that begin with `foldedWord`, each with the number of forms that contain it. */
+export function listWordCounts(lexicon: Lexicon, foldedWord: string): [string, number][] {
+  const { wordCountsByPrefix } = getWordIndex(lexicon);
+  const matches: [string, number][] = [];
+  wordCountsByPrefix.get(foldedWord.slice(0, PREFIX_LENGTH))?.forEach((count, word) => {
+    if (word.startsWith(foldedWord)) {
+      matches.push([word, count]);
+    }
+  });
+  return matches;
 }
 
 export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {

@@ -1,18 +1,18 @@
 import { resolveSoleWord } from '../context/resolveSenses';
 import type { Lexicon } from '../lexicon/lexicon';
-import { matchBrand } from '../lexicon/matchBrand';
+import { matchAnyBrand } from '../lexicon/matchBrand';
 import type { IndexedLine, Span } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
 import { guessWord } from './guessWord';
 import { matchLongestPhrase } from './matchPhrase';
 import { segmentRun } from './segmentRun';
 import { isUnknown, type Term } from './term';
+import { verifyWholeWord } from './verifyWholeWord';
 
 /** Matches the maker that Korean tills print before a bracket: "프링글스)". */
 function matchMaker({ localBrands }: Lexicon, token: Token): Term | undefined {
-  const name = token.folded.slice(0, -1);
   return token.folded.endsWith(')')
-    ? (matchBrand(token, name, localBrands) ?? matchBrand(token, name))
+    ? matchAnyBrand(token, token.folded.slice(0, -1), localBrands)
     : undefined;
 }
 
@@ -55,7 +55,11 @@ export function guessUnknownWords(
   const terms: Term[] = [];
   for (const term of listedTerms) {
     if (term.start >= (terms.at(-1)?.end ?? 0)) {
-      terms.push(...(isUnknown(term) ? guessTerm(lexicon, line, term, listedTerms) : [term]));
+      terms.push(
+        ...(isUnknown(term)
+          ? guessTerm(lexicon, line, term, listedTerms)
+          : [verifyWholeWord(lexicon, line, term)]),
+      );
     }
   }
   return terms;

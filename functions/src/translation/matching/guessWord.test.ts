@@ -16,8 +16,8 @@ test.each([
   [
     'does not complete a word that a phrase lists whole',
     'es',
-    'ROLLO GRANDE PAPEL',
-    'Large rolls PAPEL',
+    'ZORVITA GRANDE PAPEL',
+    'ZORVITA large PAPEL',
   ],
   ['does not complete a short word on a menu', 'de', 'Teller Zweig Wald', 'Plate Zweig Wald'],
   ['does not complete a phrase from one letter', 'fr', 'TOMATE M.', 'Tomato M.'],

@@ -6,12 +6,14 @@ import { findMisreadForm } from '../lexicon/findMisreadForm';
 import { findCompletedForm, type Shortening } from '../lexicon/findShortenedForm';
 import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from '../lexicon/lexicon';
 import { isPhraseWord } from '../lexicon/wordIndex';
-import type { IndexedLine, Span } from '../text/indexLine';
+import { MIN_TILL_WIDTH, type IndexedLine, type Span } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
 import { listsWord } from '../vocabulary';
+import { completeBrand } from './completeBrand';
 import { matchContraction } from './matchContraction';
 import { findSpanForm } from './matchPhrase';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
+import { splitGluedWords } from './splitGluedWords';
 import type { Term } from './term';
 
 const MAX_WORD_LENGTH = 40;
@@ -25,8 +27,6 @@ const SHORT_LOANWORDS = new Set([
 ]);
 /** Languages whose single words appear within lines of any other. */
 const LOANWORD_LANGUAGES = ['en', 'it'] as const;
-/** No till cuts its names to fewer characters. */
-const MIN_TILL_WIDTH = 12;
 
 function toGuess({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
   return form && [{ start, end, form, isGuess: true }];
@@ -69,14 +69,14 @@ function matchLoanword(token: Token, spans: Span[]): Term[] | undefined {
 }
 
 function getShortening(
-  { text, isAbbreviated }: IndexedLine,
+  { text, isAbbreviated, isFull }: IndexedLine,
   token: Token,
   grammar: Grammar,
 ): Shortening {
   if (token.isDotted) {
     return 'dotted';
   }
-  if (isAbbreviated && token.end === text.length && text.length >= MIN_TILL_WIDTH) {
+  if ((isAbbreviated || isFull) && token.end === text.length && text.length >= MIN_TILL_WIDTH) {
     return 'lineEnd';
   }
   // Within a line, a word is probably complete if it ends in a vowel or if, in lower case, it
@@ -86,6 +86,20 @@ function getShortening(
   return isAbbreviated && !mayBeCompoundPart && !/[aeio]$/.test(token.folded) ? 'midLine' : 'none';
 }
 
+/** Matches a word with a wrong letter or without its vowels, or a shortened brand. */
+function matchDamagedWord(
+  lexicon: Lexicon,
+  line: IndexedLine,
+  token: Token,
+  shortening: Shortening,
+): Term[] | undefined {
+  return (
+    toGuess(token, findMisreadForm(lexicon, line.text.slice(token.start, token.end))) ??
+    (line.isAbbreviated ? matchContraction(lexicon, token) : undefined) ??
+    completeBrand(lexicon, token, shortening)
+  );
+}
+
 /** Guesses an unlisted word, which begins `spans`, trying the most reliable kind of guess first. */
 export function guessWord(
   lexicon: Lexicon,
@@ -93,7 +107,7 @@ export function guessWord(
   token: Token,
   spans: Span[],
 ): Term[] | undefined {
-  const { start, end, folded, isDotted } = token;
+  const { folded, isDotted } = token;
   if (folded.length > MAX_WORD_LENGTH || lexicon.untranslatedWords.has(folded)) {
     return undefined;
   }
@@ -101,7 +115,6 @@ export function guessWord(
   // A word of a listed phrase, or an English one, is neither cut off nor misread.
   const isWholeWord = !isDotted && (isPhraseWord(lexicon, folded) || listsWord('en', folded));
   const completion = isWholeWord ? undefined : findCompletedForm(lexicon, folded, shortening);
-  const printedWord = line.text.slice(start, end);
   return (
     (isDotted ? toGuess(token, completion) : undefined) ??
     matchInflection(lexicon, token) ??
@@ -109,8 +122,8 @@ export function guessWord(
     toGuess(token, completion) ??
     splitCompound(lexicon, token, shortening) ??
     toGuess(token, findDiminutiveBase(lexicon, folded)) ??
-    (isWholeWord ? undefined : toGuess(token, findMisreadForm(lexicon, printedWord))) ??
-    (isWholeWord || !line.isAbbreviated ? undefined : matchContraction(lexicon, token)) ??
-    splitPartlyKnownCompound(lexicon, line.text, token)
+    (isWholeWord ? undefined : matchDamagedWord(lexicon, line, token, shortening)) ??
+    splitPartlyKnownCompound(lexicon, line.text, token) ??
+    (isWholeWord || !line.isAbbreviated ? undefined : splitGluedWords(lexicon, token))
   );
 }

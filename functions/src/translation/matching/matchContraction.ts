@@ -1,6 +1,6 @@
 import { listGuessableForms, selectUnambiguous } from '../lexicon/findForm';
 import type { Lexicon } from '../lexicon/lexicon';
-import { GLOBAL_BRANDS, matchBrand } from '../lexicon/matchBrand';
+import { GLOBAL_BRANDS, matchAnyBrand } from '../lexicon/matchBrand';
 import { removeDoubleLetters } from '../text/normalizeText';
 import type { Token } from '../text/tokenizeLine';
 import type { Term } from './term';
@@ -18,8 +18,8 @@ function indexByConsonants({ formsByFoldedKey, localBrands }: Lexicon): Map<stri
   const index = new Map<string, string[]>();
   for (const key of new Set([
     ...formsByFoldedKey.keys(),
-    ...localBrands.keys(),
-    ...GLOBAL_BRANDS.keys(),
+    ...localBrands.productIdsByKey.keys(),
+    ...GLOBAL_BRANDS.productIdsByKey.keys(),
   ])) {
     const consonants = removeVowels(key);
     index.set(consonants, [...(index.get(consonants) ?? []), key]);
@@ -43,9 +43,7 @@ export function matchContraction(lexicon: Lexicon, token: Token): Term[] | undef
   const index = consonantIndexes.get(lexicon) ?? indexByConsonants(lexicon);
   consonantIndexes.set(lexicon, index);
   const keys = (index.get(consonants) ?? []).filter(key => isSubsequence(token.folded, key));
-  const brands = keys.flatMap(
-    key => matchBrand(token, key, lexicon.localBrands) ?? matchBrand(token, key) ?? [],
-  );
+  const brands = keys.flatMap(key => matchAnyBrand(token, key, lexicon.localBrands) ?? []);
   if (brands.length > 0) {
     return keys.length === 1 ? brands : undefined;
   }

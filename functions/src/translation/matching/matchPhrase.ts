@@ -1,5 +1,5 @@
-import { findFormByKey } from '../lexicon/findForm';
-import { findShortenedPhrase, isConnector } from '../lexicon/findShortenedForm';
+import { findFormByKey, isConnector } from '../lexicon/findForm';
+import { findShortenedPhrase } from '../lexicon/findShortenedForm';
 import { getSpecialityLexicon, MIN_STEM_LENGTH, type Form, type Lexicon } from '../lexicon/lexicon';
 import { matchBrand } from '../lexicon/matchBrand';
 import type { IndexedLine, Span } from '../text/indexLine';
@@ -9,7 +9,7 @@ import { MAX_CODE_LENGTH, type Term } from './term';
 const TRAILING_MEASURE = /(?<=\p{L}) ?(?:0[.,]\d+ ?l?|\d+ ?[mcd]?l)$/iu;
 
 /** Keys ignore spaces, but short words and connectors stay apart: "con gelato" is not "congelato". */
-function mergesShortWord(lexicon: Lexicon, { tokens, key }: Span, form: Form): boolean {
+function mergesShortWord(lexicon: Lexicon, { start, end, tokens, key }: Span, form: Form): boolean {
   const words = tokens.filter(token => token.kind === 'word');
   const [first, second] = words;
   const isContraction =
@@ -17,8 +17,10 @@ function mergesShortWord(lexicon: Lexicon, { tokens, key }: Span, form: Form): b
     first?.isDotted &&
     first.end === second?.start &&
     key.length >= MIN_STEM_LENGTH;
+  const isOneWord = end - start === key.length;
   return (
     !isContraction &&
+    !isOneWord &&
     words.length > form.words.length &&
     words.some(word => word.folded.length <= MAX_CODE_LENGTH || isConnector(lexicon, word.folded))
   );

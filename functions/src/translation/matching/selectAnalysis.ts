@@ -6,6 +6,7 @@ import type { IndexedLine } from '../text/indexLine';
 import { listsWord } from '../vocabulary';
 import { analyzeLine, guessUnknownWords } from './analyzeLine';
 import { containsScript, detectLanguage } from './detectLanguage';
+import { joinSeparatedPhrase } from './joinSeparatedPhrase';
 import {
   countKnownCharacters,
   countUnknownCharacters,
@@ -21,7 +22,7 @@ const MIN_FOREIGN_LINE_LENGTH = 6;
 /** One French or Spanish word abroad is usually a name or a false friend: "Pommes", "Supreme". */
 const MIN_SOLE_WORD_LENGTHS: Partial<Record<SourceLanguage, number>> = { fr: 9, es: 9 };
 
-interface Analysis {
+export interface Analysis {
   language: SourceLanguage | null;
   terms: Term[];
 }
@@ -82,6 +83,14 @@ function analyzeForeignLine(
   return fallback;
 }
 
+/** English words after a brand name its variety, and the brand still needs its explanation. */
+function listForeignLanguages(localTerms: Term[], target: SourceLanguage): SourceLanguage[] {
+  const startsWithBrand = localTerms[0]?.productId !== undefined;
+  return [...new Set([target, ...MENU_LANGUAGES])].filter(
+    language => language !== 'en' || !startsWithBrand,
+  );
+}
+
 /** Analyzes `line` in the receipt's language, unless another language reads all of it. */
 export function selectAnalysis(
   line: IndexedLine,
@@ -95,14 +104,12 @@ export function selectAnalysis(
       : receiptLanguage;
   const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
   const terms = analyzeLine(line, lexicon);
-  if (isComplete(terms)) {
-    return { language, terms };
-  }
-  const foreignAnalysis = analyzeForeignLine(line, terms, [
-    ...new Set([target, ...MENU_LANGUAGES]),
-  ]);
+  const foreignAnalysis = isComplete(terms)
+    ? undefined
+    : analyzeForeignLine(line, terms, listForeignLanguages(terms, target));
   if (foreignAnalysis || language === null || language === target) {
     return foreignAnalysis ?? { language, terms };
   }
-  return { language, terms: guessUnknownWords(line, lexicon, terms) };
+  const guessedTerms = guessUnknownWords(line, lexicon, terms);
+  return { language, terms: joinSeparatedPhrase(lexicon, line, guessedTerms) };
 }

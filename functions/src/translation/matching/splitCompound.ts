@@ -1,5 +1,5 @@
 import { hasCategory, isFlavour, isFood, isMeat } from '../concepts/categories';
-import { getWordClass } from '../concepts/concepts';
+import { getWordClass, NAMESAKES } from '../concepts/concepts';
 import { findExactForm, findInflectedForm } from '../lexicon/findForm';
 import { findCompletedForm, type Shortening } from '../lexicon/findShortenedForm';
 import type { Form, Lexicon } from '../lexicon/lexicon';
@@ -74,7 +74,10 @@ function findParts(
     const isHead =
       head &&
       getWordClass(head.conceptId) !== 'connector' &&
-      !(head.isAbbreviation && shortening === 'none');
+      !(
+        head.isAbbreviation &&
+        (shortening === 'none' || (word.length <= MIN_PART_LENGTH && !isFood(head.conceptId)))
+      );
     return isHead ? [head] : undefined;
   }
   // A food rarely qualifies other goods, so another split is preferred: "Filetstreifen" is no tyre.
@@ -92,7 +95,7 @@ function findParts(
     if (!isFood(modifier.conceptId) || !rest.some(isInedible)) {
       return [modifier, ...rest];
     }
-    if (remainder.length > MIN_PART_LENGTH) {
+    if (remainder.length > MIN_PART_LENGTH && !rest.some(form => form.isAbbreviation)) {
       fallback ??= [modifier, ...rest];
     }
   }
@@ -151,6 +154,9 @@ function findNoun(lexicon: Lexicon, text: string): Form | undefined {
 function getMinHeadLength({ conceptId }: Form): number {
   if (hasCategory(conceptId, 'dish', 'drink', 'sauce', 'cheese')) {
     return MIN_KNOWN_HEAD_LENGTH;
+  }
+  if (NAMESAKES.has(conceptId)) {
+    return Infinity;
   }
   return isFood(conceptId) ? MIN_INGREDIENT_HEAD_LENGTH : MIN_NON_FOOD_HEAD_LENGTH;
 }

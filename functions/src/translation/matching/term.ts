@@ -14,6 +14,8 @@ export interface Term {
   isLiteral?: boolean;
   /** Set where the printed word is not listed, and was completed, inflected or corrected. */
   isGuess?: boolean;
+  /** Set on a word whose meaning is part of an earlier term's. */
+  isMerged?: boolean;
   /** On a brand, the concept that it sells, if it sells only one. */
   productId?: string;
 }
@@ -24,7 +26,7 @@ export function createImpliedTerm(conceptId: string, offset: number): Term {
 }
 
 export function isUnknown(term: Term): boolean {
-  return !term.form && !term.isLiteral;
+  return !term.form && !term.isLiteral && !term.isMerged;
 }
 
 export function isUnknownWord(term: Term): boolean {
@@ -66,6 +68,11 @@ export function isNoun(term: Term): boolean {
   return hasWordClass(term, 'noun');
 }
 
+/** The parts of a compound share one printed word, which only the first part's term spans. */
+export function isCompoundPart(terms: Term[], index: number): boolean {
+  return terms.slice(index, index + 2).some(({ start, end }) => start === end);
+}
+
 export function hasConcept(terms: Term[], ...conceptIds: string[]): boolean {
   return terms.some(({ form }) => form && conceptIds.includes(form.conceptId));
 }
@@ -90,8 +97,12 @@ export function countUnknownCharacters(terms: Term[]): number {
   return sumLengths(terms.filter(isUnknown));
 }
 
+/** What a receipt's lines show about the business that printed it. */
+export type Venue = 'restaurant' | 'grocery' | 'nonFoodShop' | 'unknown';
+
 /** A matched term with the rest of its line. */
 export interface TermContext {
+  term: Term;
   conceptId: string;
   printedText: string;
   isGuess: boolean;
@@ -99,4 +110,5 @@ export interface TermContext {
   terms: Term[];
   line: string;
   grammar: Grammar;
+  venue: Venue;
 }

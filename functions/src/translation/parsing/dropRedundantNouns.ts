@@ -1,15 +1,15 @@
 import { getEnglishName, hasCategory } from '../concepts/categories';
+import { containsWords } from '../text/normalizeText';
 import type { Phrase } from './phrase';
 
 /** Whether `general` only repeats the kind of `specific`: "vino" beside "Verdejo white wine". */
 function isImpliedBy(general: Phrase, specific: Phrase): boolean {
-  const specificName = ` ${getEnglishName(specific.conceptId).replace(/[()]/g, '')} `;
-  const generalName = ` ${getEnglishName(general.conceptId)} `;
+  const specificName = getEnglishName(specific.conceptId);
+  const generalName = getEnglishName(general.conceptId);
   const areDrinks = [general, specific].every(noun => hasCategory(noun.conceptId, 'drink'));
-  return (
-    general.modifiers.length === 0 &&
-    (areDrinks ? specificName.includes(generalName) : specificName.endsWith(generalName))
-  );
+  // Any word of a drink's name gives its kind, but only the last word of another's does.
+  const isKind = areDrinks || specificName.replace(/\)$/, '').endsWith(generalName);
+  return general.modifiers.length === 0 && isKind && containsWords(specificName, generalName);
 }
 
 /** Removes each noun that only repeats part of its neighbor. */

@@ -84,7 +84,7 @@ test.each([
     'de',
     'en',
     'LEBERWURST GLAS',
-    'Liver sausage glass',
+    'Liver sausage jar',
   ],
   ['attaches an adjective that follows "of"', 'es', 'en', 'Aceite de cuerpo', 'Body oil'],
   [

@@ -42,6 +42,13 @@ test.each([
     'Gaufre avec cerises fraîches',
   ],
   ['elides after a French portion', 'de', 'fr', 'Flasche Olivenöl', "Bouteille d'huile d'olive"],
+  [
+    'keeps a space where it moves a product away',
+    'it',
+    'es',
+    'Guizza Nat.1.5',
+    'Agua sin gas Guizza 1.5',
+  ],
 ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage, targetLanguage)).toBe(expected);
 });

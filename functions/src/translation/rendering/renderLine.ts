@@ -12,7 +12,8 @@ function getSeparator(previous: Phrase, phrase: Phrase, grammar: Grammar): strin
     return hasConnector ? grammar.wordSeparator : ' ';
   }
   if (previous.kind === 'printed' && phrase.kind === 'printed') {
-    return phrase.separator;
+    const followsBracket = previous.printedText === ')' && /^[a-z]/i.test(phrase.printedText);
+    return followsBracket ? ' ' : phrase.separator;
   }
   const needsSpace =
     phrase.kind === 'printed'
@@ -103,7 +104,11 @@ function moveNounBeforeName(phrases: Phrase[]): Phrase[] {
   if (!name || noun?.kind !== 'noun' || !isProductOfName(noun)) {
     return phrases;
   }
+  // The noun may have been all that separated its neighbors.
+  const needsSpace = (phrase: Phrase, index: number) =>
+    index === nounIndex + 1 && /^[\p{L}\d]/u.test(phrase.printedText);
   return phrases
+    .map((phrase, index) => (needsSpace(phrase, index) ? { ...phrase, separator: ' ' } : phrase))
     .toSpliced(nounIndex, 1)
     .toSpliced(nameIndex, 1, { ...noun, separator: name.separator }, { ...name, separator: ' ' });
 }

@@ -10,6 +10,7 @@ import {
 import { GLOSSARIES, type Glossary, type Grammar } from '../glossaries';
 import { NOUN_PLACEHOLDER, parseDisplayForm, type DisplayForm } from '../parseEntry';
 import { createPhrase, type Phrase } from '../parsing/phrase';
+import { containsWords } from '../text/normalizeText';
 
 /** A longer chain of "of" is unreadable, and is written as a list. */
 const MAX_NESTED_MODIFIER_COUNT = 2;
@@ -58,10 +59,6 @@ function fillPattern(pattern: string, noun: string): string {
   return pattern.replace(NOUN_PLACEHOLDER, () =>
     /\p{L}~/u.test(pattern) ? noun.charAt(0).toLowerCase() + noun.slice(1) : noun,
   );
-}
-
-function containsWords(text: string, words: string): boolean {
-  return ` ${text.replace(/[()]/g, '')} `.includes(` ${words} `);
 }
 
 /** Uses the target's own word for a combination where it has one: `orange` + `juice`. */
@@ -114,6 +111,7 @@ function isTopping(modifierId: string, headId: string): boolean {
     (getSpecialityName(headId) !== null &&
       isFood(modifierId) &&
       !hasCategory(modifierId, 'meat')) ||
+    (hasCategory(headId, 'vegetable') && hasCategory(modifierId, 'seasoning', 'sauce')) ||
     (hasCategory(headId, 'meat', 'cheese') && isIngredient(modifierId) && !isMeat(modifierId))
   );
 }

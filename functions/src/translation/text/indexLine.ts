@@ -2,6 +2,10 @@ import { getKeySuffix, normalizeWidth } from './normalizeText';
 import { tokenizeLine, type Token } from './tokenizeLine';
 
 const MAX_PHRASE_TOKEN_COUNT = 6;
+/** No till cuts its names to fewer characters. */
+export const MIN_TILL_WIDTH = 12;
+const COMMON_TILL_WIDTHS = [16, 18, 20, 21, 24];
+const MIN_FULL_LINE_COUNT = 3;
 
 /** Consecutive tokens that may form one phrase. */
 export interface Span {
@@ -22,12 +26,14 @@ export interface IndexedLine {
   tokens: Token[];
   /** Whether capitals, a dotted word, a missing space or a pack size mark the line as a till's. */
   isAbbreviated: boolean;
+  /** Whether the name probably fills the till's width, so that its last word may be cut off. */
+  isFull: boolean;
   /** For each token, the spans that begin with it, longest first. */
   spansByToken: Span[][];
 }
 
-/** No span begins or ends on a separator such as "&", which has no letters. */
-function listSpans(upcomingTokens: Token[]): Span[] {
+/** Lists the spans that begin with the first token, longest first. None begins or ends on "&". */
+export function listSpans(upcomingTokens: Token[]): Span[] {
   const [first] = upcomingTokens;
   if (!first?.folded) {
     return [];
@@ -56,7 +62,18 @@ function listSpans(upcomingTokens: Token[]): Span[] {
   return spans.reverse();
 }
 
-export function indexLine(printedText: string, correctedText = printedText): IndexedLine {
+/** Returns the length to which the till cut `texts`, if several of them are the longest. */
+export function findTillWidth(texts: string[]): number | null {
+  const lengths = [...new Set(texts)].map(text => text.length);
+  const width = Math.max(MIN_TILL_WIDTH, ...lengths);
+  return lengths.filter(length => length === width).length >= MIN_FULL_LINE_COUNT ? width : null;
+}
+
+export function indexLine(
+  printedText: string,
+  tillWidth: number | null,
+  correctedText = printedText,
+): IndexedLine {
   const text = normalizeWidth(correctedText);
   const tokens = tokenizeLine(text);
   const spansByToken = tokens.map((_, index) =>
@@ -64,5 +81,9 @@ export function indexLine(printedText: string, correctedText = printedText): Ind
   );
   const isAbbreviated =
     !/\p{Ll}{3}/u.test(text) || /\p{L}{2}\.|\p{Ll}{3}\p{Lu}|\d\p{L}/u.test(text);
-  return { printedText, text, tokens, isAbbreviated, spansByToken };
+  const isFull =
+    tillWidth === null
+      ? COMMON_TILL_WIDTHS.includes(text.length) && !/\p{Ll}/u.test(text)
+      : printedText.length === tillWidth;
+  return { printedText, text, tokens, isAbbreviated, isFull, spansByToken };
 }

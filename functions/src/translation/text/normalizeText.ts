@@ -45,6 +45,19 @@ export function foldLetters(lowercaseText: string): string {
     : lowercaseText;
 }
 
+/** The entries of `Grammar.spellings`. */
+export type Substitutes = [letter: string, substitute: string][];
+
+/** Returns `text` without accents and, if it differs, in its substitute spelling ("ä" as "ae"). */
+export function listSpellings(text: string, substitutes: Substitutes): string[] {
+  const folded = foldLetters(text);
+  if (folded === text) {
+    return [text];
+  }
+  const respelled = substitutes.reduce((result, [from, to]) => result.replaceAll(from, to), text);
+  return respelled === text ? [folded] : [folded, foldLetters(respelled)];
+}
+
 export function removeDoubleLetters(word: string): string {
   return /(.)\1/.test(word) ? word.replace(/(.)\1/g, '$1') : word;
 }
@@ -58,6 +71,11 @@ export function splitLowercaseWords(lowercaseText: string): string[] {
 
 export function splitWords(text: string): string[] {
   return splitLowercaseWords(text.toLowerCase());
+}
+
+/** Whether `text`, brackets aside, has `words` as whole words. */
+export function containsWords(text: string, words: string): boolean {
+  return ` ${text.replace(/[()]/g, '')} `.includes(` ${words} `);
 }
 
 /** One or two letters keep their dot in a key, since "m." is a word and "m" a size. */

@@ -1,0 +1,83 @@
+import { WEIGHT } from '../text/measures';
+import { BEERS, hasCategory, isFood, isIngredient, isMeat, TOILETRIES, WATERS } from './categories';
+
+/** Another meaning of the words for `conceptIds`, which depends on the product of their line. */
+interface ProductSense {
+  conceptIds: string[];
+  /** Null leaves the word as printed. */
+  senseId: string | null;
+  fitsProduct: (productId: string) => boolean;
+  /** Where the word must stand. By default it may be anywhere. */
+  position?: 'afterProduct' | 'last';
+  linePattern?: RegExp;
+}
+
+const isWater = (productId: string) => WATERS.has(productId);
+
+const PRODUCT_SENSES: ProductSense[] = [
+  // A "tarro" of beer is no jar.
+  {
+    conceptIds: ['portion_mug', 'portion_jar', 'portion_tube', 'portion_pot'],
+    senseId: 'portion_glass',
+    fitsProduct: productId => BEERS.has(productId),
+  },
+  // A "Becher" that is sold by weight is no sundae.
+  {
+    conceptIds: ['sundae'],
+    senseId: 'portion_tub',
+    fitsProduct: isFood,
+    position: 'afterProduct',
+    linePattern: WEIGHT,
+  },
+  // "Leite integral" is whole milk.
+  {
+    conceptIds: ['adj_wholegrain'],
+    senseId: 'adj_whole',
+    fitsProduct: productId => hasCategory(productId, 'dairy', 'drink'),
+    position: 'afterProduct',
+  },
+  // "Nat." is still on water and plain on food.
+  {
+    conceptIds: ['adj_still'],
+    senseId: 'adj_plain',
+    fitsProduct: productId => isFood(productId) && !hasCategory(productId, 'drink', 'fruit'),
+  },
+  // "Dátil sin hueso" has no stone.
+  {
+    conceptIds: ['adj_boneless'],
+    senseId: 'adj_seedless',
+    fitsProduct: productId => hasCategory(productId, 'fruit') || productId === 'olives',
+  },
+  { conceptIds: ['adj_seedless'], senseId: 'adj_boneless', fitsProduct: isMeat },
+  // "Rotkohl Glas" is a jar.
+  {
+    conceptIds: ['portion_glass'],
+    senseId: 'portion_jar',
+    fitsProduct: productId => hasCategory(productId, 'vegetable', 'sauce', 'meat', 'staple'),
+    position: 'afterProduct',
+  },
+  // "Dec." on lentils is hulled, and "bovino adulto" is no ticket.
+  {
+    conceptIds: ['adj_decaf', 'adj_adult', 'adj_senior', 'adj_student'],
+    senseId: null,
+    fitsProduct: isIngredient,
+  },
+  // "Crema Nivea" is no dairy cream.
+  {
+    conceptIds: ['cream'],
+    senseId: 'moisturiser',
+    fitsProduct: productId => productId === 'toiletries',
+  },
+  {
+    conceptIds: ['shower'],
+    senseId: 'shower_gel',
+    fitsProduct: productId => TOILETRIES.has(productId),
+  },
+  // "Mineral mit" and "agua sin" leave out the gas.
+  { conceptIds: ['link_with'], senseId: 'adj_sparkling', fitsProduct: isWater, position: 'last' },
+  { conceptIds: ['link_without'], senseId: 'adj_still', fitsProduct: isWater, position: 'last' },
+];
+
+export const PRODUCT_SENSES_BY_CONCEPT = new Map(
+  PRODUCT_SENSES.flatMap(sense => sense.conceptIds.map(conceptId => [conceptId, sense] as const)),
+);

@@ -1,0 +1,52 @@
+import { GOODS, hasCategory, isFood } from '../concepts/categories';
+import type { Analysis } from '../matching/selectAnalysis';
+import { getConceptId, isNoun, isUnknownWord, type Venue } from '../matching/term';
+import type { IndexedLine } from '../text/indexLine';
+import { TECHNICAL_MEASURE, WEIGHT } from '../text/measures';
+
+const MIN_LINE_COUNT = 3;
+const MIN_NON_FOOD_SHARE = 0.7;
+const MIN_GROCERY_SHARE = 0.3;
+const MIN_RESTAURANT_SHARE = 0.6;
+
+export interface AnalyzedLine extends Analysis {
+  line: IndexedLine;
+}
+
+type ItemKind = 'served' | 'packaged' | 'otherFood' | 'nonFood' | 'unknown';
+
+function classifyItem({ line: { text }, terms }: AnalyzedLine): ItemKind {
+  if (TECHNICAL_MEASURE.test(text)) {
+    return 'nonFood';
+  }
+  const conceptIds = terms
+    .filter(term => (isNoun(term) || term.productId) && !term.isGuess)
+    .map(getConceptId);
+  if (conceptIds.some(id => hasCategory(id, 'household') || GOODS.has(id))) {
+    return conceptIds.some(isFood) && terms.some(isUnknownWord) ? 'unknown' : 'nonFood';
+  }
+  if (WEIGHT.test(text)) {
+    return 'packaged';
+  }
+  if (conceptIds.some(id => hasCategory(id, 'dish', 'drink', 'meat', 'cut'))) {
+    return 'served';
+  }
+  return conceptIds.some(isFood) ? 'otherFood' : 'unknown';
+}
+
+/** Infers the kind of business from all `lines` of its receipt. */
+export function classifyVenue(lines: AnalyzedLine[]): Venue {
+  const kinds = lines.map(classifyItem).filter(kind => kind !== 'unknown');
+  if (kinds.length < MIN_LINE_COUNT) {
+    return 'unknown';
+  }
+  const getShare = (...selectedKinds: ItemKind[]) =>
+    kinds.filter(kind => selectedKinds.includes(kind)).length / kinds.length;
+  if (getShare('nonFood') >= MIN_NON_FOOD_SHARE) {
+    return 'nonFoodShop';
+  }
+  if (getShare('nonFood', 'packaged') >= MIN_GROCERY_SHARE) {
+    return 'grocery';
+  }
+  return getShare('served') >= MIN_RESTAURANT_SHARE ? 'restaurant' : 'unknown';
+}
