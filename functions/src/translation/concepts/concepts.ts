@@ -11,7 +11,13 @@ export const AND_CONNECTOR = 'link_and';
 export const CONJUNCTIONS = [AND_CONNECTOR, 'link_or'];
 export const ARTICLE = 'link_the';
 /** The connectors that tills leave out of a phrase. */
-export const OMITTED_CONNECTORS = new Set([OF_CONNECTOR, STYLE_CONNECTOR, ARTICLE, 'link_for']);
+export const OMITTED_CONNECTORS = new Set([
+  OF_CONNECTOR,
+  STYLE_CONNECTOR,
+  ARTICLE,
+  'link_for',
+  'link_in',
+]);
 
 /** Dishes that a qualifying noun tops or fills: a ham pizza is a pizza with ham, not made of it. */
 // prettier-ignore

@@ -62,6 +62,13 @@ const PRODUCT_SENSES: ProductSense[] = [
     senseId: null,
     fitsProduct: isIngredient,
   },
+  // "+PROT NATILLA" is a custard and no protein powder.
+  {
+    conceptIds: ['protein'],
+    senseId: 'adj_high_protein',
+    fitsProduct: productId =>
+      hasCategory(productId, 'dish', 'drink', 'dairy', 'cheese') && productId !== 'rice',
+  },
   // "Crema Nivea" is no dairy cream.
   {
     conceptIds: ['cream'],

@@ -131,6 +131,18 @@ test.each([
   ],
   ['explains a brand after its flavour in Korean', 'ko', '치즈프링글스', 'Cheese 프링글스 crisps'],
   ['keeps a synonym in brackets as printed', 'de', 'Möhre (Karotte)', 'Carrot (Karotte)'],
+  [
+    'reads a name with a sun protection factor as sunscreen',
+    'it',
+    'ZORVITA FP50',
+    'ZORVITA sunscreen FP50',
+  ],
+  [
+    'explains no name as a spirit beside a weight',
+    'de',
+    'Smirnoff Zorvita 100g',
+    'Smirnoff Zorvita 100g',
+  ],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

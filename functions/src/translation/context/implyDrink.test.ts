@@ -21,6 +21,12 @@ test.each([
     'Zorvita Pfirsich 200ml',
     'Zorvita peach flavour 200ml',
   ],
+  [
+    'reads a still name in litres as water',
+    'es',
+    'Zorvita sin gas 1,5L',
+    'Zorvita still water 1,5L',
+  ],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

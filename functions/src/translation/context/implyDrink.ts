@@ -11,6 +11,7 @@ import {
   type Term,
 } from '../matching/term';
 import {
+  ALCOHOL_CONTENT,
   APPELLATION,
   DRINK_MEASURE,
   LITRES,
@@ -39,7 +40,14 @@ function inferDrink(line: string, terms: Term[]): string | undefined {
   if (hasConcept(terms, 'adj_draught', 'portion_pint') || BEER_COLOUR.test(line)) {
     return 'beer';
   }
-  return DRINK_MEASURE.test(line) ? 'drink' : undefined;
+  if (hasConcept(terms, 'adj_still', 'adj_lightly_sparkling') && LITRES.test(line)) {
+    return 'water';
+  }
+  const isDrink =
+    DRINK_MEASURE.test(line) ||
+    ALCOHOL_CONTENT.test(line) ||
+    hasConcept(terms, 'adj_alcohol_free', 'portion_carafe');
+  return isDrink ? 'drink' : undefined;
 }
 
 /** Says what an unknown name is by how it is served: "Zirbelfeuer 2cl". */

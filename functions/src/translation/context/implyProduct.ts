@@ -1,10 +1,12 @@
 import {
+  BEERS,
   hasCategory,
   isFlavour,
   isFood,
   isIngredient,
   MIXERS,
   SPIRITS,
+  WINES,
 } from '../concepts/categories';
 import { FLAVOURED_PRODUCTS, PET_FOODS, PRODUCT_FORMS, WITH_CONNECTOR } from '../concepts/concepts';
 import type { Grammar } from '../glossaries';
@@ -14,11 +16,14 @@ import {
   getConceptId,
   hasConcept,
   insertConceptAfter,
+  isBrand,
   isNoun,
   isUnknownAbbreviation,
+  isUnknownWord,
   type Term,
 } from '../matching/term';
 import { isNaturalHead } from '../parsing/relateNouns';
+import { SUN_PROTECTION_FACTOR, WEIGHT } from '../text/measures';
 import { implyDrink } from './implyDrink';
 import { subordinateIngredients } from './subordinateIngredients';
 
@@ -61,7 +66,10 @@ function isFlavourOf(conceptId: string, productId: string): boolean {
     );
   }
   if (FLAVOURED_PRODUCTS.has(productId) || hasCategory(productId, 'household')) {
-    return isIngredient(conceptId) || hasCategory(conceptId, 'drink');
+    // A maker of yoghurt also sells skyr, and one of spices mustard.
+    const isSibling =
+      hasCategory(productId, 'dairy', 'seasoning') && hasCategory(conceptId, 'dairy', 'sauce');
+    return !isSibling && (isIngredient(conceptId) || hasCategory(conceptId, 'drink'));
   }
   return hasCategory(productId, 'dairy', 'cheese') && isNaturalHead(productId, conceptId);
 }
@@ -120,10 +128,21 @@ function explainBrand(
   );
 }
 
+/** Wines and spirits share their names with places and plain words, but are not sold in grams. */
+function isAlcoholByWeight(line: string, productId: string): boolean {
+  return [BEERS, WINES, SPIRITS].some(ids => ids.has(productId)) && WEIGHT.test(line);
+}
+
 /** Adds to `terms` the product that a brand or a measure implies, if no word names it. */
 export function implyProduct(line: string, terms: Term[], grammar: Grammar): Term[] {
-  const brandIndex = terms.findIndex(term => term.productId);
+  const brandIndex = terms.findIndex(
+    ({ productId }) => productId && !isAlcoholByWeight(line, productId),
+  );
   const productId = terms[brandIndex]?.productId;
+  const nameIndex = terms.findIndex(term => isUnknownWord(term) || isBrand(line, term));
+  if (nameIndex >= 0 && SUN_PROTECTION_FACTOR.test(line) && !terms.some(isNoun)) {
+    return insertConceptAfter(terms, findNameEnd(terms, nameIndex), 'sunscreen');
+  }
   if (!productId) {
     return subordinateIngredients(line, implyDrink(line, terms, grammar), grammar);
   }

@@ -11,7 +11,7 @@ test.each([
     'reads no meat in an alcohol-free name',
     'de',
     'Zorvita Hirsch alkoholfrei',
-    'Zorvita Hirsch alcohol-free',
+    'Zorvita Hirsch alcohol-free drink',
   ],
   ['reads no food in the name of a wine', 'it', 'Merlot La Mora', 'Merlot wine La Mora'],
   ['keeps a named landmark as printed', 'es', 'Catedral de Zorvita', 'Catedral de Zorvita'],

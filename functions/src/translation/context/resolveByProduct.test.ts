@@ -6,6 +6,7 @@ test.each([
   ['reads a final "with" after a water as sparkling', 'de', 'Wasser mit', 'Sparkling water'],
   ['reads cream of a toiletries brand as moisturiser', 'es', 'Crema Nivea', 'Moisturiser Nivea'],
   ['reads a glass of vegetables as a jar', 'de', 'Rotkohl Glas', 'Red cabbage jar'],
+  ['reads protein beside a dessert as a claim', 'es', 'PROTEINAS NATILLAS', 'High-protein custard'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -87,11 +87,15 @@ function listMisspelledForms(lexicon: Lexicon, word: string): Form[] {
 }
 
 /** Corrects one letter of `printedWord` that was misread or mistyped. */
-export function findMisreadForm(lexicon: Lexicon, printedWord: string): Form | undefined {
+export function findMisreadForm(
+  lexicon: Lexicon,
+  printedWord: string,
+  startsLine = false,
+): Form | undefined {
   const word = foldLetters(printedWord.toLowerCase().replace('.', ''));
   const spellings = [
     ...listLookalikeSpellings(word, !/\p{Ll}{2}/u.test(printedWord)),
-    ...listSpellingsWithInitial(word),
+    ...(startsLine ? listSpellingsWithInitial(word) : []),
   ];
   return selectUnambiguous([
     ...listGuessableForms(lexicon, spellings).filter(form => form.words.length === 1),

@@ -94,7 +94,10 @@ function matchDamagedWord(
   shortening: Shortening,
 ): Term[] | undefined {
   return (
-    toGuess(token, findMisreadForm(lexicon, line.text.slice(token.start, token.end))) ??
+    toGuess(
+      token,
+      findMisreadForm(lexicon, line.text.slice(token.start, token.end), token.start === 0),
+    ) ??
     (line.isAbbreviated ? matchContraction(lexicon, token) : undefined) ??
     completeBrand(lexicon, token, shortening)
   );

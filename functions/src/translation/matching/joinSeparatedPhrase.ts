@@ -13,7 +13,7 @@ import {
 } from './term';
 
 const MIN_SHORTENED_LENGTH = 4;
-const ITEM_SEPARATOR = /[,+&(/]/;
+const ITEM_SEPARATOR = /[,+&(/–]/;
 
 function findJoinedForm(lexicon: Lexicon, line: IndexedLine, parts: Term[]): Form | undefined {
   const tokens = parts.flatMap(({ start, end }) =>

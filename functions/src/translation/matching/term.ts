@@ -54,9 +54,16 @@ export function replaceConcept({ start, end }: Term, conceptId: string): Term {
 export function findNameEnd(terms: Term[], index: number): number {
   const nextIndex = index + (hasWordClass(terms[index + 1], 'connector') ? 2 : 1);
   const next = terms[nextIndex];
-  // The letter of a count belongs to its number: "X3".
-  const isCount = next && next.end - next.start === 1 && terms[nextIndex + 1]?.start === next.end;
-  return next && isUnknown(next) && !isCount ? findNameEnd(terms, nextIndex) : index;
+  // The letters of a code belong to its number: "X3", "SPF50".
+  const suffix = terms[nextIndex + 1];
+  const isCode =
+    next &&
+    next.end - next.start <= MAX_CODE_LENGTH + 1 &&
+    suffix?.isLiteral &&
+    suffix.start === next.end;
+  return next && (isUnknown(next) || (next.productId && nextIndex === index + 1)) && !isCode
+    ? findNameEnd(terms, nextIndex)
+    : index;
 }
 
 /** Returns the index of the term before the noun at `nounIndex` and its leading adjectives. */

@@ -4,11 +4,12 @@ export const BEER_MEASURE = /\b0[.,](?:25|3|33|4|5)0?(?!\d)|\b(?:[35] ?dl|33 ?cl
 /** Centilitres and fractions of a litre, which other goods than drinks rarely print. */
 export const DRINK_MEASURE = /\d ?[cd]l\b|\b0[.,]\d+ ?l\b/i;
 export const WEIGHT = /\d ?(?:k?g|gr)\b|\bgr?\.? ?\d{3}\b/i;
-export const LITRES = /\d ?(?:[cd]?l|lt)(?![\p{L}'’])/iu;
+export const LITRES = /\d ?(?:[cd]?l|lt)(?![\p{L}'’])|\b(?:lt|cl)\.? ?\d/iu;
 /** Watts, volts, millimetres and materials, which no food prints. */
 export const TECHNICAL_MEASURE =
   /\d{2}(?:W|V|mm|MM)\b|\d ?(?:mAh|MAH|GB)\b|\b(?:PVC|LED|USB|HDMI)\b/;
-export const SUN_PROTECTION_FACTOR = /\b(?:SPF|FPS?|LSF) ?\d/i;
+export const SUN_PROTECTION_FACTOR = /\b(?:SP?F|FPS?|LSF) ?(?:15|[2-5]0)(?!\d)/i;
+export const ALCOHOL_CONTENT = /\d ?% ?(?:vol|al[ck])\b/i;
 export const VOLUME = /\d ?(?:[mcd]?l|lt)(?![\p{L}'’])/iu;
 export const APPELLATION = /\b(?:DOCG?|Docg?|IGT|Igt|QbA)\b(?!\.\S)/;
 /** A year after a name in lower case. A till's capitals put years after calendars and toys too. */

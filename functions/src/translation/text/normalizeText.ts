@@ -1,5 +1,7 @@
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 const MAX_DOTTED_KEY_LENGTH = 2;
+/** The Thai vowel sara am, typed before its tone mark or as two characters. */
+const MISTYPED_SARA_AM = /\u0e33([\u0e48-\u0e4b])|\u0e4d([\u0e48-\u0e4b]?)\u0e32/g;
 
 /** Letters that Unicode does not decompose, and the small kana that tills print full size. */
 // prettier-ignore
@@ -17,6 +19,7 @@ export function normalizeWidth(text: string): string {
     .replace(/[\uff00-\uffef]+/g, run => run.normalize('NFKC'))
     .replace(/(?<=[ァ-ヺ])-/g, 'ー')
     .replaceAll('เเ', 'แ')
+    .replace(MISTYPED_SARA_AM, '$1$2\u0e33')
     .normalize('NFC');
 }
 
