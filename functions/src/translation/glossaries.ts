@@ -33,6 +33,8 @@ export interface Grammar {
   hasCounterNouns?: boolean;
   dropsVowels?: boolean;
   spellings: Record<string, string>;
+  corrections?: Record<string, string>;
+  latinLookalikes?: Record<string, string>;
   endings: string[];
   nounEndingGroups?: string[][];
   diminutiveEndings?: Record<string, string[]>;

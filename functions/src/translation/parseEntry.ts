@@ -8,6 +8,8 @@ export const SOLE_WORD_MARKER = '=';
 export const FOOD_MARKER = '+';
 /** Marks a form that has this meaning only on a shop's line: "$patatine". */
 export const SHOP_MARKER = '$';
+/** Marks a form that has this meaning only after a cold drink and a connector: "^Eis". */
+export const DRINK_MARKER = '^';
 /** Marks a display form that is not recognised, since it belongs to another concept: "*purée". */
 const DISPLAY_ONLY_MARKER = '*';
 /** Marks the case that a noun takes after "with": ">Pilzen". */

@@ -67,7 +67,8 @@ const PRODUCT_SENSES: ProductSense[] = [
     conceptIds: ['protein'],
     senseId: 'adj_high_protein',
     fitsProduct: productId =>
-      hasCategory(productId, 'dish', 'drink', 'dairy', 'cheese') && productId !== 'rice',
+      hasCategory(productId, 'dish', 'drink', 'dairy', 'cheese') &&
+      !productId.startsWith('protein_'),
   },
   // "Crema Nivea" is no dairy cream.
   {

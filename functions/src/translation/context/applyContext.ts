@@ -1,10 +1,9 @@
-import { APPEARANCE_ADJECTIVES, isFood, MIXERS, SPIRITS } from '../concepts/categories';
+import { APPEARANCE_ADJECTIVES, isFood } from '../concepts/categories';
 import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
 import type { Glossary, Grammar } from '../glossaries';
 import {
   findIndexBeforeNoun,
   getConceptId,
-  hasWordClass,
   insertConceptAfter,
   isNoun,
   isUnknownWord,
@@ -20,8 +19,6 @@ import { resolveByProduct } from './resolveByProduct';
 import { resolveDrinkColours } from './resolveDrinkColours';
 
 const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
-/** Words for both ice and ice cream. */
-const ICE_WORDS = new Set(['eis', 'ijs', 'is', 'glace']);
 const MIN_STEM_LENGTH = 2;
 const FEMININE_ENDING = /as?$/;
 
@@ -47,15 +44,6 @@ function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Ter
   return ending && previousForm.words[0]?.endsWith(ending)
     ? replaceConcept(term, form.adjectiveId)
     : term;
-}
-
-function resolveIce(term: Term, index: number, terms: Term[]): Term {
-  const productId = getConceptId(terms.find(isNoun));
-  const isIceInDrink =
-    ICE_WORDS.has(term.form?.key ?? '') &&
-    hasWordClass(terms[index - 1], 'connector') &&
-    (MIXERS.has(productId) || SPIRITS.has(productId));
-  return isIceInDrink ? replaceConcept(term, 'ice') : term;
 }
 
 /** With no noun, a colour, age or shape beside an unknown word is part of a name: "Arca Nova". */
@@ -118,8 +106,8 @@ export function applyContext(
     grammar,
     venue,
   );
-  const productTerms = implyProduct(line, resolveByProduct(line, probableTerms), grammar)
-    .map(resolveAgreeingAdjective)
-    .map(resolveIce);
+  const productTerms = implyProduct(line, resolveByProduct(line, probableTerms), grammar).map(
+    resolveAgreeingAdjective,
+  );
   return addEndingConnectors(line, dropAdjectivesOfName(productTerms), glossary);
 }

@@ -33,6 +33,7 @@ const COSMETIC_INGREDIENTS = new Set([
   'syrup',
   'olive_oil',
   'avocado',
+  'foam',
 ]);
 const MAX_FRAGMENT_LENGTH = 6;
 /** Among abbreviations, a listed word of this length may be the start of any other. */

@@ -7,20 +7,20 @@ export function resolveByProduct(line: string, terms: Term[]): Term[] {
     const sense = PRODUCT_SENSES_BY_CONCEPT.get(term.form?.conceptId ?? '');
     const product =
       sense &&
-      (terms.find(other => other !== term && isNoun(other)) ??
-        terms.find(other => other.productId));
+      [
+        terms.find(other => other !== term && isNoun(other)),
+        terms.find(other => other.productId),
+      ].find(candidate => candidate && sense.fitsProduct(getConceptId(candidate)));
     if (!sense || !product) {
       return term;
     }
-    const { senseId, fitsProduct, position, linePattern } = sense;
+    const { senseId, position, linePattern } = sense;
     const positions = {
       afterProduct: index > terms.indexOf(product),
       last: !terms.slice(index + 1).some(other => other.form || isUnknownWord(other)),
     };
     const isApplicable =
-      fitsProduct(getConceptId(product)) &&
-      (!position || positions[position]) &&
-      (!linePattern || linePattern.test(line));
+      (!position || positions[position]) && (!linePattern || linePattern.test(line));
     if (!isApplicable) {
       return term;
     }

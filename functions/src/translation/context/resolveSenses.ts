@@ -4,14 +4,16 @@ import {
   isFlavour,
   isFood,
   isMeat,
+  MIXERS,
+  SPIRITS,
   WATERS,
   WINES,
 } from '../concepts/categories';
 import { BEER_STYLES, getWordClass, SIDE_DISHES } from '../concepts/concepts';
 import { findExactForm } from '../lexicon/findForm';
 import type { Form, Lexicon } from '../lexicon/lexicon';
-import { hasWordClass, type Term, type Venue } from '../matching/term';
-import { FOOD_MARKER, SHOP_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
+import { hasWordClass, isNoun, type Term, type Venue } from '../matching/term';
+import { DRINK_MARKER, FOOD_MARKER, SHOP_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
 import { BEER_MEASURE, VOLUME, WEIGHT } from '../text/measures';
 
 const CODE = /^[a-z]{1,2}[./]?$/i;
@@ -101,6 +103,21 @@ function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]):
   });
 }
 
+/** "Eis" is ice cream with a cake, but ice in a vodka. */
+function resolveSensesInDrink(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  const productId = terms.find(isNoun)?.form?.conceptId ?? '';
+  const isColdDrink = [productId, terms[0]?.productId ?? ''].some(
+    id => MIXERS.has(id) || SPIRITS.has(id),
+  );
+  return terms.map((term, index) => {
+    const form =
+      isColdDrink &&
+      hasWordClass(terms[index - 1], 'connector') &&
+      findSense(lexicon, line, term, DRINK_MARKER);
+    return form ? { ...term, form } : term;
+  });
+}
+
 function isShopLine(line: string, terms: Term[], venue: Venue): boolean {
   const isGroceryBrand = (term: Term) => !!term.productId && !hasCategory(term.productId, 'drink');
   return venue === 'grocery' || WEIGHT.test(line) || terms.some(isGroceryBrand);
@@ -108,9 +125,10 @@ function isShopLine(line: string, terms: Term[], venue: Venue): boolean {
 
 /** A shop's "patatine" are crisps, and its "noisette" is a hazelnut where a bar's is a coffee. */
 function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  return terms.map(term => {
+  return terms.map((term, index) => {
     const { start, end, form, isLiteral } = term;
-    const shopForm = !isLiteral && findSense(lexicon, line, term, SHOP_MARKER);
+    const isProduct = !isLiteral && !terms.slice(0, index).some(isNoun);
+    const shopForm = isProduct && findSense(lexicon, line, term, SHOP_MARKER);
     if (shopForm) {
       return { start, end, form: shopForm };
     }
@@ -124,7 +142,12 @@ function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[
 
 /** Applies the marked meanings that depend on the other `terms` of `line`. */
 export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[], venue: Venue): Term[] {
-  return [resolveSensesBeforeFood, resolveSensesAfterFood, resolveBeerStyles].reduce(
+  return [
+    resolveSensesBeforeFood,
+    resolveSensesAfterFood,
+    resolveSensesInDrink,
+    resolveBeerStyles,
+  ].reduce(
     (resolvedTerms, resolve) => resolve(lexicon, line, resolvedTerms),
     isShopLine(line, terms, venue) ? resolveShopSenses(lexicon, line, terms) : terms,
   );

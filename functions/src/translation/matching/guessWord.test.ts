@@ -85,6 +85,7 @@ test.each([
   ['reads no single French word abroad', 'fi', 'Supreme', 'Supreme'],
   ['restores the vowels that a till dropped', 'id', 'SMNGKA', 'Watermelon'],
   ['adds no meat to a compound', 'nl', 'Kaasballetjes', 'Cheese balls'],
+  ['reads the last character of an unknown Chinese name', 'zh', '鑫鑫雞', '鑫鑫 chicken'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

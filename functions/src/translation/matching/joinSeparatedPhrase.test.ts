@@ -17,6 +17,7 @@ test.each([
   ['does not join a word in brackets', 'de', 'Kakao (Milch)', 'Cocoa (milk)'],
   ['reads a phrase without its connector', 'es', 'FIGURITAS MERLUZA', 'Fish fingers'],
   ['reads a short inflected word within a phrase', 'it', 'NOCI MOSC.', 'Nutmeg'],
+  ['makes no adjective the main noun', 'es', 'QUESO CREMOSO', 'Creamy cheese'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { getCategory } from '../concepts/categories';
 import { getWordClass } from '../concepts/concepts';
 import { findShortenedPhrase } from '../lexicon/findShortenedForm';
 import type { Form, Lexicon } from '../lexicon/lexicon';
@@ -36,6 +37,20 @@ function findJoinedForm(lexicon: Lexicon, line: IndexedLine, parts: Term[]): For
   return isNewNoun ? form : undefined;
 }
 
+/** In the other order, two nouns mean another thing, and so may an adjective: "cremoso de queso". */
+function findReversedForm(
+  lexicon: Lexicon,
+  line: IndexedLine,
+  head: Term,
+  dependent: Term,
+): Form | undefined {
+  const form = isNoun(dependent) ? undefined : findJoinedForm(lexicon, line, [dependent, head]);
+  const keepsMainNoun =
+    !lexicon.grammar.isHeadFirst ||
+    getCategory(form?.conceptId) === getCategory(getConceptId(head));
+  return keepsMainNoun ? form : undefined;
+}
+
 /** Apart from its noun, a word for "house" begins a maker's name: "VINHO TINTO CASA AMARELA". */
 function canJoin(term: Term, index: number, terms: Term[]): boolean {
   const isAdjective = hasWordClass(term, 'adjective') && getConceptId(term) !== 'adj_house';
@@ -68,10 +83,9 @@ export function joinSeparatedPhrase(lexicon: Lexicon, line: IndexedLine, terms: 
   }
   for (const dependent of listDependents(line.text, terms, headIndex)) {
     const isAdjacent = dependent === terms[headIndex + 1];
-    // Two nouns mean another thing in the other order: "leche chocolate".
     const form =
       (isAdjacent ? undefined : findJoinedForm(lexicon, line, [head, dependent])) ??
-      (isNoun(dependent) ? undefined : findJoinedForm(lexicon, line, [dependent, head]));
+      findReversedForm(lexicon, line, head, dependent);
     if (form) {
       const { start, end } = dependent;
       return terms

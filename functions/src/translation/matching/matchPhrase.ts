@@ -32,9 +32,22 @@ function splitsNumber({ tokens: [first] }: Span, form: Form): boolean {
   return isUndivided && /^\d\d$/.test(first.folded) && form.words[0]?.length === 1;
 }
 
+/** Letters around a slash are the initials of two words: "S/C" is not "sc.". */
+function mergesInitials({ key, tokens }: Span, form: Form): boolean {
+  return (
+    tokens.length === 1 &&
+    !!tokens[0]?.isSlashed &&
+    key.length > MAX_CODE_LENGTH &&
+    form.words.length === 1
+  );
+}
+
 export function findSpanForm(lexicon: Lexicon, span: Span): Form | undefined {
   const form = findFormByKey(lexicon, span.key, span.foldedKey);
-  return form && !mergesShortWord(lexicon, span, form) && !splitsNumber(span, form)
+  return form &&
+    !mergesShortWord(lexicon, span, form) &&
+    !splitsNumber(span, form) &&
+    !mergesInitials(span, form)
     ? form
     : undefined;
 }

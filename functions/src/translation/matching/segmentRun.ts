@@ -106,6 +106,15 @@ function isFragment(line: string, segments: Term[], index: number): boolean {
       text.length < MIN_LOANWORD_PREFIX_LENGTH || isLastLetter || !isFood(segment?.form?.conceptId)
     );
   }
+  // The last character of a Chinese name is its main noun: "非洲雞".
+  const conceptId = segment?.form?.conceptId;
+  if (
+    !next &&
+    /\p{sc=Han}/u.test(text) &&
+    (hasCategory(conceptId, 'dish', 'meat') || conceptId === 'tea')
+  ) {
+    return false;
+  }
   const [followsUnknown, precedesUnknown] = [previous, next].map(term => !!term && isUnknown(term));
   const isEnclosed =
     precedesUnknown && (followsUnknown || hasCategory(segment?.form?.conceptId, 'other'));

@@ -92,10 +92,15 @@ function findParts(
     if (!modifier || !rest) {
       continue;
     }
-    if (!isFood(modifier.conceptId) || !rest.some(isInedible)) {
+    const isProbable = !isFood(modifier.conceptId) || !rest.some(isInedible);
+    // A split into whole words wins: "Gemüsereis" is not "Gemüs." and "Eis".
+    if (isProbable && !modifier.isAbbreviation) {
       return [modifier, ...rest];
     }
-    if (remainder.length > MIN_PART_LENGTH && !rest.some(form => form.isAbbreviation)) {
+    if (
+      isProbable ||
+      (remainder.length > MIN_PART_LENGTH && !rest.some(form => form.isAbbreviation))
+    ) {
       fallback ??= [modifier, ...rest];
     }
   }

@@ -4,6 +4,7 @@ import { AND_CONNECTOR, SERVINGS, WITH_CONNECTOR } from '../concepts/concepts';
 import { GLOSSARIES, type Glossary, type Grammar } from '../glossaries';
 import { NOUN_PLACEHOLDER } from '../parseEntry';
 import { createPhrase, type Phrase } from '../parsing/phrase';
+import { applyReplacements } from '../text/applyReplacements';
 import { renderPhrase } from './renderPhrase';
 
 function getSeparator(previous: Phrase, phrase: Phrase, grammar: Grammar): string {
@@ -64,21 +65,6 @@ function joinPhrases(phrases: Phrase[], texts: string[], grammar: Grammar): stri
   return (line + pendingPostposition).trim();
 }
 
-const elisionPatterns = new Map<string, RegExp>();
-
-function getElisionPattern(source: string): RegExp {
-  const pattern = elisionPatterns.get(source) ?? new RegExp(source, 'g');
-  elisionPatterns.set(source, pattern);
-  return pattern;
-}
-
-function applyElisions(line: string, { elisions = {} }: Grammar): string {
-  return Object.entries(elisions).reduce(
-    (text, [source, replacement]) => text.replace(getElisionPattern(source), replacement),
-    line,
-  );
-}
-
 function isPrintedWord({ kind, printedText }: Phrase): boolean {
   return kind === 'printed' && /^\p{L}/u.test(printedText);
 }
@@ -116,9 +102,10 @@ function moveNounBeforeName(phrases: Phrase[]): Phrase[] {
 /** Writes `sourcePhrases` in the word order and casing of `language`. */
 export function renderLine(sourcePhrases: Phrase[], language: TranslationLanguage): string {
   const glossary = GLOSSARIES[language];
-  const phrases = glossary.grammar.isHeadFirst ? moveNounBeforeName(sourcePhrases) : sourcePhrases;
+  const { grammar } = glossary;
+  const phrases = grammar.isHeadFirst ? moveNounBeforeName(sourcePhrases) : sourcePhrases;
   const texts = renderPhrases(phrases, glossary);
-  const line = applyElisions(joinPhrases(phrases, texts, glossary.grammar), glossary.grammar);
+  const line = applyReplacements(joinPhrases(phrases, texts, grammar), grammar.elisions);
   return phrases[0]?.kind === 'printed'
     ? line
     : line.charAt(0).toLocaleUpperCase(language) + line.slice(1);

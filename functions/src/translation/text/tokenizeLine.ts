@@ -9,7 +9,9 @@ export interface Token {
   letters: string;
   /** `letters` without accents. */
   folded: string;
+  /** Whether a dot or a slash marks the word as an abbreviation. */
   isDotted: boolean;
+  isSlashed: boolean;
 }
 
 const UNSPACED_LETTER = '[\\p{sc=Han}\\p{sc=Hira}\\p{sc=Kana}\\p{sc=Hang}\\u0e01-\\u0e4eー]';
@@ -46,13 +48,15 @@ export function tokenizeLine(line: string): Token[] {
   return Array.from(line.matchAll(TOKEN_PATTERN), match => {
     const [text] = match;
     const letters = splitWords(text).join('');
+    const isSlashed = /^\p{L}?\//u.test(text);
     return {
       kind: getTokenKind(match),
       start: match.index,
       end: match.index + text.length,
       letters,
       folded: foldLetters(letters),
-      isDotted: /[./]$|^\p{L}\//u.test(text),
+      isDotted: isSlashed || text.endsWith('.'),
+      isSlashed,
     };
   });
 }
