@@ -2,7 +2,7 @@ import { WEIGHT } from '../text/measures';
 import { BEERS, hasCategory, isFood, isIngredient, isMeat, TOILETRIES, WATERS } from './categories';
 
 /** Another meaning of the words for `conceptIds`, which depends on the product of their line. */
-interface ProductSense {
+export interface ProductSense {
   conceptIds: string[];
   /** Null leaves the word as printed. */
   senseId: string | null;

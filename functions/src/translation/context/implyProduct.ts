@@ -135,14 +135,14 @@ function isAlcoholByWeight(line: string, productId: string): boolean {
 
 /** Adds to `terms` the product that a brand or a measure implies, if no word names it. */
 export function implyProduct(line: string, terms: Term[], grammar: Grammar): Term[] {
+  if (!terms.some(isNoun) && SUN_PROTECTION_FACTOR.test(line)) {
+    const nameIndex = terms.findIndex(term => isUnknownWord(term) || isBrand(line, term));
+    return insertConceptAfter(terms, findNameEnd(terms, nameIndex), 'sunscreen');
+  }
   const brandIndex = terms.findIndex(
     ({ productId }) => productId && !isAlcoholByWeight(line, productId),
   );
   const productId = terms[brandIndex]?.productId;
-  const nameIndex = terms.findIndex(term => isUnknownWord(term) || isBrand(line, term));
-  if (nameIndex >= 0 && SUN_PROTECTION_FACTOR.test(line) && !terms.some(isNoun)) {
-    return insertConceptAfter(terms, findNameEnd(terms, nameIndex), 'sunscreen');
-  }
   if (!productId) {
     return subordinateIngredients(line, implyDrink(line, terms, grammar), grammar);
   }

@@ -1,16 +1,18 @@
-import { PRODUCT_SENSES_BY_CONCEPT } from '../concepts/productSenses';
+import { PRODUCT_SENSES_BY_CONCEPT, type ProductSense } from '../concepts/productSenses';
 import { getConceptId, isNoun, isUnknownWord, replaceConcept, type Term } from '../matching/term';
 
-/** Selects the meanings that fit the product: the line's first other noun, or else its brand's. */
+/** Returns the first noun other than `term` or else the brand, whichever `sense` applies to. */
+function findProduct(terms: Term[], term: Term, sense: ProductSense): Term | undefined {
+  const noun = terms.find(other => other !== term && isNoun(other));
+  const brand = terms.find(other => other.productId);
+  return [noun, brand].find(candidate => candidate && sense.fitsProduct(getConceptId(candidate)));
+}
+
+/** Selects the meanings of `terms` that fit the product of `line`. */
 export function resolveByProduct(line: string, terms: Term[]): Term[] {
   return terms.map((term, index) => {
     const sense = PRODUCT_SENSES_BY_CONCEPT.get(term.form?.conceptId ?? '');
-    const product =
-      sense &&
-      [
-        terms.find(other => other !== term && isNoun(other)),
-        terms.find(other => other.productId),
-      ].find(candidate => candidate && sense.fitsProduct(getConceptId(candidate)));
+    const product = sense && findProduct(terms, term, sense);
     if (!sense || !product) {
       return term;
     }

@@ -109,18 +109,14 @@ function resolveSensesInDrink(lexicon: Lexicon, line: string, terms: Term[]): Te
   const isColdDrink = [productId, terms[0]?.productId ?? ''].some(
     id => MIXERS.has(id) || SPIRITS.has(id),
   );
+  if (!isColdDrink) {
+    return terms;
+  }
   return terms.map((term, index) => {
     const form =
-      isColdDrink &&
-      hasWordClass(terms[index - 1], 'connector') &&
-      findSense(lexicon, line, term, DRINK_MARKER);
+      hasWordClass(terms[index - 1], 'connector') && findSense(lexicon, line, term, DRINK_MARKER);
     return form ? { ...term, form } : term;
   });
-}
-
-function isShopLine(line: string, terms: Term[], venue: Venue): boolean {
-  const isGroceryBrand = (term: Term) => !!term.productId && !hasCategory(term.productId, 'drink');
-  return venue === 'grocery' || WEIGHT.test(line) || terms.some(isGroceryBrand);
 }
 
 /** A shop's "patatine" are crisps, and its "noisette" is a hazelnut where a bar's is a coffee. */
@@ -142,6 +138,7 @@ function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[
 
 /** Applies the marked meanings that depend on the other `terms` of `line`. */
 export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[], venue: Venue): Term[] {
+  const isShopLine = venue === 'grocery' || WEIGHT.test(line);
   return [
     resolveSensesBeforeFood,
     resolveSensesAfterFood,
@@ -149,6 +146,6 @@ export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[], ven
     resolveBeerStyles,
   ].reduce(
     (resolvedTerms, resolve) => resolve(lexicon, line, resolvedTerms),
-    isShopLine(line, terms, venue) ? resolveShopSenses(lexicon, line, terms) : terms,
+    isShopLine ? resolveShopSenses(lexicon, line, terms) : terms,
   );
 }

@@ -20,6 +20,8 @@ export interface Form {
   isPostposition: boolean;
   /** Set on a form with a dot, which may also stand for unrelated words. */
   isAbbreviation?: boolean;
+  /** Set on the variant of a phrase without its connectors. */
+  lacksConnectors?: boolean;
   /** The adjective that this noun's form also inflects. */
   adjectiveId?: string;
 }

@@ -17,7 +17,9 @@ function listVariants(lexicon: Lexicon, form: Form): Form[] {
   const words = form.words.filter(
     (word, index) => index === 0 || !OMITTED_CONNECTORS.has(findConnectorId(lexicon, word) ?? ''),
   );
-  return words.length > 1 && words.length < form.words.length ? [form, { ...form, words }] : [form];
+  return words.length > 1 && words.length < form.words.length
+    ? [form, { ...form, words, lacksConnectors: true }]
+    : [form];
 }
 
 function indexByInitials(lexicon: Lexicon): Map<string, PhraseGroup> {
@@ -51,7 +53,10 @@ export function listSimilarPhrases(lexicon: Lexicon, { tokens, initials }: Span)
   const secondLetter = tokens[0]?.folded.slice(1, 2);
   return group.forms
     .filter((_, index) => !secondLetter || group.secondLetters[index] === secondLetter)
-    .filter(({ words }) =>
-      tokens.every(({ folded }, index) => folded.length === 1 || folded[1] === words[index]?.[1]),
+    .filter(({ words, lacksConnectors }) =>
+      // An initial and a missing connector together fit too many phrases.
+      tokens.every(({ folded }, index) =>
+        folded.length === 1 ? !lacksConnectors : folded[1] === words[index]?.[1],
+      ),
     );
 }

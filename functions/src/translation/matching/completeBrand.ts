@@ -12,7 +12,7 @@ const LIMITS: Partial<Record<Shortening, { minLength: number; minShare: number }
   midLine: { minLength: 7, minShare: 0.7 },
 };
 
-/** Matches the brand that `token` shortens, unless a listed word also begins with it: "Kromb.". */
+/** Matches the brand that `token` shortens, unless a listed word also begins with it: "Oetting.". */
 export function completeBrand(
   lexicon: Lexicon,
   token: Token,
@@ -20,7 +20,9 @@ export function completeBrand(
 ): Term[] | undefined {
   const { folded } = token;
   const { minLength = Infinity, minShare = 1 } = LIMITS[shortening] ?? {};
-  const keys = folded.length >= minLength ? listBrandKeys(lexicon.localBrands, folded) : [];
+  // A later abbreviation is more often an unlisted adjective: "transp.".
+  const mayBeBrand = folded.length >= minLength && (!token.isDotted || token.start === 0);
+  const keys = mayBeBrand ? listBrandKeys(lexicon.localBrands, folded) : [];
   const key = keys.find(candidate => keys.every(other => other.startsWith(candidate)));
   if (!key || folded.length / key.length < minShare || listWordCounts(lexicon, folded).length > 0) {
     return undefined;

@@ -18,6 +18,7 @@ test.each([
   ['reads a phrase without its connector', 'es', 'FIGURITAS MERLUZA', 'Fish fingers'],
   ['reads a short inflected word within a phrase', 'it', 'NOCI MOSC.', 'Nutmeg'],
   ['makes no adjective the main noun', 'es', 'QUESO CREMOSO', 'Creamy cheese'],
+  ['restores no connector after an initial', 'es', 'B. GELATINA', 'B. jelly'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

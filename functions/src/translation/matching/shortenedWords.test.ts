@@ -21,7 +21,7 @@ test.each([
     'ZORVITA ROPA BLA/COL',
     'ZORVITA clothing BLA/COL',
   ],
-  ['completes a dotted brand', 'de', 'Kromb.', 'Kromb. beer'],
+  ['completes a dotted brand', 'de', 'Oetting.', 'Oetting. beer'],
   ['reads a brand in its substitute spelling', 'de', 'ROTKAEPPCHEN', 'ROTKAEPPCHEN sparkling wine'],
   ['splits two words that lost their space', 'it', 'DADICLASSICO', 'Classic stock cubes'],
   ['splits a capitalised word before a code', 'pl', 'ŚmietankaZRV', 'Cream ZRV'],
@@ -29,6 +29,7 @@ test.each([
   ['corrects an inner letter of a word of eight', 'fr', 'Tiramusu', 'Tiramisu'],
   ['removes no letter from a word of eight', 'fr', 'Original Zorvita', 'Original Zorvita'],
   ['keeps a unit before its number as printed', 'it', 'GOCCIOLE GR500', 'GOCCIOLE biscuits GR500'],
+  ['completes no later abbreviation to a brand', 'de', 'Zorvita Oetting.', 'Zorvita Oetting.'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });

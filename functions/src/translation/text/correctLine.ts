@@ -5,6 +5,7 @@ import { applyReplacements } from './applyReplacements';
 
 /** Some tills mark a cut-off name with several dots: "TORTELLI..". */
 const TRAILING_ELLIPSIS = /(?<=\p{L})(?:\.{2,3}|…)$/u;
+const MISREAD_L = /(?<=\p{Ll})[\]¡](?=\p{Ll})/gu;
 const DETACHED_DOT = /(?<=\p{L}) \.(?= ?\p{L})/gu;
 
 /**
@@ -26,11 +27,14 @@ function restoreScript(
 
 /** Corrects the reading errors in `text` that would change how it is split into words. */
 export function correctLine(text: string, language: SourceLanguage | null): string {
-  const dottedText = text.replace(DETACHED_DOT, '.').replace(TRAILING_ELLIPSIS, '.');
+  const punctuatedText = text
+    .replace(MISREAD_L, 'l')
+    .replace(DETACHED_DOT, '.')
+    .replace(TRAILING_ELLIPSIS, '.');
   if (!language) {
-    return dottedText;
+    return punctuatedText;
   }
   const { corrections, latinLookalikes } = GLOSSARIES[language].grammar;
-  const correctedText = applyReplacements(dottedText, corrections);
+  const correctedText = applyReplacements(punctuatedText, corrections);
   return latinLookalikes ? restoreScript(correctedText, language, latinLookalikes) : correctedText;
 }
