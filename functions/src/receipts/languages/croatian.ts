@@ -21,6 +21,13 @@ export const croatian: ReceiptLanguage = {
     metadata: 'račun, stol, datum, vrijeme, oib, blagajna, operater, konobar, broj, miza',
     columnHeader: 'naziv, artikl, količina, kol, cijena, iznos, cena, znesek',
   },
+  itemWords: {
+    modifier: 'bez, dodatak, za van',
+    heading: 'pića, hrana, predjela, glavna jela, deserti, prilozi',
+    connector: 's, sa, i, na, od, u',
+    priceCaption: 'cijena, por, lit',
+    quantityCaption: 'kol, količina',
+  },
   countUnits: 'kom, kos',
   commonWords: 'hvala, posjeti, zki, jir, računa, pivo, kava, voda, obrt, doviđenja',
 };

@@ -21,6 +21,13 @@ export const danish: ReceiptLanguage = {
     metadata: 'bord, kasse, dato, bon, cvr, kvittering, ekspedient, nr, regning, varenr',
     columnHeader: 'antal, vare, pris, tekst',
   },
+  itemWords: {
+    modifier: 'uden, ekstra',
+    heading: 'forretter, hovedretter, desserter, drikkevarer, kolonial, mejeri',
+    connector: 'med, m, og, på, i, af',
+    priceCaption: 'pris, vægt',
+    quantityCaption: 'antal',
+  },
   countUnits: 'stk',
   commonWords: `tak, besøget, på gensyn, og, betjent af, du blev, åbningstider, vand, aps, med,
     tak for, butik, ugens, dage, varer, købt, åbent, momsnr, hverdage`,

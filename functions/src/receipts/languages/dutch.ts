@@ -23,6 +23,13 @@ export const dutch: ReceiptLanguage = {
     metadata: 'tafel, kassa, datum, tijd, bon, rekening, bediend, medewerker, art nr',
     columnHeader: 'aantal, omschrijving, prijs, bedrag, artikel',
   },
+  itemWords: {
+    modifier: 'zonder, geen, meenemen, doorbakken',
+    heading: 'voorgerechten, hoofdgerechten, nagerechten, dranken, keuken, zuivel, diepvries',
+    connector: 'met, en, van, op, uit',
+    priceCaption: 'prijs, per stuk, gewicht, pomp, voor',
+    quantityCaption: 'aantal',
+  },
   countUnits: 'st, stuk, stuks',
   commonWords: `bedankt, tot ziens, dank u, voor, uw, bezoek, geholpen, door, met, het, een, van,
     koffie, kaas`,

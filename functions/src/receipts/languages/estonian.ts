@@ -20,6 +20,13 @@ export const estonian: ReceiptLanguage = {
     metadata: 'laud, arve, kviitung, kuupäev, kassa, kmkr, tšekk, teenindaja',
     columnHeader: 'nimetus, kogus, hind, toode',
   },
+  itemWords: {
+    modifier: 'ilma, kaasa',
+    heading: 'joogid, toidud, magustoidud',
+    connector: 'ja',
+    priceCaption: 'hind',
+    quantityCaption: 'kogus',
+  },
   countUnits: 'tk',
   commonWords: 'täname, aitäh, oü, teie, kell, tellimus, õlu',
 };

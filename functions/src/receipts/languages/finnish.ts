@@ -21,6 +21,13 @@ export const finnish: ReceiptLanguage = {
     metadata: 'pöytä, kassa, kuitti, tunnus, puh, myyjä, pvm',
     columnHeader: 'tuote, määrä, hinta',
   },
+  itemWords: {
+    modifier: 'ilman, lisä, mukaan',
+    heading: 'alkuruoat, pääruoat, jälkiruoat, juomat',
+    connector: 'ja',
+    priceCaption: 'hinta, paino, litraa',
+    quantityCaption: 'määrä',
+  },
   countUnits: 'kpl, pkt',
   commonWords: 'kiitos, käynnistä, tervetuloa, uudelleen, avoinna, oy, olut, kahvi',
 };

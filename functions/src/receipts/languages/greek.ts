@@ -37,6 +37,13 @@ export const greek: ScriptLanguage = {
       απόδειξη`,
     columnHeader: 'περιγραφή, είδος, ποσότητα, ποσ, τιμή, αξία',
   },
+  itemWords: {
+    modifier: 'χωρίς, έξτρα, σκέτος, μέτριος, πακέτο',
+    heading: 'ορεκτικά, σαλάτες, κυρίως, ποτά, αναψυκτικά',
+    connector: 'με, και',
+    priceCaption: 'τιμή, λίτρα, κιλά',
+    quantityCaption: 'ποσ, ποσότητα',
+  },
   countUnits: 'τεμ, τμχ',
   commonWords: 'ευχαριστούμε, νόμιμη, λιανικής, φορολογική, έναρξη, λήξη',
 };

@@ -20,6 +20,13 @@ export const hungarian: ReceiptLanguage = {
     metadata: 'nyugta, nyugtaszám, adószám, asztal, pénztáros, dátum, számla, sorszám',
     columnHeader: 'megnevezés, mennyiség, egységár, ár, érték',
   },
+  itemWords: {
+    modifier: 'elvitel, elvitelre, plusz',
+    heading: 'italok, ételek, előételek, főételek, desszertek',
+    connector: 'és',
+    priceCaption: 'egységár, cikkszám',
+    quantityCaption: 'mennyiség, menny',
+  },
   countUnits: 'db, adag',
   commonWords: 'köszönjük, viszontlátásra, kft, utca, sör, kávé, leves, vásárlást, zrt, nav',
 };

@@ -21,6 +21,13 @@ export const indonesian: ReceiptLanguage = {
     metadata: 'meja, kasir, tanggal, struk, nota, telp, npwp, pelanggan, jam, pelayan',
     columnHeader: 'nama, harga, barang, jml, menu',
   },
+  itemWords: {
+    modifier: 'tanpa, tidak, tambah, pedas, sedang, level, bungkus, dingin, panas, catatan',
+    heading: 'makanan, minuman',
+    connector: 'dan, dengan',
+    priceCaption: 'harga, btl, bks, pak, ktk',
+    quantityCaption: 'jml',
+  },
   countUnits: 'porsi, buah, bh, gelas',
   commonWords: `terima kasih, jl, anda, kunjungan, nasi, ayam, goreng, teh, mie, bakar, manis,
     jeruk, sapi, kopi, tahu, roti, paket`,

@@ -58,6 +58,13 @@ export const japanese: ScriptLanguage = {
       領収書, 領収証, レシート, 会員, 承認, 端末`,
     columnHeader: '品名, 商品名, 数量, 単価, 金額',
   },
+  itemWords: {
+    modifier: '大盛, 少なめ, 持ち帰り, テイクアウト',
+    heading: 'お食事, お飲物',
+    connector: 'の, と',
+    priceCaption: '単価',
+    quantityCaption: '数量',
+  },
   countUnits: '点, 個, 个, コ, 本, 杯, 皿, 枚, 人前, 名, 単, 单, 単価',
   commonWords: `ありがとう, ございます, ください, ます, 円, 領収, 领收, 軽減税率, 軽, 株式会社,
     丁目, 東京, 様`,

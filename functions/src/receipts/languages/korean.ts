@@ -40,6 +40,12 @@ export const korean: ScriptLanguage = {
       승인번호, 카드번호, 주문번호, 가맹점, 할부, 판매일, 판매원, 담당`,
     columnHeader: '상품명, 품명, 메뉴, 메뉴명, 제품명, 단가, 수량, 금액, 품목',
   },
+  itemWords: {
+    modifier: '포장, 옵션, 선택, 덜맵게',
+    heading: '식사류, 음료류, 안주류',
+    priceCaption: '단가',
+    quantityCaption: '수량',
+  },
   countUnits: '개, 병, 인분, 잔',
   commonWords: '감사합니다, 서울, 매장, 교환, 환불',
 };

@@ -20,6 +20,13 @@ export const lithuanian: ReceiptLanguage = {
     metadata: 'stalas, kvitas, kasa, kasininkas, data, kodas, sąskaita',
     columnHeader: 'pavadinimas, kiekis, kiek, kaina',
   },
+  itemWords: {
+    modifier: 'be, išsinešti',
+    heading: 'gėrimai, patiekalai, desertai',
+    connector: 'su, ir',
+    priceCaption: 'kaina',
+    quantityCaption: 'kiekis',
+  },
   countUnits: 'vnt',
   commonWords: 'ačiū, uab, įmonės, alus, kava, kvito, aptarnauja',
 };

@@ -21,6 +21,13 @@ export const polish: ReceiptLanguage = {
     metadata: 'nip, kasa, kasjer, nr, stolik, kelner, wydruk, bdo, paragon',
     columnHeader: 'nazwa, ilość, cena, wartość',
   },
+  itemWords: {
+    modifier: 'bez, dodatek, na wynos',
+    heading: 'napoje, przystawki, dania główne, desery',
+    connector: 'z, ze, i, w, na, po, do',
+    priceCaption: 'cena, waga, opak',
+    quantityCaption: 'ilość',
+  },
   countUnits: 'szt, op, porcja',
   commonWords: `fiskalny, dziękujemy, zapraszamy, rozliczenie, płatności, ul, piwo, woda, kawa,
     rachunek`,

@@ -9,6 +9,8 @@ export const KEYWORD_ROLES = [
   'discount',
   'rounding',
   'deposit',
+  // A word for both the deposit on a bottle and an advance on the bill.
+  'depositOrPrepayment',
   'void',
   'payment',
   'change',
@@ -22,6 +24,17 @@ export const KEYWORD_ROLES = [
 ] as const;
 
 export type KeywordRole = (typeof KEYWORD_ROLES)[number];
+
+export type ItemWordRole =
+  // Starts a note below an item: "no onions".
+  | 'modifier'
+  // A course or a department above its items.
+  | 'heading'
+  // Cannot end a name: "with".
+  | 'connector'
+  // Explains the figures of an item: "was", "per".
+  | 'priceCaption'
+  | 'quantityCaption';
 
 /** How to read a script other than Latin. */
 export interface Script {
@@ -55,6 +68,9 @@ export interface ReceiptLanguage {
   /** Replacements that undo the usual misreadings of the language's text. */
   corrections?: [RegExp, string][];
   keywords: Partial<Record<KeywordRole, string>>;
+  /** The translator's glossary that has the language's words, if that is not `code`. */
+  glossaryCode?: string;
+  itemWords: Partial<Record<ItemWordRole, string>>;
   /** Words for "piece" that follow a quantity. */
   countUnits: string;
   /** Further words that identify the language. */

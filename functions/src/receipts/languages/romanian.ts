@@ -20,6 +20,13 @@ export const romanian: ReceiptLanguage = {
     metadata: 'masa, casier, casa, bon, cif, cui, data, ora, ospătar',
     columnHeader: 'denumire, cantitate, preț, valoare',
   },
+  itemWords: {
+    modifier: 'fără, la pachet',
+    heading: 'băuturi, mâncare, deserturi',
+    connector: 'cu, și, de, la, din',
+    priceCaption: 'preț',
+    quantityCaption: 'cant, cantitate',
+  },
   countUnits: 'buc, bucata, portie',
   commonWords: 'mulțumim, vă, bon fiscal, cod fiscal, str, jud, apă, bere, ciorbă, sector',
 };

@@ -21,6 +21,13 @@ export const swedish: ReceiptLanguage = {
     metadata: 'kvitto, bord, kassa, kassör, datum, tid, org nr, nr, nota, art nr',
     columnHeader: 'antal, artikel, pris, vara, benämning',
   },
+  itemWords: {
+    modifier: 'utan, ta med',
+    heading: 'förrätter, varmrätter, efterrätter, drycker, mejeri, frukt och grönt',
+    connector: 'med, m, och, på, i',
+    priceCaption: 'pris, jfr pris, ord pris, vikt',
+    quantityCaption: 'antal, mängd',
+  },
   countUnits: 'st',
   commonWords: `tack, välkommen, för, besöket, och, öl, kaffe, spara kvittot, öppet, med,
     betjänad av, villkor, uppgifter, öppettider, åter, vägen, gatan, öppet köp, kvittot, butik,

@@ -27,6 +27,13 @@ export const turkish: ReceiptLanguage = {
     metadata: 'tarih, saat, fiş, fiş no, masa, kasiyer, garson, vd, ekü, adisyon, mersis, z no',
     columnHeader: 'ürün, miktar, fiyat, açıklama, birim, cinsi',
   },
+  itemWords: {
+    modifier: 'ekstra, acısız, az pişmiş, şekersiz',
+    heading: 'içecekler, yiyecekler, tatlılar, başlangıçlar, ana yemekler',
+    connector: 've, ile',
+    priceCaption: 'fiyat, birim fiyat',
+    quantityCaption: 'adet, miktar',
+  },
   countUnits: 'ad, adet, adt, porsiyon',
   commonWords: `teşekkür, teşekkürler, ederiz, afiyet olsun, mah, cad, sok, şti, tic, çay, ayran,
     yiyecek, gıda`,

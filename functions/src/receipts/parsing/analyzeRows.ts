@@ -1,18 +1,14 @@
 import { chooseQuantities } from './chooseQuantities';
-import { extractName } from './extractName';
 import { findAmount, findDamagedAmount, findSignStart } from './findAmount';
-import { findQuantities, listFactors, type Factor, type QuantityMatch } from './findQuantity';
+import { findQuantities, type QuantityMatch } from './findQuantity';
+import { listFactors, type Factor } from './listFactors';
 import { locateAmounts, type RowAmount, type TokenizedRow } from './locateAmounts';
+import { createFlagFinder } from './names/createFlagFinder';
+import { findRowName, type RowName } from './names/findRowName';
 import { parseAmount, type NumberFormat } from './parseNumber';
-import { getOffsetX, getRowText, type LabelledRow } from './row';
+import { getRowText, type LabelledRow } from './row';
 import { tokenizeRow } from './tokenizeRow';
 import type { Vocabulary } from './vocabulary';
-
-export interface RowName {
-  text: string;
-  left: number;
-  right: number;
-}
 
 export interface AnalyzedRow extends TokenizedRow {
   name: RowName | null;
@@ -22,8 +18,8 @@ export interface AnalyzedRow extends TokenizedRow {
   quantity: QuantityMatch | null;
   /** All its numbers, the amount included. */
   factors: Factor[];
-  /** True for text between an item and its quantity row, which is the rest of the item's name. */
-  precedesQuantityRow?: boolean;
+  /** For text between an item's amount and its quantity row: the `index` of the amount's row. */
+  itemRowIndex?: number;
 }
 
 const MIN_SIGNED_AMOUNT_COUNT = 2;
@@ -74,17 +70,14 @@ export function analyzeRows(
   const printsSigns = countSigns(listAlignedAmounts(evidence)) >= MIN_SIGNED_AMOUNT_COUNT;
   const itemAmounts = listAlignedAmounts(evidence.filter(({ row }) => row.label === null));
   const printsItemSigns = printsSigns && !areMostlyUnsigned(itemAmounts);
-  return chooseQuantities(evidence).map(({ quantity, excludedIndexes }, index) => {
+  const findFlagIndexes = createFlagFinder(evidence.map(({ row, amount }) => ({ ...row, amount })));
+  return chooseQuantities(evidence, vocabulary).map(({ quantity, excludedIndexes }, index) => {
     const { row, amount, leadingTokens } = evidence[index]!;
+    const flagIndexes = amount ? findFlagIndexes(leadingTokens) : [];
     const expectsSign = row.label ? printsSigns : printsItemSigns;
-    const name = extractName(getRowText(row), leadingTokens, excludedIndexes);
     return {
       ...row,
-      name: name && {
-        text: name.text,
-        left: getOffsetX(row, name.start),
-        right: getOffsetX(row, name.end),
-      },
+      name: findRowName(row, leadingTokens, [...excludedIndexes, ...flagIndexes], vocabulary),
       amount,
       alternativeAmounts: [
         ...(row.alternativeTexts ?? []).flatMap(text => {

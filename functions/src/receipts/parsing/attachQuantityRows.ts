@@ -1,6 +1,11 @@
+import { distance } from 'fastest-levenshtein';
+import { computeSum } from '../statistics';
 import type { AnalyzedRow } from './analyzeRows';
-import { findMisreadProduct, findProduct, type QuantityMatch } from './findQuantity';
+import { findMisreadProduct, findProduct, isCount } from './findQuantity';
 import { countLetters } from './foldText';
+
+/** What a quantity row adds to the row of its item. */
+type ItemFields = Partial<AnalyzedRow>;
 
 /** A quantity row may hold a short word that the vocabulary lacks, such as a unit. */
 const MAX_STRAY_LETTER_COUNT = 5;
@@ -20,20 +25,89 @@ function isQuantityRow(row: AnalyzedRow): boolean {
   );
 }
 
-function matchItemRow(quantityRow: AnalyzedRow, itemRow?: AnalyzedRow): QuantityMatch | null {
-  if (
-    !itemRow?.amount ||
-    isQuantityRow(itemRow) ||
-    ((itemRow.label?.coverage ?? 0) > 0.6 && itemRow.label?.role !== 'deposit')
-  ) {
+function getItemValue(row: AnalyzedRow | undefined): number | null {
+  const isSummaryRow =
+    (row?.label?.coverage ?? 0) > 0.6 && !/deposit|service/.test(row!.label!.role);
+  return row?.amount && !isQuantityRow(row) && !isSummaryRow ? row.amount.value : null;
+}
+
+function matchProduct({ factors, amount }: AnalyzedRow, itemRow?: AnalyzedRow): ItemFields | null {
+  const value = getItemValue(itemRow);
+  if (value === null) {
     return null;
   }
-  const { factors, amount } = quantityRow;
-  const { value } = itemRow.amount;
   const match =
     findProduct(factors, value) ?? (amount?.isAligned ? null : findMisreadProduct(factors, value));
   // The tokens are those of the quantity row, which is removed.
-  return match && { ...match, tokenIndexes: [] };
+  return match && { quantity: { ...match, tokenIndexes: [] } };
+}
+
+/** Reads a row that is nothing but a count, a multiplication sign and a unit price. */
+function readMultiplication({ factors, tokens }: AnalyzedRow) {
+  const [countFactor, priceFactor, ...others] = factors;
+  const count = countFactor?.isMarkedAsQuantity ? countFactor.quantity : null;
+  const unitPrice = priceFactor?.isMeasure ? undefined : priceFactor?.prices[0];
+  const hasSign = tokens.some(({ kind }) => kind === 'times');
+  return isCount(count) &&
+    unitPrice &&
+    priceFactor!.text.length > 2 &&
+    hasSign &&
+    others.length === 0
+    ? { count, unitPrice, priceText: priceFactor!.text }
+    : null;
+}
+
+function differByOneDigit(first: number, second: number): boolean {
+  return distance(String(first), String(second)) === 1;
+}
+
+/** Matches an item whose amount, count or unit price has one misread digit, or whose amount is lost. */
+function matchDamagedProduct(quantityRow: AnalyzedRow, itemRow?: AnalyzedRow): ItemFields | null {
+  const multiplication = readMultiplication(quantityRow);
+  if (
+    !multiplication ||
+    quantityRow.amount?.isAligned ||
+    !itemRow?.name ||
+    itemRow.quantity?.source === 'product'
+  ) {
+    return null;
+  }
+  const { count, unitPrice, priceText } = multiplication;
+  const product = count * unitPrice;
+  if (!itemRow.amount && !itemRow.label) {
+    return {
+      quantity: { count, source: 'product', tokenIndexes: [] },
+      amount: {
+        value: product,
+        text: priceText,
+        tokenIndex: itemRow.tokens.length,
+        left: itemRow.name.right,
+        isParenthesized: false,
+        isAligned: true,
+        isSeparate: true,
+        hasSign: false,
+        isDamaged: true,
+      },
+    };
+  }
+  const value = getItemValue(itemRow) ?? 0;
+  return differByOneDigit(product, value) || differByOneDigit(unitPrice, value / count)
+    ? {
+        quantity: { count, source: 'marked', tokenIndexes: [] },
+        alternativeAmounts: [...itemRow.alternativeAmounts, product],
+      }
+    : null;
+}
+
+/** Below a name without an amount, a row that ends in the amount column prices that name. */
+function pricesNameAbove(row: AnalyzedRow, previous: AnalyzedRow | undefined): boolean {
+  return Boolean(
+    previous?.name &&
+    !previous.amount &&
+    previous.label === null &&
+    row.amount?.isAligned &&
+    (row.quantity?.source === 'product' || !hasMultiplicationMark(row)),
+  );
 }
 
 /**
@@ -42,45 +116,60 @@ function matchItemRow(quantityRow: AnalyzedRow, itemRow?: AnalyzedRow): Quantity
  */
 export function attachQuantityRows(rows: AnalyzedRow[]): AnalyzedRow[] {
   const candidates = rows.flatMap((row, index) => {
-    const previous = rows[index - 1];
-    // Below a name without an amount, a row that ends in the amount column prices that name.
-    const pricesNameAbove =
-      previous?.name &&
-      !previous.amount &&
-      previous.label === null &&
-      row.amount?.isAligned &&
-      (row.quantity?.source === 'product' || !hasMultiplicationMark(row));
-    if (!isQuantityRow(row) || pricesNameAbove) {
+    if (!isQuantityRow(row) || pricesNameAbove(row, rows[index - 1])) {
       return [];
     }
-    const isNameWrapped = previous?.name && !previous.amount && !row.amount?.isAligned;
-    const aboveIndex = index - (isNameWrapped ? 2 : 1);
-    const above = matchItemRow(row, rows[aboveIndex]);
-    return [{ index, aboveIndex, above, below: matchItemRow(row, rows[index + 1]) }];
+    // The rest of a wrapped name, or an article number, may stand between the two rows.
+    const findItemIndex = (step: number) =>
+      index + (rows[index + step]?.amount || row.amount?.isAligned ? step : 2 * step);
+    const [aboveIndex, belowIndex] = [findItemIndex(-1), findItemIndex(1)];
+    const [above, below] = [
+      matchProduct(row, rows[aboveIndex]),
+      matchProduct(row, rows[belowIndex]),
+    ];
+    return [{ index, aboveIndex, belowIndex, above, below }];
   });
-  const prefersBelow =
-    candidates.filter(({ below }) => below).length > candidates.filter(({ above }) => above).length;
-  const quantitiesByIndex = new Map<number, QuantityMatch>();
+  const countNearMatch = (index: number, step: number) =>
+    rows[index + step]?.amount && matchDamagedProduct(rows[index]!, rows[index + step]) ? 0.5 : 0;
+  const belowLead = computeSum(
+    candidates.map(({ index, above, below }) =>
+      above || below
+        ? Number(below !== null) - Number(above !== null)
+        : countNearMatch(index, 1) - countNearMatch(index, -1),
+    ),
+  );
+  const fieldsByIndex = new Map<number, ItemFields>();
   const removedIndexes = new Set<number>();
-  for (const { index, aboveIndex, above, below } of candidates) {
-    const isAboveFree = above !== null && !quantitiesByIndex.has(aboveIndex);
-    if (below && (prefersBelow || !isAboveFree)) {
-      quantitiesByIndex.set(index + 1, below);
+
+  function attachRow(index: number, itemIndex: number, fields: ItemFields | null): void {
+    if (fields && !removedIndexes.has(index) && !fieldsByIndex.has(itemIndex)) {
+      fieldsByIndex.set(itemIndex, fields);
       removedIndexes.add(index);
-    } else if (isAboveFree) {
-      quantitiesByIndex.set(aboveIndex, above);
-      removedIndexes.add(index);
+      if (Math.abs(itemIndex - index) === 2) {
+        fieldsByIndex.set((index + itemIndex) / 2, { itemRowIndex: rows[itemIndex]!.index });
+      }
+    }
+  }
+
+  for (const { index, aboveIndex, belowIndex, above, below } of candidates) {
+    attachRow(index, belowIndex, belowLead > 0 ? below : null);
+    attachRow(index, aboveIndex, above);
+    attachRow(index, belowIndex, below);
+  }
+  const itemOffsets = belowLead === 0 ? [-1, 1] : [Math.sign(belowLead)];
+  for (const { index } of candidates) {
+    const precedesBareAmount = rows[index + 1]?.amount && !rows[index + 1]?.name;
+    for (const itemIndex of precedesBareAmount ? [] : itemOffsets.map(offset => index + offset)) {
+      // Only the other items can show on which side an amount is missing.
+      if (belowLead !== 0 || rows[itemIndex]?.amount) {
+        attachRow(index, itemIndex, matchDamagedProduct(rows[index]!, rows[itemIndex]));
+      }
     }
   }
   return rows
     .map((row, index) => ({
       ...row,
-      quantity: quantitiesByIndex.get(index) ?? row.quantity,
-      precedesQuantityRow:
-        !row.amount &&
-        quantitiesByIndex.has(index - 1) &&
-        removedIndexes.has(index + 1) &&
-        !prefersBelow,
+      ...fieldsByIndex.get(index),
     }))
     .filter((_, index) => !removedIndexes.has(index));
 }

@@ -2,7 +2,7 @@ import type { Adjustment } from '../../../../domain/documents/bill';
 import type { Entry } from './assembleEntries';
 import { computeSimilarity, countLetters } from './foldText';
 import type { Assignment } from './reconcileEntries';
-import { removeNameCodes } from './removeNameCodes';
+import { removeNameCodes } from './names/removeNameCodes';
 import { findPercent } from './tokenizeRow';
 
 /** Amounts are in thousandths. */
@@ -36,19 +36,24 @@ function createLine({ entry, value }: Assignment): ParsedLine {
   };
 }
 
+/** A further word, as in "HH Mojito", names an offer on the item. */
+function repeatsName(text: string, name: string): boolean {
+  return (
+    computeSimilarity(text, name) >= MIN_VOID_SIMILARITY &&
+    countLetters(text) <= countLetters(name) + 1
+  );
+}
+
 /** Removes the units that `entry` cancels from `lines`. Returns false if it cancels none. */
 function applyVoid(lines: ParsedLine[], entry: Entry, voidedValue: number): boolean {
   const role = entry.label?.role;
-  const getSimilarity = ({ name }: ParsedLine) => computeSimilarity(name, entry.name);
   const candidates = lines.filter(
     ({ amount, quantity }) => voidedValue <= amount && (voidedValue * quantity) % amount === 0,
   );
   const line =
     role === 'void'
       ? (candidates.findLast(({ name }) => entry.name.includes(name)) ?? candidates.at(-1))
-      : candidates.findLast(
-          candidate => role !== 'discount' && getSimilarity(candidate) >= MIN_VOID_SIMILARITY,
-        );
+      : candidates.findLast(({ name }) => role !== 'discount' && repeatsName(entry.name, name));
   if (!line) {
     return false;
   }
@@ -102,6 +107,12 @@ export function buildLines(assignments: Assignment[]) {
       }
     }
   });
-  const names = removeNameCodes(lines.map(line => line.name));
+  const codedEntries = assignments.filter(
+    ({ use, entry }) => use === 'item' && entry.rows.some(row => row.name?.followsCode),
+  );
+  const names = removeNameCodes(
+    lines.map(line => line.name),
+    codedEntries.length,
+  );
   return { lines: lines.map((line, index) => ({ ...line, name: names[index]! })), adjustments };
 }

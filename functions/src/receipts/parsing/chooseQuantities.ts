@@ -1,6 +1,10 @@
-import type { Factor, QuantityMatch } from './findQuantity';
+import { chooseCount, scoreCountFirst } from './factorOrder';
+import type { QuantityMatch } from './findQuantity';
+import type { Factor } from './listFactors';
 import type { RowAmount, TokenizedRow } from './locateAmounts';
 import { AMOUNT_SCALE } from './parseNumber';
+import { isNameWord } from './tokenizeRow';
+import type { Vocabulary } from './vocabulary';
 
 export interface QuantityEvidence {
   row: TokenizedRow;
@@ -17,11 +21,18 @@ export interface QuantityChoice {
 }
 
 type ColumnKind = 'quantity' | 'code' | 'none';
-type Columns = Record<'leading' | 'trailing', ColumnKind>;
+type ColumnPosition = 'leading' | 'trailing';
+
+interface Columns extends Record<ColumnPosition, ColumnKind> {
+  /** True if the till prints a count of several pieces on a row of its own: "3 x 1.20". */
+  hasCountRows: boolean;
+}
 
 const MAX_USUAL_COUNT = 12;
 /** A group often orders a smaller number of every item. */
 const MIN_TAX_PERCENT = 10;
+const MIN_PACK_COUNT = 6;
+const MAX_ROWS_ABOVE_AMOUNT = 2;
 const MIN_COLUMN_SHARE = 0.4;
 const MIN_PLAUSIBLE_SHARE = 0.6;
 
@@ -38,7 +49,7 @@ function correctCount(count: number, amount: RowAmount | null): number {
 }
 
 /** Tells a column of quantities from one of line numbers, article numbers or department codes. */
-function classifyColumn(itemRows: QuantityEvidence[], position: keyof Columns): ColumnKind {
+function classifyColumn(itemRows: QuantityEvidence[], position: ColumnPosition): ColumnKind {
   const cells = itemRows.flatMap(({ factors, quantities, amount }) => {
     const positioned = factors.filter(
       factor => factor.position === position && Number.isInteger(factor.quantity),
@@ -112,65 +123,62 @@ function chooseQuantity({ row, amount, factors, quantities }: QuantityEvidence, 
     const { startsCell, isMeasure } = getFactor(match);
     return (
       getColumn(match) === 'none' &&
+      !(columns.hasCountRows && match.source === 'leading') &&
       startsCell &&
       !isMeasure &&
       match.count < 10 &&
       dividesAmount(match.count, amount)
     );
   };
+  // "EGGS X12" is one package, and so is "Eggs x6" where the till prints its counts elsewhere.
+  const isPackSize = (match: QuantityMatch) => {
+    const { position, tokenIndex } = getFactor(match);
+    const sign = row.tokens[tokenIndex - 1];
+    if (position !== 'trailing' || sign?.kind !== 'times' || sign.gap === 'cell') {
+      return false;
+    }
+    const isPackSpelling =
+      sign.text === 'X' && row.tokens[tokenIndex]!.gap === 'none' && match.count >= MIN_PACK_COUNT;
+    return isPackSpelling || columns.hasCountRows || columns.leading === 'quantity';
+  };
+  const counts = quantities.filter(match => !isPackSize(match));
   return (
     quantities.find(match => match.source === 'product') ??
-    quantities.find(match => isInColumn(match) && match.source !== 'marked') ??
-    quantities.find(isMarked) ??
-    quantities.find(isLoneCount)
+    counts.find(match => isInColumn(match) && match.source !== 'marked') ??
+    counts.find(isMarked) ??
+    counts.find(isLoneCount)
   );
 }
 
-function isCountFirst({ tokenIndexes: [countIndex = 0, priceIndex = 0] }: QuantityMatch): boolean {
-  return countIndex < priceIndex;
-}
-
-/** Returns the count of `match`, with its factors in the order that the clear rows have. */
-function resolveCount(
-  match: QuantityMatch,
-  amount: RowAmount | null,
-  itemRows: QuantityEvidence[],
-): number {
-  if (match.source === 'leading' || match.source === 'trailing') {
-    return correctCount(match.count, amount);
-  }
-  const clearMatches = itemRows
-    .flatMap(row => row.quantities)
-    .filter(
-      ({ source, count, swappedCount }) => source === 'product' && (count === 1 || !swappedCount),
-    );
-  const agreeingCount = clearMatches.filter(
-    other => isCountFirst(other) === isCountFirst(match),
-  ).length;
-  return match.swappedCount && agreeingCount < clearMatches.length / 2
-    ? match.swappedCount
-    : match.count;
-}
-
-/** The count of a wrapped name leads the row above its amount. */
+/** The count of a wrapped name leads a row above its amount. */
 function findFirstItemRow(rows: QuantityEvidence[], amountRow: QuantityEvidence): QuantityEvidence {
   const hasLeadingCount = ({ factors }: QuantityEvidence) =>
     factors.some(
       ({ position, isMeasure, tokenIndex }) =>
         position === 'leading' && !isMeasure && tokenIndex === 0,
     );
-  const rowAbove = rows[rows.indexOf(amountRow) - 1];
-  return rowAbove &&
-    !rowAbove.amount &&
-    rowAbove.quantities.length > 0 &&
-    hasLeadingCount(rowAbove) &&
-    !hasLeadingCount(amountRow)
-    ? { ...rowAbove, amount: amountRow.amount }
+  const rowsAbove = rows.slice(0, rows.indexOf(amountRow)).slice(-MAX_ROWS_ABOVE_AMOUNT);
+  const firstRow = rowsAbove
+    .slice(rowsAbove.findLastIndex(({ amount }) => amount) + 1)
+    .findLast(row => row.quantities.length > 0 && hasLeadingCount(row));
+  return firstRow && !hasLeadingCount(amountRow)
+    ? { ...firstRow, amount: amountRow.amount }
     : amountRow;
 }
 
+function isCountRow({ row, factors: [count] }: QuantityEvidence): boolean {
+  return (
+    !row.tokens.some(isNameWord) &&
+    row.tokens.some(({ text }) => /[.,]\d\d/.test(text)) &&
+    Boolean(count?.isMarkedAsQuantity && /^[2-9]$/.test(count.text))
+  );
+}
+
 /** Picks each row's quantity, in the light of the columns that the item rows have in common. */
-export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
+export function chooseQuantities(
+  rows: QuantityEvidence[],
+  vocabulary: Vocabulary,
+): QuantityChoice[] {
   const sumIndex = rows.findIndex(
     ({ row, amount }) => amount && /total/.test(row.label?.role ?? ''),
   );
@@ -186,7 +194,18 @@ export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
   const columns: Columns = {
     leading,
     trailing: leading === 'quantity' && itemRows.length > 1 ? 'code' : trailing,
+    hasCountRows: rows.slice(0, sumIndex > 0 ? sumIndex : undefined).some(isCountRow),
   };
+  const headerRows = rows.slice(0, rows.indexOf(itemRows[0]!)).map(({ row }) => row);
+  const countFirstScore = scoreCountFirst(
+    itemRows.flatMap(row => row.quantities),
+    headerRows,
+    vocabulary,
+  );
+  const resolveCount = (match: QuantityMatch, amount: RowAmount | null) =>
+    match.source === 'leading' || match.source === 'trailing'
+      ? correctCount(match.count, amount)
+      : chooseCount(match, countFirstScore);
   return rows.map(evidence => {
     const match = chooseQuantity(evidence, columns);
     const code = evidence.factors.find(
@@ -194,10 +213,13 @@ export function chooseQuantities(rows: QuantityEvidence[]): QuantityChoice[] {
     );
     const codeIndexes =
       code && (columns.leading === 'code' || /^0\d$/.test(code.text)) ? [code.tokenIndex] : [];
-
+    const hasMisreadOne =
+      columns.leading === 'quantity' &&
+      /^[lIi|!]$/.test(evidence.row.tokens[0]?.text ?? '') &&
+      evidence.row.tokens[1]?.gap !== 'none';
     return {
-      quantity: match ? { ...match, count: resolveCount(match, evidence.amount, itemRows) } : null,
-      excludedIndexes: [...codeIndexes, ...(match?.tokenIndexes ?? [])],
+      quantity: match ? { ...match, count: resolveCount(match, evidence.amount) } : null,
+      excludedIndexes: [...codeIndexes, ...(match?.tokenIndexes ?? (hasMisreadOne ? [0] : []))],
     };
   });
 }

@@ -4,12 +4,17 @@ import { computeSum } from '../statistics';
 import { foldWords, listWordRuns, type WordRun } from './foldText';
 import type { Vocabulary } from './vocabulary';
 
-export type LabelRole = Exclude<KeywordRole, 'included' | 'product'> | 'includedTax';
+export type LabelRole =
+  Exclude<KeywordRole, 'included' | 'product' | 'depositOrPrepayment'> | 'includedTax';
 
 export interface Label {
   role: LabelRole;
   /** The share of the text that is keywords: 1 for "Total", 0.3 for "Total Greek Yogurt". */
   coverage: number;
+  /** True for a deposit whose keyword also means an advance on the bill. */
+  mayBePrepayment?: boolean;
+  /** True for a total whose keyword says that it is rounded. */
+  isRounded?: boolean;
 }
 
 interface KeywordMatch extends WordRun {
@@ -49,13 +54,26 @@ const ROLE_PRECEDENCE = [
   'columnHeader',
 ] as const;
 
-function findFuzzyRole(text: string, { rolesByKeyword }: Vocabulary): KeywordRole | undefined {
+function findFuzzyRole(
+  { text, startIndex, endIndex }: WordRun,
+  { rolesByKeyword }: Vocabulary,
+): KeywordRole | undefined {
+  const isOneWord = endIndex - startIndex === 1;
   if (text.length < MIN_FUZZY_LENGTH - 1) {
     return undefined;
   }
   for (const [keyword, role] of rolesByKeyword) {
     // Compounds such as "Pfandgutschein".
     if (role === 'deposit' && keyword.length >= MIN_FUZZY_LENGTH && text.startsWith(keyword)) {
+      return role;
+    }
+    // Compounds such as "Treuerabatt".
+    if (
+      role === 'discount' &&
+      keyword.length > MIN_FUZZY_LENGTH &&
+      isOneWord &&
+      text.endsWith(keyword)
+    ) {
       return role;
     }
     const maxDistance = keyword.length < TWO_EDIT_LENGTH ? 1 : 2;
@@ -83,7 +101,7 @@ function matchKeywords(words: string[], vocabulary: Vocabulary): KeywordMatch[] 
     const areKeywords = words
       .slice(run.startIndex, run.endIndex)
       .every(word => vocabulary.rolesByKeyword.has(word));
-    const role = exactRole ?? (areKeywords ? undefined : findFuzzyRole(run.text, vocabulary));
+    const role = exactRole ?? (areKeywords ? undefined : findFuzzyRole(run, vocabulary));
     return role ? [{ ...run, role, isExact: role === exactRole }] : [];
   });
   const matches: KeywordMatch[] = [];
@@ -119,7 +137,12 @@ export function classifyLabel(text: string, vocabulary: Vocabulary): Label | nul
   if (first?.role === 'included' && first.startIndex === 0 && /^[a-z]{4}/.test(first.text)) {
     return { role: 'includedTax', coverage: 1 };
   }
-  const role = chooseRole(matches.map(match => match.role));
+  const roles = matches.map(match => match.role);
+  const role = chooseRole(
+    roles.map(other => (other === 'depositOrPrepayment' ? 'deposit' : other)),
+  );
   const coverage = computeSum(matches.map(getMatchWeight)) / words.join('').length;
-  return role ? { role, coverage } : null;
+  return role
+    ? { role, coverage, mayBePrepayment: role === 'deposit' && !roles.includes(role) }
+    : null;
 }

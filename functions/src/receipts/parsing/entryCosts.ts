@@ -1,6 +1,7 @@
 import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { countLetters } from './foldText';
+import { sumWeights } from './sumWeights';
 import { isDateOrTime } from './tokenizeRow';
 
 // A cost says how unusual one use of an entry is. 0 is what tills normally print, and a reading
@@ -33,23 +34,24 @@ export function getRole({ label }: Entry): LabelRole | null {
   return label && label.coverage >= 0.3 ? label.role : null;
 }
 
-function computeItemCost({ name, label, quantity, amount, amountRow }: Entry): number {
+function computeItemCost(entry: Entry): number {
+  const { name, hasKnownName, label, quantity, amount, amountRow } = entry;
   const quantityWeight = quantity ? 0.4 : 1;
   const labelCost = label ? ITEM_COSTS[label.role] * label.coverage ** 1.5 * quantityWeight : 0;
   const isVerified = quantity?.source === 'product';
   const hasDateOrTime = amountRow.tokens.some(isDateOrTime);
-  const penalties: [boolean, number][] = [
+  return sumWeights([
+    [true, labelCost],
     [countLetters(name) === 0, isVerified ? 1 : 3],
     [!amount.isAligned, label ? 3 : 2],
-    [amount.isDamaged, isVerified ? 0.5 : 1.7],
+    [amount.isDamaged, isVerified ? 0.5 : hasKnownName ? 1.1 : 1.7],
     [amount.isParenthesized, 3],
     [hasDateOrTime, 2],
     [amountRow.cells.some(({ text }) => /\p{L}:$/u.test(text)), 1],
     [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
-    [/^\d$/.test(amount.text) && !isVerified, 1.5],
+    [/^\d$/.test(amount.text) && !isVerified, amount.hasSign || hasKnownName ? 0.3 : 1.5],
     [/^\d{5,}$/.test(amount.text) && !quantity, 1.5],
-  ];
-  return penalties.reduce((cost, [applies, penalty]) => cost + (applies ? penalty : 0), labelCost);
+  ]);
 }
 
 const itemCostCache = new WeakMap<Entry, number>();

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { computeMean, findMaxBy } from '../statistics';
 import { countLetters } from './foldText';
-import { repairName } from './normalizeText';
+import { repairName } from './names/repairName';
 import { getRowText, type LabelledRow } from './row';
 
 export interface Merchant {

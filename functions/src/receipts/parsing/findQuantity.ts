@@ -1,7 +1,8 @@
 import { MAX_QUANTITY } from '../../../../domain/limits';
 import { findMaxBy } from '../statistics';
-import { AMOUNT_SCALE, parseAmount, parseDecimal, type NumberFormat } from './parseNumber';
-import { isNameWord, type Token } from './tokenizeRow';
+import type { Factor } from './listFactors';
+import { AMOUNT_SCALE, parseAmount, type NumberFormat } from './parseNumber';
+import { sumWeights } from './sumWeights';
 
 export interface QuantityMatch {
   /** 1 for weighed goods. */
@@ -13,77 +14,14 @@ export interface QuantityMatch {
   source: 'product' | 'marked' | 'leading' | 'trailing';
   /** The tokens of the quantity and the unit price, which are no part of the name. */
   tokenIndexes: number[];
-  /** The count if the two factors are the other way round, where that is possible: 4,00 × 2,00. */
-  swappedCount?: number;
-}
-
-/** A number of a row that may be a quantity or a unit price. */
-export interface Factor {
-  tokenIndex: number;
-  text: string;
-  position: 'leading' | 'inner' | 'trailing';
-  /** Its value as a quantity or a weight. */
-  quantity: number | null;
-  /** Its possible values as a unit price, in thousandths. */
-  prices: number[];
-  isMarkedAsQuantity: boolean;
-  isMarkedAsPrice: boolean;
-  isMeasure: boolean;
-  startsCell: boolean;
+  /** The count if the two factors are the other way round, and how much less likely that is. */
+  swapped?: { count: number; cost: number };
 }
 
 const MAX_INFERRED_COUNT = 30;
+const MAX_COMMON_COUNT = 6;
 
-function toFactor(tokens: Token[], tokenIndex: number, format: NumberFormat): Factor {
-  const { text, gap } = tokens[tokenIndex]!;
-  const next = tokens[tokenIndex + 1];
-  const sign = tokens[tokenIndex - 1]?.kind === 'currency' ? tokens[tokenIndex - 1] : undefined;
-  const previous = tokens[tokenIndex - (sign ? 2 : 1)];
-  // "0005" is a department code.
-  const quantity = /^0\d{3}/.test(text) ? null : parseDecimal(text);
-  const prices = [
-    parseAmount(text, { ...format, decimalCount: 0 }),
-    quantity === null ? null : Math.round(quantity * AMOUNT_SCALE),
-  ];
-  const isAfterName = !tokens.slice(tokenIndex).some(isNameWord);
-  const isBeforeName = !tokens.slice(0, tokenIndex).some(isNameWord);
-  const followsAt = /^[@à]$/.test(previous?.text ?? '');
-  // A till that prints decimals prints them in unit prices too, unlike in "1 Lunch 215".
-  const isBesideName = tokenIndex === 0 || (gap === 'space' && !sign && isNameWord(previous!));
-  const mayBePrice = format.decimalCount === 0 || /\D/.test(text) || !isBesideName;
-  const followsMark = previous?.kind === 'times' && !followsAt && /^\d\d?$/.test(text);
-  return {
-    tokenIndex,
-    text,
-    position: isAfterName ? 'trailing' : isBeforeName ? 'leading' : 'inner',
-    quantity,
-    prices: prices.filter(price => price !== null).filter(price => mayBePrice && price > 0),
-    isMarkedAsQuantity:
-      !followsAt && !sign && (next?.kind === 'times' || next?.kind === 'countUnit' || followsMark),
-    isMarkedAsPrice: followsAt || sign !== undefined || next?.kind === 'currency',
-    isMeasure: next?.kind === 'measureUnit' && next.gap !== 'cell',
-    startsCell: gap === 'cell',
-  };
-}
-
-/** Returns the numbers among `tokens`, without those inside a word such as "7up" or "B12". */
-export function listFactors(tokens: Token[], format: NumberFormat): Factor[] {
-  return tokens.flatMap((token, index) => {
-    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-    const isInteger = /^\d+$/.test(token.text);
-    const endsWord =
-      token.gap === 'none' && (previous?.kind === 'word' || /[#/.]/.test(previous?.text ?? ''));
-    // A count may touch a capitalized name, because recognition drops narrow spaces.
-    const startsWord =
-      next?.gap === 'none' &&
-      (next.kind === 'word' || /[/"']/.test(next.text)) &&
-      !(index === 0 && /^\p{Lu}|^\p{Lo}{3}/u.test(next.text));
-    const isFactor = token.kind === 'number' && !(isInteger && (endsWord || startsWord));
-    return isFactor ? [toFactor(tokens, index, format)] : [];
-  });
-}
-
-function isCount(quantity: number | null): quantity is number {
+export function isCount(quantity: number | null): quantity is number {
   return (
     quantity !== null && Number.isInteger(quantity) && quantity >= 1 && quantity <= MAX_QUANTITY
   );
@@ -93,32 +31,46 @@ function isProduct(quantity: number, unitPrice: number, amount: number): boolean
   const roundingUnit =
     amount % AMOUNT_SCALE === 0 && amount >= 100 * AMOUNT_SCALE ? AMOUNT_SCALE : 10;
   // A rounded unit price is off by half a unit for each piece; a weighed amount, by one unit.
-  const tolerance = Number.isInteger(quantity) ? Math.floor(Math.min(quantity, 6) / 2) : 1;
+  // Some tills round a weighed amount to five units.
+  const weightTolerance = amount % (5 * roundingUnit) === 0 ? 4 : 1;
+  const tolerance = Number.isInteger(quantity)
+    ? Math.floor(Math.min(quantity, 6) / 2)
+    : weightTolerance;
   return Math.abs(quantity * unitPrice - amount) <= tolerance * roundingUnit;
 }
 
 /** Rates `quantity` as the quantity and `price` as the unit price, against the reverse. */
 function scoreFactorPair(quantity: Factor, price: Factor): number {
   const isPlainInteger = (factor: Factor) => /^\d+$/.test(factor.text);
-  const signals = [
-    isCount(quantity.quantity) || quantity.isMeasure,
-    isCount(quantity.quantity) && quantity.quantity <= MAX_INFERRED_COUNT,
-    quantity.isMarkedAsQuantity || quantity.isMeasure,
-    price.isMarkedAsPrice,
-    quantity.position === 'leading',
-    isPlainInteger(quantity) && !isPlainInteger(price),
-  ];
-  const isSmaller = quantity.quantity! * AMOUNT_SCALE <= price.prices[0]!;
-  return signals.filter(Boolean).length + (isSmaller ? 0.5 : 0);
+  const count = isCount(quantity.quantity) ? quantity.quantity : Infinity;
+  return sumWeights([
+    [isCount(quantity.quantity) || quantity.isMeasure, 1],
+    [count <= MAX_INFERRED_COUNT, 0.7],
+    [count <= MAX_COMMON_COUNT, 0.3],
+    [quantity.isMarkedAsQuantity || quantity.isMeasure, 1],
+    // "1kg" is more often a size than a weight.
+    [quantity.isMeasure && !quantity.startsCell && !/[.,]\d{3}/.test(quantity.text), -1.5],
+    [price.isMarkedAsPrice, 1],
+    [quantity.position === 'leading', 1],
+    [isPlainInteger(quantity) && !isPlainInteger(price), 1],
+    [price.hasAmountDecimals && !quantity.hasAmountDecimals, 1.8],
+    [quantity.quantity! * AMOUNT_SCALE <= price.prices[0]!, 0.5],
+    [Math.abs(quantity.tokenIndex - price.tokenIndex) <= 2, 0.1],
+  ]);
 }
 
 /** Finds a quantity and a unit price among `factors` whose product is `amount`. */
 export function findProduct(factors: Factor[], amount: number): QuantityMatch | null {
   const isUsable = (factor: Factor) =>
-    factor.position !== 'inner' || factor.isMarkedAsQuantity || factor.isMarkedAsPrice;
-  // A size before the name, as in "5 dl Water", is no quantity.
-  const isSize = ({ isMeasure, position, text }: Factor) =>
-    isMeasure && position === 'leading' && !/[.,]\d\d/.test(text);
+    factor.position !== 'inner' ||
+    factor.startsCell ||
+    factor.isMarkedAsQuantity ||
+    factor.isMarkedAsPrice;
+  // A size, as in "5 dl Water" or "Water 1,5L", is no quantity.
+  const isSize = ({ isMeasure, position, text, startsCell }: Factor) =>
+    isMeasure &&
+    (position === 'leading' || (!startsCell && factors.length > 2)) &&
+    !/[.,]\d\d/.test(text);
   const quantities = factors.filter(factor => isUsable(factor) && !isSize(factor));
   const pairs = quantities.flatMap(quantity =>
     factors
@@ -138,12 +90,25 @@ export function findProduct(factors: Factor[], amount: number): QuantityMatch | 
     count: isCount(quantity.quantity) && !quantity.isMeasure ? quantity.quantity : 1,
     source: 'product',
     tokenIndexes: [quantity.tokenIndex, price.tokenIndex],
-    swappedCount:
-      scoreFactorPair(quantity, price) - scoreFactorPair(price, quantity) < 1 &&
-      isCount(price.quantity)
-        ? price.quantity
-        : undefined,
+    swapped: {
+      count: isCount(price.quantity) ? price.quantity : 1,
+      cost: scoreFactorPair(quantity, price) - scoreFactorPair(price, quantity),
+    },
   };
+}
+
+/** Finds a product that gives `amount` after the discount, an amount or a percentage, in the last column. */
+function findDiscountedProduct(factors: Factor[], amount: number): QuantityMatch | null {
+  const discount = factors.at(-1);
+  if (factors.length < 3 || discount?.position !== 'trailing' || discount.isMeasure) {
+    return null;
+  }
+  const otherFactors = factors.slice(0, -1);
+  const fullAmounts = [
+    amount + (discount.prices[0] ?? 0),
+    Math.round((100 * amount) / (100 - (discount.quantity ?? 0))),
+  ];
+  return fullAmounts.map(full => findProduct(otherFactors, full)).find(match => match) ?? null;
 }
 
 /** Finds a unit price that `amount` is a multiple of, where a sign joined the count: "2@" as "20". */
@@ -205,7 +170,9 @@ export function findQuantities(
   const verified =
     amount === null
       ? null
-      : (findProduct(factors, amount) ?? findQuotient(factors, amount, format));
+      : (findProduct(factors, amount) ??
+        findDiscountedProduct(factors, amount) ??
+        findQuotient(factors, amount, format));
   if (verified) {
     return [verified];
   }

@@ -7,7 +7,18 @@ const MIN_BLOCK_DISTANCE = 1.6;
 /** The coverage is low, so that the total can still show the rows to be items. */
 const CATEGORY_LABEL: Label = { role: 'subtotal', coverage: 0.33 };
 
-/** Labels rows such as "Food" and "Liquor", which follow the items and add up to the same sum. */
+/** True for a heading that shows the sum of the items below it, which unlike it have quantities. */
+function isHeadingWithSum(entries: Entry[], index: number): boolean {
+  const { quantity, amount } = entries[index]!;
+  const endIndex = entries.findIndex((entry, otherIndex) => otherIndex > index && !entry.quantity);
+  return (
+    !quantity &&
+    endIndex > 0 &&
+    sumLegibleAmounts(entries.slice(index + 1, endIndex)) === amount.value
+  );
+}
+
+/** Labels rows such as "Food" and "Liquor", which add up to the same sum as their items. */
 export function labelCategorySums(entries: Entry[]): Entry[] {
   const categoryEntries = entries.flatMap((first, startIndex) => {
     const previous = entries[startIndex - 1];
@@ -27,7 +38,9 @@ export function labelCategorySums(entries: Entry[]): Entry[] {
       sumLegibleAmounts(block) === itemSum;
     return blocks.find(isCategoryBlock) ?? [];
   });
-  return entries.map(entry =>
-    categoryEntries.includes(entry) && !entry.label ? { ...entry, label: CATEGORY_LABEL } : entry,
+  return entries.map((entry, index) =>
+    (categoryEntries.includes(entry) || isHeadingWithSum(entries, index)) && !entry.label
+      ? { ...entry, label: CATEGORY_LABEL }
+      : entry,
   );
 }

@@ -1,5 +1,6 @@
 import { classifyLabel, type Label } from './classifyLabel';
 import { isCurrencyMark } from './detectCurrency';
+import { repairWords } from './names/repairWords';
 import { normalizeText } from './normalizeText';
 import { getRowText, type Cell, type LabelledRow, type Row } from './row';
 import type { Vocabulary } from './vocabulary';
@@ -44,7 +45,7 @@ export function labelRow(row: Row, index: number, vocabulary: Vocabulary): Label
     ...row,
     cells: joinSplitNumbers(row.cells).map(cell => ({
       ...cell,
-      text: normalizeText(correctText(cell.text)),
+      text: repairWords(normalizeText(correctText(cell.text)), vocabulary),
     })),
     alternativeTexts: row.alternativeTexts?.map(text => normalizeText(correctText(text))),
   };

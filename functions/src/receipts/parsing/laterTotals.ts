@@ -77,6 +77,16 @@ function hasUnlabelledDiscount(value: number, [discount, total]: Entry[]): boole
   );
 }
 
+/** True if `entries` lead from `value` to a total by their amounts, whatever their keywords. */
+function leadsToTotal(value: number, entries: Entry[]): boolean {
+  const totalIndex = entries.findIndex(entry => getRole(entry) === 'total');
+  const steps = entries.slice(0, Math.max(totalIndex, 0));
+  const difference = computeSum(
+    steps.map(step => listAdjustmentValues(step)[0] ?? step.amount.value),
+  );
+  return difference > 0 && value + difference === entries[totalIndex]?.amount.value;
+}
+
 /** True if the last of `laterTotals` is the sum of `value` and the others, as on a bill by seat. */
 function isPartOfGrandTotal(value: number, laterTotals: Entry[]): boolean {
   const values = laterTotals.map(total => total.amount.value);
@@ -123,6 +133,7 @@ export function isSuperseded(entry: Entry, role: LabelRole | null, laterEntries:
   return (
     (paidAmount !== value && laterTotals.some(isPaidInstead)) ||
     isAdjustedLater(value, laterEntries) ||
+    (role === 'subtotal' && leadsToTotal(value, laterEntries)) ||
     isPartOfGrandTotal(value, laterTotals) ||
     (role === 'subtotal' &&
       (hasUnlabelledSurcharge(value, laterEntries) || hasUnlabelledDiscount(value, laterEntries)))

@@ -18,10 +18,12 @@ export interface Move {
 }
 
 const ALTERNATIVE_AMOUNT_COST = 1.5;
+const DEDUCTED_PAYMENT_COST = 4;
 const STRAY_MINUS_COST = 2.5;
 const UNLABELLED_ADJUSTMENT_COST = 1.6;
 /** No tax, tip or service charge exceeds this share of the sum before it. */
 const MAX_SURCHARGE_SHARE = 0.6;
+const MAX_CARD_FEE_SHARE = 0.05;
 const MAX_UNLABELLED_SURCHARGE_SHARE = 0.3;
 
 /** Returns the amount as read, then its other readings, with the cost of preferring each. */
@@ -113,12 +115,13 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
   const itemEvidenceCost =
     section === 'items' ? getSkipCost(entry) * (entry.quantity ? 1 : 0.3) : 0;
   switch (role) {
-    case 'tax':
-      return createMove(
-        'tax',
-        Math.abs(value),
-        (section === 'subtotal' ? 0.01 : 0.4) + itemEvidenceCost,
-      );
+    case 'tax': {
+      const cost = (section === 'subtotal' ? 0.01 : 0.4) + itemEvidenceCost;
+      const moves = createMove('tax', Math.abs(value), cost);
+      // A hotel folio prints a tax below each charge.
+      const itemTaxMoves = moves.map(move => ({ ...move, cost: cost + 0.2, nextSection: section }));
+      return section === 'items' ? [...moves, ...itemTaxMoves] : moves;
+    }
     case 'includedTax':
       return createMove('tax', value, 2);
     case 'tip':
@@ -137,8 +140,17 @@ function listAdjustmentMoves(entry: Entry, value: number, section: Section, sum:
     case 'change':
       return [];
   }
-  if (section === 'items' || getRole(entry) === 'payment') {
+  if (section === 'items') {
     return [];
+  }
+  if (getRole(entry) === 'payment') {
+    // Some bills print their total only after deducting a prepayment.
+    const isDeducted = value < 0 || entry.amount.isParenthesized;
+    if (isDeducted) {
+      return createMove('discount', -Math.abs(value), DEDUCTED_PAYMENT_COST);
+    }
+    const mayBeCardFee = entry.label!.coverage < 1 && value < MAX_CARD_FEE_SHARE * sum;
+    return mayBeCardFee ? createMove('service', value, UNLABELLED_ADJUSTMENT_COST) : [];
   }
   const roundingValues = Math.abs(value) < sum * 0.004 ? [value, -value] : [];
   return [
@@ -165,7 +177,10 @@ function listSkipMoves(entry: Entry, section: Section, sum: number): Move[] {
   const isSum = role === 'total' || role === 'subtotal';
   if (section === 'header') {
     const isHeaderNumber =
-      entry.amount.isDamaged && /^\d+$/.test(entry.amount.text) && !entry.quantity;
+      entry.amount.isDamaged &&
+      /^\d+$/.test(entry.amount.text) &&
+      !entry.quantity &&
+      !entry.hasKnownName;
     // Items rarely follow a total; a net amount and its tax often do, and they add up too.
     const sumCost = role === 'total' ? 4 : 1.5;
     return [createMove(isHeaderNumber ? 0.5 : isSum ? sumCost : skipCost, 'header')];

@@ -99,7 +99,12 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
     const isAligned = amount !== null && amount.right > columnRight * (1 - COLUMN_TOLERANCE);
     // A number that ends a name far from the amount column is a size: "Water 0,75".
     const isAmount = amount !== null && (isAligned || amount.isSeparate || row.label);
-    const isCount = hasLargeAmounts && !row.label && amount?.text.length === 1 && amount.value > 0;
+    const isAmongAmounts =
+      amount?.isSeparate &&
+      [index - 1, index, index + 1].every(other => isInColumn(lastAmounts[other]?.right ?? 0));
+    const isDigit = amount?.text.length === 1 && amount.value > 0;
+    const isCount =
+      hasLargeAmounts && !row.label && isDigit && !isAmongAmounts && !(amount.hasSign && isAligned);
     const endsName =
       isPricedBelow && !row.label && !(isAligned && (amount.isSeparate || /\D/.test(amount.text)));
     return isAmount && !isCount && !endsName ? { ...amount, isAligned, isDamaged: false } : null;

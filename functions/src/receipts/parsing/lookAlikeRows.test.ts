@@ -104,3 +104,66 @@ describe('amounts that may be shifted by a row', () => {
     expect(listAmountShifts(toRows(BLOCK.repeat(20)))).toEqual([]);
   });
 });
+
+describe('a deducted deposit', () => {
+  test('is a prepayment below the subtotal', () => {
+    expect(parseSummary('Subtotal|80.00', 'Deposit|-25.00', 'To pay|55.00')).toMatchObject({
+      total: 80,
+      lines: { length: 2 },
+      adjustments: [],
+    });
+  });
+
+  test('is a discount if no total without it is printed', () => {
+    const receipt = parseSummary('Subtotal|80.00', 'Service|8.00', 'Deposit|-25.00', 'Total|63.00');
+    expect(receipt).toMatchObject({
+      total: 63,
+      adjustments: [
+        ['service', 8],
+        ['discount', -25],
+      ],
+    });
+  });
+
+  test('is a line if it is for bottles', () => {
+    const receipt = parseSummary('Subtotal|80.00', 'Bottle deposit|-2.00', 'Total|78.00');
+    expect(receipt.lines[2]).toEqual([1, 'Bottle deposit', -2]);
+  });
+});
+
+test('takes a deduction that adds a word to the name of its item as a discount', () => {
+  const receipt = parseMarkup('2 Mojito|20.00\nHH Mojito|-10.00\n1 Nachos|9.00\nTotal|19.00');
+  expect(receipt.lines[0]).toEqual([2, 'Mojito', 20, 10]);
+});
+
+test('takes a fee whose name has a payment keyword as a service charge', () => {
+  const receipt = parseSummary('Subtotal|80.00', 'Non-Cash Adj|3.20', 'Total|83.20');
+  expect(receipt).toMatchObject({ total: 83.2, adjustments: [['service', 3.2]] });
+});
+
+test('leaves out a heading that shows the sum of its items', () => {
+  const receipt = parseMarkup('Food|39.00\n1 Breakfast|39.00\nBar|9.00\n2 Tea|9.00\nTotal|48.00');
+  expect(receipt.lines.map(([, name]) => name)).toEqual(['Breakfast', 'Tea']);
+});
+
+test('reads the parts of an offer that are printed in parentheses', () => {
+  const receipt = parseSummary(
+    ' Pizza|(9.00)',
+    ' Pasta|(8.00)',
+    ' Total|(17.00)',
+    ' Discount|(5.00)',
+    'Total mix|12.00',
+    'Total|92.00',
+  );
+  expect(receipt).toMatchObject({ lines: { length: 4 }, isBalanced: true });
+});
+
+test('takes a rounded amount as the total, and leaves its difference to the editor', () => {
+  const receipt = parseSummary('Subtotal|80.00', 'Tax|4.11', 'Roundup amount|84.00', 'Cash|84.11');
+  expect(receipt).toMatchObject({ total: 84, adjustments: [['tax', 4.11]], isBalanced: false });
+});
+
+test('reads amounts as thousands where no bill can be so small', () => {
+  const receipt = parseMarkup('Kasir: Made\n2 Kopi|70.0\nPajak|7.0\nTotal Rp|77.0');
+  expect(receipt).toMatchObject({ currency: 'IDR', total: 77000 });
+});

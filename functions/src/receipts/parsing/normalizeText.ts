@@ -58,21 +58,3 @@ export function normalizeText(text: string): string {
       .replace(/(?<=\d[.,])[\dOo]{3}(?![\p{L}\d])/gu, group => group.replace(/o/gi, '0'))
   );
 }
-
-/** Undoes the confusions of digits and letters that the context of a name settles. */
-export function repairName(name: string): string {
-  return name
-    .replace(/\b(0[.,](?:[1-5]|25|33|75|[1-5]0)|1[.,][05])[1I|](?![\p{L}\d])/gu, '$1l')
-    .replace(
-      /(?<=\p{Lu})0+(?=\p{Lu})|(?<=\p{Lu}{3})0\b(?![.,] ?\d)|(?<![\d.,])\b0(?=\p{L}{3}|1\p{Ll}{4})/gu,
-      zeros => 'O'.repeat(zeros.length),
-    )
-    .replace(/(?<=\p{Ll})0(?=\p{Ll})|(?<=\p{Ll}{2})0\b(?![.,]\d)/gu, 'o')
-    .replace(/(?<=\p{Ll}{2})11\b/gu, 'll')
-    .replace(/(?<=\p{L}[abeil])1\b(?![.,/]\d)/gu, 'l')
-    .replace(/(?<=\p{Lu})1(?=\p{Lu}{3})|(?<=\p{Lu}{2})1(?=\p{Lu}{2})(?!KG|LB|LT|PC|ST)/gu, 'I')
-    .replace(/(?<=\p{Ll})I(?=\p{Ll})/gu, 'l')
-    .replace(/(?<=\b\d+)O+(?= ?(?:G|GR|ML|CL)\b)/gi, letters => '0'.repeat(letters.length))
-    .replace(/(?<=\p{Lu})[üöçşšžč](?=\p{Lu})/gu, letter => letter.toUpperCase())
-    .replace(/(?<=\p{L})1(?=\p{Ll}{2})(?!kg|lb|pc|st|oz|lt)/gu, 'l');
-}

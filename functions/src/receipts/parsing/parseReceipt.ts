@@ -14,11 +14,15 @@ import { labelCategorySums } from './labelCategorySums';
 import { labelRow } from './labelRow';
 import { labelSurcharge } from './labelSurcharge';
 import { listAmountShifts } from './listAmountShifts';
+import { openBundles } from './openBundles';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
+import { relabelEntries } from './relabelEntries';
 import { removeBackgroundText } from './removeBackgroundText';
+import { removeDateColumn } from './removeDateColumn';
 import { removeTipSuggestions } from './removeTipSuggestions';
 import { getRowText, type Row } from './row';
+import { scaleThousands } from './scaleThousands';
 import { createVocabulary } from './vocabulary';
 
 export interface ParsingContext {
@@ -82,10 +86,13 @@ function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
     isTaxAdded: false,
   });
 
+  const undatedRows = removeDateColumn(labelledRows);
   const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
-    const analyzedRows = attachQuantityRows(analyzeRows(labelledRows, format, vocabulary));
-    const entries = removeTipSuggestions(assembleEntries(analyzedRows));
-    const reconciliation = reconcileEntries(labelSurcharge(labelCategorySums(entries)));
+    const analyzedRows = attachQuantityRows(analyzeRows(undatedRows, format, vocabulary));
+    const entries = openBundles(removeTipSuggestions(assembleEntries(analyzedRows, vocabulary)));
+    const reconciliation = reconcileEntries(
+      labelSurcharge(labelCategorySums(relabelEntries(entries))),
+    );
     return { ...reconciliation, cost: reconciliation.cost + cost };
   });
   const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;
@@ -118,5 +125,5 @@ export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceip
   const shiftedReceipts = (receipt.cost > AMOUNT_SHIFT_COST ? listAmountShifts(rows) : [])
     .map(shiftedRows => parseRows(shiftedRows, context))
     .filter(({ isBalanced, cost }) => isBalanced && cost + AMOUNT_SHIFT_COST < receipt.cost);
-  return findMaxBy(shiftedReceipts, ({ cost }) => -cost) ?? receipt;
+  return scaleThousands(findMaxBy(shiftedReceipts, ({ cost }) => -cost) ?? receipt);
 }

@@ -2,6 +2,7 @@ import { findMaxBy } from '../statistics';
 import type { Entry } from './assembleEntries';
 import { getItemCost, getRole, MISMATCH_COST } from './entryCosts';
 import { listAmountReadings, listMoves, type EntryUse, type Section } from './listMoves';
+import { AMOUNT_SCALE } from './parseNumber';
 import { getTotalCost } from './totalCost';
 
 export interface Assignment {
@@ -33,6 +34,9 @@ const BEAM_WIDTH = 150;
 const NO_TOTAL_COST = MISMATCH_COST + 3;
 /** One hundredth: tills that round each tax separately are off by as much. */
 const ROUNDING_TOLERANCE = 10;
+const CASH_ROUNDING_COST = MISMATCH_COST - 1.5;
+const MAX_ROUNDING_SHARE = 0.005;
+const COIN_VALUES = [0.05, 0.1, 0.5, 1, 5, 10, 100, 500, 1000].map(value => value * AMOUNT_SCALE);
 
 function advanceStates(states: SearchState[], entry: Entry): SearchState[] {
   const statesByKey = new Map<string, SearchState>();
@@ -60,6 +64,12 @@ function advanceStates(states: SearchState[], entry: Entry): SearchState[] {
   return beam.filter(state => state.cost < beam[0]!.cost + NO_TOTAL_COST);
 }
 
+/** True if `total` may be a sum rounded to a coin. The editor still shows the difference. */
+function isCashRounding(total: number, difference: number): boolean {
+  const coin = COIN_VALUES.find(value => value > difference);
+  return coin !== undefined && total % coin === 0 && difference < MAX_ROUNDING_SHARE * total;
+}
+
 function getDifferenceCost(entry: Entry, total: number, sum: number): number {
   const difference = Math.abs(total - sum);
   if (difference === 0) {
@@ -70,7 +80,12 @@ function getDifferenceCost(entry: Entry, total: number, sum: number): number {
   }
   // Without a keyword, only the arithmetic can show that a number is the total.
   const hasKeyword = entry.label?.role === 'total' || /subtotal|payment/.test(getRole(entry) ?? '');
-  return hasKeyword ? MISMATCH_COST + 0.7 * Math.min(difference / total, 1) : Infinity;
+  if (!hasKeyword) {
+    return Infinity;
+  }
+  return isCashRounding(total, difference)
+    ? CASH_ROUNDING_COST
+    : MISMATCH_COST + 0.7 * Math.min(difference / total, 1);
 }
 
 function listAssignments(state: SearchState): Assignment[] {

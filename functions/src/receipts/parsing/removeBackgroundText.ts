@@ -4,6 +4,32 @@ import { isAmountCell, type Cell, type Row } from './row';
 const MIN_PRICED_ROW_COUNT = 4;
 const CLEAR_CONFIDENCE = 0.92;
 const NOISE_CONFIDENCE = 0.72;
+/** In line heights. */
+const MIN_GUTTER_WIDTH = 1;
+/** A shorter receipt may have no row that runs across its own columns. */
+const MIN_GUTTER_ROW_COUNT = 15;
+
+function hasLongWord({ text }: Cell): boolean {
+  return /[\p{L}\p{M}]{4}/u.test(text);
+}
+
+/** Returns the x of the paper's left edge: a band that no text crosses, to the left of the names. */
+function findGutter(rows: Row[], pricedRows: Row[]): number {
+  const cells = rows.flatMap(row => row.cells);
+  const nameLeft = computeQuantile(
+    pricedRows.flatMap(row => row.cells.findLast(hasLongWord)?.left ?? []),
+    0.15,
+  );
+  const isCrossed = (x: number) =>
+    cells.some(({ left, right }) => left < x + MIN_GUTTER_WIDTH && right > x);
+  const gutters = cells.map(cell => cell.right).filter(x => x < nameLeft && !isCrossed(x));
+  return rows.length < MIN_GUTTER_ROW_COUNT ? -Infinity : Math.max(...gutters);
+}
+
+function removeCellsBefore<T extends Row>(row: T, gutter: number): T {
+  const cells = row.cells.filter(({ text, right }) => right > gutter || !/\p{L}{2}/u.test(text));
+  return cells.some(hasLongWord) ? { ...row, cells } : row;
+}
 
 /** Removes words that lie beside the receipt or show through it, such as those of a menu. */
 export function removeBackgroundText<T extends Row>(rows: T[]): T[] {
@@ -21,7 +47,9 @@ export function removeBackgroundText<T extends Row>(rows: T[]): T[] {
       0.3,
     ),
   );
-  return rows.map(row => {
+  const gutter = findGutter(rows, pricedRows);
+  return rows.map(printedRow => {
+    const row = removeCellsBefore(printedRow, gutter);
     const amountCell = findAmountCell(row);
     if (!amountCell || row.cells.length <= 2) {
       return row;

@@ -43,6 +43,10 @@ const SPACE_GROUPING_TOKEN_PATTERN = createTokenPattern(`${SPACED_NUMBER}|${NUMB
 const TIMES_PATTERN = /^[x×χ*@à]$/i;
 const MEASURE_UNIT_PATTERN = /^(?:kgs?|kilos?|g|gr|lbs?|oz|l|lt|ltr|ml|cl|dl|gal|cm|mm|km)$/i;
 
+export function isMeasureUnit(text: string): boolean {
+  return MEASURE_UNIT_PATTERN.test(text);
+}
+
 function getTokenKind({ 0: text, groups }: RegExpExecArray, vocabulary: Vocabulary): TokenKind {
   const numericKind = (['identifier', 'percent', 'number'] as const).find(kind => groups?.[kind]);
   if (numericKind) {
@@ -51,7 +55,7 @@ function getTokenKind({ 0: text, groups }: RegExpExecArray, vocabulary: Vocabula
   if (TIMES_PATTERN.test(text)) {
     return 'times';
   }
-  if (MEASURE_UNIT_PATTERN.test(text)) {
+  if (isMeasureUnit(text)) {
     return 'measureUnit';
   }
   if (isCurrencyMark(text)) {

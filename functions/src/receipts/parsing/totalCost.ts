@@ -2,6 +2,7 @@ import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { getItemCost, getRole, MISMATCH_COST } from './entryCosts';
 import { isSecondCurrency, isSuperseded, listBillEntries } from './laterTotals';
+import { AMOUNT_SCALE } from './parseNumber';
 
 const TOTAL_COSTS: Partial<Record<LabelRole, number>> = {
   total: 0,
@@ -52,6 +53,16 @@ function getUnlabelledCost(entry: Entry, billEntries: Entry[], laterEntries: Ent
   );
 }
 
+/** True if `entry` is a total that rounds `value` to a whole unit. */
+function isRoundedTotal(entry: Entry | undefined, value: number): boolean {
+  const roundedValue = Math.round(value / AMOUNT_SCALE) * AMOUNT_SCALE;
+  return (
+    Boolean(entry?.label?.isRounded) &&
+    roundedValue !== value &&
+    roundedValue === entry?.amount.value
+  );
+}
+
 function countItems(entries: Entry[]): number {
   return entries.filter(entry => getItemCost(entry) === 0).length;
 }
@@ -85,9 +96,12 @@ export function getTotalCost(entries: Entry[], index: number): number {
     role !== 'total' &&
     !nextTotal &&
     billEntries.slice(0, 2).some(later => /^(?:tax|service|discount)$/.test(getRole(later) ?? ''));
+  const isReplaced =
+    isSuperseded(entry, role, laterEntries) ||
+    (role === 'payment' && isRoundedTotal(entries[index - 1], value));
   return (
     labelCost +
-    (isSuperseded(entry, role, laterEntries) ? SUPERSEDED_TOTAL_COST : interimCost) +
+    (isReplaced ? SUPERSEDED_TOTAL_COST : interimCost) +
     (hasOpenAdjustment && !isRepeated ? 2.5 : 0) +
     (entry.amount.isDamaged ? 1 : 0) -
     (isRepeated ? 0.3 : 0)

@@ -5,24 +5,40 @@ const CODE_PATTERNS = [
   /^(?:\d\d)?[外内軽]\d{1,2} ?/,
 ];
 
+const NO_UNIT = String.raw`(?!(?:[mcd]?l|k?g|gr|oz|cm|pcs?|stk?|x)\b)`;
+const MENU_NUMBER_PATTERN = new RegExp(
+  String.raw`^(?:\d{1,4}[a-e]?[.)]?|[A-Z]\d\d?\.) (?:- )?${NO_UNIT}(?=.*\p{L})`,
+  'iu',
+);
+const SHORT_ARTICLE_NUMBER_PATTERN = new RegExp(String.raw`^\d{3,4} ${NO_UNIT}`, 'i');
+
 /** These are codes only where most names share them: "2% Milk" and "L Latte" are names. */
 const SHARED_CODE_PATTERNS = [
-  /^\d\d? ?% /,
-  /^\d\d?:\d\d /,
+  /^\d\d?(?:[.,]\d\d?)? ?% /,
+  / ?\(\d\d?[.,]\d0\)$/,
+  MENU_NUMBER_PATTERN,
   / \(?\d\d?(?:[.,]\d+)? ?%\)?$/,
   /^\([A-Z\d]\) ?/,
   /^[x*#外内]{1,2} ?(?=\p{Lo})/iu,
   /(?: -?|-)[A-GNT]$/,
+  / <[A-Z]\b/,
   / (?:UN|UND|KG|PC)$/i,
 ];
 const MIN_SHARE = 0.7;
 
-/** Removes tax classes and department codes from the item names of one receipt. */
-export function removeNameCodes(names: string[]): string[] {
+/**
+ * Removes tax classes and codes from the item names of one receipt, of which `codedNameCount` have
+ * already lost a leading article number.
+ */
+export function removeNameCodes(names: string[], codedNameCount: number): string[] {
   const isShared = (pattern: RegExp) => {
     const matchCount = names.filter(name => pattern.test(name)).length;
     return matchCount >= 2 && matchCount >= MIN_SHARE * names.length;
   };
-  const patterns = [...CODE_PATTERNS, ...SHARED_CODE_PATTERNS.filter(isShared)];
+  const patterns = [
+    ...CODE_PATTERNS,
+    ...SHARED_CODE_PATTERNS.filter(isShared),
+    ...(codedNameCount >= names.length / 2 ? [SHORT_ARTICLE_NUMBER_PATTERN] : []),
+  ];
   return names.map(name => patterns.reduce((text, pattern) => text.replace(pattern, ''), name));
 }

@@ -1,5 +1,6 @@
-import { repairName } from './normalizeText';
-import { isIdeographicTaxFlag, isNameWord, type Token } from './tokenizeRow';
+import { computeSum } from '../../statistics';
+import { repairName } from './repairName';
+import { isIdeographicTaxFlag, isNameWord, type Token } from '../tokenizeRow';
 
 export interface NameMatch {
   text: string;
@@ -7,6 +8,8 @@ export interface NameMatch {
   start: number;
   end: number;
 }
+
+const MAX_CODE_LENGTH = 3;
 
 function isArticleNumber({ kind, text }: Token): boolean {
   return (kind === 'identifier' && !text.includes(':')) || /^(?:\d{5,}|0\d{2,})$/.test(text);
@@ -37,9 +40,11 @@ function findNameStart(tokens: Token[], coreIndex: number, quantityIndexes: numb
   let index = lastExcludedIndex + 1;
   for (; index < coreIndex; index++) {
     const { kind, text } = tokens[index]!;
+    // In "1 L Coke", the L is a size.
+    const isSizeLetter = kind === 'measureUnit' && !/[.,]/.test(tokens[index - 1]?.text ?? '');
     const isQuantityMark =
-      (kind === 'times' && text !== 'à') ||
-      (kind === 'countUnit' && index === lastExcludedIndex + 1 && index > 0);
+      (kind === 'times' && text !== 'à' && !(text === 'X' && tokens[index + 1]!.text === '-')) ||
+      (/Unit$/.test(kind) && !isSizeLetter && index === lastExcludedIndex + 1 && index > 0);
     const isInEarlierCell = tokens
       .slice(index + 1, coreIndex + 1)
       .some(({ gap }) => gap === 'cell');
@@ -58,7 +63,9 @@ function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number
     (token, index) =>
       index > coreIndex &&
       (quantityIndexes.includes(index) ||
-        (isArticleNumber(token) && (token.gap === 'cell' || token.text.length > 4)) ||
+        (isArticleNumber(token) &&
+          (token.gap === 'cell' ||
+            (token.text.length > 4 && tokens[index + 1]?.kind !== 'measureUnit'))) ||
         isScaleWeight(tokens, index) ||
         token.text.startsWith('%') ||
         (token.gap === 'cell' && tokens[index + 1]?.kind !== 'measureUnit')),
@@ -80,6 +87,30 @@ function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number
   return endIndex;
 }
 
+/** A quantity column between words parts the name from a unit: "Compact car  4 days". */
+function selectNameSide(
+  tokens: Token[],
+  wordIndexes: number[],
+  quantityIndexes: number[],
+): number[] {
+  const splitIndex =
+    quantityIndexes.find(
+      index =>
+        index > wordIndexes[0]! &&
+        tokens[index]!.gap === 'cell' &&
+        tokens[index]!.kind === 'number',
+    ) ?? 0;
+  const [before, after] = [
+    wordIndexes.filter(index => index < splitIndex),
+    wordIndexes.filter(index => index >= splitIndex),
+  ];
+  const countCharacters = (indexes: number[]) =>
+    computeSum(indexes.map(index => tokens[index]!.text.length));
+  return countCharacters(before) > Math.min(countCharacters(after) - 1, MAX_CODE_LENGTH)
+    ? before
+    : after;
+}
+
 /**
  * Returns the name among `tokens`, the tokens before a row's amount, without the quantity, the unit
  * price, article numbers and tax letters. Returns null for a row of figures only.
@@ -95,7 +126,7 @@ export function extractName(
       /^\d{8}/.test(text) &&
       tokens.slice(0, index).some(token => isNameWord(token) && token.text.length > 2),
   );
-  const coreIndexes = tokens
+  const wordIndexes = tokens
     .slice(0, barcodeIndex < 0 ? undefined : barcodeIndex)
     .flatMap((token, index) => {
       // Letters joined to an article number belong to it: "UA|2103003|Latte".
@@ -103,13 +134,24 @@ export function extractName(
       const codeToken = next?.kind === 'symbol' && next.gap === 'none' ? afterNext : next;
       const isCodePrefix =
         token.text.length <= 3 && codeToken?.gap === 'none' && /^\d{5}/.test(codeToken.text);
+      const isCodeSuffix =
+        token.text.length <= 3 &&
+        index === tokens.length - 1 &&
+        /^\d{8,}\.?$/.test(rowText.slice(0, token.start));
       const isFlagColumn =
         index > 0 &&
         token.gap === 'cell' &&
         /^[A-Z]{2}$/.test(token.text) &&
         !tokens.slice(index + 1).some(isNameWord);
-      return isNameCore(token, tokens[index - 1]) && !isCodePrefix && !isFlagColumn ? [index] : [];
+      return isNameCore(token, tokens[index - 1]) &&
+        !quantityIndexes.includes(index) &&
+        !isCodePrefix &&
+        !isCodeSuffix &&
+        !isFlagColumn
+        ? [index]
+        : [];
     });
+  const coreIndexes = selectNameSide(tokens, wordIndexes, quantityIndexes);
   // "0.722 kg - 0.002 kg tare" and "0.512 kg NET @ 5.00/kg"
   const isWeighing =
     tokens.filter((_, index) => isScaleWeight(tokens, index)).length > 1 ||

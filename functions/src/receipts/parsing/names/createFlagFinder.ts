@@ -1,0 +1,39 @@
+import { computeShare, listItemRows } from '../listItemRows';
+import type { RowAmount, TokenizedRow } from '../locateAmounts';
+import { isNameWord, type Token } from '../tokenizeRow';
+
+const MIN_COLUMN_SHARE = 0.7;
+
+function findRateIndex(tokens: Token[]): number {
+  return tokens.findLastIndex(({ kind }) => kind === 'percent');
+}
+
+/** True for a few capitals in a cell of their own beside a name: a unit or a department. */
+function isFlag({ text, gap }: Token, index: number, tokens: Token[]): boolean {
+  const next = tokens[index + 1];
+  return (
+    /^\p{Lu}{2,3}$/u.test(text) &&
+    gap === 'cell' &&
+    (next === undefined || next.gap === 'cell') &&
+    tokens.some(other => other !== tokens[index] && isNameWord(other))
+  );
+}
+
+function findFlagIndex(tokens: Token[]): number {
+  return tokens.findIndex(isFlag);
+}
+
+/**
+ * Returns a function that finds, among the tokens before an amount, those of the columns that most
+ * items of `rows` have besides a name and figures.
+ */
+export function createFlagFinder(rows: (TokenizedRow & { amount: RowAmount | null })[]) {
+  const itemTokens = listItemRows(rows).map(row => row.tokens.slice(0, row.amount?.tokenIndex));
+  const finders = [findRateIndex, findFlagIndex].filter(
+    findIndex =>
+      itemTokens.length > 1 &&
+      computeShare(itemTokens, tokens => findIndex(tokens) >= 0) >= MIN_COLUMN_SHARE,
+  );
+  return (tokens: Token[]) =>
+    finders.map(findIndex => findIndex(tokens)).filter(index => index >= 0);
+}
