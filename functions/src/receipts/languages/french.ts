@@ -32,7 +32,7 @@ export const french: ReceiptLanguage = {
       sur place, valable`,
     heading: `entrées, plats, boissons, épicerie, crèmerie, boulangerie, boucherie, poissonnerie,
       surgelés, fruits et légumes, liquides, hygiène, entretien, bazar, traiteur, restauration,
-      alimentaire, produits frais, à suivre`,
+      alimentaire, produits frais, à suivre, fruits légumes`,
     connector: 'avec, et, de, du, des, au, aux, à, la, le, en, sur, sa, ses, son',
     priceCaption: 'prix, pu, poids, pompe, volume, soit, les, au lieu de',
     quantityCaption: 'qté, quantité, nb',

@@ -32,7 +32,7 @@ export const spanish: ReceiptLanguage = {
     modifier: 'sin, poco hecho, muy hecho, al punto, para llevar, término',
     heading: `entrantes, primeros, segundos, postres, bebidas, comidas, cocina, alimentación,
       alim, frutería, carnicería, pescadería, charcutería, panadería, droguería, perfumería,
-      bazar, congelados, abarrotes`,
+      bazar, congelados, abarrotes, frutas y verduras`,
     connector: 'con, c, y, de, del, al, a, la, en, amb',
     priceCaption: 'precio, pvp, peso, neto, litros, surtidor, antes, ahora',
     quantityCaption: 'cant, cantidad, uds, unid',

@@ -7,7 +7,7 @@ import { createFlagFinder } from './names/createFlagFinder';
 import { findRowName, type RowName } from './names/findRowName';
 import { parseAmount, type NumberFormat } from './parseNumber';
 import { getRowText, type LabelledRow } from './row';
-import { tokenizeRow } from './tokenizeRow';
+import { findPercent, tokenizeRow } from './tokenizeRow';
 import type { Vocabulary } from './vocabulary';
 
 export interface AnalyzedRow extends TokenizedRow {
@@ -46,6 +46,14 @@ function listUnsignedAmounts(amount: RowAmount, format: NumberFormat): number[] 
   return value ? [Math.sign(amount.value) * value] : [];
 }
 
+/** Returns "$1795" as 17.95 on a receipt whose amounts have decimals. */
+function listAmountsWithSeparator(
+  { text, value, isDamaged }: RowAmount,
+  format: NumberFormat,
+): number[] {
+  return format.decimalCount === 2 && !isDamaged && /^\d{3,5}$/.test(text) ? [value / 100] : [];
+}
+
 /** Finds the name, the quantity and the amount of each row, with amounts spelled as `format`. */
 export function analyzeRows(
   labelledRows: LabelledRow[],
@@ -62,7 +70,12 @@ export function analyzeRows(
       ? row.tokens.slice(0, findSignStart(row.tokens, amount.tokenIndex))
       : row.tokens;
     const factors = listFactors(leadingTokens, format);
-    const quantities = findQuantities(factors, amount?.value ?? null, format);
+    const quantities = findQuantities(
+      factors,
+      amount?.value ?? null,
+      findPercent(leadingTokens),
+      format,
+    );
     return { row, amount, leadingTokens, factors, quantities };
   });
   const listAlignedAmounts = (rowEvidence: typeof evidence) =>
@@ -85,6 +98,7 @@ export function analyzeRows(
           const match = amount?.isDamaged ? findDamagedAmount(tokens, format) : null;
           return (match ?? findAmount(tokens, format))?.value ?? [];
         }),
+        ...(amount ? listAmountsWithSeparator(amount, format) : []),
         ...(expectsSign && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
       ],
       quantity,

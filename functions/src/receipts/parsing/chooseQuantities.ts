@@ -83,9 +83,8 @@ function classifyColumn(itemRows: QuantityEvidence[], position: ColumnPosition):
   // Tax rates whose percent signs were not read.
   const isRateColumn =
     position === 'trailing' &&
-    cells.length >= 2 &&
     cells.every(({ count }) => count >= MIN_TAX_PERCENT) &&
-    new Set(cells.map(cell => cell.count)).size < cells.length;
+    new Set(cells.map(cell => cell.count)).size < Math.max(cells.length, 2);
   if (!isNumbering && !isRateColumn && plausibleCount >= MIN_PLAUSIBLE_SHARE * cells.length) {
     return 'quantity';
   }
@@ -132,8 +131,15 @@ function chooseQuantity({ row, amount, factors, quantities }: QuantityEvidence, 
   };
   // "EGGS X12" is one package, and so is "Eggs x6" where the till prints its counts elsewhere.
   const isPackSize = (match: QuantityMatch) => {
-    const { position, tokenIndex } = getFactor(match);
+    const { position, startsCell, tokenIndex } = getFactor(match);
     const sign = row.tokens[tokenIndex - 1];
+    if (
+      position === 'trailing' &&
+      !startsCell &&
+      factors.some(other => other.isMeasure && other.tokenIndex > tokenIndex)
+    ) {
+      return true;
+    }
     if (position !== 'trailing' || sign?.kind !== 'times' || sign.gap === 'cell') {
       return false;
     }

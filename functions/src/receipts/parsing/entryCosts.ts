@@ -39,7 +39,11 @@ function computeItemCost(entry: Entry): number {
   const quantityWeight = quantity ? 0.4 : 1;
   const labelCost = label ? ITEM_COSTS[label.role] * label.coverage ** 1.5 * quantityWeight : 0;
   const isVerified = quantity?.source === 'product';
-  const hasDateOrTime = amountRow.tokens.some(isDateOrTime);
+  // Beside a product, "8:40" is an amount with a misread separator.
+  const hasDateOrTime = amountRow.tokens.some(
+    (token, index) =>
+      isDateOrTime(token) && !(index === amount.tokenIndex && hasKnownName && !label),
+  );
   return sumWeights([
     [true, labelCost],
     [countLetters(name) === 0, isVerified ? 1 : 3],
@@ -49,7 +53,7 @@ function computeItemCost(entry: Entry): number {
     [hasDateOrTime, 2],
     [amountRow.cells.some(({ text }) => /\p{L}:$/u.test(text)), 1],
     [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
-    [/^\d$/.test(amount.text) && !isVerified, amount.hasSign || hasKnownName ? 0.3 : 1.5],
+    [/^\d$/.test(amount.text) && !isVerified, amount.hasSign ? 0.3 : 1.5],
     [/^\d{5,}$/.test(amount.text) && !quantity, 1.5],
   ]);
 }

@@ -12,7 +12,7 @@ export interface AmountMatch {
 const MAX_FLAG_LENGTH = 2;
 const MAX_FLAG_COUNT = 2;
 const DAMAGED_AMOUNT_PATTERN =
-  /^ -?[\p{Sc}*]? ?(?:(?<coded>\d{1,4}[.,]\d\d)[.,]?\d|(?<faded>(?:\d{1,3}[ :'-]|\d{0,2})\d\d))-?(?: ?[A-Z€*]{1,2})?$/u;
+  /^ -?(?:[\p{Sc}*]|RM|EUR|CHF)? ?(?:(?<coded>\d{1,4}[.,]\d\d)[.,]?\d|(?<faded>(?:\d{1,3}[ :'-]|\d{0,2})\d\d|\d{4}0))-?(?: ?[A-Ze€*]{1,2})?$/u;
 
 /** Returns the index of the first token of the signs before the number at `index`: "-$", "(*". */
 export function findSignStart(tokens: Token[], index: number): number {
@@ -88,8 +88,8 @@ export function findAmount(tokens: Token[], format: NumberFormat): AmountMatch |
       };
     }
     if (kind === 'word' || kind === 'number' || kind === 'identifier') {
-      // A rate whose percent sign is missing or read as 8, or a misread currency code.
-      if (text.length > MAX_FLAG_LENGTH && !/^(?:\d\d[.,]\d|[12]\d8|[A-Z]{3})$/.test(text)) {
+      // A rate whose percent sign is missing or read as 8, a misread currency code or a flag.
+      if (text.length > MAX_FLAG_LENGTH && !/^(?:\d\d[.,]\d|[12]\d8|[A-Z]{3}|SALE)$/.test(text)) {
         return null;
       }
       flagCount++;
@@ -108,7 +108,8 @@ export function findDamagedAmount(tokens: Token[], format: NumberFormat): Amount
   const followsPrice = (index: number) => /\d[.,]\d\d$/.test(tokens[index - 1]?.text ?? '');
   const cellIndex = tokens.findLastIndex(
     ({ gap, text }, index) =>
-      index <= numberIndex && (gap === 'cell' || (followsPrice(index) && /\d[.,]\d/.test(text))),
+      index <= numberIndex &&
+      (gap === 'cell' || (followsPrice(index) && /\d[.,:]\d|^\d{3,4}$/.test(text))),
   );
   const cellText = tokens
     .slice(Math.max(cellIndex, 0))

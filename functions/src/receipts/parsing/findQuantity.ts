@@ -50,6 +50,8 @@ function scoreFactorPair(quantity: Factor, price: Factor): number {
     [quantity.isMarkedAsQuantity || quantity.isMeasure, 1],
     // "1kg" is more often a size than a weight.
     [quantity.isMeasure && !quantity.startsCell && !/[.,]\d{3}/.test(quantity.text), -1.5],
+    // "001" is a line number.
+    [/^0\d/.test(quantity.text), -1.5],
     [price.isMarkedAsPrice, 1],
     [quantity.position === 'leading', 1],
     [isPlainInteger(quantity) && !isPlainInteger(price), 1],
@@ -97,18 +99,28 @@ export function findProduct(factors: Factor[], amount: number): QuantityMatch | 
   };
 }
 
-/** Finds a product that gives `amount` after the discount, an amount or a percentage, in the last column. */
-function findDiscountedProduct(factors: Factor[], amount: number): QuantityMatch | null {
+function addPercentBack(amount: number, percent: number): number {
+  return Math.round((100 * amount) / (100 - percent));
+}
+
+/** Finds a product that gives `amount` after `percent` off, or after the discount in the last column. */
+function findDiscountedProduct(
+  factors: Factor[],
+  amount: number,
+  percent: number | null,
+): QuantityMatch | null {
+  if (percent !== null) {
+    return findProduct(factors, addPercentBack(amount, percent));
+  }
   const discount = factors.at(-1);
-  if (factors.length < 3 || discount?.position !== 'trailing' || discount.isMeasure) {
+  if (discount?.position !== 'trailing' || discount.isMeasure) {
     return null;
   }
   const otherFactors = factors.slice(0, -1);
-  const fullAmounts = [
-    amount + (discount.prices[0] ?? 0),
-    Math.round((100 * amount) / (100 - (discount.quantity ?? 0))),
-  ];
-  return fullAmounts.map(full => findProduct(otherFactors, full)).find(match => match) ?? null;
+  return (
+    findProduct(otherFactors, amount + (discount.prices[0] ?? 0)) ??
+    findProduct(otherFactors, addPercentBack(amount, discount.quantity ?? 0))
+  );
 }
 
 /** Finds a unit price that `amount` is a multiple of, where a sign joined the count: "2@" as "20". */
@@ -165,13 +177,14 @@ function findQuotient(
 export function findQuantities(
   factors: Factor[],
   amount: number | null,
+  percent: number | null,
   format: NumberFormat,
 ): QuantityMatch[] {
   const verified =
     amount === null
       ? null
       : (findProduct(factors, amount) ??
-        findDiscountedProduct(factors, amount) ??
+        findDiscountedProduct(factors, amount, percent) ??
         findQuotient(factors, amount, format));
   if (verified) {
     return [verified];
@@ -180,8 +193,10 @@ export function findQuantities(
     factor =>
       isCount(factor.quantity) &&
       // In "1 L Coke", the L is a size.
-      (!factor.isMeasure || (factor.tokenIndex === 0 && factor.position === 'leading')) &&
+      (!factor.isMeasure ||
+        (factor.tokenIndex === 0 && factor.position === 'leading' && factor.precedesInitial)) &&
       !factor.isMarkedAsPrice &&
+      !/^0\d\d/.test(factor.text) &&
       factor.position !== 'inner',
   );
   const markedCounts = counts.filter(factor => factor.isMarkedAsQuantity);

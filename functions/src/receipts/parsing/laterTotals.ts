@@ -29,7 +29,10 @@ function listAdjustmentValues(entry: Entry): number[] {
 /** True if `entries` start with adjustments to `value`, and then print the adjusted sum. */
 function isAdjustedLater(value: number, entries: Entry[]): boolean {
   const isTaxBase = (entry: Entry) => getRole(entry) === 'subtotal' && entry.amount.value <= value;
-  const laterEntries = entries.filter(entry => !isTaxBase(entry) && getRole(entry) !== 'counter');
+  const isRepetition = (entry: Entry) => getRole(entry) === 'total' && entry.amount.value === value;
+  const laterEntries = entries.filter(
+    entry => !isTaxBase(entry) && !isRepetition(entry) && getRole(entry) !== 'counter',
+  );
   const resultIndex = laterEntries.findIndex(later => listAdjustmentValues(later).length === 0);
   const nextEntry = laterEntries[resultIndex + 1];
   // A payment that gets change is not the amount due.

@@ -15,6 +15,8 @@ export interface Factor {
   /** True if it has the decimals of the receipt's amounts. */
   hasAmountDecimals: boolean;
   isMeasure: boolean;
+  /** True if a space and an initial such as "L" or "Gr" follow it. */
+  precedesInitial: boolean;
   startsCell: boolean;
 }
 
@@ -40,11 +42,18 @@ function toFactor(tokens: Token[], tokenIndex: number, format: NumberFormat): Fa
   ];
   const isAfterName = !tokens.slice(tokenIndex).some(isNameWord);
   const isBeforeName = !tokens.slice(0, tokenIndex).some(isNameWord);
-  const followsAt = /^[@à]$/.test(previous?.text ?? '');
+  const followsAt = /^[@àá]$/.test(previous?.text ?? '');
   // A till that prints decimals prints them in unit prices too, unlike in "1 Lunch 215".
   const isBesideName = tokenIndex === 0 || (gap === 'space' && !sign && isNameWord(previous!));
   const mayBePrice = format.decimalCount === 0 || /\D/.test(text) || !isBesideName;
-  const followsMark = previous?.kind === 'times' && !followsAt && /^\d\d?$/.test(text);
+  // "Qty 2"
+  const followsUnit =
+    previous?.kind === 'countUnit' &&
+    previous.gap === 'cell' &&
+    gap !== 'cell' &&
+    !isNameWord(next ?? previous);
+  const followsMark =
+    (previous?.kind === 'times' || followsUnit) && !followsAt && /^\d\d?$/.test(text);
   // In "2 $5.00", the sign belongs to the next number.
   const precedesSign =
     next?.kind === 'currency' &&
@@ -62,7 +71,8 @@ function toFactor(tokens: Token[], tokenIndex: number, format: NumberFormat): Fa
     isMarkedAsPrice: followsAt || sign !== undefined || precedesSign,
     hasAmountDecimals: format.decimalCount > 0 && parseAmount(text, format) !== null,
     isMeasure: next?.kind === 'measureUnit' && next.gap !== 'cell',
-    startsCell: gap === 'cell',
+    precedesInitial: next?.gap === 'space' && /^(?:\p{Lu}|G[Rr]|L[Tt])$/u.test(next.text),
+    startsCell: gap === 'cell' || followsUnit,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { AdjustmentKind } from '../../../../domain/documents/bill';
+import { listAmountReadings, listImpliedValues, listTaxColumnValues } from './amountReadings';
 import type { Entry } from './assembleEntries';
 import { getItemCost, getRole, getSkipCost, MISMATCH_COST } from './entryCosts';
 import { findPercent } from './tokenizeRow';
@@ -17,7 +18,6 @@ export interface Move {
   nextSection: Section;
 }
 
-const ALTERNATIVE_AMOUNT_COST = 1.5;
 const DEDUCTED_PAYMENT_COST = 4;
 const STRAY_MINUS_COST = 2.5;
 const UNLABELLED_ADJUSTMENT_COST = 1.6;
@@ -26,53 +26,20 @@ const MAX_SURCHARGE_SHARE = 0.6;
 const MAX_CARD_FEE_SHARE = 0.05;
 const MAX_UNLABELLED_SURCHARGE_SHARE = 0.3;
 
-/** Returns the amount as read, then its other readings, with the cost of preferring each. */
-export function listAmountReadings({ amount, amountRow }: Entry) {
-  const alternatives = new Set(amountRow.alternativeAmounts);
-  alternatives.delete(amount.value);
-  alternatives.delete(0);
-  return [
-    { value: amount.value, cost: 0 },
-    ...[...alternatives].map(value => ({ value, cost: ALTERNATIVE_AMOUNT_COST })),
-  ];
-}
-
-/** Returns the line values that the row implies if its last figure is not the line's amount. */
-function listImpliedValues({
-  amount,
-  amountRow,
-  quantity,
-}: Entry): { value: number; cost: number }[] {
-  if (quantity?.source === 'product') {
-    return [];
-  }
-  const count = quantity?.count ?? 1;
-  const previousFigure = amountRow.factors.findLast(
-    ({ tokenIndex, position, isMeasure, text }) =>
-      tokenIndex < amount.tokenIndex &&
-      position === 'trailing' &&
-      !isMeasure &&
-      text.length > 2 &&
-      !quantity?.tokenIndexes.includes(tokenIndex),
-  );
-  const previousPrice = previousFigure?.prices[0];
-  return [
-    // The till prints unit prices only.
-    ...(count > 1 ? [{ value: count * amount.value, cost: 0.8 }] : []),
-    // The last figure is a tax rate, or is misread.
-    ...(previousPrice ? [{ value: count * previousPrice, cost: 0.8 }] : []),
-  ];
-}
-
 /** True if `entry` has a quantity, an article number, or a tax rate that is not its share of `sum`. */
-function hasItemFields({ quantity, amount, amountRow, label }: Entry, sum: number): boolean {
+function hasItemFields(
+  { quantity, amount, amountRow, label, hasKnownName }: Entry,
+  sum: number,
+): boolean {
   const percent = findPercent(amountRow.tokens);
   const hasOwnTaxRate =
     label === null && percent !== null && Math.abs((100 * amount.value) / sum - percent) > 2;
   return (
     quantity !== null ||
     hasOwnTaxRate ||
-    amountRow.tokens.some(token => token.kind === 'identifier')
+    amountRow.tokens.some(
+      ({ kind }, index) => kind === 'identifier' && (index === 0 || hasKnownName),
+    )
   );
 }
 
@@ -242,6 +209,9 @@ export function listMoves(entry: Entry, section: Section, sum: number): Move[] {
     ),
     ...listImpliedValues(entry).flatMap(({ value, cost }) =>
       addCost(listItemMoves(entry, value, section, sum), cost),
+    ),
+    ...(section === 'header' ? [] : listTaxColumnValues(entry)).flatMap(value =>
+      addCost(listAdjustmentMoves(entry, value, section, sum), 0.5),
     ),
     ...listSkipMoves(entry, section, sum),
   ];

@@ -167,3 +167,23 @@ test('reads amounts as thousands where no bill can be so small', () => {
   const receipt = parseMarkup('Kasir: Made\n2 Kopi|70.0\nPajak|7.0\nTotal Rp|77.0');
   expect(receipt).toMatchObject({ currency: 'IDR', total: 77000 });
 });
+
+test('takes a long name with a tax keyword below counted items as a tax', () => {
+  const receipt = parseMarkup('1 Reuben|14.00\nCook County Restaurant Tax|1.20\nTotal|15.20');
+  expect(receipt.adjustments).toEqual([['tax', 1.2]]);
+});
+
+test('reads a tax between its net amount and their sum', () => {
+  const receipt = parseSummary('Sales tax  80.00  5.60|85.60', 'Service|8.00', 'Total|93.60');
+  expect(receipt.adjustments[0]).toEqual(['tax', 5.6]);
+});
+
+test('adds the tip of a card slip that repeats the total', () => {
+  const receipt = parseSummary('Total|80.00', 'Amount|80.00', 'Tip|8.00', 'Total|88.00');
+  expect(receipt).toMatchObject({ total: 88, adjustments: [['tip', 8]] });
+});
+
+test('names the amount of a fuel pump by its product', () => {
+  const receipt = parseMarkup('Pompe 4\nGazole\nVolume|38,20 l\nMontant|68,34\nTotal TTC|68,34');
+  expect(receipt.lines).toEqual([[1, 'Gazole', 68.34]]);
+});

@@ -122,3 +122,23 @@ test('matches a keyword whose V was read as U', () => {
     Total|24.00`);
   expect(receipt.adjustments).toEqual([['tax', 4]]);
 });
+
+test.each(['8:69', '$8 69', '$869'])('reads "%s" as 8.69 where that adds up', amountText => {
+  const receipt = parseMarkup(`Burger|$12.00\nSalad|${amountText}\nFries|$3.00\nTotal|$23.69`);
+  expect(receipt.lines[1]).toEqual([1, 'Salad', 8.69]);
+});
+
+test('leaves out the words of a menu beyond the edge of the paper', () => {
+  const itemRows = Array(15).fill('              1  Soup|2.00');
+  const markup = ['COFFEE        2  Cider|6.00', ...itemRows, '              Total|36.00'].join(
+    '\n',
+  );
+  expect(parseMarkup(markup).lines[0]).toEqual([2, 'Cider', 6]);
+});
+
+test('reads amounts that tax rates push far to the left of the sums', () => {
+  const receipt = parseMarkup(
+    'Bread|2,00 13,00%\nSalad|8,50 13,00%\nLager Beer Bottle 4,00 24,00%\nTotal|14,50\nCash|14,50',
+  );
+  expect(receipt).toMatchObject({ lines: { length: 3 }, isBalanced: true });
+});

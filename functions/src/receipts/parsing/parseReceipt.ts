@@ -14,6 +14,7 @@ import { labelCategorySums } from './labelCategorySums';
 import { labelRow } from './labelRow';
 import { labelSurcharge } from './labelSurcharge';
 import { listAmountShifts } from './listAmountShifts';
+import { nameFuelSale } from './nameFuelSale';
 import { openBundles } from './openBundles';
 import type { NumberFormat } from './parseNumber';
 import { reconcileEntries } from './reconcileEntries';
@@ -23,7 +24,7 @@ import { removeDateColumn } from './removeDateColumn';
 import { removeTipSuggestions } from './removeTipSuggestions';
 import { getRowText, type Row } from './row';
 import { scaleThousands } from './scaleThousands';
-import { createVocabulary } from './vocabulary';
+import { createVocabulary, type Vocabulary } from './vocabulary';
 
 export interface ParsingContext {
   language: ReceiptLanguage;
@@ -48,6 +49,9 @@ export interface ParsedReceipt {
 /** A moved amount column must make the reading this much more usual. */
 const AMOUNT_SHIFT_COST = 2;
 
+/** In order. Each one judges entries by the others, before the search. */
+const ENTRY_REFINEMENTS = [removeTipSuggestions, openBundles, relabelEntries, labelCategorySums, labelSurcharge];
+
 /** Returns the formats worth trying, each with a cost for how badly it fits the printed numbers. */
 function listNumberFormats(rowTexts: string[], currency: string) {
   const countRows = (pattern: RegExp) => rowTexts.filter(text => pattern.test(text)).length;
@@ -71,9 +75,8 @@ function listNumberFormats(rowTexts: string[], currency: string) {
   );
 }
 
-function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
+function parseRows(rows: Row[], context: ParsingContext, vocabulary: Vocabulary): ParsedReceipt {
   const { language, tripCurrencies, today } = context;
-  const vocabulary = createVocabulary(language);
   const labelledRows = removeBackgroundText(rows).map((row, index) =>
     labelRow(row, index, vocabulary),
   );
@@ -89,10 +92,11 @@ function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
   const undatedRows = removeDateColumn(labelledRows);
   const reconciliations = listNumberFormats(rowTexts, likelyCurrency).map(({ format, cost }) => {
     const analyzedRows = attachQuantityRows(analyzeRows(undatedRows, format, vocabulary));
-    const entries = openBundles(removeTipSuggestions(assembleEntries(analyzedRows, vocabulary)));
-    const reconciliation = reconcileEntries(
-      labelSurcharge(labelCategorySums(relabelEntries(entries))),
+    const entries = ENTRY_REFINEMENTS.reduce(
+      (refinedEntries, refine) => refine(refinedEntries),
+      assembleEntries(analyzedRows, vocabulary),
     );
+    const reconciliation = reconcileEntries(entries);
     return { ...reconciliation, cost: reconciliation.cost + cost };
   });
   const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;
@@ -107,7 +111,7 @@ function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
   const sum =
     computeSum(lines.map(line => line.amount - line.discount)) +
     computeSum(adjustments.map(adjustment => adjustment.amount));
-  return {
+  const receipt = {
     merchant: findMerchant(labelledRows.slice(0, lines[0]?.rowIndexes[0])),
     date: findDate(rowTexts, { languageCode: language.code, currency, today }),
     currency,
@@ -117,13 +121,15 @@ function parseRows(rows: Row[], context: ParsingContext): ParsedReceipt {
     isBalanced: sum === total?.value,
     cost,
   };
+  return nameFuelSale(receipt, labelledRows);
 }
 
 /** Reads the fields, lines and adjustments of a receipt from its rows of positioned text. */
 export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceipt {
-  const receipt = parseRows(rows, context);
+  const vocabulary = createVocabulary(context.language);
+  const receipt = parseRows(rows, context, vocabulary);
   const shiftedReceipts = (receipt.cost > AMOUNT_SHIFT_COST ? listAmountShifts(rows) : [])
-    .map(shiftedRows => parseRows(shiftedRows, context))
+    .map(shiftedRows => parseRows(shiftedRows, context, vocabulary))
     .filter(({ isBalanced, cost }) => isBalanced && cost + AMOUNT_SHIFT_COST < receipt.cost);
   return scaleThousands(findMaxBy(shiftedReceipts, ({ cost }) => -cost) ?? receipt);
 }

@@ -5,6 +5,7 @@ describe('the count of one item', () => {
     ['is 1 for a part of a portion', '0,500 Pulpo  24,00|12,00', 1],
     ['is the factor without the decimals of an amount', 'Pivo  4,00  3,000|12,00', 3],
     ['is found before a discount column', 'Cider  6  2.50  3.00|12.00', 6],
+    ['is found before a percentage off', 'Cider  6  4.00  50%|12.00', 6],
     ['is found beside the price of a bundle', '6 @ 3/6.00\nLimes|12.00', 6],
     ['is found before an unknown unit', 'Bicycle  4 days  3.00|12.00', 4],
     ['is not the size of a multipack', 'PERONI 4X330ML|12.00', 1],

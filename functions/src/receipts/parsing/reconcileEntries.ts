@@ -1,7 +1,8 @@
 import { findMaxBy } from '../statistics';
+import { listAmountReadings } from './amountReadings';
 import type { Entry } from './assembleEntries';
 import { getItemCost, getRole, MISMATCH_COST } from './entryCosts';
-import { listAmountReadings, listMoves, type EntryUse, type Section } from './listMoves';
+import { listMoves, type EntryUse, type Section } from './listMoves';
 import { AMOUNT_SCALE } from './parseNumber';
 import { getTotalCost } from './totalCost';
 

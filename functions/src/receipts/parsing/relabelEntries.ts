@@ -3,6 +3,8 @@ import type { Label } from './classifyLabel';
 import { getRole } from './entryCosts';
 import { AMOUNT_SCALE } from './parseNumber';
 
+const LONG_TAX_LABEL: Label = { role: 'tax', coverage: 0.5 };
+
 function findLabel({ label, amount, quantity }: Entry, entriesAbove: Entry[]): Label | null {
   const followsSum = entriesAbove.some(entry => /total/.test(getRole(entry) ?? ''));
   if (
@@ -20,10 +22,24 @@ function findLabel({ label, amount, quantity }: Entry, entriesAbove: Entry[]): L
     : label;
 }
 
-/** Settles the keywords whose meaning depends on the entries above them. */
+/** True for "Chicago Restaurant Tax" below the items, however small the keyword's share is. */
+function isLongTaxName(entries: Entry[], index: number): boolean {
+  const { label, quantity } = entries[index]!;
+  return (
+    label?.role === 'tax' &&
+    label.coverage < LONG_TAX_LABEL.coverage &&
+    !quantity &&
+    Boolean(entries[index + 1]?.label) &&
+    entries.slice(0, index).some(entry => !entry.label && entry.quantity)
+  );
+}
+
+/** Settles the keywords whose meaning depends on the entries around them. */
 export function relabelEntries(entries: Entry[]): Entry[] {
   return entries.map((entry, index) => ({
     ...entry,
-    label: findLabel(entry, entries.slice(0, index)),
+    label: isLongTaxName(entries, index)
+      ? LONG_TAX_LABEL
+      : findLabel(entry, entries.slice(0, index)),
   }));
 }

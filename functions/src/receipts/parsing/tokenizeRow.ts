@@ -40,7 +40,7 @@ function createTokenPattern(numberPattern: string): RegExp {
 
 const TOKEN_PATTERN = createTokenPattern(NUMBER);
 const SPACE_GROUPING_TOKEN_PATTERN = createTokenPattern(`${SPACED_NUMBER}|${NUMBER}`);
-const TIMES_PATTERN = /^[x×χ*@à]$/i;
+const TIMES_PATTERN = /^[x×χ*@àá]$/i;
 const MEASURE_UNIT_PATTERN = /^(?:kgs?|kilos?|g|gr|lbs?|oz|l|lt|ltr|ml|cl|dl|gal|cm|mm|km)$/i;
 
 export function isMeasureUnit(text: string): boolean {

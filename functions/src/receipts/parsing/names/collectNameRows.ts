@@ -19,6 +19,10 @@ const MAX_NAME_ROW_COUNT = 4;
 /** The most that the wraps on one side of their amounts count against a wrap on the other. */
 const MAX_SIDE_BIAS = 1.5;
 
+function isBesideAmount({ amountRow }: WrappedName): boolean {
+  return amountRow.name !== null;
+}
+
 /** Maps each priced row to all the rows of its name, top to bottom. */
 export function collectNameRows(
   rows: AnalyzedRow[],
@@ -37,7 +41,7 @@ export function collectNameRows(
       return null;
     }
     const [upper, lower] = side === 'above' ? [row, edge] : [edge, row];
-    const pair = { upper, lower, column, vocabulary };
+    const pair = { upper, lower, isBesideFigures: isBesideAmount(name), column, vocabulary };
     if (!areAdjacent(upper, lower)) {
       return null;
     }
@@ -58,7 +62,6 @@ export function collectNameRows(
   }
 
   // A till prints the amount on the first row of every wrapped name, or on the last.
-  const isBesideAmount = (name: WrappedName) => name.amountRow.name !== null;
   const sumEvidence = (side: Side) =>
     computeSum(
       itemNames

@@ -1,8 +1,9 @@
 import { computeShare, listItemRows } from '../listItemRows';
 import type { RowAmount, TokenizedRow } from '../locateAmounts';
-import { isNameWord, type Token } from '../tokenizeRow';
+import { findPercent, isNameWord, type Token } from '../tokenizeRow';
 
 const MIN_COLUMN_SHARE = 0.7;
+const MIN_TAX_RATE = 6;
 
 function findRateIndex(tokens: Token[]): number {
   return tokens.findLastIndex(({ kind }) => kind === 'percent');
@@ -23,6 +24,20 @@ function findFlagIndex(tokens: Token[]): number {
   return tokens.findIndex(isFlag);
 }
 
+/** Returns the rates of the tax summary. A lower one could also be the strength of a beer. */
+function listTaxRates(rows: TokenizedRow[]): Set<number | null> {
+  const totalIndex = rows.findIndex(
+    ({ label, tokens }) => label?.role === 'total' && tokens.some(({ kind }) => kind === 'number'),
+  );
+  const rates = rows
+    .filter(
+      ({ label }, index) =>
+        /tax/i.test(label?.role ?? '') || (totalIndex >= 0 && index > totalIndex && !label),
+    )
+    .flatMap(({ tokens }) => findPercent(tokens) ?? []);
+  return new Set(rates.filter(rate => rate >= MIN_TAX_RATE));
+}
+
 /**
  * Returns a function that finds, among the tokens before an amount, those of the columns that most
  * items of `rows` have besides a name and figures.
@@ -34,6 +49,9 @@ export function createFlagFinder(rows: (TokenizedRow & { amount: RowAmount | nul
       itemTokens.length > 1 &&
       computeShare(itemTokens, tokens => findIndex(tokens) >= 0) >= MIN_COLUMN_SHARE,
   );
+  const taxRates = listTaxRates(rows);
+  const findTaxRateIndex = (tokens: Token[]) =>
+    tokens.findLastIndex(token => taxRates.has(findPercent([token])));
   return (tokens: Token[]) =>
-    finders.map(findIndex => findIndex(tokens)).filter(index => index >= 0);
+    [...finders, findTaxRateIndex].map(findIndex => findIndex(tokens)).filter(index => index >= 0);
 }

@@ -15,9 +15,11 @@ function isArticleNumber({ kind, text }: Token): boolean {
   return (kind === 'identifier' && !text.includes(':')) || /^(?:\d{5,}|0\d{2,})$/.test(text);
 }
 
-/** True for what a scale weighed, such as "0.657 kg". A size such as "0,5 l" is part of the name. */
+/** True for what a scale or a pump measured: "0.657 kg", "39.12 l". A size is part of the name. */
 function isScaleWeight(tokens: Token[], index: number): boolean {
-  return /^\d+[.,]\d{3}$/.test(tokens[index]!.text) && /^k/i.test(tokens[index + 1]?.text ?? '');
+  return /^(?:\d+[.,]\d{3} k|(?:[4-9]|\d\d)[.,]\d{2,3} lt?r?$)/i.test(
+    `${tokens[index]!.text} ${tokens[index + 1]?.text}`,
+  );
 }
 
 /** True for a token that alone shows a name. One ideograph can be a name, or part of a spaced one. */
@@ -87,6 +89,14 @@ function findNameEnd(tokens: Token[], coreIndex: number, quantityIndexes: number
   return endIndex;
 }
 
+/** Returns the tokens of a name without a word, such as "G & T" or "B.L.T.". */
+function listInitials(rowText: string, tokens: Token[]): number[] {
+  const match = /(?<=^| )[A-Z](?: ?[.&+] ?[A-Z](?![\p{L}\d]))+/u.exec(rowText);
+  return tokens.flatMap(({ start }, index) =>
+    match && start >= match.index && start < match.index + match[0].length ? index : [],
+  );
+}
+
 /** A quantity column between words parts the name from a unit: "Compact car  4 days". */
 function selectNameSide(
   tokens: Token[],
@@ -151,7 +161,10 @@ export function extractName(
         ? [index]
         : [];
     });
-  const coreIndexes = selectNameSide(tokens, wordIndexes, quantityIndexes);
+  const coreIndexes =
+    wordIndexes.length > 0
+      ? selectNameSide(tokens, wordIndexes, quantityIndexes)
+      : listInitials(rowText, tokens);
   // "0.722 kg - 0.002 kg tare" and "0.512 kg NET @ 5.00/kg"
   const isWeighing =
     tokens.filter((_, index) => isScaleWeight(tokens, index)).length > 1 ||

@@ -18,7 +18,12 @@ type Direction = -1 | 1;
 const MAX_CANDIDATE_COUNT = 5;
 const MIN_NAME_SCORE = -1;
 /** Few tills print the name below the figures, so that needs this much more evidence. */
-const NAME_BELOW_MARGIN = 0.9;
+const NAME_BELOW_MARGIN = 1.5;
+
+function isColumnHeader(row: AnalyzedRow): boolean {
+  const captionCount = row.cells.filter(({ text }) => !/\d/.test(text)).length;
+  return row.label !== null && (captionCount > 2 || (row.label.role === 'columnHeader' && isKeywordRow(row)));
+}
 
 /** Returns the texts from `amountRow` to the next amount, gap or column header, nearest first. */
 function listCandidates(
@@ -30,7 +35,7 @@ function listCandidates(
   let index = rows.indexOf(amountRow) + direction;
   for (; candidates.length < MAX_CANDIDATE_COUNT; index += direction) {
     const [row, nearer] = [rows[index], rows[index - direction]!];
-    if (!row || row.amount || (row.label?.role === 'columnHeader' && isKeywordRow(row))) {
+    if (!row || row.amount || isColumnHeader(row)) {
       break;
     }
     if (!(direction < 0 ? areAdjacent(row, nearer) : areAdjacent(nearer, row))) {
@@ -107,15 +112,11 @@ export function findNameRows(
       sumWeights([
         [true, -0.3 * candidates.indexOf(row)],
         [candidates.indexOf(row) === usualOffset, 1],
-        [startsItem(row), 1.2],
+        [startsItem(row) && scoreName(row, vocabulary) >= 1, 1.2],
         [row.cells[0]!.left > margin + 2 * INDENT_TOLERANCE, -0.8],
       ]);
     const best = findMaxBy(candidates, scoreCandidate)!;
-    return scoreName(best, vocabulary) > MIN_NAME_SCORE
-      ? best
-      : direction < 0
-        ? nearest
-        : undefined;
+    return scoreName(best, vocabulary) > MIN_NAME_SCORE ? best : undefined;
   }
 
   for (const row of rows.filter(({ amount }) => amount)) {

@@ -1,7 +1,16 @@
 import { clampValue, computeMedian, computeQuantile } from '../../statistics';
 import type { AnalyzedRow } from '../analyzeRows';
 import { listItemRows } from '../listItemRows';
-import { areAdjacent, isFreeText, type NamedRow } from './nameRows';
+import { areAdjacent, INDENT_TOLERANCE, isFreeText, startsItem, type NamedRow } from './nameRows';
+
+/** A text without an amount, `lower`, on the row after a name. */
+interface TextBelowName {
+  upper: NamedRow;
+  lower: NamedRow;
+  indent: number;
+  /** True if the name had room for it, so that it cannot be wrapped. */
+  isNote: boolean;
+}
 
 /** How one receipt prints the names of its items. Distances are in line heights. */
 export interface NameColumn {
@@ -14,8 +23,7 @@ export interface NameColumn {
   /** Where the figures beside a name start. */
   figureLeft: number;
   amountLeft: number;
-  /** Each name row that is followed by text without an amount, with that text. */
-  followedRows: [upper: NamedRow, lower: NamedRow][];
+  textsBelowNames: TextBelowName[];
 }
 
 const MAX_SLOPE = 0.3;
@@ -42,24 +50,40 @@ export function measureNameColumn(
   const itemRows = listItemRows(rows);
   const nameRows = itemRows.flatMap(row => nameRowsByAmountRow.get(row) ?? []);
   const rowDistances = rows.slice(1).map((row, index) => row.y - rows[index]!.y);
+  const slope = measureSlope(nameRows);
   return {
-    slope: measureSlope(nameRows),
+    slope,
     rowPitch: computeQuantile(rowDistances, 0.35),
     nameRows,
     figureLeft: computeMedian(nameRows.flatMap(findFigureLeft)),
     amountLeft: computeMedian(itemRows.map(row => row.amount!.left)),
-    followedRows: nameRows.flatMap(upper => {
+    textsBelowNames: nameRows.flatMap(upper => {
       const lower = rows[rows.indexOf(upper) + 1];
       return isFreeText(lower) && areAdjacent(upper, lower) && !nameRows.includes(lower)
-        ? [[upper, lower]]
+        ? {
+            upper,
+            lower,
+            indent: measureIndent(upper, lower, { slope }),
+            isNote: hasRoomForWord(upper, lower, { slope, nameRows }),
+          }
         : [];
     }),
   };
 }
 
 /** Returns how far the text of `lower` starts to the right of the name of `upper`. */
-export function measureIndent(upper: NamedRow, lower: NamedRow, { slope }: NameColumn): number {
+export function measureIndent(
+  upper: NamedRow,
+  lower: NamedRow,
+  { slope }: Pick<NameColumn, 'slope'>,
+): number {
   return lower.name.left - upper.name.left - slope * (lower.y - upper.y);
+}
+
+/** True if `row` starts to the right of most names, as a modifier does. */
+export function isIndentedName(row: NamedRow, column: NameColumn): boolean {
+  const indents = column.nameRows.map(nameRow => measureIndent(nameRow, row, column));
+  return !startsItem(row) && computeMedian(indents) > 2 * INDENT_TOLERANCE;
 }
 
 /** Returns where the name of `upper` would end with the first word of `lower` after it. */
@@ -70,7 +94,11 @@ export function measureJoinedRight(upper: NamedRow, lower: NamedRow): number {
 }
 
 /** True if a longer name shows that the first word of `lower` had room on the row of `upper`. */
-export function hasRoomForWord(upper: NamedRow, lower: NamedRow, column: NameColumn): boolean {
+export function hasRoomForWord(
+  upper: NamedRow,
+  lower: NamedRow,
+  column: Pick<NameColumn, 'slope' | 'nameRows'>,
+): boolean {
   const joinedRight = measureJoinedRight(upper, lower);
   // A name on a row of its own may run across the figures' columns.
   return column.nameRows

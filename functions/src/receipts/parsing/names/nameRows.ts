@@ -51,8 +51,11 @@ export function startsWithQuantity({ quantity, name }: AnalyzedRow): boolean {
 }
 
 /** True if a count or an article number precedes the name, as on the first row of an item. */
-export function startsItem(row: AnalyzedRow): boolean {
-  return startsWithQuantity(row) || Boolean(row.name?.followsCode);
+export function startsItem(row: NamedRow): boolean {
+  const [first] = row.tokens;
+  const followsNumber =
+    /^\d+$/.test(first!.text) && (first!.text.length > 3 || !row.name.text.startsWith(first!.text));
+  return startsWithQuantity(row) || row.name.followsCode || followsNumber;
 }
 
 export function startsWithBullet({ tokens }: AnalyzedRow): boolean {
@@ -72,17 +75,20 @@ export function isHeadingRow(row: NamedRow, vocabulary: Vocabulary): boolean {
 /** Rates how much `row` reads like the name of a product. Unknown plain words score 1. */
 export function scoreName(row: NamedRow, vocabulary: Vocabulary): number {
   const { name, label, cells } = row;
+  const isKnown = hasGlossaryWord(name.text, vocabulary);
   return sumWeights([
     [true, 1],
-    [hasGlossaryWord(name.text, vocabulary), 0.8],
+    [isKnown, 0.8],
     [label !== null && label.role !== 'deposit', -3 * (label?.coverage ?? 0)],
     [label?.role === 'columnHeader', -0.7],
     [cells.filter(cell => countLetters(cell.text) > 1).length > 2, -1],
     [hasMetadata(row), -2],
     [hasCaption(row), -1.3],
+    // "EAN 40123455"
+    [/^\p{L}{2,4}\W{1,3}\d{6}/u.test(getRowText(row)) && !isKnown, -1.3],
     [isHeadingRow(row, vocabulary), -1.7],
     [startsWithPhrase(name.text, vocabulary.itemWords.modifier), -1.5],
     [startsWithBullet(row), -0.8],
-    [countLetters(name.text) < 3 && !/\p{Lo}/u.test(name.text), -0.8],
+    [!isKnown && !/\p{L}{4}|\p{Lo}/u.test(name.text), -0.8],
   ]);
 }

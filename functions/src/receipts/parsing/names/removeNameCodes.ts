@@ -1,13 +1,14 @@
-/** Marks that are never the start of a name: an article number after a flag, a tax class. */
+/** Marks that never start a name: an article number after a flag, a weight, a tax class. */
 const CODE_PATTERNS = [
   /^\S{0,3} ?(?:(?<![\d.,])0\d+|\d{5,})[ -]+(?=\D)/u,
-  /^[A-E][0O]{2} /,
+  /^\d+[.,]\d{2,3} ?(?:kg )?[x×] /i,
+  /^(?:[A-E][0O]{2}|WT) /,
   /^(?:\d\d)?[外内軽]\d{1,2} ?/,
 ];
 
 const NO_UNIT = String.raw`(?!(?:[mcd]?l|k?g|gr|oz|cm|pcs?|stk?|x)\b)`;
 const MENU_NUMBER_PATTERN = new RegExp(
-  String.raw`^(?:\d{1,4}[a-e]?[.)]?|[A-Z]\d\d?\.) (?:- )?${NO_UNIT}(?=.*\p{L})`,
+  String.raw`^(?:\d{1,4}[a-e]?[.)]?|[A-Z]\d\d?\.|\[\d+\]) (?:- )?${NO_UNIT}(?=.*\p{L})`,
   'iu',
 );
 const SHORT_ARTICLE_NUMBER_PATTERN = new RegExp(String.raw`^\d{3,4} ${NO_UNIT}`, 'i');

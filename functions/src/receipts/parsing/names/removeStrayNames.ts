@@ -30,6 +30,10 @@ function isFieldCaption({ label, tokens }: NamedRow, previous: NamedRow): boolea
   );
 }
 
+function isInColumn({ name }: AnalyzedRow, left: number): boolean {
+  return name !== null && Math.abs(name.left - left) < 2 * INDENT_TOLERANCE;
+}
+
 /**
  * Removes the name of each priced row whose words are only a unit, a class or a caption among the
  * figures, while the item's name stands on the row above or below.
@@ -81,8 +85,4 @@ export function removeStrayNames(rows: AnalyzedRow[], vocabulary: Vocabulary): A
       ? { ...row, name: null }
       : row,
   );
-}
-
-function isInColumn({ name }: AnalyzedRow, left: number): boolean {
-  return name !== null && Math.abs(name.left - left) < 2 * INDENT_TOLERANCE;
 }

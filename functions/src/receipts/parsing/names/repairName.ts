@@ -1,6 +1,7 @@
 function repairSizes(name: string): string {
   return (
     name
+      .replace(/(?<![\p{L}\d.])O(?=[.,]\d)/gu, '0')
       // "0,51" for 0,5l
       .replace(
         /\b(0[.,](?:[1-57]|25|33|75|[1-5]0)|[12][.,](?:[05]|25|75))[1I|](?![\p{L}\d])/gu,
@@ -8,11 +9,11 @@ function repairSizes(name: string): string {
       )
       // "IOOO ML" and "3OX4O"
       .replace(
-        /\b(?:\d|[Il](?=[\dO]{2}))[\dO]*(?= ?(?:G|GR|ML|CL)\b|X\d)|(?<=[\dO]X)\d+O+\b/gi,
-        size => size.replace(/o/gi, '0').replace(/[il]/gi, '1'),
+        /(?<![\p{L}\d])(?:\d|[Il](?=[\dO]{2})|S(?=[0O]{2}))[\dO]*(?= ?(?:G|GR|ML|CL)\b|X\d)|(?<=[\dO]X)\d+O+\b/giu,
+        size => size.replace(/o/gi, '0').replace(/[il]/gi, '1').replace(/s/i, '5'),
       )
       .replace(/(?<=\p{L}{3} )IL$/u, '1L')
-      .replace(/(?<=\b(?:\d\d|[5-9]))0(z)\b/gi, (_, letter) => (letter === 'z' ? 'oz' : 'OZ'))
+      .replace(/(?<=\b(?:\d\.?\d|[5-9]))0(z)\b/gi, (_, letter) => (letter === 'z' ? 'oz' : 'OZ'))
       // "1602" for 16oz, in the usual sizes of cups and steaks
       .replace(
         /(?<!(?:room|suite|no|nr|zimmer|[#/\d-])[.,]? ?)\b(8|1[0246]|24|32)02\b(?![.,]\d)/gi,

@@ -3,7 +3,13 @@ import { computeShare, isKeywordRow } from '../listItemRows';
 import { getRowText } from '../row';
 import { sumWeights, type Signal } from '../sumWeights';
 import type { Vocabulary } from '../vocabulary';
-import { hasRoomForWord, measureIndent, measureJoinedRight, type NameColumn } from './nameColumn';
+import {
+  hasRoomForWord,
+  isIndentedName,
+  measureIndent,
+  measureJoinedRight,
+  type NameColumn,
+} from './nameColumn';
 import {
   hasCaption,
   INDENT_TOLERANCE,
@@ -24,6 +30,8 @@ import {
 export interface RowPair {
   upper: NamedRow;
   lower: NamedRow;
+  /** True if the name shares a row with its figures, which leave it less room. */
+  isBesideFigures: boolean;
   column: NameColumn;
   vocabulary: Vocabulary;
 }
@@ -60,12 +68,13 @@ function listWordSignals({ upper, lower, vocabulary }: RowPair): Signal[] {
   ];
 }
 
-function listPositionSignals({ upper, lower, column }: RowPair): Signal[] {
-  const columnRight = upper.amount || lower.amount ? column.figureLeft : column.amountLeft;
+function listPositionSignals({ upper, lower, isBesideFigures, column }: RowPair): Signal[] {
+  const columnRight = isBesideFigures ? column.figureLeft : column.amountLeft;
   const filledShare = measureJoinedRight(upper, lower) / columnRight;
   const rowDistance = (lower.y - upper.y) / (lower.index - upper.index);
   return [
     [hasRoomForWord(upper, lower, column), -2.5],
+    [isIndentedName(upper, column), -2],
     [filledShare > 0.7, 1],
     [filledShare > 0.85, 2],
     [filledShare > 1, 0.5],
@@ -81,13 +90,12 @@ export function scoreWrapBelow(pair: RowPair, isAboveFigures: boolean): number {
   const { upper, lower, column, vocabulary } = pair;
   const indent = measureIndent(upper, lower, column);
   // Other texts that the till prints in the same position show what it uses that position for.
-  const peers = column.followedRows.filter(
-    ([name, text]) =>
-      text !== lower && Math.abs(measureIndent(name, text, column) - indent) < INDENT_TOLERANCE,
+  const peers = column.textsBelowNames.filter(
+    peer => peer.lower !== lower && Math.abs(peer.indent - indent) < INDENT_TOLERANCE,
   );
-  const noteShare = computeShare(peers, ([name, text]) => hasRoomForWord(name, text, column));
+  const noteShare = computeShare(peers, peer => peer.isNote);
   const repeatCount = peers.filter(
-    ([name, text]) => text.name.text === lower.name.text && name.name.text !== upper.name.text,
+    peer => peer.lower.name.text === lower.name.text && peer.upper.name.text !== upper.name.text,
   ).length;
   return sumWeights([
     ...listWordSignals(pair),
@@ -122,7 +130,8 @@ export function scoreWrapAbove(pair: RowPair): number {
     [startsItem(upper) && lower.cells[0]!.left > upper.cells[0]!.left + INDENT_TOLERANCE, 2.5],
     [!startsItem(upper) && isMisaligned, -3],
     [!startsItem(upper) && upper.cells.length > 1, -3],
-    [mayBeHeader && !hasGlossaryWord(upper.name.text, vocabulary), -1.5],
+    [mayBeHeader && !startsItem(upper), -1],
+    [mayBeHeader && !hasGlossaryWord(upper.name.text, vocabulary), -1],
     [hasCaption(upper) || /#|\d{3}\b(?! ?\p{L})/u.test(upper.name.text), -3],
     [upper.label !== null, -2.5],
     [isKeywordRow(upper), -3],
