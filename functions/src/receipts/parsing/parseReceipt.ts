@@ -50,7 +50,13 @@ export interface ParsedReceipt {
 const AMOUNT_SHIFT_COST = 2;
 
 /** In order. Each one judges entries by the others, before the search. */
-const ENTRY_REFINEMENTS = [removeTipSuggestions, openBundles, relabelEntries, labelCategorySums, labelSurcharge];
+const ENTRY_REFINEMENTS = [
+  removeTipSuggestions,
+  openBundles,
+  relabelEntries,
+  labelCategorySums,
+  labelSurcharge,
+];
 
 /** Returns the formats worth trying, each with a cost for how badly it fits the printed numbers. */
 function listNumberFormats(rowTexts: string[], currency: string) {

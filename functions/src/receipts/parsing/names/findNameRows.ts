@@ -22,7 +22,10 @@ const NAME_BELOW_MARGIN = 1.5;
 
 function isColumnHeader(row: AnalyzedRow): boolean {
   const captionCount = row.cells.filter(({ text }) => !/\d/.test(text)).length;
-  return row.label !== null && (captionCount > 2 || (row.label.role === 'columnHeader' && isKeywordRow(row)));
+  return (
+    row.label !== null &&
+    (captionCount > 2 || (row.label.role === 'columnHeader' && isKeywordRow(row)))
+  );
 }
 
 /** Returns the texts from `amountRow` to the next amount, gap or column header, nearest first. */

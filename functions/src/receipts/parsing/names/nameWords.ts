@@ -1,6 +1,6 @@
-import { findExactForm } from '../../../translation/findForm';
-import { getLexicon } from '../../../translation/lexicon';
-import { foldLetters } from '../../../translation/normalizeText';
+import { findExactForm } from '../../../translation/lexicon/findForm';
+import { getLexicon } from '../../../translation/lexicon/lexicon';
+import { foldLetters } from '../../../translation/text/normalizeText';
 import { listsWord } from '../../../translation/vocabulary';
 import { foldWords, listWordRuns } from '../foldText';
 import type { Vocabulary } from '../vocabulary';
