@@ -1,6 +1,9 @@
 import { TRANSLATION_LANGUAGES } from '../../../domain/languages';
 import brands from './brands.json';
+import baseDishes from './concepts/baseDishes.json';
+import narrowerConcepts from './concepts/narrowerConcepts.json';
 import { GLOSSARIES } from './glossaries';
+import pizzaNames from './pizzaNames.json';
 
 const COMPLETE_LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'pt', 'nl', 'pl'];
 const MASTER_IDS = Object.keys(GLOSSARIES.en.entries);
@@ -16,6 +19,15 @@ describe('coverage', () => {
 
   test.each(TRANSLATION_LANGUAGES)('%s has at least 800 concepts', language => {
     expect(Object.keys(GLOSSARIES[language].entries).length).toBeGreaterThanOrEqual(800);
+  });
+
+  test('the concept tables list only concepts', () => {
+    const conceptIds = [baseDishes, narrowerConcepts]
+      .flatMap(table => Object.entries(table).flat())
+      .flatMap(ids => ids.split('|'));
+    expect(
+      [...conceptIds, ...Object.keys(pizzaNames)].filter(id => !MASTER_IDS.includes(id)),
+    ).toEqual([]);
   });
 
   test("every brand's product is a concept", () => {

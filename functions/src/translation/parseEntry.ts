@@ -50,6 +50,11 @@ export function parseSurfaceForms(entry: string): SurfaceForm[] {
     .map(parseSurfaceForm);
 }
 
+/** Returns the first variant of the display form, without parsing the other forms of `entry`. */
+export function getDisplayText(entry: string): string {
+  return /[^*#/|]+/.exec(entry)?.[0] ?? '';
+}
+
 function readDisplayForm(entry: string): DisplayForm {
   const [displayForm = '', ...otherForms] = entry.split('|');
   const [text = '', gender] = displayForm.replace(DISPLAY_ONLY_MARKER, '').split('#');

@@ -76,8 +76,8 @@ describe('word order and agreement', () => {
       'joins no hyphenated noun into one word',
       'es',
       'de',
-      'Chuletón de vaca',
-      'T-Bone-Steak (Rindfleisch)',
+      'Entrecot de vaca',
+      'Rib-Eye-Steak (Rindfleisch)',
     ],
     ['moves a list of fillings', 'en', 'it', 'Tuna & egg sandwich', 'Panino con tonno e uovo'],
   ])('%s', (_, sourceLanguage, targetLanguage, text, expected) => {

@@ -1,9 +1,11 @@
 import { resolveTranslationLanguage, type TranslationLanguage } from '../../../domain/languages';
 import { applyContext } from './context/applyContext';
 import { classifyVenue, type AnalyzedLine } from './context/classifyVenue';
+import { implyPizza } from './context/implyPizza';
 import { resolveSenses } from './context/resolveSenses';
+import { restoreQualifiers } from './context/restoreQualifiers';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
-import { getLexicon } from './lexicon/lexicon';
+import { getLexicon, getSpecialityLexicon } from './lexicon/lexicon';
 import { detectLanguage, verifyLanguage } from './matching/detectLanguage';
 import { selectAnalysis } from './matching/selectAnalysis';
 import type { Venue } from './matching/term';
@@ -44,16 +46,18 @@ function findSupportedLanguage(languageTag: string | null): SourceLanguage | und
 function translateLine(
   { line, language, terms }: AnalyzedLine,
   venue: Venue,
+  source: SourceLanguage | null,
   target: TranslationLanguage,
 ): string {
   const { text, printedText } = line;
   if (language === target) {
     return printedText;
   }
-  const glossary = GLOSSARIES[language ?? 'en'];
-  const resolvedTerms = language ? resolveSenses(getLexicon(language), text, terms, venue) : terms;
-  const probableTerms = applyContext(text, resolvedTerms, glossary, venue);
-  const phrases = parsePhrases(text, probableTerms, glossary.grammar);
+  const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
+  const namedTerms = implyPizza(text, terms, venue, language === 'it' && source !== 'it');
+  const resolvedTerms = resolveSenses(lexicon, text, namedTerms, venue);
+  const probableTerms = applyContext(text, resolvedTerms, GLOSSARIES[language ?? 'en'], venue);
+  const phrases = parsePhrases(text, restoreQualifiers(lexicon, probableTerms), lexicon.grammar);
   if (phrases.every(phrase => phrase.kind === 'printed')) {
     return printedText;
   }
@@ -83,5 +87,5 @@ export function translateLines(texts: string[], options: TranslationOptions): st
     return { line, ...selectAnalysis(line, source, target) };
   });
   const venue = classifyVenue(analyzedLines);
-  return analyzedLines.map(analyzedLine => translateLine(analyzedLine, venue, target));
+  return analyzedLines.map(analyzedLine => translateLine(analyzedLine, venue, source, target));
 }

@@ -1,5 +1,5 @@
 import { GLOSSARIES } from '../glossaries';
-import { parseDisplayForm } from '../parseEntry';
+import { getDisplayText } from '../parseEntry';
 
 /**
  * A `cut` is a piece or preparation of any animal, and a `staple` is sold alone and as a flavour.
@@ -14,6 +14,7 @@ export type Category =
 // prettier-ignore
 const SECTION_STARTS: Record<string, Category> = {
   drink: 'drink', meat: 'meat', steak: 'cut', mixed_mince: 'meat', seaweed: 'vegetable',
+  croquettes: 'dish', sweet_potato: 'vegetable',
   fruit: 'fruit', herbs: 'seasoning', sauce: 'sauce', milk: 'dairy', cheese: 'cheese',
   omelette: 'dish', barley: 'staple', pasta: 'dish', chocolate: 'staple', chocolate_bar: 'dish',
   caramel: 'staple', sweets: 'dish', honey: 'staple', spread: 'dish', sugar: 'staple',
@@ -61,6 +62,14 @@ export function isFood(conceptId?: string): boolean {
   return category !== 'general' && category !== 'household' && category !== 'other';
 }
 
+export function isSolidFood(conceptId?: string): boolean {
+  return hasCategory(conceptId, 'dish', 'meat', 'cut', 'cheese');
+}
+
+export function isPizza(conceptId: string): boolean {
+  return conceptId.includes('pizza') || conceptId === 'calzone';
+}
+
 /** Lists the ids of the master list from `firstId` to `lastId`, inclusive. */
 function listSection(firstId: string, lastId: string): Set<string> {
   return new Set(CONCEPT_IDS.slice(CONCEPT_IDS.indexOf(firstId), CONCEPT_IDS.indexOf(lastId) + 1));
@@ -78,10 +87,23 @@ export const ANIMALS = new Set([
 export const TOILETRIES = listSection('toiletries', 'wet_wipes');
 export const GOODS = listSection('clothing', 'photo');
 export const LANDMARKS = listSection('gallery', 'garden');
+export const SIZE_ADJECTIVES = new Set([
+  ...listSection('adj_small', 'adj_giant'),
+  'adj_double',
+  'adj_family',
+]);
+export const ORIGIN_ADJECTIVES = listSection('adj_galician', 'adj_surinamese');
 export const APPEARANCE_ADJECTIVES = listSection('adj_red', 'adj_flat');
 export const COOKING_ADJECTIVES = listSection('adj_crispy', 'adj_seedless');
 export const COSMETIC_ADJECTIVES = listSection('adj_sensitive', 'adj_anti_dandruff');
 
+const ENGLISH_NAMES = new Map(
+  Object.entries(GLOSSARIES.en.entries).map(([conceptId, entry]) => [
+    conceptId,
+    getDisplayText(entry),
+  ]),
+);
+
 export function getEnglishName(conceptId: string): string {
-  return parseDisplayForm(GLOSSARIES.en.entries[conceptId] ?? '').variants[0] ?? '';
+  return ENGLISH_NAMES.get(conceptId) ?? '';
 }

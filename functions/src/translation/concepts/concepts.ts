@@ -1,3 +1,5 @@
+import { GLOSSARIES } from '../glossaries';
+
 export type WordClass = 'noun' | 'adjective' | 'portion' | 'connector' | 'number';
 
 export const ADJECTIVE_PREFIX = 'adj_';
@@ -26,11 +28,18 @@ export const TOPPED_DISHES = new Set([
   'croissant', 'burger', 'cheeseburger', 'omelette', 'pancakes', 'crepe', 'waffle', 'pasta',
   'spaghetti', 'noodles', 'rice', 'fried_rice', 'risotto', 'fries', 'nachos', 'caesar_salad',
   'penne', 'tagliatelle', 'linguine', 'rigatoni', 'gnocchi', 'focaccia', 'ciabatta', 'bruschetta',
-  'calzone', 'scrambled_eggs', 'baked_potato',
+  'calzone', 'scrambled_eggs', 'baked_potato', 'pita',
 ]);
 
 /** Nouns that are the main one after any food: "Döner Teller". */
-export const SERVINGS = new Set(['plate', 'platter', 'menu', 'selection']);
+export const SERVINGS = new Set([
+  'plate',
+  'combination_plate',
+  'platter',
+  'sharing_board',
+  'menu',
+  'selection',
+]);
 
 /** Products that consist of the fruit or spice in their name, which only flavours other foods. */
 // prettier-ignore
@@ -40,13 +49,18 @@ export const EXTRACTS = new Set([
 ]);
 
 /** Dishes that accompany the noun before them and never qualify it: "poulet frites". */
-export const SIDE_DISHES = new Set(['fries', 'mashed_potato', 'roast_potatoes', 'green_salad']);
+// prettier-ignore
+export const SIDE_DISHES = new Set([
+  'fries', 'mashed_potato', 'roast_potatoes', 'fried_potatoes', 'boiled_potatoes', 'potato_wedges',
+  'green_salad', 'side_salad', 'raw_vegetables',
+]);
 
 /** Dishes whose names keep the English word order in every language: "bacon burger". */
 // prettier-ignore
 export const TRAILING_DISHES = new Set([
   'burger', 'cheeseburger', 'wrap', 'bagel', 'curry', 'nuggets', 'poke_bowl', 'cheesecake', 'muffin',
-  'brownie', 'sushi_roll', 'nigiri', 'sashimi', 'tempura', 'nachos',
+  'brownie', 'sushi_roll', 'nigiri', 'sashimi', 'tempura', 'nachos', 'vindaloo', 'korma',
+  'tikka_masala', 'biryani', 'pakora', 'samosa', 'naan', 'kebab', 'shawarma', 'ramen', 'grain_bowl',
 ]);
 
 /** Nouns that the next noun qualifies even within a list of ingredients: "sauce citron". */
@@ -102,6 +116,32 @@ export const NAMESAKES = new Set([
   'theatre', 'hotel', 'railway_station', 'boat', 'dog', 'night', 'day', 'minutes', 'festival', 'spa',
 ]);
 
+/** As a line's only word, these name a dish or a drink more often than a fare or an admission. */
+// prettier-ignore
+export const HOUSE_NAMES = new Set([
+  'bike', 'car', 'motorbike', 'scooter', 'boat', 'caravan', 'cabin', 'airport', 'railway_station',
+  'bridge', 'tunnel', 'motorway', 'tower', 'castle', 'palace', 'temple', 'church', 'garden', 'park', 'cave',
+  'beach', 'stadium', 'festival', 'opera', 'dog', 'weekend', 'torch', 'mirror', 'hammer', 'hand_fan',
+  'fireworks', 'gondola_ride', 'sledge', 'climbing', 'hike', 'holiday_cottage', 'fuel_pump',
+]);
+
+/** Drinks that are no ingredient, and whose names also describe a food: "patate americane". */
+// prettier-ignore
+export const NON_INGREDIENT_DRINKS = new Set([
+  'americano', 'cortado', 'macchiato', 'ristretto', 'it_marocchino', 'at_melange', 'at_brauner',
+  'margarita', 'mimosa', 'paloma', 'bellini', 'hugo', 'cosmopolitan', 'negroni', 'old_fashioned',
+  'fr_diabolo', 'long_drink', 'be_dubbel', 'be_tripel', 'be_saison_beer', 'shandy',
+]);
+
+/** Inverts a table that lists, for a concept, other concepts separated by `|`. */
+export function indexByMember(table: Record<string, string>): Map<string, string> {
+  return new Map(
+    Object.entries(table).flatMap(([conceptId, memberIds]) =>
+      memberIds.split('|').map(memberId => [memberId, conceptId] as const),
+    ),
+  );
+}
+
 const SPECIALITY_PREFIX = /^[a-z]{2}_/;
 
 function readWordClass(conceptId: string): WordClass {
@@ -117,21 +157,21 @@ function readWordClass(conceptId: string): WordClass {
   return conceptId.startsWith('portion_') ? 'portion' : 'noun';
 }
 
-const wordClasses = new Map<string, WordClass>();
+const WORD_CLASSES = new Map(
+  Object.keys(GLOSSARIES.en.entries).map(conceptId => [conceptId, readWordClass(conceptId)]),
+);
 
-/** Caches its result, since every rule calls it for every term. */
 export function getWordClass(conceptId: string): WordClass {
-  let wordClass = wordClasses.get(conceptId);
-  if (wordClass === undefined) {
-    wordClass = readWordClass(conceptId);
-    wordClasses.set(conceptId, wordClass);
-  }
-  return wordClass;
+  return WORD_CLASSES.get(conceptId) ?? 'noun';
+}
+
+export function isSpeciality(conceptId: string): boolean {
+  return SPECIALITY_PREFIX.test(conceptId);
 }
 
 /** Returns the local name in a speciality's id ("pad kra pao" for `th_pad_kra_pao`), or null. */
 export function getSpecialityName(conceptId: string): string | null {
-  return SPECIALITY_PREFIX.test(conceptId)
+  return isSpeciality(conceptId)
     ? conceptId.replace(SPECIALITY_PREFIX, '').replaceAll('_', ' ')
     : null;
 }

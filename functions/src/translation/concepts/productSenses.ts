@@ -7,14 +7,45 @@ export interface ProductSense {
   /** Null leaves the word as printed. */
   senseId: string | null;
   fitsProduct: (productId: string) => boolean;
-  /** Where the word must stand. By default it may be anywhere. */
-  position?: 'afterProduct' | 'last';
+  /** Where the word must stand. A `qualifier` is one word, directly after the product or "of". */
+  position?: 'afterProduct' | 'qualifier' | 'last';
   linePattern?: RegExp;
 }
 
 const isWater = (productId: string) => WATERS.has(productId);
 
+// prettier-ignore
+const MEAT_DISHES = new Set([
+  'meat', 'stew', 'ragout', 'goulash', 'curry', 'tagine', 'broth', 'sausage', 'salami', 'leg', 'shoulder',
+  'chop', 'ribs', 'roast', 'steak', 'fillet', 'meat_sauce', 'it_tagliata', 'air_dried_beef',
+]);
+
+/** An animal's name stands for its cheese, except in "yaourt de chèvre" or "curry de chèvre". */
+function listAnimalSenses(cheeseId: string, milkId: string, meatId: string): ProductSense[] {
+  const isDairyProduct = (productId: string) =>
+    hasCategory(productId, 'dairy', 'cheese') && productId !== 'cream' && !/egg/.test(productId);
+  return [
+    { conceptIds: [meatId], senseId: milkId, fitsProduct: isDairyProduct, position: 'qualifier' },
+    {
+      conceptIds: [cheeseId],
+      senseId: milkId,
+      // Two cheeses in a row are a list of toppings.
+      fitsProduct: productId => isDairyProduct(productId) && !hasCategory(productId, 'cheese'),
+      position: 'qualifier',
+    },
+    {
+      conceptIds: [cheeseId],
+      senseId: meatId,
+      fitsProduct: productId => MEAT_DISHES.has(productId),
+      position: 'qualifier',
+    },
+  ];
+}
+
 const PRODUCT_SENSES: ProductSense[] = [
+  ...listAnimalSenses('goat_cheese', 'goat_milk', 'goat'),
+  ...listAnimalSenses('sheep_cheese', 'sheep_milk', 'mutton'),
+  ...listAnimalSenses('buffalo_mozzarella', 'buffalo_milk', 'buffalo_meat'),
   // A "tarro" of beer is no jar.
   {
     conceptIds: ['portion_mug', 'portion_jar', 'portion_tube', 'portion_pot'],
@@ -56,6 +87,12 @@ const PRODUCT_SENSES: ProductSense[] = [
     fitsProduct: productId => hasCategory(productId, 'vegetable', 'sauce', 'meat', 'staple'),
     position: 'afterProduct',
   },
+  // A "taça de batata" is no glass.
+  {
+    conceptIds: ['portion_glass'],
+    senseId: 'portion_portion',
+    fitsProduct: productId => ['potato', 'fries', 'olives', 'ice_cream'].includes(productId),
+  },
   // "Dec." on lentils is hulled, and "bovino adulto" is no ticket.
   {
     conceptIds: ['adj_decaf', 'adj_adult', 'adj_senior', 'adj_student'],
@@ -69,6 +106,13 @@ const PRODUCT_SENSES: ProductSense[] = [
     fitsProduct: productId =>
       hasCategory(productId, 'dish', 'drink', 'dairy', 'cheese') &&
       !productId.startsWith('protein_'),
+  },
+  // "Milka lait" is no milk.
+  {
+    conceptIds: ['milk'],
+    senseId: 'milk_chocolate',
+    fitsProduct: productId => productId === 'chocolate',
+    position: 'qualifier',
   },
   // "Crema Nivea" is no dairy cream.
   {
@@ -87,5 +131,8 @@ const PRODUCT_SENSES: ProductSense[] = [
 ];
 
 export const PRODUCT_SENSES_BY_CONCEPT = new Map(
-  PRODUCT_SENSES.flatMap(sense => sense.conceptIds.map(conceptId => [conceptId, sense] as const)),
+  PRODUCT_SENSES.flatMap(sense => sense.conceptIds).map(conceptId => [
+    conceptId,
+    PRODUCT_SENSES.filter(sense => sense.conceptIds.includes(conceptId)),
+  ]),
 );

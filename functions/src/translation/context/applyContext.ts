@@ -1,7 +1,8 @@
-import { APPEARANCE_ADJECTIVES, isFood } from '../concepts/categories';
+import { APPEARANCE_ADJECTIVES, hasCategory, isFood } from '../concepts/categories';
 import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
 import type { Glossary, Grammar } from '../glossaries';
 import {
+  createTerm,
   findIndexBeforeNoun,
   getConceptId,
   insertConceptAfter,
@@ -11,7 +12,7 @@ import {
   type Term,
   type Venue,
 } from '../matching/term';
-import { parseDisplayForm } from '../parseEntry';
+import { getDisplayText } from '../parseEntry';
 import { foldLetters } from '../text/normalizeText';
 import { dropImprobableTerms } from './dropImprobableTerms';
 import { implyProduct } from './implyProduct';
@@ -33,7 +34,7 @@ function resolveCounter(line: string, term: Term, { hasCounterNouns }: Grammar):
     : term;
 }
 
-/** Reads a noun as an adjective after a noun with the same ending: "avellana tostada". */
+/** Reads a drink after a food as an adjective, and a noun with the same ending: "avellana tostada". */
 function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Term {
   const { form } = term;
   const previousForm = terms[index - 1]?.form;
@@ -41,7 +42,9 @@ function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Ter
     return term;
   }
   const ending = form.words[0]?.match(FEMININE_ENDING)?.[0];
-  return ending && previousForm.words[0]?.endsWith(ending)
+  const isDrinkAfterFood =
+    hasCategory(form.conceptId, 'drink') && !hasCategory(previousForm.conceptId, 'drink');
+  return isDrinkAfterFood || (ending && previousForm.words[0]?.endsWith(ending))
     ? replaceConcept(term, form.adjectiveId)
     : term;
 }
@@ -52,7 +55,7 @@ function dropAdjectivesOfName(terms: Term[]): Term[] {
     return terms;
   }
   return terms.map(term =>
-    APPEARANCE_ADJECTIVES.has(getConceptId(term)) ? { start: term.start, end: term.end } : term,
+    APPEARANCE_ADJECTIVES.has(getConceptId(term)) ? createTerm(term) : term,
   );
 }
 
@@ -66,7 +69,7 @@ function findEndingConnector(
     return undefined;
   }
   const word = foldLetters(line.slice(term.start, term.end).toLowerCase());
-  const [baseForm = ''] = parseDisplayForm(entries[term.form.conceptId] ?? '').variants;
+  const baseForm = getDisplayText(entries[term.form.conceptId] ?? '');
   const isCaseEnding = (ending: string) =>
     word.slice(MIN_STEM_LENGTH).endsWith(ending) && !baseForm.endsWith(ending);
   const [connectorId] =
@@ -99,15 +102,15 @@ export function applyContext(
   venue: Venue,
 ): Term[] {
   const { grammar } = glossary;
-  const countedTerms = terms.map(term => resolveCounter(line, term, grammar));
+  const resolvedTerms = terms
+    .map(term => resolveCounter(line, term, grammar))
+    .map(resolveAgreeingAdjective);
   const probableTerms = dropImprobableTerms(
     line,
-    resolveDrinkColours(line, countedTerms),
+    resolveDrinkColours(line, resolvedTerms),
     grammar,
     venue,
   );
-  const productTerms = implyProduct(line, resolveByProduct(line, probableTerms), grammar).map(
-    resolveAgreeingAdjective,
-  );
+  const productTerms = implyProduct(line, resolveByProduct(line, probableTerms), grammar);
   return addEndingConnectors(line, dropAdjectivesOfName(productTerms), glossary);
 }

@@ -1,8 +1,10 @@
-import { GOODS, hasCategory, isFood } from '../concepts/categories';
+import { GOODS, hasCategory, isFood, isPizza } from '../concepts/categories';
+import { HOUSE_NAMES } from '../concepts/concepts';
 import type { Analysis } from '../matching/selectAnalysis';
 import { getConceptId, isNoun, isUnknownWord, type Venue } from '../matching/term';
 import type { IndexedLine } from '../text/indexLine';
 import { TECHNICAL_MEASURE, WEIGHT } from '../text/measures';
+import { isPizzaName } from './implyPizza';
 
 const MIN_LINE_COUNT = 3;
 const MIN_NON_FOOD_SHARE = 0.7;
@@ -13,7 +15,7 @@ export interface AnalyzedLine extends Analysis {
   line: IndexedLine;
 }
 
-type ItemKind = 'served' | 'packaged' | 'otherFood' | 'nonFood' | 'unknown';
+type ItemKind = 'pizza' | 'served' | 'packaged' | 'otherFood' | 'nonFood' | 'service' | 'unknown';
 
 function classifyItem({ line: { text }, terms }: AnalyzedLine): ItemKind {
   if (TECHNICAL_MEASURE.test(text)) {
@@ -28,15 +30,20 @@ function classifyItem({ line: { text }, terms }: AnalyzedLine): ItemKind {
   if (WEIGHT.test(text)) {
     return 'packaged';
   }
+  if (conceptIds.some(isPizza) || isPizzaName(text, terms)) {
+    return 'pizza';
+  }
   if (conceptIds.some(id => hasCategory(id, 'dish', 'drink', 'meat', 'cut'))) {
     return 'served';
   }
-  return conceptIds.some(isFood) ? 'otherFood' : 'unknown';
+  if (conceptIds.some(isFood)) {
+    return 'otherFood';
+  }
+  const isService = conceptIds.some(id => hasCategory(id, 'other') && !HOUSE_NAMES.has(id));
+  return isService ? 'service' : 'unknown';
 }
 
-/** Infers the kind of business from all `lines` of its receipt. */
-export function classifyVenue(lines: AnalyzedLine[]): Venue {
-  const kinds = lines.map(classifyItem).filter(kind => kind !== 'unknown');
+function classifyByGoods(kinds: ItemKind[]): Venue {
   if (kinds.length < MIN_LINE_COUNT) {
     return 'unknown';
   }
@@ -48,5 +55,15 @@ export function classifyVenue(lines: AnalyzedLine[]): Venue {
   if (getShare('nonFood', 'packaged') >= MIN_GROCERY_SHARE) {
     return 'grocery';
   }
-  return getShare('served') >= MIN_RESTAURANT_SHARE ? 'restaurant' : 'unknown';
+  if (getShare('served', 'pizza') < MIN_RESTAURANT_SHARE) {
+    return 'unknown';
+  }
+  return kinds.includes('pizza') ? 'pizzeria' : 'restaurant';
+}
+
+/** Infers the kind of business from all `lines` of its receipt. */
+export function classifyVenue(lines: AnalyzedLine[]): Venue {
+  const kinds = lines.map(classifyItem);
+  const venue = classifyByGoods(kinds.filter(kind => kind !== 'unknown' && kind !== 'service'));
+  return venue === 'unknown' && kinds.includes('service') ? 'services' : venue;
 }

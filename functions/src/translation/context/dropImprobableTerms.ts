@@ -8,6 +8,7 @@ import {
 import { getWordClass, NAMESAKES, PRODUCT_FORMS } from '../concepts/concepts';
 import type { Grammar } from '../glossaries';
 import {
+  createTerm,
   countKnownCharacters,
   countUnknownCharacters,
   getConceptId,
@@ -176,7 +177,7 @@ export function dropImprobableTerms(
 ): Term[] {
   const previousTerms: Term[] = [];
   terms.forEach((term, index) => {
-    const { start, end, form, isGuess = false } = term;
+    const { start, end, form, isGuess } = term;
     const context = form && {
       term,
       conceptId: form.conceptId,
@@ -190,7 +191,7 @@ export function dropImprobableTerms(
     };
     const isImprobable =
       context && !isCompoundPart(terms, index) && PREDICATES.some(predicate => predicate(context));
-    previousTerms.push(isImprobable ? { start, end } : term);
+    previousTerms.push(isImprobable ? createTerm(term) : term);
   });
   return previousTerms;
 }

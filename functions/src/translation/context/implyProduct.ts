@@ -8,7 +8,13 @@ import {
   SPIRITS,
   WINES,
 } from '../concepts/categories';
-import { FLAVOURED_PRODUCTS, PET_FOODS, PRODUCT_FORMS, WITH_CONNECTOR } from '../concepts/concepts';
+import {
+  FLAVOURED_PRODUCTS,
+  OF_CONNECTOR,
+  PET_FOODS,
+  PRODUCT_FORMS,
+  WITH_CONNECTOR,
+} from '../concepts/concepts';
 import type { Grammar } from '../glossaries';
 import {
   findIndexBeforeNoun,
@@ -109,7 +115,12 @@ function explainBrand(
     !isVariety(getConceptId(term), productId, index > brandIndex || isFlavourFirst) &&
     getConceptId(terms[index + flavourOffset]) !== 'flavour' &&
     !hasConcept(terms.slice(brandIndex, index), WITH_CONNECTOR);
-  if (terms.some(namesProduct)) {
+  // A wine's name after a food and "of" is the food's origin: "nocciole di Langhe".
+  const isOrigin =
+    WINES.has(productId) &&
+    getConceptId(terms[brandIndex - 1]) === OF_CONNECTOR &&
+    isFood(getConceptId(terms[brandIndex - 2]));
+  if (isOrigin || terms.some(namesProduct)) {
     return terms;
   }
   const nameEnd = findNameEnd(terms, brandIndex);

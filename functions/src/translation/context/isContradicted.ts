@@ -1,4 +1,4 @@
-import { hasCategory, isFood, TOILETRIES } from '../concepts/categories';
+import { hasCategory, isFood, isSolidFood, TOILETRIES } from '../concepts/categories';
 import { SHAPES, WITH_CONNECTOR } from '../concepts/concepts';
 import {
   getConceptId,
@@ -10,17 +10,11 @@ import {
 } from '../matching/term';
 import { LITRES, SUN_PROTECTION_FACTOR, TECHNICAL_MEASURE, WEIGHT } from '../text/measures';
 
-function isSolidFood(conceptId: string): boolean {
-  return hasCategory(conceptId, 'dish', 'meat', 'cut', 'cheese');
-}
-
 /** Hardware is named after food in many languages: "COUDE PVC D125MM" is no pasta. */
 function isFoodAmongHardware({ conceptId, line, terms, venue }: TermContext): boolean {
-  return (
-    isFood(conceptId) &&
-    terms.some(isUnknownWord) &&
-    (TECHNICAL_MEASURE.test(line) || (venue === 'nonFoodShop' && isSolidFood(conceptId)))
-  );
+  const isHardware =
+    TECHNICAL_MEASURE.test(line) || (venue === 'nonFoodShop' && isSolidFood(conceptId));
+  return isHardware && isFood(conceptId) && terms.some(isUnknownWord);
 }
 
 /** No toiletry is made of a dish: "Marmelada za sunčanje" is no jam. */
@@ -65,7 +59,9 @@ function isGoodsAmongFood({ conceptId, previousTerms, terms, venue }: TermContex
       ({ form }) => form && (isSolidFood(form.conceptId) || hasCategory(form.conceptId, 'drink')),
     );
   const sides = [previousTerms, terms.slice(previousTerms.length + 1)];
-  return venue === 'restaurant' ? sides.some(hasFood) : sides.every(hasFood);
+  return venue === 'restaurant' || venue === 'pizzeria'
+    ? sides.some(hasFood)
+    : sides.every(hasFood);
 }
 
 /** Without its dot and in lower case, a short abbreviation is part of a name: "Sir Edward's". */

@@ -1,14 +1,54 @@
-import { GOODS, hasCategory, isFood, isIngredient, LANDMARKS, WINES } from '../concepts/categories';
-import { AND_CONNECTOR, OF_CONNECTOR, STYLE_CONNECTOR, WITH_CONNECTOR } from '../concepts/concepts';
 import {
+  GOODS,
+  hasCategory,
+  isFood,
+  isIngredient,
+  isSolidFood,
+  LANDMARKS,
+  WINES,
+} from '../concepts/categories';
+import {
+  AND_CONNECTOR,
+  ARTICLE,
+  isSpeciality,
+  HOUSE_NAMES,
+  NON_INGREDIENT_DRINKS,
+  OF_CONNECTOR,
+  STYLE_CONNECTOR,
+  WITH_CONNECTOR,
+} from '../concepts/concepts';
+import {
+  findQualifiedTerm,
   getConceptId,
   hasConcept,
   isNoun,
   isUnknown,
   isUnknownWord,
+  type Term,
   type TermContext,
 } from '../matching/term';
 import { APPELLATION, SPIRIT_MEASURE } from '../text/measures';
+import { isKatakana } from '../text/normalizeText';
+
+/** Wines, besides the specialities, that are named after their region. */
+const REGIONAL_WINES = new Set(['champagne', 'port_wine', 'sherry']);
+/** Foods that may be made of a wine. */
+// prettier-ignore
+const WINE_PREPARATIONS = new Set([
+  'sauce', 'reduction', 'vinegar', 'vinaigrette', 'foam', 'cream', 'butter', 'jelly', 'sorbet', 'mousse',
+  'soup', 'risotto', 'ice_cream', 'it_zabaione',
+]);
+/** Adjectives that describe no wine, and so belong to its name. */
+// prettier-ignore
+const NON_WINE_ADJECTIVES = new Set([
+  'adj_raw', 'adj_strong', 'adj_wild', 'adj_black', 'adj_blue', 'adj_brown', 'adj_long', 'adj_round',
+  'adj_flat', 'adj_fine', 'adj_roast', 'adj_salted', 'adj_grandmas', 'adj_hunter_style',
+  'adj_fisherman_style',
+]);
+/** Sweets with many forms that are also names: "charlotte", "opéra", "dôme". */
+const NAMED_SWEETS = new Set(['dessert', 'pastry', 'layer_cake', 'sundae', 'sweets']);
+const MAIN_DISHES = new Set(['burger', 'cheeseburger', 'salad', 'sandwich', 'soup', 'omelette']);
+const MAX_NAME_PART_LENGTH = 3;
 
 /** No drink is made of meat, so an animal directly after one is its name: "Cerveza Gallo". */
 function followsDrink({ conceptId, isGuess, previousTerms, grammar }: TermContext): boolean {
@@ -26,7 +66,9 @@ function followsWine({ conceptId, printedText, previousTerms, grammar }: TermCon
   return (
     WINES.has(getConceptId(previousTerms[0])) &&
     /^\p{Lu}/u.test(printedText) &&
-    (isIngredient(conceptId) || hasCategory(conceptId, 'dish') || conceptId === 'adj_raw') &&
+    (isIngredient(conceptId) ||
+      hasCategory(conceptId, 'dish') ||
+      NON_WINE_ADJECTIVES.has(conceptId)) &&
     // Where the main noun is last, it may directly follow a wine: "Riesling Suppe".
     (grammar.isHeadFirst || previousTerms.length > 1) &&
     !previousTerms.slice(1).some(isNoun) &&
@@ -70,7 +112,71 @@ function isQuotedVariety({ conceptId, previousTerms, terms, line }: TermContext)
   );
 }
 
+/** A wine region after a food and "of" is its origin: "blé rouge de Bordeaux". */
+function isOriginOfFood({ conceptId, previousTerms }: TermContext): boolean {
+  const isRegion =
+    REGIONAL_WINES.has(conceptId) || (WINES.has(conceptId) && isSpeciality(conceptId));
+  if (!isRegion || !hasConcept(previousTerms.slice(-2), OF_CONNECTOR)) {
+    return false;
+  }
+  const headId = getConceptId(previousTerms.findLast(isNoun));
+  return isFood(headId) && !hasCategory(headId, 'drink') && !WINE_PREPARATIONS.has(headId);
+}
+
+/** A drink that is no ingredient names the food directly before it: "Burger Hugo". */
+function isDrinkAfterFood({ term, conceptId, previousTerms }: TermContext): boolean {
+  const previousId = previousTerms.at(-1)?.form?.conceptId;
+  return (
+    NON_INGREDIENT_DRINKS.has(conceptId) &&
+    term.form?.words.length === 1 &&
+    (isSolidFood(previousId) || hasCategory(previousId, 'vegetable', 'sauce'))
+  );
+}
+
+/** No savoury dish is made of a cake: "Salade Charlotte", "Burger du Dôme". */
+function isSweetAfterSavoury({ conceptId, previousTerms }: TermContext): boolean {
+  if (!NAMED_SWEETS.has(conceptId)) {
+    return false;
+  }
+  const headId = getConceptId(findQualifiedTerm(previousTerms, previousTerms.length));
+  return MAIN_DISHES.has(headId);
+}
+
+/** A lone "Bicicleta" or "La Plage" is what it says only beside other goods or services. */
+function isHouseName({ term, conceptId, terms, venue }: TermContext): boolean {
+  const hasArticle = terms.length === 2 && getConceptId(terms[0]) === ARTICLE;
+  const isName = hasArticle
+    ? hasCategory(conceptId, 'other', 'household')
+    : terms.length === 1 && HOUSE_NAMES.has(conceptId);
+  return (
+    isName && term.form?.words.length === 1 && ['restaurant', 'pizzeria', 'unknown'].includes(venue)
+  );
+}
+
+/** Japanese separates the parts of a foreign name by dots: "ジャン" in "ジャン・マルク" is no sauce. */
+function isPartOfForeignName(context: TermContext): boolean {
+  const { conceptId, printedText, previousTerms, terms, line } = context;
+  if (!isKatakana(printedText) || hasCategory(conceptId, 'drink') || !isNoun(context.term)) {
+    return false;
+  }
+  const getText = (term?: Term) => (term ? line.slice(term.start, term.end) : '');
+  const isUnknownName = (term?: Term) => !!term && isUnknown(term) && isKatakana(getText(term));
+  const index = previousTerms.length;
+  const isJoinedToName = [-1, 1].some(
+    step => /^[・=]$/.test(getText(terms[index + step])) && isUnknownName(terms[index + 2 * step]),
+  );
+  const isWine = terms.some(term => WINES.has(getConceptId(term)));
+  return isWine
+    ? terms.some(isUnknownName)
+    : isJoinedToName && printedText.length <= MAX_NAME_PART_LENGTH;
+}
+
 const PREDICATES = [
+  isOriginOfFood,
+  isDrinkAfterFood,
+  isSweetAfterSavoury,
+  isHouseName,
+  isPartOfForeignName,
   followsDrink,
   followsWine,
   isServedAsDrink,

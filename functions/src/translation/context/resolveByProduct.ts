@@ -1,31 +1,49 @@
 import { PRODUCT_SENSES_BY_CONCEPT, type ProductSense } from '../concepts/productSenses';
-import { getConceptId, isNoun, isUnknownWord, replaceConcept, type Term } from '../matching/term';
+import {
+  createTerm,
+  findQualifiedTerm,
+  getConceptId,
+  isNoun,
+  isUnknownWord,
+  replaceConcept,
+  type Term,
+} from '../matching/term';
 
-/** Returns the first noun other than `term` or else the brand, whichever `sense` applies to. */
-function findProduct(terms: Term[], term: Term, sense: ProductSense): Term | undefined {
-  const noun = terms.find(other => other !== term && isNoun(other));
-  const brand = terms.find(other => other.productId);
-  return [noun, brand].find(candidate => candidate && sense.fitsProduct(getConceptId(candidate)));
+/** Lists the terms that may be the product: the first other noun and the brand, or the qualified one. */
+function listProducts(terms: Term[], term: Term, { position }: ProductSense): (Term | undefined)[] {
+  if (position === 'qualifier') {
+    return term.form?.words.length === 1 ? [findQualifiedTerm(terms, terms.indexOf(term))] : [];
+  }
+  return [
+    terms.find(other => other !== term && isNoun(other)),
+    terms.find(other => other.productId),
+  ];
+}
+
+function isApplicable(line: string, terms: Term[], term: Term, sense: ProductSense): boolean {
+  const { fitsProduct, position, linePattern } = sense;
+  const product = listProducts(terms, term, sense).find(
+    candidate => candidate && fitsProduct(getConceptId(candidate)),
+  );
+  if (!product || (linePattern && !linePattern.test(line))) {
+    return false;
+  }
+  const index = terms.indexOf(term);
+  if (position === 'last') {
+    return !terms.slice(index + 1).some(other => other.form || isUnknownWord(other));
+  }
+  return position !== 'afterProduct' || index > terms.indexOf(product);
 }
 
 /** Selects the meanings of `terms` that fit the product of `line`. */
 export function resolveByProduct(line: string, terms: Term[]): Term[] {
-  return terms.map((term, index) => {
-    const sense = PRODUCT_SENSES_BY_CONCEPT.get(term.form?.conceptId ?? '');
-    const product = sense && findProduct(terms, term, sense);
-    if (!sense || !product) {
+  return terms.map(term => {
+    const sense = PRODUCT_SENSES_BY_CONCEPT.get(term.form?.conceptId ?? '')?.find(candidate =>
+      isApplicable(line, terms, term, candidate),
+    );
+    if (!sense) {
       return term;
     }
-    const { senseId, position, linePattern } = sense;
-    const positions = {
-      afterProduct: index > terms.indexOf(product),
-      last: !terms.slice(index + 1).some(other => other.form || isUnknownWord(other)),
-    };
-    const isApplicable =
-      (!position || positions[position]) && (!linePattern || linePattern.test(line));
-    if (!isApplicable) {
-      return term;
-    }
-    return senseId ? replaceConcept(term, senseId) : { start: term.start, end: term.end };
+    return sense.senseId ? replaceConcept(term, sense.senseId) : createTerm(term);
   });
 }

@@ -1,6 +1,7 @@
 import { getEnglishName, hasCategory, isFood } from '../concepts/categories';
 import { ARTICLE } from '../concepts/concepts';
 import {
+  createTerm,
   getConceptId,
   hasConcept,
   isBrand,
@@ -54,8 +55,8 @@ function hasOtherColour(conceptId: string, wineId: string): boolean {
   return isColouredWine(conceptId) && !getEnglishName(conceptId).endsWith(getEnglishName(wineId));
 }
 
-function keepAsPrinted({ start, end }: Term): Term {
-  return { start, end, isLiteral: true };
+function keepAsPrinted(term: Term): Term {
+  return createTerm(term, { isLiteral: true });
 }
 
 /** A grape directly beside a wine of another colour is only its name: "Zweigelt rozé". */
@@ -108,7 +109,18 @@ function resolveColourAdjective(line: string, terms: Term[]): Term[] {
     : readColourAs(colour.adjectiveId);
 }
 
+/** A word for a wine's colour is only a colour directly after a food: "magret rosé". */
+function resolveFoodColour(line: string, terms: Term[]): Term[] {
+  return terms.map((term, index) => {
+    const previousId = terms[index - 1]?.form?.conceptId;
+    const colour = isGenericWine(term.form?.conceptId ?? '') && findColour(line, term);
+    return colour && isFood(previousId) && !hasCategory(previousId, 'drink')
+      ? replaceConcept(term, colour.adjectiveId === 'adj_rose' ? 'adj_pink' : colour.adjectiveId)
+      : term;
+  });
+}
+
 /** Decides whether a colour on `line` is a wine ("Sancerre rouge") or not ("Lillet rosé"). */
 export function resolveDrinkColours(line: string, terms: Term[]): Term[] {
-  return dropUsualColours(line, resolveColourAdjective(line, terms));
+  return dropUsualColours(line, resolveColourAdjective(line, resolveFoodColour(line, terms)));
 }

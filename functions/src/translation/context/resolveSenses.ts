@@ -9,14 +9,28 @@ import {
   WATERS,
   WINES,
 } from '../concepts/categories';
-import { BEER_STYLES, getWordClass, SIDE_DISHES } from '../concepts/concepts';
+import {
+  BEER_STYLES,
+  CONJUNCTIONS,
+  getWordClass,
+  SIDE_DISHES,
+  WITH_CONNECTOR,
+} from '../concepts/concepts';
 import { findExactForm } from '../lexicon/findForm';
-import type { Form, Lexicon } from '../lexicon/lexicon';
-import { hasWordClass, isNoun, type Term, type Venue } from '../matching/term';
+import type { Form } from '../lexicon/form';
+import type { Lexicon } from '../lexicon/lexicon';
+import {
+  createTerm,
+  getConceptId,
+  hasSoleWordSense,
+  hasWordClass,
+  isNoun,
+  listNameTerms,
+  type Term,
+  type Venue,
+} from '../matching/term';
 import { DRINK_MARKER, FOOD_MARKER, SHOP_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
 import { BEER_MEASURE, VOLUME, WEIGHT } from '../text/measures';
-
-const CODE = /^[a-z]{1,2}[./]?$/i;
 
 function findSense(lexicon: Lexicon, line: string, term: Term, marker: string): Form | undefined {
   const text = line.slice(term.start, term.end);
@@ -36,9 +50,7 @@ function contradictsBrand(conceptId: string, { productId = '' }: Term): boolean 
 
 /** Applies the meaning that a word has as the only one of `line`, brands aside. */
 export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  const words = terms.filter(
-    term => !term.isLiteral && !CODE.test(line.slice(term.start, term.end)),
-  );
+  const words = listNameTerms(line, terms).filter(term => !term.isLiteral);
   if (words.length > 1) {
     return terms;
   }
@@ -46,7 +58,7 @@ export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): 
     const form =
       words.every(word => word === term) && findSense(lexicon, line, term, SOLE_WORD_MARKER);
     return form && !terms.some(other => other !== term && contradictsBrand(form.conceptId, other))
-      ? { start: term.start, end: term.end, form }
+      ? createTerm(term, { form })
       : term;
   });
 }
@@ -62,7 +74,7 @@ function resolveBeerStyles(lexicon: Lexicon, line: string, terms: Term[]): Term[
   }
   return terms.map(term => {
     const form = findSense(lexicon, line, term, SOLE_WORD_MARKER);
-    return form && BEER_STYLES.has(form.conceptId) ? { ...term, form } : term;
+    return form && BEER_STYLES.has(form.conceptId) ? createTerm(term, { form }) : term;
   });
 }
 
@@ -81,10 +93,26 @@ function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): 
     }
     const mayBeTopping =
       hasCategory(conceptIds[foodIndex], 'dish') && !isMeat(conceptIds[index - 1]);
-    return mayBeTopping || !isMeat(form.conceptId)
-      ? { start: term.start, end: term.end, form }
-      : term;
+    return mayBeTopping || !isMeat(form.conceptId) ? createTerm(term, { form }) : term;
   });
+}
+
+/** An adjective that begins a list of foods or drinks is one of them: "Crudo e rucola", "Fino com 7up". */
+function resolveFirstListItem(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
+  const [first, second, third] = terms;
+  const beginsList =
+    first &&
+    hasWordClass(first, 'adjective') &&
+    ([...CONJUNCTIONS, WITH_CONNECTOR].includes(getConceptId(second)) || line[first.end] === ',') &&
+    isFood(getConceptId(third));
+  if (!beginsList) {
+    return terms;
+  }
+  const isDrink = hasCategory(getConceptId(third), 'drink');
+  const form = findSense(lexicon, line, first, isDrink ? SOLE_WORD_MARKER : FOOD_MARKER);
+  return form && hasCategory(form.conceptId, isDrink ? 'drink' : 'meat')
+    ? terms.with(0, createTerm(first, { form }))
+    : terms;
 }
 
 /** "Berliner" before a food is its origin, not a doughnut. */
@@ -92,13 +120,15 @@ function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]):
   return terms.map((term, index) => {
     const nextId = terms[index + 1]?.form?.conceptId ?? '';
     const isProduct =
-      hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') && !SIDE_DISHES.has(nextId);
+      (hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') && !SIDE_DISHES.has(nextId)) ||
+      // After a connector, the word cannot be the line's product: "mit brauner Butter".
+      (isFood(nextId) && hasWordClass(terms[index - 1], 'connector'));
     const form =
       (isProduct || isFlavour(nextId)) &&
       findExactForm(lexicon, line.slice(term.start, term.end) + FOOD_MARKER);
     // Before a flavour, the word must still name the product: "Berliner Erdbeer".
     return form && (isProduct || getWordClass(form.conceptId) === 'noun')
-      ? { ...term, form }
+      ? createTerm(term, { form })
       : term;
   });
 }
@@ -115,24 +145,23 @@ function resolveSensesInDrink(lexicon: Lexicon, line: string, terms: Term[]): Te
   return terms.map((term, index) => {
     const form =
       hasWordClass(terms[index - 1], 'connector') && findSense(lexicon, line, term, DRINK_MARKER);
-    return form ? { ...term, form } : term;
+    return form ? createTerm(term, { form }) : term;
   });
 }
 
 /** A shop's "patatine" are crisps, and its "noisette" is a hazelnut where a bar's is a coffee. */
 function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
   return terms.map((term, index) => {
-    const { start, end, form, isLiteral } = term;
+    const { form, isLiteral } = term;
     const isProduct = !isLiteral && !terms.slice(0, index).some(isNoun);
     const shopForm = isProduct && findSense(lexicon, line, term, SHOP_MARKER);
     if (shopForm) {
-      return { start, end, form: shopForm };
+      return createTerm(term, { form: shopForm });
     }
-    const isBarSense =
-      form?.key?.startsWith(SOLE_WORD_MARKER) && hasCategory(form.conceptId, 'drink');
+    const isBarSense = hasSoleWordSense(term) && hasCategory(form?.conceptId, 'drink');
     const plainForm = isBarSense ? findSense(lexicon, line, term, '') : undefined;
     const isSolid = isFood(plainForm?.conceptId) ? !VOLUME.test(line) : WEIGHT.test(line);
-    return isBarSense && isSolid ? { start, end, form: plainForm } : term;
+    return isBarSense && isSolid ? createTerm(term, { form: plainForm }) : term;
   });
 }
 
@@ -140,6 +169,7 @@ function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[
 export function resolveSenses(lexicon: Lexicon, line: string, terms: Term[], venue: Venue): Term[] {
   const isShopLine = venue === 'grocery' || WEIGHT.test(line);
   return [
+    resolveFirstListItem,
     resolveSensesBeforeFood,
     resolveSensesAfterFood,
     resolveSensesInDrink,

@@ -32,6 +32,8 @@ const FILLINGS = new Set(['cheese', 'cream', 'chocolate', 'ham', 'bacon', 'meat_
 const PRODUCE_WORDS = [
   'adj_loose', 'adj_dried', 'adj_frozen', 'adj_ground', 'adj_peeled', 'adj_salted', 'adj_toasted',
   'adj_sliced', 'adj_grated', 'adj_in_syrup', 'portion_piece', 'portion_bunch', 'portion_slice',
+  'adj_chopped', 'adj_boneless', 'adj_skinless', 'adj_seedless', 'adj_washed', 'adj_vacuum_packed',
+  'adj_tinned', 'adj_free_range', 'adj_mature', 'adj_ripe', 'adj_precooked',
 ];
 
 function isProbableFlavour(conceptId: string, { isHeadFirst }: Grammar): boolean {

@@ -1,7 +1,8 @@
 import { isFood } from '../concepts/categories';
 import { getWordClass } from '../concepts/concepts';
 import { createKey, foldLetters } from '../text/normalizeText';
-import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
+import type { Form } from './form';
+import { MIN_STEM_LENGTH, type Lexicon } from './lexicon';
 import { hasListedPrefix } from './wordIndex';
 
 /** A word with no ending serves as a stem from this length. */
@@ -47,7 +48,7 @@ function isDistinctWord(lexicon: Lexicon, key: string, foldedKey: string): boole
 }
 
 /** Whether an accented `word` begins with other consonants than `form`: "rázná" is not "ražná". */
-export function hasOtherConsonants(word: string, { key = '' }: Form): boolean {
+export function hasOtherConsonants(word: string, { key }: Form): boolean {
   const [printedStem = '', listedStem = ''] = [word, key].map(text =>
     Array.from(text.slice(0, MIN_STEM_LENGTH), letter =>
       ACCENTED_CONSONANT.test(letter) ? letter : '',

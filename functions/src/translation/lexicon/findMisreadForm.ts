@@ -1,8 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 import { foldLetters, removeDoubleLetters } from '../text/normalizeText';
 import { listGuessableForms, selectUnambiguous } from './findForm';
-import type { Form, Lexicon } from './lexicon';
-import { listSimilarWords, PREFIX_LENGTH } from './wordIndex';
+import type { Form } from './form';
+import type { Lexicon } from './lexicon';
+import { hasListedPrefix, listInitials, listSimilarWords, PREFIX_LENGTH } from './wordIndex';
 
 const MIN_CAPITALS_LENGTH = 6;
 const MIN_LOWERCASE_LENGTH = 7;
@@ -11,7 +12,6 @@ const MIN_ANY_LETTER_LENGTH = 10;
 /** From this length, a letter before the ending may be wrong or lost, but not added. */
 const MIN_INNER_LETTER_LENGTH = 8;
 const ENDING_LENGTH = 2;
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** What text recognition returned, and the letters that it may have been. */
 type Lookalikes = Record<string, string[]>;
@@ -44,14 +44,15 @@ function listMergedSpellings(word: string): string[] {
   );
 }
 
-function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
+function listLookalikeSpellings(lexicon: Lexicon, word: string, isCapitals: boolean): string[] {
   const minLength = isCapitals ? MIN_CAPITALS_LENGTH : MIN_LOWERCASE_LENGTH;
   if (word.length < minLength && !/\d\D{2}|\D{2}\d/.test(word)) {
     return [];
   }
   const lookalikes = isCapitals ? CAPITAL_LOOKALIKES : LOWERCASE_LOOKALIKES;
   // In a long word, `listMisspelledForms` finds every wrong letter after the indexed prefix.
-  const letterCount = word.length >= MIN_ANY_LETTER_LENGTH ? PREFIX_LENGTH + 1 : word.length;
+  const isPrefixOnly = word.length >= MIN_ANY_LETTER_LENGTH || !hasListedPrefix(lexicon, word);
+  const letterCount = isPrefixOnly ? PREFIX_LENGTH + 1 : word.length;
   const spellings = listMergedSpellings(word);
   for (let index = 0; index < letterCount; index++) {
     for (const letter of lookalikes[word.charAt(index)] ?? []) {
@@ -62,8 +63,10 @@ function listLookalikeSpellings(word: string, isCapitals: boolean): string[] {
 }
 
 /** A photograph's edge or a fold in the paper often takes a name's first letter. */
-function listSpellingsWithInitial(word: string): string[] {
-  return word.length >= MIN_RESPELLING_LENGTH ? ALPHABET.map(letter => letter + word) : [];
+function listSpellingsWithInitial(lexicon: Lexicon, word: string): string[] {
+  return word.length >= MIN_RESPELLING_LENGTH
+    ? listInitials(lexicon, word).map(letter => letter + word)
+    : [];
 }
 
 /** Lists the words that `word` misspells by a double letter or, if it is long, by any letter. */
@@ -94,8 +97,8 @@ export function findMisreadForm(
 ): Form | undefined {
   const word = foldLetters(printedWord.toLowerCase().replace('.', ''));
   const spellings = [
-    ...listLookalikeSpellings(word, !/\p{Ll}{2}/u.test(printedWord)),
-    ...(startsLine ? listSpellingsWithInitial(word) : []),
+    ...listLookalikeSpellings(lexicon, word, !/\p{Ll}{2}/u.test(printedWord)),
+    ...(startsLine ? listSpellingsWithInitial(lexicon, word) : []),
   ];
   return selectUnambiguous([
     ...listGuessableForms(lexicon, spellings).filter(form => form.words.length === 1),

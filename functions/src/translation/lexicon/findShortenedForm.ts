@@ -1,8 +1,9 @@
-import { getSpecialityName, getWordClass } from '../concepts/concepts';
+import { isSpeciality, getWordClass } from '../concepts/concepts';
 import type { Span } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
 import { isConnector, listStems } from './findForm';
-import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
+import type { Form } from './form';
+import { MIN_STEM_LENGTH, type Lexicon } from './lexicon';
 import { listSimilarPhrases } from './phraseIndex';
 import { findDominantForm, getShare, rankCompletions } from './rankCompletions';
 import { listCompletions } from './wordIndex';
@@ -32,7 +33,7 @@ function selectCompletion(forms: Form[]): Form | undefined {
   if (forms.length <= 1) {
     return forms[0];
   }
-  const commonForms = forms.filter(form => getSpecialityName(form.conceptId) === null);
+  const commonForms = forms.filter(form => !isSpeciality(form.conceptId));
   const candidates = commonForms.length > 0 ? commonForms : forms;
   const [shortest] = candidates.toSorted(
     (first, second) => first.words.join('').length - second.words.join('').length,

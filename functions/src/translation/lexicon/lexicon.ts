@@ -1,4 +1,4 @@
-import { getSpecialityName, getWordClass } from '../concepts/concepts';
+import { getSpecialityName, isSpeciality, getWordClass } from '../concepts/concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from '../glossaries';
 import { parseSurfaceForms } from '../parseEntry';
 import {
@@ -9,22 +9,8 @@ import {
   splitWords,
   type Substitutes,
 } from '../text/normalizeText';
+import { createForm, type Form } from './form';
 import { indexBrands, type BrandIndex } from './matchBrand';
-
-export interface Form {
-  conceptId: string;
-  /** The index key with its accents. An implied concept has none. */
-  key?: string;
-  /** The form's words in lower case, without accents. */
-  words: string[];
-  isPostposition: boolean;
-  /** Set on a form with a dot, which may also stand for unrelated words. */
-  isAbbreviation?: boolean;
-  /** Set on the variant of a phrase without its connectors. */
-  lacksConnectors?: boolean;
-  /** The adjective that this noun's form also inflects. */
-  adjectiveId?: string;
-}
 
 /** The lookup indexes of one glossary. */
 export interface Lexicon {
@@ -61,7 +47,7 @@ function getRank(conceptId: string): number {
   if (getWordClass(conceptId) === 'adjective') {
     return 2;
   }
-  return getSpecialityName(conceptId) === null ? 0 : 1;
+  return !isSpeciality(conceptId) ? 0 : 1;
 }
 
 const RANKED_CONCEPT_IDS = Object.keys(GLOSSARIES.en.entries)
@@ -100,14 +86,13 @@ function addEntry(
     const isExplanation =
       surfaceForm === surfaceForms[0] && words.length > 1 && explainsSpeciality(conceptId, text);
     for (const spelling of listSpellings(text, substitutes)) {
-      const form = {
+      const form = createForm({
         conceptId,
         key,
         words: spelling === text ? words : splitWords(spelling),
         isPostposition,
         isAbbreviation,
-        adjectiveId: undefined,
-      };
+      });
       lexicon.formsByKey.set(key, form);
       addFoldedKey(lexicon, spelling === text ? key : createKey(spelling, form.words), form);
       if (!isExplanation) {

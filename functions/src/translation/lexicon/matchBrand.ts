@@ -1,6 +1,6 @@
 import brands from '../brands.json';
 import { GLOSSARIES } from '../glossaries';
-import type { Term } from '../matching/term';
+import { createTerm, type Term, type TextRange } from '../matching/term';
 import { createKey, listSpellings, type Substitutes } from '../text/normalizeText';
 
 /** The key of the brands that sell many things or need no explanation. */
@@ -11,11 +11,6 @@ export interface BrandIndex {
   /** For each key without accents, the concept that the brand sells, if it sells only one. */
   productIdsByKey: Map<string, string | undefined>;
   keysByPrefix: Map<string, string[]>;
-}
-
-export interface TextRange {
-  start: number;
-  end: number;
 }
 
 export function indexBrands(
@@ -45,12 +40,12 @@ export function indexBrands(
 export const GLOBAL_BRANDS = indexBrands(brands, Object.entries(GLOSSARIES.de.grammar.spellings));
 
 export function matchBrand(
-  { start, end }: TextRange,
+  range: TextRange,
   foldedKey: string,
   { productIdsByKey } = GLOBAL_BRANDS,
 ): Term | undefined {
   return productIdsByKey.has(foldedKey)
-    ? { start, end, isLiteral: true, productId: productIdsByKey.get(foldedKey) }
+    ? createTerm(range, { isLiteral: true, productId: productIdsByKey.get(foldedKey) })
     : undefined;
 }
 

@@ -1,7 +1,8 @@
 import { OMITTED_CONNECTORS } from '../concepts/concepts';
 import type { Span } from '../text/indexLine';
 import { findConnectorId } from './findForm';
-import type { Form, Lexicon } from './lexicon';
+import { createForm, type Form } from './form';
+import type { Lexicon } from './lexicon';
 
 /** The phrases whose words have the same first letters. */
 interface PhraseGroup {
@@ -18,7 +19,7 @@ function listVariants(lexicon: Lexicon, form: Form): Form[] {
     (word, index) => index === 0 || !OMITTED_CONNECTORS.has(findConnectorId(lexicon, word) ?? ''),
   );
   return words.length > 1 && words.length < form.words.length
-    ? [form, { ...form, words, lacksConnectors: true }]
+    ? [form, createForm({ ...form, words, lacksConnectors: true })]
     : [form];
 }
 

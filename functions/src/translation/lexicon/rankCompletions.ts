@@ -1,5 +1,6 @@
 import { findInflectedForm } from './findForm';
-import type { Form, Lexicon } from './lexicon';
+import type { Form } from './form';
+import type { Lexicon } from './lexicon';
 import { listBrandKeys } from './matchBrand';
 import { listWordCounts } from './wordIndex';
 

@@ -1,5 +1,6 @@
 import { removeDoubleLetters } from '../text/normalizeText';
-import { MIN_STEM_LENGTH, type Form, type Lexicon } from './lexicon';
+import type { Form } from './form';
+import { MIN_STEM_LENGTH, type Lexicon } from './lexicon';
 
 export const PREFIX_LENGTH = 3;
 
@@ -19,6 +20,8 @@ interface WordIndex {
   wordCountsByPrefix: Map<string, Map<string, number>>;
   /** The first letters of the keys without accents, which no ending changes. */
   keyPrefixes: Set<string>;
+  /** The first letters of `keyPrefixes`, by the letters that follow them. */
+  initialsByRemainder: Map<string, string>;
 }
 
 const wordIndexes = new WeakMap<Lexicon, WordIndex>();
@@ -57,6 +60,18 @@ function countWords(forms: Form[]): Map<string, Map<string, number>> {
   return wordCountsByPrefix;
 }
 
+function indexInitials(prefixes: Set<string>): Map<string, string> {
+  const initialsByRemainder = new Map<string, string>();
+  for (const prefix of prefixes) {
+    const remainder = prefix.slice(1);
+    initialsByRemainder.set(
+      remainder,
+      (initialsByRemainder.get(remainder) ?? '') + prefix.charAt(0),
+    );
+  }
+  return initialsByRemainder;
+}
+
 function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordIndex {
   const groupsByPrefix = new Map<string, WordGroup>();
   const phraseWords = new Set<string>();
@@ -70,8 +85,13 @@ function buildWordIndex({ guessCandidates, formsByFoldedKey }: Lexicon): WordInd
   const keyPrefixes = new Set(
     [...formsByFoldedKey.keys()].map(key => key.slice(0, MIN_STEM_LENGTH)),
   );
-  const wordCountsByPrefix = countWords(guessCandidates);
-  return { groupsByPrefix, phraseWords, wordCountsByPrefix, keyPrefixes };
+  return {
+    groupsByPrefix,
+    phraseWords,
+    wordCountsByPrefix: countWords(guessCandidates),
+    keyPrefixes,
+    initialsByRemainder: indexInitials(keyPrefixes),
+  };
 }
 
 function getWordIndex(lexicon: Lexicon): WordIndex {
@@ -116,6 +136,12 @@ export function listWordCounts(lexicon: Lexicon, foldedWord: string): [string, n
 
 export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {
   return getWordIndex(lexicon).phraseWords.has(foldedWord);
+}
+
+/** Lists the letters that some key has before the first letters of `foldedWord`. */
+export function listInitials(lexicon: Lexicon, foldedWord: string): string[] {
+  const { initialsByRemainder } = getWordIndex(lexicon);
+  return [...(initialsByRemainder.get(foldedWord.slice(0, MIN_STEM_LENGTH - 1)) ?? '')];
 }
 
 /** Whether some key begins with the same `MIN_STEM_LENGTH` letters as `foldedWord`. */

@@ -6,7 +6,7 @@ import type { Token } from '../text/tokenizeLine';
 import { guessWord } from './guessWord';
 import { matchLongestPhrase } from './matchPhrase';
 import { segmentRun } from './segmentRun';
-import { isUnknown, type Term } from './term';
+import { createTerm, isUnknown, type Term } from './term';
 import { verifyWholeWord } from './verifyWholeWord';
 
 /** Matches the maker that Korean tills print before a bracket: "프링글스)". */
@@ -17,12 +17,14 @@ function matchMaker({ localBrands }: Lexicon, token: Token): Term | undefined {
 }
 
 function matchToken(lexicon: Lexicon, line: IndexedLine, token: Token, spans: Span[]): Term[] {
-  const { start, end, kind } = token;
+  const { kind } = token;
   const term = matchLongestPhrase(lexicon, line, spans);
   if (!term && kind === 'unspaced') {
     return segmentRun(lexicon, line.text, token);
   }
-  return [term ?? matchMaker(lexicon, token) ?? { start, end, isLiteral: kind === 'literal' }];
+  return [
+    term ?? matchMaker(lexicon, token) ?? createTerm(token, { isLiteral: kind === 'literal' }),
+  ];
 }
 
 /** Matches listed words and phrases only, so `line` need not be in the lexicon's language. */

@@ -3,7 +3,7 @@ import type { Lexicon } from '../lexicon/lexicon';
 import { listBrandKeys, matchAnyBrand } from '../lexicon/matchBrand';
 import { listWordCounts } from '../lexicon/wordIndex';
 import type { Token } from '../text/tokenizeLine';
-import type { Term } from './term';
+import { createTerm, type Term } from './term';
 
 /** How many letters, and what share of the brand, must be printed. */
 const LIMITS: Partial<Record<Shortening, { minLength: number; minShare: number }>> = {
@@ -28,5 +28,5 @@ export function completeBrand(
     return undefined;
   }
   const brand = matchAnyBrand(token, key, lexicon.localBrands);
-  return brand && [{ ...brand, isGuess: true }];
+  return brand && [createTerm(brand, { ...brand, isGuess: true })];
 }

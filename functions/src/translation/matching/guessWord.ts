@@ -4,7 +4,8 @@ import type { Grammar } from '../glossaries';
 import { findDiminutiveBase, findInflectedForm, hasOtherConsonants } from '../lexicon/findForm';
 import { findMisreadForm } from '../lexicon/findMisreadForm';
 import { findCompletedForm, type Shortening } from '../lexicon/findShortenedForm';
-import { getLexicon, getSpecialityLexicon, type Form, type Lexicon } from '../lexicon/lexicon';
+import type { Form } from '../lexicon/form';
+import { getLexicon, getSpecialityLexicon, type Lexicon } from '../lexicon/lexicon';
 import { isPhraseWord } from '../lexicon/wordIndex';
 import { MIN_TILL_WIDTH, type IndexedLine, type Span } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
@@ -14,7 +15,7 @@ import { matchContraction } from './matchContraction';
 import { findSpanForm } from './matchPhrase';
 import { splitCompound, splitPartlyKnownCompound } from './splitCompound';
 import { splitGluedWords } from './splitGluedWords';
-import type { Term } from './term';
+import { createTerm, type Term } from './term';
 
 const MAX_WORD_LENGTH = 40;
 const MIN_LOANWORD_LENGTH = 5;
@@ -28,8 +29,8 @@ const SHORT_LOANWORDS = new Set([
 /** Languages whose single words appear within lines of any other. */
 const LOANWORD_LANGUAGES = ['en', 'it'] as const;
 
-function toGuess({ start, end }: Span | Token, form: Form | undefined): Term[] | undefined {
-  return form && [{ start, end, form, isGuess: true }];
+function toGuess(range: Span | Token, form: Form | undefined): Term[] | undefined {
+  return form && [createTerm(range, { form, isGuess: true })];
 }
 
 function matchInflection(lexicon: Lexicon, token: Token): Term[] | undefined {

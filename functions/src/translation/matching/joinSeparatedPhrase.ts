@@ -1,10 +1,12 @@
 import { getCategory } from '../concepts/categories';
 import { getWordClass } from '../concepts/concepts';
 import { findShortenedPhrase } from '../lexicon/findShortenedForm';
-import type { Form, Lexicon } from '../lexicon/lexicon';
+import type { Form } from '../lexicon/form';
+import type { Lexicon } from '../lexicon/lexicon';
 import { listSpans, type IndexedLine } from '../text/indexLine';
 import { findSpanForm } from './matchPhrase';
 import {
+  createTerm,
   getConceptId,
   hasWordClass,
   isCompoundPart,
@@ -64,7 +66,7 @@ function listDependents(line: string, terms: Term[], headIndex: number): Term[] 
     term =>
       isNoun(term) ||
       hasWordClass(term, 'connector') ||
-      ITEM_SEPARATOR.test(line.charAt(term.start)),
+      ITEM_SEPARATOR.test(line.slice(term.start, term.start + 1)),
   );
   return followingTerms.filter(
     (term, index) => (lastIndex < 0 || index <= lastIndex) && canJoin(term, index, followingTerms),
@@ -87,10 +89,9 @@ export function joinSeparatedPhrase(lexicon: Lexicon, line: IndexedLine, terms: 
       (isAdjacent ? undefined : findJoinedForm(lexicon, line, [head, dependent])) ??
       findReversedForm(lexicon, line, head, dependent);
     if (form) {
-      const { start, end } = dependent;
       return terms
-        .with(headIndex, { start: head.start, end: head.end, form })
-        .with(terms.indexOf(dependent), { start, end, isMerged: true });
+        .with(headIndex, createTerm(head, { form }))
+        .with(terms.indexOf(dependent), createTerm(dependent, { isMerged: true }));
     }
   }
   return terms;

@@ -3,7 +3,7 @@ import type { Lexicon } from '../lexicon/lexicon';
 import { GLOBAL_BRANDS, matchAnyBrand } from '../lexicon/matchBrand';
 import { removeDoubleLetters } from '../text/normalizeText';
 import type { Token } from '../text/tokenizeLine';
-import type { Term } from './term';
+import { createTerm, type Term } from './term';
 
 const MIN_CONSONANT_COUNT = 4;
 
@@ -48,5 +48,5 @@ export function matchContraction(lexicon: Lexicon, token: Token): Term[] | undef
     return keys.length === 1 ? brands : undefined;
   }
   const form = selectUnambiguous(listGuessableForms(lexicon, keys));
-  return form && [{ start: token.start, end: token.end, form, isGuess: true }];
+  return form && [createTerm(token, { form, isGuess: true })];
 }

@@ -1,12 +1,17 @@
+import { hasCategory, isIngredient } from '../concepts/categories';
 import { findFormByKey, isConnector } from '../lexicon/findForm';
 import { findShortenedPhrase } from '../lexicon/findShortenedForm';
-import { getSpecialityLexicon, MIN_STEM_LENGTH, type Form, type Lexicon } from '../lexicon/lexicon';
+import type { Form } from '../lexicon/form';
+import { getSpecialityLexicon, MIN_STEM_LENGTH, type Lexicon } from '../lexicon/lexicon';
 import { matchBrand } from '../lexicon/matchBrand';
 import type { IndexedLine, Span } from '../text/indexLine';
-import { MAX_CODE_LENGTH, type Term } from './term';
+import { createTerm, MAX_CODE_LENGTH, type Term } from './term';
 
 /** A measure that identifies a form ("Weizen 0,5l") stays as printed all the same. */
 const TRAILING_MEASURE = /(?<=\p{L}) ?(?:0[.,]\d+ ?l?|\d+ ?[mcd]?l)$/iu;
+
+/** A dish, a connector and an ingredient. */
+const MIN_DISH_PHRASE_TOKEN_COUNT = 3;
 
 /** Keys ignore spaces, but short words and connectors stay apart: "con gelato" is not "congelato". */
 function mergesShortWord(lexicon: Lexicon, { start, end, tokens, key }: Span, form: Form): boolean {
@@ -73,7 +78,7 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
     // Tills put the product first, so a later abbreviation may stand for anything.
     const isGuess = form.isAbbreviation && tokens.length === 1 && start > 0;
     const { length } = line.text.slice(start, end).replace(TRAILING_MEASURE, '');
-    return { start, end: start + length, form, isGuess };
+    return createTerm({ start, end: start + length }, { form, isGuess });
   }
   const brand = matchBrand(span, foldedKey);
   if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {
@@ -84,7 +89,33 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
     findShortenedPhrase(lexicon, span, line.isAbbreviated) ??
     (hasToneMarks ? undefined : findSpanForm(getSpecialityLexicon(), span));
   const isGuess = start > 0 && tokens[0]?.folded.length === 1;
-  return phrase && { start, end, form: phrase, isGuess };
+  return phrase && createTerm(span, { form: phrase, isGuess });
+}
+
+/** Whether a dish's name ends within that of a longer ingredient: "tarte aux fruits (de mer)". */
+function cutsIngredient(
+  lexicon: Lexicon,
+  line: IndexedLine,
+  { tokens }: Span,
+  { form }: Term,
+): boolean {
+  if (
+    tokens.length < MIN_DISH_PHRASE_TOKEN_COUNT ||
+    !hasCategory(form?.conceptId, 'dish', 'drink')
+  ) {
+    return false;
+  }
+  const [headId, lastId] = [tokens[0], tokens.at(-1)].map(
+    token => lexicon.formsByFoldedKey.get(token?.folded ?? '')?.conceptId,
+  );
+  const lastIndex = line.tokens.findIndex(token => token === tokens.at(-1));
+  return (
+    hasCategory(headId, 'dish', 'drink') &&
+    (line.spansByToken[lastIndex] ?? []).some(span => {
+      const conceptId = findSpanForm(lexicon, span)?.conceptId;
+      return span.tokens.length > 1 && isIngredient(conceptId) && conceptId !== lastId;
+    })
+  );
 }
 
 /** Matches the first of `spans`, which are ordered longest first, that is a form or a brand. */
@@ -95,7 +126,7 @@ export function matchLongestPhrase(
 ): Term | undefined {
   for (const span of spans) {
     const term = matchSpan(lexicon, line, span);
-    if (term) {
+    if (term && !cutsIngredient(lexicon, line, span, term)) {
       return term;
     }
   }

@@ -2,10 +2,10 @@ import { hasCategory, isFood } from '../concepts/categories';
 import { findFormByKey } from '../lexicon/findForm';
 import { findCompletedForm } from '../lexicon/findShortenedForm';
 import type { Lexicon } from '../lexicon/lexicon';
-import { matchBrand, type TextRange } from '../lexicon/matchBrand';
-import { foldLetters } from '../text/normalizeText';
+import { matchBrand } from '../lexicon/matchBrand';
+import { foldLetters, isKatakana } from '../text/normalizeText';
 import type { Token } from '../text/tokenizeLine';
-import { isUnknown, type Term } from './term';
+import { createTerm, isUnknown, type Term, type TextRange } from './term';
 
 const MAX_FORM_LENGTH = 24;
 const WORD_COST = 1;
@@ -15,6 +15,7 @@ const MIN_ISOLATED_WEIGHT = 3;
 const MIN_ENCLOSED_WEIGHT = 5;
 const MIN_CUT_OFF_WEIGHT = 8;
 const MIN_LOANWORD_PREFIX_LENGTH = 3;
+const MIN_LOANWORD_SUFFIX_LENGTH = 5;
 
 /** The cheapest way to segment the rest of a run, given by its first term. */
 interface Segmentation {
@@ -30,7 +31,7 @@ function getWeight(text: string): number {
 /** Thai vowels and tone marks, and small kana, belong to the letter before or after them. */
 function splitsSyllable(line: string, offset: number): boolean {
   return (
-    /[เ-ไ]/.test(line.charAt(offset - 1)) ||
+    /[เ-ไッ]/.test(line.charAt(offset - 1)) ||
     /[\u0e30-\u0e3a\u0e47-\u0e4eァィゥェォャュョゃゅょ]/.test(line.charAt(offset))
   );
 }
@@ -44,16 +45,16 @@ function matchSegment(
   const { start, end } = range;
   const localBrand = matchBrand(range, foldedKey, lexicon.localBrands);
   if (localBrand || lexicon.untranslatedWords.has(foldedKey)) {
-    return localBrand ?? { start, end, isLiteral: true };
+    return localBrand ?? createTerm(range, { isLiteral: true });
   }
   const text = line.slice(start, end);
   const form = findFormByKey(lexicon, text, foldedKey);
   if (form) {
-    return { start, end, form };
+    return createTerm(range, { form });
   }
   const mayBeCutOff = end === line.length && getWeight(text) >= MIN_CUT_OFF_WEIGHT;
   const completion = mayBeCutOff && findCompletedForm(lexicon, foldedKey, 'lineEnd');
-  const guess = completion ? { start, end, form: completion, isGuess: true } : undefined;
+  const guess = completion ? createTerm(range, { form: completion, isGuess: true }) : undefined;
   return matchBrand(range, foldedKey) ?? guess;
 }
 
@@ -74,7 +75,9 @@ function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token):
       const range = { start, end };
       const match = matchSegment(lexicon, line, range, foldedKey);
       const term =
-        match && !splitsSyllable(line, start) && !splitsSyllable(line, end) ? match : range;
+        match && !splitsSyllable(line, start) && !splitsSyllable(line, end)
+          ? match
+          : createTerm(range);
       const cost = getCost(term) + (cheapestByStart.get(end)?.cost ?? Infinity);
       // On a tie the longer first term wins.
       if (cost <= (cheapestByStart.get(start)?.cost ?? Infinity)) {
@@ -91,10 +94,6 @@ function findCheapestSegmentation(lexicon: Lexicon, line: string, token: Token):
   return terms;
 }
 
-function isKatakana(text: string): boolean {
-  return /^[\p{sc=Kana}ー]+$/u.test(text);
-}
-
 /** Whether the match at `index` is probably part of an unknown word: "パン" in "パンダ". */
 function isFragment(line: string, segments: Term[], index: number): boolean {
   const [previous, segment, next] = [segments[index - 1], segments[index], segments[index + 1]];
@@ -105,6 +104,16 @@ function isFragment(line: string, segments: Term[], index: number): boolean {
     return (
       text.length < MIN_LOANWORD_PREFIX_LENGTH || isLastLetter || !isFood(segment?.form?.conceptId)
     );
+  }
+  // One stray letter before a loanword makes another word too: "エール" in "ピエール".
+  if (
+    previous &&
+    isUnknown(previous) &&
+    previous.end - previous.start === 1 &&
+    isKatakana(line[previous.start] + text) &&
+    text.length < MIN_LOANWORD_SUFFIX_LENGTH
+  ) {
+    return true;
   }
   // The last character of a Chinese name is its main noun: "非洲雞".
   const conceptId = segment?.form?.conceptId;
@@ -132,14 +141,14 @@ function rejectFragments(
 ): Term[] {
   const terms: Term[] = [];
   for (const [index, segment] of segments.entries()) {
-    const { start, end, form, isLiteral } = segment;
+    const { end, form, isLiteral } = segment;
     const previous = terms.at(-1);
     if (isLiteral || isExempt?.(segment) || (form && !isFragment(line, segments, index))) {
       terms.push(segment);
     } else if (previous && isUnknown(previous)) {
       previous.end = end;
     } else {
-      terms.push({ start, end });
+      terms.push(createTerm(segment));
     }
   }
   return terms;
@@ -148,6 +157,12 @@ function rejectFragments(
 /** Segments a run of a script without spaces into the fewest known words. */
 export function segmentRun(lexicon: Lexicon, line: string, token: Token): Term[] {
   const segments = findCheapestSegmentation(lexicon, line, token);
+  // A dot joins the parts of a foreign name, which contain other words only by chance.
+  const isNamePart =
+    [line[token.start - 1], line[token.end]].includes('・') && isKatakana(token.letters);
+  if (isNamePart && segments.some(isUnknown)) {
+    return [createTerm(token)];
+  }
   // A rejected fragment makes its neighbor one too ("大" in "大排档"), except a food in Chinese
   // characters, which is the name's main noun.
   const isMainNoun = ({ start, form }: Term) =>

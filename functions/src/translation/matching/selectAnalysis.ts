@@ -1,5 +1,5 @@
 import { isFood } from '../concepts/categories';
-import { getSpecialityName } from '../concepts/concepts';
+import { isSpeciality } from '../concepts/concepts';
 import type { SourceLanguage } from '../glossaries';
 import { getLexicon, getSpecialityLexicon, MIN_STEM_LENGTH } from '../lexicon/lexicon';
 import type { IndexedLine } from '../text/indexLine';
@@ -34,7 +34,7 @@ function isComplete(terms: Term[]): boolean {
 
 function isDistinctive(terms: Term[], language: SourceLanguage): boolean {
   const [first, second] = terms.filter(term => term.form);
-  const isSoleWord = !second && getSpecialityName(getConceptId(first)) === null;
+  const isSoleWord = !second && !isSpeciality(getConceptId(first));
   const minLength = (isSoleWord && MIN_SOLE_WORD_LENGTHS[language]) || MIN_FOREIGN_LINE_LENGTH;
   return countKnownCharacters(terms) >= minLength;
 }

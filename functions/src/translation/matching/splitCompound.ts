@@ -2,12 +2,13 @@ import { hasCategory, isFlavour, isFood, isMeat } from '../concepts/categories';
 import { getWordClass, NAMESAKES } from '../concepts/concepts';
 import { findExactForm, findInflectedForm } from '../lexicon/findForm';
 import { findCompletedForm, type Shortening } from '../lexicon/findShortenedForm';
-import type { Form, Lexicon } from '../lexicon/lexicon';
+import type { Form } from '../lexicon/form';
+import type { Lexicon } from '../lexicon/lexicon';
 import { hasListedPrefix } from '../lexicon/wordIndex';
 import { FOOD_MARKER, NOUN_PLACEHOLDER } from '../parseEntry';
 import { foldLetters } from '../text/normalizeText';
 import type { Token } from '../text/tokenizeLine';
-import type { Term } from './term';
+import { createTerm, type Term } from './term';
 
 const MIN_PART_LENGTH = 3;
 const SHORT_HEAD_LENGTH = 2;
@@ -143,7 +144,9 @@ export function splitCompound(
   }
   // Within a word the main noun is last, whatever the order of separate words.
   const orderedParts = lexicon.grammar.isHeadFirst ? parts?.toReversed() : parts;
-  return orderedParts?.map((form, index) => ({ start: index === 0 ? start : end, end, form }));
+  return orderedParts?.map((form, index) =>
+    createTerm({ start: index === 0 ? start : end, end }, { form }),
+  );
 }
 
 function findNoun(lexicon: Lexicon, text: string): Form | undefined {
@@ -185,8 +188,8 @@ export function splitPartlyKnownCompound(
     const hasShortStart = index - start < MIN_UNKNOWN_PART_LENGTH;
     if (form && end - index >= (hasShortStart ? MIN_CERTAIN_HEAD_LENGTH : getMinHeadLength(form))) {
       return [
-        { start, end: index },
-        { start: index, end, form, isGuess: true },
+        createTerm({ start, end: index }),
+        createTerm({ start: index, end }, { form, isGuess: true }),
       ];
     }
   }
@@ -198,8 +201,8 @@ export function splitPartlyKnownCompound(
     const isLongEnough = form && form.words.join('').length >= MIN_KNOWN_MODIFIER_LENGTH;
     if (isLongEnough && isFood(form.conceptId)) {
       return [
-        { start, end: index, form, isGuess: true },
-        { start: index, end },
+        createTerm({ start, end: index }, { form, isGuess: true }),
+        createTerm({ start: index, end }),
       ];
     }
   }

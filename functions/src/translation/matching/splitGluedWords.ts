@@ -1,9 +1,9 @@
 import { isFood } from '../concepts/categories';
 import { listGuessableForms } from '../lexicon/findForm';
 import type { Lexicon } from '../lexicon/lexicon';
-import { matchAnyBrand, type TextRange } from '../lexicon/matchBrand';
+import { matchAnyBrand } from '../lexicon/matchBrand';
 import type { Token } from '../text/tokenizeLine';
-import { getConceptId, type Term } from './term';
+import { createTerm, getConceptId, type Term, type TextRange } from './term';
 
 const MIN_WORD_LENGTH = 4;
 const MIN_TOTAL_LENGTH = 10;
@@ -11,7 +11,7 @@ const MIN_TOTAL_LENGTH = 10;
 function matchPart(lexicon: Lexicon, range: TextRange, foldedKey: string): Term | undefined {
   const [form] = listGuessableForms(lexicon, [foldedKey]);
   return form
-    ? { ...range, form, isGuess: true }
+    ? createTerm(range, { form, isGuess: true })
     : matchAnyBrand(range, foldedKey, lexicon.localBrands);
 }
 

@@ -1,28 +1,46 @@
-import { getWordClass, type WordClass } from '../concepts/concepts';
+import { SIZE_ADJECTIVES } from '../concepts/categories';
+import { getWordClass, OF_CONNECTOR, type WordClass } from '../concepts/concepts';
 import type { Grammar } from '../glossaries';
-import type { Form } from '../lexicon/lexicon';
+import { createForm, type Form } from '../lexicon/form';
+import { SOLE_WORD_MARKER } from '../parseEntry';
 
 /** Up to this length, an unknown word is probably a unit or a size, such as "cl" or "XL". */
 export const MAX_CODE_LENGTH = 2;
+const CODE = /^[a-z]{1,2}[./]?$/i;
 
-/** A range of the line with its meaning. A term without a form stays as printed. */
-export interface Term {
+export interface TextRange {
   start: number;
   end: number;
-  form?: Form;
+}
+
+/** A range of the line with its meaning. A term without a form stays as printed. */
+export interface Term extends TextRange {
+  form: Form | undefined;
   /** Set on a number, a symbol or a brand, which no language is expected to translate. */
-  isLiteral?: boolean;
+  isLiteral: boolean;
   /** Set where the printed word is not listed, and was completed, inflected or corrected. */
-  isGuess?: boolean;
+  isGuess: boolean;
   /** Set on a word whose meaning is part of an earlier term's. */
-  isMerged?: boolean;
+  isMerged: boolean;
   /** On a brand, the concept that it sells, if it sells only one. */
-  productId?: string;
+  productId: string | undefined;
+}
+
+/** Gives all terms one object shape. V8 recompiles every rule for each further shape that it meets. */
+export function createTerm(
+  { start, end }: TextRange,
+  { form, isLiteral = false, isGuess = false, isMerged = false, productId }: Partial<Term> = {},
+): Term {
+  return { start, end, form, isLiteral, isGuess, isMerged, productId };
+}
+
+export function replaceConcept(range: TextRange, conceptId: string): Term {
+  return createTerm(range, { form: createForm({ conceptId }) });
 }
 
 /** Creates a term for a concept that the line implies at `offset` without printing it. */
 export function createImpliedTerm(conceptId: string, offset: number): Term {
-  return { start: offset, end: offset, form: { conceptId, words: [], isPostposition: false } };
+  return replaceConcept({ start: offset, end: offset }, conceptId);
 }
 
 export function isUnknown(term: Term): boolean {
@@ -44,10 +62,6 @@ export function hasWordClass(term: Term | undefined, wordClass: WordClass): bool
 /** Returns the concept that `term` names or, for a brand, sells. It is empty for any other term. */
 export function getConceptId(term: Term | undefined): string {
   return term?.form?.conceptId ?? term?.productId ?? '';
-}
-
-export function replaceConcept({ start, end }: Term, conceptId: string): Term {
-  return { ...createImpliedTerm(conceptId, start), end };
 }
 
 /** Returns the index of the last term of the name that starts at `index`: "Quinta do Vale Meão". */
@@ -73,6 +87,26 @@ export function findIndexBeforeNoun(terms: Term[], nounIndex: number): number {
 
 export function isNoun(term: Term): boolean {
   return hasWordClass(term, 'noun');
+}
+
+export function hasSoleWordSense({ form }: Term): boolean {
+  return form?.key.startsWith(SOLE_WORD_MARKER) ?? false;
+}
+
+/** Lists the words and brands of `line`: no numbers, no codes and, beside other words, no sizes. */
+export function listNameTerms(line: string, terms: Term[]): Term[] {
+  const words = terms.filter(term =>
+    term.isLiteral ? isBrand(line, term) : !CODE.test(line.slice(term.start, term.end)),
+  );
+  const isSize = (term: Term) => SIZE_ADJECTIVES.has(getConceptId(term));
+  return words.every(term => term.isLiteral || isSize(term))
+    ? words
+    : words.filter(term => !isSize(term));
+}
+
+/** Returns the term that the one at `index` follows directly or after "of". */
+export function findQualifiedTerm(terms: Term[], index: number): Term | undefined {
+  return terms[index - (getConceptId(terms[index - 1]) === OF_CONNECTOR ? 2 : 1)];
 }
 
 /** The parts of a compound share one printed word, which only the first part's term spans. */
@@ -105,7 +139,7 @@ export function countUnknownCharacters(terms: Term[]): number {
 }
 
 /** What a receipt's lines show about the business that printed it. */
-export type Venue = 'restaurant' | 'grocery' | 'nonFoodShop' | 'unknown';
+export type Venue = 'restaurant' | 'pizzeria' | 'grocery' | 'nonFoodShop' | 'services' | 'unknown';
 
 /** A matched term with the rest of its line. */
 export interface TermContext {

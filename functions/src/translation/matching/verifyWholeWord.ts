@@ -2,7 +2,7 @@ import { MIN_STEM_LENGTH, type Lexicon } from '../lexicon/lexicon';
 import { findDominantForm, getShare, rankCompletions } from '../lexicon/rankCompletions';
 import type { IndexedLine } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
-import { isNoun, type Term } from './term';
+import { createTerm, isNoun, type Term } from './term';
 
 const MIN_WHOLE_WORD_SHARE = 0.3;
 const MAX_AMBIGUOUS_LENGTH = 6;
@@ -37,5 +37,5 @@ export function verifyWholeWord(lexicon: Lexicon, line: IndexedLine, term: Term)
     return term;
   }
   const completion = token.folded.length >= MIN_STEM_LENGTH && findDominantForm(ranking);
-  return completion ? { start, end, form: completion, isGuess: true } : { start, end };
+  return completion ? createTerm(term, { form: completion, isGuess: true }) : createTerm(term);
 }

@@ -2,7 +2,7 @@ import { getBaseDish } from '../concepts/baseDishes';
 import { hasCategory, isFlavour, isFood, isIngredient } from '../concepts/categories';
 import {
   AND_CONNECTOR,
-  getSpecialityName,
+  isSpeciality,
   QUALIFIED_NOUNS,
   SEASONING_PRODUCTS,
   SIDE_DISHES,
@@ -17,16 +17,30 @@ import { canModify, isAccompaniment, isNaturalHead } from './relateNouns';
 
 type NounRun = [Phrase, Phrase, ...Phrase[]];
 
-function isSpeciality({ conceptId }: Phrase): boolean {
-  return getSpecialityName(conceptId) !== null;
-}
+const BASES = new Set([
+  'bread_roll',
+  'baguette',
+  'sandwich',
+  'wrap',
+  'pita',
+  'pizza',
+  'fries',
+  'plate',
+]);
+/** Dishes that fill or top one of `BASES` before them: "broodje kroket". */
+// prettier-ignore
+const FILLING_DISHES = new Set([
+  'croquettes', 'kebab', 'shawarma', 'falafel', 'el_gyros', 'nl_frikandel', 'id_sate', 'omelette',
+  'chicken_strips', 'egg_salad', 'tuna_salad', 'crab_salad', 'be_filet_americain', 'be_carbonnade',
+  'id_rendang', 'goulash',
+]);
 
 /** Restores the connectors that menus omit: "crêpe (with) beurre (and) sucre". */
 function listToppings(nouns: Phrase[]): Phrase[] {
   const toppingId = nouns[1]?.conceptId ?? '';
   // Only a meat replaces the dish's own, since a vegetable may be its side dish.
   const toDish = (noun: Phrase) =>
-    hasCategory(toppingId, 'meat') && isSpeciality(noun)
+    hasCategory(toppingId, 'meat') && isSpeciality(noun.conceptId)
       ? { ...noun, conceptId: getBaseDish(noun.conceptId, toppingId) }
       : noun;
   return nouns.flatMap((noun, index) =>
@@ -44,7 +58,7 @@ function joinQualifiedNouns(nouns: Phrase[], grammar: Grammar): Phrase[] {
   const isQualified =
     QUALIFIED_NOUNS.has(head.conceptId) &&
     isFood(modifier.conceptId) &&
-    !isSpeciality(modifier) &&
+    !isSpeciality(modifier.conceptId) &&
     !isAccompaniment(head.conceptId, modifier.conceptId, grammar);
   return isQualified
     ? [addModifier(head, modifier), ...joinQualifiedNouns(rest, grammar)]
@@ -79,13 +93,14 @@ function attachLeadingModifiers(nouns: Phrase[], grammar: Grammar): Phrase[] {
 
 function groupHeadLastRun(nouns: NounRun, grammar: Grammar): Phrase[] {
   const [first, ...others] = nouns;
-  const isToppedDish = TOPPED_DISHES.has(first.conceptId) || isSpeciality(first);
+  const isToppedDish = TOPPED_DISHES.has(first.conceptId) || isSpeciality(first.conceptId);
   const isTopping = ({ conceptId }: Phrase) =>
     isIngredient(conceptId) && conceptId !== 'sauce' && !SEASONING_PRODUCTS.has(conceptId);
   const hasSideDish =
     SIDE_DISHES.has(others[0].conceptId) &&
     isAccompaniment(first.conceptId, others[0].conceptId, grammar);
-  if (hasSideDish || (isToppedDish && others.every(isTopping))) {
+  const hasFilling = BASES.has(first.conceptId) && FILLING_DISHES.has(others[0].conceptId);
+  if (hasSideDish || hasFilling || (isToppedDish && others.every(isTopping))) {
     return listToppings(nouns);
   }
   const phrases = attachLeadingModifiers(nouns, grammar);
@@ -107,7 +122,7 @@ function groupHeadFirstRun(nouns: NounRun, next: Phrase | undefined, grammar: Gr
   const continuesList =
     next?.conceptId === AND_CONNECTOR ||
     (TOPPED_DISHES.has(first.conceptId) && /^[/,+]$/.test(next?.printedText ?? ''));
-  if (third || continuesList || nouns.some(isSpeciality)) {
+  if (third || continuesList || nouns.some(noun => isSpeciality(noun.conceptId))) {
     const items = joinQualifiedNouns(nouns, grammar);
     return items.slice(1).every(item => isFood(item.conceptId)) ? listToppings(items) : items;
   }

@@ -1,4 +1,5 @@
 import {
+  ANIMALS,
   getCategory,
   hasCategory,
   isFood,
@@ -7,7 +8,7 @@ import {
   type Category,
 } from '../concepts/categories';
 import {
-  getSpecialityName,
+  isSpeciality,
   SEASONING_PRODUCTS,
   SERVINGS,
   SIDE_DISHES,
@@ -26,6 +27,8 @@ const MODIFIER_CATEGORIES: Partial<Record<Category, Category[]>> = {
   cut: ['meat'],
   household: ['fruit', 'seasoning'],
 };
+
+const SWEET_TOPPINGS = new Set(['sugar', 'honey', 'jam', 'chocolate', 'caramel', 'salted_caramel']);
 
 /** Whether the meanings alone make `headId` the main noun, in either word order. */
 export function isNaturalHead(headId: string, modifierId: string): boolean {
@@ -62,10 +65,21 @@ export function isAccompaniment(firstId: string, secondId: string, grammar: Gram
   if (hasCategory(firstId, 'meat', 'cut')) {
     return isIngredient(secondId) && !isMeat(secondId) && !SEASONING_PRODUCTS.has(secondId);
   }
+  if (secondId === 'whipped_cream') {
+    return hasCategory(firstId, 'dish', 'drink');
+  }
+  if (!grammar.isHeadFirst) {
+    return false;
+  }
+  // A crêpe or a sandwich is often named by its fillings alone: "beurre sucre", "chèvre miel".
+  if (hasCategory(firstId, 'cheese') || ['butter', 'egg'].includes(firstId)) {
+    return SWEET_TOPPINGS.has(secondId) || (isMeat(secondId) && !ANIMALS.has(secondId));
+  }
+  if (hasCategory(firstId, 'fruit') && SWEET_TOPPINGS.has(secondId)) {
+    return true;
+  }
   return (
-    grammar.isHeadFirst &&
-    hasCategory(firstId, 'vegetable', 'fruit') &&
-    hasCategory(secondId, 'meat', 'cheese', 'sauce')
+    hasCategory(firstId, 'vegetable', 'fruit') && hasCategory(secondId, 'meat', 'cheese', 'sauce')
   );
 }
 
@@ -88,7 +102,7 @@ export function canModify(headId: string, modifierId: string, grammar: Grammar):
   }
   const isExcluded =
     // A speciality's explanation is too long to qualify a noun.
-    getSpecialityName(modifierId) !== null ||
+    isSpeciality(modifierId) ||
     isNaturalHead(modifierId, headId) ||
     arePeers(headId, modifierId) ||
     (!grammar.isHeadFirst && isAccompaniment(modifierId, headId, grammar)) ||

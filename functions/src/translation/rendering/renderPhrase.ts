@@ -3,10 +3,12 @@ import {
   ADJECTIVE_PREFIX,
   AND_CONNECTOR,
   EXTRACTS,
-  getSpecialityName,
+  isSpeciality,
+  indexByMember,
   TOPPED_DISHES,
   WITH_CONNECTOR,
 } from '../concepts/concepts';
+import narrowerConcepts from '../concepts/narrowerConcepts.json';
 import { GLOSSARIES, type Glossary, type Grammar } from '../glossaries';
 import { NOUN_PLACEHOLDER, parseDisplayForm, type DisplayForm } from '../parseEntry';
 import { createPhrase, type Phrase } from '../parsing/phrase';
@@ -19,6 +21,8 @@ const MAX_NESTED_MODIFIER_COUNT = 2;
 const ADJECTIVE_ORDER = Object.keys(GLOSSARIES.en.entries).filter(conceptId =>
   conceptId.startsWith(ADJECTIVE_PREFIX),
 );
+
+const BROADER_CONCEPTS = indexByMember(narrowerConcepts);
 
 /** A concept that the target glossary lacks is shown in English, the master list. */
 function getDisplayForm(conceptId: string, { entries }: Glossary): DisplayForm {
@@ -87,9 +91,16 @@ function mergeConcepts(phrase: Phrase, { entries }: Glossary): Phrase {
   return merged;
 }
 
-/** Builds a concept that the target lacks from two that it has: `apple_juice` from its id's parts. */
-function splitMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
-  const idParts = phrase.conceptId in entries ? [] : phrase.conceptId.split('_');
+/** Replaces a concept that the target lacks by a broader one, or by its id's parts: `apple` + `juice`. */
+function replaceMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
+  if (phrase.conceptId in entries) {
+    return phrase;
+  }
+  const broaderId = BROADER_CONCEPTS.get(phrase.conceptId);
+  if (broaderId && broaderId in entries) {
+    return { ...phrase, conceptId: broaderId };
+  }
+  const idParts = phrase.conceptId.split('_');
   for (let index = 1; index < idParts.length; index++) {
     const modifierId = idParts.slice(0, index).join('_');
     const adjectiveId = ADJECTIVE_PREFIX + modifierId;
@@ -108,9 +119,7 @@ function splitMissingConcept(phrase: Phrase, { entries }: Glossary): Phrase {
 function isTopping(modifierId: string, headId: string): boolean {
   return (
     TOPPED_DISHES.has(headId) ||
-    (getSpecialityName(headId) !== null &&
-      isFood(modifierId) &&
-      !hasCategory(modifierId, 'meat')) ||
+    (isSpeciality(headId) && isFood(modifierId) && !hasCategory(modifierId, 'meat')) ||
     (hasCategory(headId, 'vegetable') && hasCategory(modifierId, 'seasoning', 'sauce')) ||
     (hasCategory(headId, 'meat', 'cheese') && isIngredient(modifierId) && !isMeat(modifierId))
   );
@@ -188,7 +197,7 @@ function addAdjective(noun: string, adjective: string, grammar: Grammar): string
  */
 export function renderPhrase(source: Phrase, glossary: Glossary, connectorId = ''): string {
   const { grammar } = glossary;
-  const phrase = splitMissingConcept(mergeConcepts(source, glossary), glossary);
+  const phrase = replaceMissingConcept(mergeConcepts(source, glossary), glossary);
   const noun = getDisplayForm(phrase.conceptId, glossary);
   const baseForm = noun.variants[0] || phrase.printedText;
 

@@ -61,6 +61,10 @@ export function listSpellings(text: string, substitutes: Substitutes): string[] 
   return respelled === text ? [folded] : [folded, foldLetters(respelled)];
 }
 
+export function isKatakana(text: string): boolean {
+  return /^[\p{sc=Kana}ー]+$/u.test(text);
+}
+
 export function removeDoubleLetters(word: string): string {
   return /(.)\1/.test(word) ? word.replace(/(.)\1/g, '$1') : word;
 }
