@@ -17,6 +17,8 @@ test.each([
   ['prefers a whole ingredient to a listed dish', 'fr', 'Tarte aux fruits de mer', 'Tart with seafood'],
   ['distinguishes sourdough from yeast', 'fr', 'Crackers de levain', 'Sourdough crackers'],
   ['replaces the usual meat of a speciality', 'de', 'Hirsch Sauerbraten', 'Venison roast joint'],
+  ['replaces that meat after a connector', 'de', 'Rendang mit Huhn', 'Curry with chicken'],
+  ['removes that meat from a vegan dish', 'fr', 'Blanquette végane', 'Vegan stew'],
   ['reads a sweet that is made of meat as a savoury', 'fr', 'Sucette de poulet', 'Chicken skewer'],
   ['restores the flavour of a generic sweet', 'es', 'Cuña de chocolate', 'Chocolate pastry'],
   ['restores the way of cooking a generic fish', 'es', 'Rosada a la plancha', 'Grilled fish'],

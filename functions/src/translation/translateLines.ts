@@ -84,7 +84,8 @@ export function translateLines(texts: string[], options: TranslationOptions): st
       correctedText === printedText
         ? printedLine
         : indexLine(printedText, tillWidth, correctedText);
-    return { line, ...selectAnalysis(line, source, target) };
+    const { language, terms } = selectAnalysis(line, source, target);
+    return { line, language, terms };
   });
   const venue = classifyVenue(analyzedLines);
   return analyzedLines.map(analyzedLine => translateLine(analyzedLine, venue, source, target));

@@ -5,10 +5,13 @@ import { isSpeciality, indexByMember } from './concepts';
 /** The kind of dish of each concept whose display forms also name its usual main ingredient. */
 const BASE_DISHES = indexByMember(varietiesByBaseDish);
 
+const MEAT_NAME = /\b(?:beef|veal|pork|ham|bacon|lamb|chicken|duck|cod|prawn|mussels)\b/;
+
 /** What the name of a sweet or a drink means when it is made of a vegetable, meat or fish. */
 const SAVOURY_DISHES = new Map([
   ['chocolates', 'nibbles'],
   ['sweets', 'nibbles'],
+  ['dessert', 'nibbles'],
   ['brittle', 'crispy_bites'],
   ['lollipop', 'skewer'],
   ['swiss_roll', 'rolls'],
@@ -37,9 +40,12 @@ const VEGETABLE_DISHES = new Map([
 
 const CHEESE_DISHES = new Map([...SAVOURY_DISHES].filter(([dishId]) => dishId !== 'creme_caramel'));
 
-/** A cut stays one of its animal whatever it is stuffed with. */
 function replacesMainIngredient(dishId: string, modifierId: string): boolean {
-  if (hasCategory(dishId, 'cut')) {
+  if (modifierId === 'adj_vegan' || modifierId === 'adj_vegetarian') {
+    return impliesMeat(dishId);
+  }
+  // A cut stays one of its animal whatever it is stuffed with.
+  if (isMeat(dishId)) {
     return ANIMALS.has(modifierId);
   }
   return (
@@ -59,6 +65,11 @@ function findBaseDish(dishId: string, modifierId: string): string | undefined {
     return CHEESE_DISHES.get(dishId);
   }
   return hasCategory(modifierId, 'vegetable') ? VEGETABLE_DISHES.get(dishId) : undefined;
+}
+
+/** Whether the explanation of the speciality `dishId` names the animal that it is usually made of. */
+export function impliesMeat(dishId: string): boolean {
+  return isSpeciality(dishId) && MEAT_NAME.test(getEnglishName(dishId));
 }
 
 /** Returns what `dishId` is when made of `modifierId`: "stinco di agnello" is no pork shank. */

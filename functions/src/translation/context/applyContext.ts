@@ -9,6 +9,7 @@ import {
   isNoun,
   isUnknownWord,
   replaceConcept,
+  replaceTerms,
   type Term,
   type Venue,
 } from '../matching/term';
@@ -54,7 +55,7 @@ function dropAdjectivesOfName(terms: Term[]): Term[] {
   if (terms.some(isNoun) || !terms.some(isUnknownWord)) {
     return terms;
   }
-  return terms.map(term =>
+  return replaceTerms(terms, term =>
     APPEARANCE_ADJECTIVES.has(getConceptId(term)) ? createTerm(term) : term,
   );
 }
@@ -102,9 +103,8 @@ export function applyContext(
   venue: Venue,
 ): Term[] {
   const { grammar } = glossary;
-  const resolvedTerms = terms
-    .map(term => resolveCounter(line, term, grammar))
-    .map(resolveAgreeingAdjective);
+  const countedTerms = replaceTerms(terms, term => resolveCounter(line, term, grammar));
+  const resolvedTerms = replaceTerms(countedTerms, resolveAgreeingAdjective);
   const probableTerms = dropImprobableTerms(
     line,
     resolveDrinkColours(line, resolvedTerms),

@@ -16,7 +16,9 @@ import pizzaNames from '../pizzaNames.json';
 import { VINTAGE, VOLUME, WEIGHT } from '../text/measures';
 import { createKey, foldLetters } from '../text/normalizeText';
 
-const MAX_NAME_WORD_COUNT = 3;
+const MAX_NAME_LENGTH = Math.max(
+  ...Object.values(pizzaNames).flatMap(names => names.split('|').map(name => name.length)),
+);
 const PIZZA_IDS_BY_NAME = indexBrands(pizzaNames, []).productIdsByKey;
 
 interface PizzaName extends TextRange {
@@ -25,11 +27,11 @@ interface PizzaName extends TextRange {
 
 /** The name may begin with a number ("4 Formaggi"), which `words` leave out. */
 function findPizzaName(line: string, terms: Term[], words: Term[]): PizzaName | undefined {
-  if (words.length > MAX_NAME_WORD_COUNT) {
+  const end = words.at(-1)?.end ?? 0;
+  if (end - (words[0]?.start ?? 0) > MAX_NAME_LENGTH) {
     return undefined;
   }
   const firstIndex = terms.findIndex(term => term === words[0]);
-  const end = words.at(-1)?.end ?? 0;
   for (const { start } of terms.slice(Math.max(0, firstIndex - 1), firstIndex + 1)) {
     const conceptId = PIZZA_IDS_BY_NAME.get(foldLetters(createKey(line.slice(start, end))));
     if (conceptId) {

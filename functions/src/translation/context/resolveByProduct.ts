@@ -6,6 +6,7 @@ import {
   isNoun,
   isUnknownWord,
   replaceConcept,
+  replaceTerms,
   type Term,
 } from '../matching/term';
 
@@ -37,7 +38,7 @@ function isApplicable(line: string, terms: Term[], term: Term, sense: ProductSen
 
 /** Selects the meanings of `terms` that fit the product of `line`. */
 export function resolveByProduct(line: string, terms: Term[]): Term[] {
-  return terms.map(term => {
+  return replaceTerms(terms, term => {
     const sense = PRODUCT_SENSES_BY_CONCEPT.get(term.form?.conceptId ?? '')?.find(candidate =>
       isApplicable(line, terms, term, candidate),
     );

@@ -8,6 +8,7 @@ import {
   isNoun,
   isUnknown,
   replaceConcept,
+  replaceTerms,
   type Term,
 } from '../matching/term';
 import { APPELLATION, VINTAGE, WINE_MEASURE } from '../text/measures';
@@ -65,7 +66,7 @@ function dropUsualColours(line: string, terms: Term[]): Term[] {
   if (!wine) {
     return terms;
   }
-  return terms.map(term => {
+  return replaceTerms(terms, term => {
     const conceptId = term.form?.conceptId ?? '';
     const gap = line.slice(Math.min(term.end, wine.end), Math.max(term.start, wine.start));
     return gap === ' ' && !isGenericWine(conceptId) && hasOtherColour(conceptId, getConceptId(wine))
@@ -111,7 +112,7 @@ function resolveColourAdjective(line: string, terms: Term[]): Term[] {
 
 /** A word for a wine's colour is only a colour directly after a food: "magret rosé". */
 function resolveFoodColour(line: string, terms: Term[]): Term[] {
-  return terms.map((term, index) => {
+  return replaceTerms(terms, (term, index) => {
     const previousId = terms[index - 1]?.form?.conceptId;
     const colour = isGenericWine(term.form?.conceptId ?? '') && findColour(line, term);
     return colour && isFood(previousId) && !hasCategory(previousId, 'drink')

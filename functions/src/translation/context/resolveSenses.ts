@@ -26,6 +26,7 @@ import {
   hasWordClass,
   isNoun,
   listNameTerms,
+  replaceTerms,
   type Term,
   type Venue,
 } from '../matching/term';
@@ -54,7 +55,7 @@ export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): 
   if (words.length > 1) {
     return terms;
   }
-  return terms.map(term => {
+  return replaceTerms(terms, term => {
     const form =
       words.every(word => word === term) && findSense(lexicon, line, term, SOLE_WORD_MARKER);
     return form && !terms.some(other => other !== term && contradictsBrand(form.conceptId, other))
@@ -72,7 +73,7 @@ function resolveBeerStyles(lexicon: Lexicon, line: string, terms: Term[]): Term[
   if (!BEER_MEASURE.test(line) || terms.some(namesOtherFood)) {
     return terms;
   }
-  return terms.map(term => {
+  return replaceTerms(terms, term => {
     const form = findSense(lexicon, line, term, SOLE_WORD_MARKER);
     return form && BEER_STYLES.has(form.conceptId) ? createTerm(term, { form }) : term;
   });
@@ -82,7 +83,7 @@ function resolveBeerStyles(lexicon: Lexicon, line: string, terms: Term[]): Term[
 function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
   const conceptIds = terms.map(term => term.form?.conceptId);
   const foodIndex = conceptIds.findIndex(isFood);
-  return terms.map((term, index) => {
+  return replaceTerms(terms, (term, index) => {
     const form = foodIndex >= 0 && index > foodIndex && findSense(lexicon, line, term, FOOD_MARKER);
     // A connector or a comma starts another food: "tarte et glace" is not iced.
     const startsFood =
@@ -117,17 +118,19 @@ function resolveFirstListItem(lexicon: Lexicon, line: string, terms: Term[]): Te
 
 /** "Berliner" before a food is its origin, not a doughnut. */
 function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  return terms.map((term, index) => {
+  return replaceTerms(terms, (term, index) => {
     const nextId = terms[index + 1]?.form?.conceptId ?? '';
-    const isProduct =
+    const qualifiesNext =
       (hasCategory(nextId, 'dish', 'drink', 'meat', 'cut', 'cheese') && !SIDE_DISHES.has(nextId)) ||
       // After a connector, the word cannot be the line's product: "mit brauner Butter".
       (isFood(nextId) && hasWordClass(terms[index - 1], 'connector'));
+    // Otherwise the word must still name the product: "Berliner Erdbeer", "pavé de cerf".
+    const isQualified =
+      isFlavour(nextId) || (nextId === OF_CONNECTOR && isFood(getConceptId(terms[index + 2])));
     const form =
-      (isProduct || isFlavour(nextId)) &&
+      (qualifiesNext || isQualified) &&
       findExactForm(lexicon, line.slice(term.start, term.end) + FOOD_MARKER);
-    // Before a flavour, the word must still name the product: "Berliner Erdbeer".
-    return form && (isProduct || getWordClass(form.conceptId) === 'noun')
+    return form && (qualifiesNext || getWordClass(form.conceptId) === 'noun')
       ? createTerm(term, { form })
       : term;
   });
@@ -142,7 +145,7 @@ function resolveSensesInDrink(lexicon: Lexicon, line: string, terms: Term[]): Te
   if (!isColdDrink) {
     return terms;
   }
-  return terms.map((term, index) => {
+  return replaceTerms(terms, (term, index) => {
     const form =
       hasWordClass(terms[index - 1], 'connector') && findSense(lexicon, line, term, DRINK_MARKER);
     return form ? createTerm(term, { form }) : term;
@@ -151,7 +154,7 @@ function resolveSensesInDrink(lexicon: Lexicon, line: string, terms: Term[]): Te
 
 /** A shop's "patatine" are crisps, and its "noisette" is a hazelnut where a bar's is a coffee. */
 function resolveShopSenses(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  return terms.map((term, index) => {
+  return replaceTerms(terms, (term, index) => {
     const { form, isLiteral } = term;
     const isProduct = !isLiteral && !terms.slice(0, index).some(isNoun);
     const shopForm = isProduct && findSense(lexicon, line, term, SHOP_MARKER);

@@ -28,12 +28,14 @@ export function selectUnambiguous(forms: Form[]): Form | undefined {
 
 /** Lists the forms of `foldedKeys` that a guess may rest on: no connector or abbreviation. */
 export function listGuessableForms(lexicon: Lexicon, foldedKeys: string[]): Form[] {
-  return foldedKeys
-    .map(key => lexicon.formsByFoldedKey.get(key))
-    .filter(
-      (form): form is Form =>
-        !!form && !form.isAbbreviation && getWordClass(form.conceptId) !== 'connector',
-    );
+  const forms: Form[] = [];
+  for (const key of foldedKeys) {
+    const form = lexicon.formsByFoldedKey.get(key);
+    if (form && !form.isAbbreviation && getWordClass(form.conceptId) !== 'connector') {
+      forms.push(form);
+    }
+  }
+  return forms;
 }
 
 /**

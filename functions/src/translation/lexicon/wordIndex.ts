@@ -138,10 +138,10 @@ export function isPhraseWord(lexicon: Lexicon, foldedWord: string): boolean {
   return getWordIndex(lexicon).phraseWords.has(foldedWord);
 }
 
-/** Lists the letters that some key has before the first letters of `foldedWord`. */
-export function listInitials(lexicon: Lexicon, foldedWord: string): string[] {
+/** Returns the letters that some key has before the first letters of `foldedWord`. */
+export function getInitials(lexicon: Lexicon, foldedWord: string): string {
   const { initialsByRemainder } = getWordIndex(lexicon);
-  return [...(initialsByRemainder.get(foldedWord.slice(0, MIN_STEM_LENGTH - 1)) ?? '')];
+  return initialsByRemainder.get(foldedWord.slice(0, MIN_STEM_LENGTH - 1)) ?? '';
 }
 
 /** Whether some key begins with the same `MIN_STEM_LENGTH` letters as `foldedWord`. */

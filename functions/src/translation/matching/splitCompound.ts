@@ -181,12 +181,14 @@ export function splitPartlyKnownCompound(
   }
   const lastHeadStart = isDotted ? start : end - MIN_KNOWN_HEAD_LENGTH;
   for (let index = start + MIN_PART_LENGTH; index <= lastHeadStart; index++) {
+    const form = findNoun(lexicon, line.slice(index, end));
+    if (!form) {
+      continue;
+    }
     const firstPart = foldLetters(line.slice(start, index).toLowerCase());
-    const form =
-      compoundLinks.some(link => firstPart.endsWith(link)) &&
-      findNoun(lexicon, line.slice(index, end));
-    const hasShortStart = index - start < MIN_UNKNOWN_PART_LENGTH;
-    if (form && end - index >= (hasShortStart ? MIN_CERTAIN_HEAD_LENGTH : getMinHeadLength(form))) {
+    const minLength =
+      index - start < MIN_UNKNOWN_PART_LENGTH ? MIN_CERTAIN_HEAD_LENGTH : getMinHeadLength(form);
+    if (end - index >= minLength && compoundLinks.some(link => firstPart.endsWith(link))) {
       return [
         createTerm({ start, end: index }),
         createTerm({ start: index, end }, { form, isGuess: true }),

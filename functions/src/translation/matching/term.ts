@@ -43,6 +43,18 @@ export function createImpliedTerm(conceptId: string, offset: number): Term {
   return replaceConcept({ start: offset, end: offset }, conceptId);
 }
 
+/** Unlike `map`, whose result changes its elements kind once V8 optimizes it, this deoptimizes no rule. */
+export function replaceTerms(
+  terms: Term[],
+  replace: (term: Term, index: number, terms: Term[]) => Term,
+): Term[] {
+  const replacedTerms = terms.slice();
+  terms.forEach((term, index) => {
+    replacedTerms[index] = replace(term, index, terms);
+  });
+  return replacedTerms;
+}
+
 export function isUnknown(term: Term): boolean {
   return !term.form && !term.isLiteral && !term.isMerged;
 }
@@ -70,12 +82,12 @@ export function findNameEnd(terms: Term[], index: number): number {
   const next = terms[nextIndex];
   // The letters of a code belong to its number: "X3", "SPF50".
   const suffix = terms[nextIndex + 1];
-  const isCode =
+  const isCodePrefix =
     next &&
     next.end - next.start <= MAX_CODE_LENGTH + 1 &&
     suffix?.isLiteral &&
     suffix.start === next.end;
-  return next && (isUnknown(next) || (next.productId && nextIndex === index + 1)) && !isCode
+  return next && (isUnknown(next) || (next.productId && nextIndex === index + 1)) && !isCodePrefix
     ? findNameEnd(terms, nextIndex)
     : index;
 }
@@ -93,11 +105,13 @@ export function hasSoleWordSense({ form }: Term): boolean {
   return form?.key.startsWith(SOLE_WORD_MARKER) ?? false;
 }
 
+function isCode(line: string, { start, end }: Term): boolean {
+  return end - start <= MAX_CODE_LENGTH + 1 && CODE.test(line.slice(start, end));
+}
+
 /** Lists the words and brands of `line`: no numbers, no codes and, beside other words, no sizes. */
 export function listNameTerms(line: string, terms: Term[]): Term[] {
-  const words = terms.filter(term =>
-    term.isLiteral ? isBrand(line, term) : !CODE.test(line.slice(term.start, term.end)),
-  );
+  const words = terms.filter(term => (term.isLiteral ? isBrand(line, term) : !isCode(line, term)));
   const isSize = (term: Term) => SIZE_ADJECTIVES.has(getConceptId(term));
   return words.every(term => term.isLiteral || isSize(term))
     ? words

@@ -1,4 +1,5 @@
-import { hasCategory, isIngredient } from '../concepts/categories';
+import { getBaseDish, impliesMeat } from '../concepts/baseDishes';
+import { ANIMALS, hasCategory, isIngredient } from '../concepts/categories';
 import {
   AND_CONNECTOR,
   ARTICLE,
@@ -50,7 +51,8 @@ const dropFunctionWord: Rule = (word, next) => {
 };
 
 function addAdjective(head: Phrase, adjective: Phrase): Phrase {
-  return { ...head, adjectiveIds: [...head.adjectiveIds, adjective.conceptId] };
+  const conceptId = getBaseDish(head.conceptId, adjective.conceptId);
+  return { ...head, conceptId, adjectiveIds: [...head.adjectiveIds, adjective.conceptId] };
 }
 
 /** Attaches an adjective to the word of class `kind` that it precedes (`isLeading`) or follows. */
@@ -125,6 +127,21 @@ const joinAcrossOf: Rule = (head, connector, next, conjunction) => {
     : undefined;
 };
 
+/** A meat after a speciality replaces its usual one: "Rendang mit Huhn". */
+const replaceImpliedMeat: Rule = (dish, connector, meat) => {
+  const namesMeat =
+    meat &&
+    ANIMALS.has(meat.conceptId) &&
+    [WITH_CONNECTOR, STYLE_CONNECTOR].includes(connector.conceptId);
+  if (!namesMeat || !impliesMeat(dish.conceptId)) {
+    return undefined;
+  }
+  const conceptId = getBaseDish(dish.conceptId, meat.conceptId);
+  return conceptId === dish.conceptId
+    ? undefined
+    : { count: 1, replacement: [{ ...dish, conceptId }] };
+};
+
 /** Rewrites "ham and cheese sandwich" as "sandwich with ham and cheese". */
 const moveToppingsBehindDish: Rule = (first, connector, second, dish) => {
   const isList = first.kind === 'noun' && connector.conceptId === AND_CONNECTOR;
@@ -180,7 +197,7 @@ export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phr
   const ordered = grammar.joinsSeparateNouns
     ? markLeadingToppings(nounPhrases, grammar)
     : nounPhrases;
-  return [joinAcrossOf, attachPortion, attachTrailingPortion]
+  return [joinAcrossOf, replaceImpliedMeat, attachPortion, attachTrailingPortion]
     .reduce(applyRule, groupNouns(ordered, grammar))
     .map(resolveConnector);
 }

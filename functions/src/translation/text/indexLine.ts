@@ -35,10 +35,10 @@ export interface IndexedLine {
 /** Lists the spans that begin with the first token, longest first. None begins or ends on "&". */
 export function listSpans(upcomingTokens: Token[]): Span[] {
   const [first] = upcomingTokens;
-  if (!first?.folded) {
-    return [];
-  }
   const spans: Span[] = [];
+  if (!first?.folded) {
+    return spans;
+  }
   let letters = '';
   let folded = '';
   let initials = '';
