@@ -13,6 +13,7 @@ import {
   BEER_STYLES,
   CONJUNCTIONS,
   getWordClass,
+  OF_CONNECTOR,
   SIDE_DISHES,
   WITH_CONNECTOR,
 } from '../concepts/concepts';
