@@ -20,6 +20,7 @@ test.each([
   ['replaces that meat after a connector', 'de', 'Rendang mit Huhn', 'Curry with chicken'],
   ['removes that meat from a vegan dish', 'fr', 'Blanquette végane', 'Vegan stew'],
   ['reads a sweet that is made of meat as a savoury', 'fr', 'Sucette de poulet', 'Chicken skewer'],
+  ['keeps a sweet that is made of soy', 'pt', 'Sobremesa de soja', 'Soy dessert'],
   ['restores the flavour of a generic sweet', 'es', 'Cuña de chocolate', 'Chocolate pastry'],
   ['restores the way of cooking a generic fish', 'es', 'Rosada a la plancha', 'Grilled fish'],
   ['inflects a nationality', 'fr', 'Olives tunisiennes', 'Tunisian olives'],

@@ -19,6 +19,13 @@ const SAVOURY_DISHES = new Map([
   ['cappuccino', 'cream_soup'],
 ]);
 
+/** Vegetables that sweets are really made of. */
+// prettier-ignore
+const SWEET_VEGETABLES = new Set([
+  'soy', 'tofu', 'sweet_potato', 'taro', 'yam', 'cassava', 'red_bean_paste', 'mung_beans', 'corn',
+  'pumpkin', 'carrot', 'avocado', 'chilli', 'truffle',
+]);
+
 /** These take vegetables as sweets too, and so change only with meat or fish: "pudin de pescado". */
 const MEAT_DISHES = new Map([
   ...SAVOURY_DISHES,
@@ -64,7 +71,10 @@ function findBaseDish(dishId: string, modifierId: string): string | undefined {
   if (hasCategory(modifierId, 'cheese')) {
     return CHEESE_DISHES.get(dishId);
   }
-  return hasCategory(modifierId, 'vegetable') ? VEGETABLE_DISHES.get(dishId) : undefined;
+  const isSweet = SAVOURY_DISHES.has(dishId) && SWEET_VEGETABLES.has(modifierId);
+  return hasCategory(modifierId, 'vegetable') && !isSweet
+    ? VEGETABLE_DISHES.get(dishId)
+    : undefined;
 }
 
 /** Whether the explanation of the speciality `dishId` names the animal that it is usually made of. */

@@ -15,31 +15,33 @@ export interface AnalyzedLine extends Analysis {
   line: IndexedLine;
 }
 
-type ItemKind = 'pizza' | 'served' | 'packaged' | 'otherFood' | 'nonFood' | 'service' | 'unknown';
+type ItemKind =
+  'pizzaName' | 'served' | 'packaged' | 'otherFood' | 'nonFood' | 'service' | 'unknown';
 
 function classifyItem({ line: { text }, terms }: AnalyzedLine): ItemKind {
   if (TECHNICAL_MEASURE.test(text)) {
     return 'nonFood';
   }
-  const conceptIds = terms
-    .filter(term => (isNoun(term) || term.productId) && !term.isGuess)
-    .map(getConceptId);
-  if (conceptIds.some(id => hasCategory(id, 'household') || GOODS.has(id))) {
-    return conceptIds.some(isFood) && terms.some(isUnknownWord) ? 'unknown' : 'nonFood';
+  const products = terms.filter(term => (isNoun(term) || term.productId) && !term.isGuess);
+  const hasProduct = (predicate: (conceptId: string) => boolean) =>
+    products.some(term => predicate(getConceptId(term)));
+  if (hasProduct(id => hasCategory(id, 'household') || GOODS.has(id))) {
+    return hasProduct(isFood) && terms.some(isUnknownWord) ? 'unknown' : 'nonFood';
   }
   if (WEIGHT.test(text)) {
     return 'packaged';
   }
-  if (conceptIds.some(isPizza) || isPizzaName(text, terms)) {
-    return 'pizza';
+  // A till that prints the word "pizza" does so for every pizza, so its "Salami" is none.
+  if (!/piz/i.test(text) && (hasProduct(isPizza) || isPizzaName(text, terms))) {
+    return 'pizzaName';
   }
-  if (conceptIds.some(id => hasCategory(id, 'dish', 'drink', 'meat', 'cut'))) {
+  if (hasProduct(id => hasCategory(id, 'dish', 'drink', 'meat', 'cut'))) {
     return 'served';
   }
-  if (conceptIds.some(isFood)) {
+  if (hasProduct(isFood)) {
     return 'otherFood';
   }
-  const isService = conceptIds.some(id => hasCategory(id, 'other') && !HOUSE_NAMES.has(id));
+  const isService = hasProduct(id => hasCategory(id, 'other') && !HOUSE_NAMES.has(id));
   return isService ? 'service' : 'unknown';
 }
 
@@ -55,10 +57,12 @@ function classifyByGoods(kinds: ItemKind[]): Venue {
   if (getShare('nonFood', 'packaged') >= MIN_GROCERY_SHARE) {
     return 'grocery';
   }
-  if (getShare('served', 'pizza') < MIN_RESTAURANT_SHARE) {
+  if (getShare('served', 'pizzaName') < MIN_RESTAURANT_SHARE) {
     return 'unknown';
   }
-  return kinds.includes('pizza') ? 'pizzeria' : 'restaurant';
+  return kinds.includes('pizzaName') && getShare('nonFood', 'packaged') === 0
+    ? 'pizzeria'
+    : 'restaurant';
 }
 
 /** Infers the kind of business from all `lines` of its receipt. */

@@ -31,3 +31,7 @@ test('reads an origin as a pizza beside another pizza', () => {
     'Norwegian pizza',
   );
 });
+
+test('reads an ingredient as itself where the till prints "pizza" for a pizza', () => {
+  expect(translateFirstLine(['TONNO', 'PIZZA MARGHERITA', 'BIRRA'], 'it')).toBe('Tuna');
+});

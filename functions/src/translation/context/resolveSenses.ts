@@ -82,8 +82,7 @@ function resolveBeerStyles(lexicon: Lexicon, line: string, terms: Term[]): Term[
 
 /** "Cortado" after a food is chopped. "Crudo" is ham on a dish, but "salmone crudo" is raw. */
 function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
-  const conceptIds = terms.map(term => term.form?.conceptId);
-  const foodIndex = conceptIds.findIndex(isFood);
+  const foodIndex = terms.findIndex(term => isFood(term.form?.conceptId));
   return replaceTerms(terms, (term, index) => {
     const form = foodIndex >= 0 && index > foodIndex && findSense(lexicon, line, term, FOOD_MARKER);
     // A connector or a comma starts another food: "tarte et glace" is not iced.
@@ -94,7 +93,8 @@ function resolveSensesAfterFood(lexicon: Lexicon, line: string, terms: Term[]): 
       return term;
     }
     const mayBeTopping =
-      hasCategory(conceptIds[foodIndex], 'dish') && !isMeat(conceptIds[index - 1]);
+      hasCategory(getConceptId(terms[foodIndex]), 'dish') &&
+      !isMeat(terms[index - 1]?.form?.conceptId);
     return mayBeTopping || !isMeat(form.conceptId) ? createTerm(term, { form }) : term;
   });
 }
@@ -127,7 +127,9 @@ function resolveSensesBeforeFood(lexicon: Lexicon, line: string, terms: Term[]):
       (isFood(nextId) && hasWordClass(terms[index - 1], 'connector'));
     // Otherwise the word must still name the product: "Berliner Erdbeer", "pavé de cerf".
     const isQualified =
-      isFlavour(nextId) || (nextId === OF_CONNECTOR && isFood(getConceptId(terms[index + 2])));
+      isFlavour(nextId) ||
+      hasCategory(nextId, 'sauce') ||
+      (nextId === OF_CONNECTOR && isFood(getConceptId(terms[index + 2])));
     const form =
       (qualifiesNext || isQualified) &&
       findExactForm(lexicon, line.slice(term.start, term.end) + FOOD_MARKER);

@@ -75,9 +75,13 @@ export function findExactForm(lexicon: Lexicon, text: string): Form | undefined 
 }
 
 export function listStems(word: string, endings: string[]): string[] {
-  return endings
-    .filter(ending => word.endsWith(ending) && word.length - ending.length >= MIN_STEM_LENGTH)
-    .map(ending => word.slice(0, -ending.length));
+  const stems: string[] = [];
+  for (const ending of endings) {
+    if (word.endsWith(ending) && word.length - ending.length >= MIN_STEM_LENGTH) {
+      stems.push(word.slice(0, -ending.length));
+    }
+  }
+  return stems;
 }
 
 /** A noun with an ending of another group is another noun: "pasto" is not "pasta". */

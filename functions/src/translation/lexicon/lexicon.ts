@@ -1,6 +1,6 @@
 import { getSpecialityName, isSpeciality, getWordClass } from '../concepts/concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from '../glossaries';
-import { parseSurfaceForms } from '../parseEntry';
+import { parseSurfaceForms, type SurfaceForm } from '../parseEntry';
 import {
   createKey,
   foldLetters,
@@ -38,8 +38,9 @@ function addFoldedKey({ formsByFoldedKey }: Lexicon, foldedKey: string, form: Fo
     return;
   }
   // A whole word takes precedence over an abbreviation: "Brot" over "Bröt.".
-  const [wholeWord, ...others] = [existing, form].filter(candidate => !candidate?.isAbbreviation);
-  formsByFoldedKey.set(foldedKey, others.length === 0 ? (wholeWord ?? null) : null);
+  const hasOneWholeWord = existing !== null && existing.isAbbreviation !== form.isAbbreviation;
+  const wholeWord = form.isAbbreviation ? existing : form;
+  formsByFoldedKey.set(foldedKey, hasOneWholeWord ? wholeWord : null);
 }
 
 /** Where concepts share a form, the lowest rank has it: "tostada" is toast before it is toasted. */
@@ -65,39 +66,35 @@ function explainsSpeciality(conceptId: string, lowercaseText: string): boolean {
   );
 }
 
-function addEntry(
+function addForm(
   lexicon: Lexicon,
   conceptId: string,
-  entry: string,
+  { text, isPostposition }: SurfaceForm,
+  isDisplayForm: boolean,
   substitutes: Substitutes,
 ): void {
-  const surfaceForms = parseSurfaceForms(entry.toLowerCase());
-  for (const surfaceForm of surfaceForms) {
-    const { text, isPostposition } = surfaceForm;
-    const words = splitLowercaseWords(text);
-    const key = createKey(text, words);
-    const existing = lexicon.formsByKey.get(key);
-    if (existing) {
-      existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
-      continue;
-    }
-    const isAbbreviation = text.includes('.');
-    // No till shortens the words that describe a foreign speciality.
-    const isExplanation =
-      surfaceForm === surfaceForms[0] && words.length > 1 && explainsSpeciality(conceptId, text);
-    for (const spelling of listSpellings(text, substitutes)) {
-      const form = createForm({
-        conceptId,
-        key,
-        words: spelling === text ? words : splitWords(spelling),
-        isPostposition,
-        isAbbreviation,
-      });
-      lexicon.formsByKey.set(key, form);
-      addFoldedKey(lexicon, spelling === text ? key : createKey(spelling, form.words), form);
-      if (!isExplanation) {
-        lexicon.guessCandidates.push(form);
-      }
+  const words = splitLowercaseWords(text);
+  const key = createKey(text, words);
+  const existing = lexicon.formsByKey.get(key);
+  if (existing) {
+    existing.adjectiveId ??= getWordClass(conceptId) === 'adjective' ? conceptId : undefined;
+    return;
+  }
+  const isAbbreviation = text.includes('.');
+  // No till shortens the words that describe a foreign speciality.
+  const isExplanation = isDisplayForm && words.length > 1 && explainsSpeciality(conceptId, text);
+  for (const spelling of listSpellings(text, substitutes)) {
+    const form = createForm({
+      conceptId,
+      key,
+      words: spelling === text ? words : splitWords(spelling),
+      isPostposition,
+      isAbbreviation,
+    });
+    lexicon.formsByKey.set(key, form);
+    addFoldedKey(lexicon, spelling === text ? key : createKey(spelling, form.words), form);
+    if (!isExplanation) {
+      lexicon.guessCandidates.push(form);
     }
   }
 }
@@ -122,7 +119,9 @@ export function buildLexicon({
   for (const conceptId of RANKED_CONCEPT_IDS) {
     const entry = entries[conceptId];
     if (entry) {
-      addEntry(lexicon, conceptId, entry, substitutes);
+      parseSurfaceForms(entry.toLowerCase()).forEach((surfaceForm, index) =>
+        addForm(lexicon, conceptId, surfaceForm, index === 0, substitutes),
+      );
     }
   }
   // Words of one syllable, told apart by tones, cannot be guessed from a part.

@@ -105,9 +105,8 @@ function cutsIngredient(
   ) {
     return false;
   }
-  const [headId, lastId] = [tokens[0], tokens.at(-1)].map(
-    token => lexicon.formsByFoldedKey.get(token?.folded ?? '')?.conceptId,
-  );
+  const headId = lexicon.formsByFoldedKey.get(tokens[0]?.folded ?? '')?.conceptId;
+  const lastId = lexicon.formsByFoldedKey.get(tokens.at(-1)?.folded ?? '')?.conceptId;
   const lastIndex = line.tokens.findIndex(token => token === tokens.at(-1));
   return (
     hasCategory(headId, 'dish', 'drink') &&

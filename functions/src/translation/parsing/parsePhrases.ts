@@ -176,14 +176,12 @@ function markLeadingToppings(phrases: Phrase[], grammar: Grammar): Phrase[] {
 
 /** Groups the `terms` of `line` into phrases by the word order of the source `grammar`. */
 export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phrase[] {
-  const words = terms
-    .map(({ start, end, form }, index) => ({
-      ...createPhrase(form?.conceptId ?? (line[start] === '&' ? AND_CONNECTOR : '')),
-      printedText: line.slice(start, end),
-      separator: line.slice(terms[index - 1]?.end ?? 0, start),
-      isPostposition: form?.isPostposition ?? false,
-    }))
-    .filter((_, index) => !terms[index]?.isMerged);
+  const words = Array.from(terms, ({ start, end, form }, index) => ({
+    ...createPhrase(form?.conceptId ?? (line[start] === '&' ? AND_CONNECTOR : '')),
+    printedText: line.slice(start, end),
+    separator: line.slice(terms[index - 1]?.end ?? 0, start),
+    isPostposition: form?.isPostposition ?? false,
+  })).filter((_, index) => !terms[index]?.isMerged);
   const nounPhrases = [
     dropFunctionWord,
     dropRepeatedConnector,
@@ -197,7 +195,9 @@ export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phr
   const ordered = grammar.joinsSeparateNouns
     ? markLeadingToppings(nounPhrases, grammar)
     : nounPhrases;
-  return [joinAcrossOf, replaceImpliedMeat, attachPortion, attachTrailingPortion]
-    .reduce(applyRule, groupNouns(ordered, grammar))
-    .map(resolveConnector);
+  const phrases = [joinAcrossOf, replaceImpliedMeat, attachPortion, attachTrailingPortion].reduce(
+    applyRule,
+    groupNouns(ordered, grammar),
+  );
+  return Array.from(phrases, (phrase, index) => resolveConnector(phrase, index, phrases));
 }

@@ -76,7 +76,7 @@ export function indexLine(
 ): IndexedLine {
   const text = normalizeWidth(correctedText);
   const tokens = tokenizeLine(text);
-  const spansByToken = tokens.map((_, index) =>
+  const spansByToken = Array.from(tokens, (_, index) =>
     listSpans(tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT)),
   );
   const isAbbreviated =
