@@ -8,6 +8,7 @@ test.each([
   ['keeps a lone vehicle as printed', 'es', 'Bicicleta', 'Bicicleta'],
   ['keeps a wine region after a food as printed', 'fr', 'Cèpes de Bordeaux', 'Porcini mushrooms de Bordeaux'],
   ['keeps an adjective in the name of a wine', 'fr', 'Château Zorvita Noir', 'Château Zorvita Noir wine'],
+  ['keeps a colour in the name of a vineyard', 'de', 'Riesling vom Roten Zorvita', 'Riesling wine vom Roten Zorvita'],
   ['keeps a short part of a foreign name in katakana', 'ja', 'ジャン・マルク', 'ジャン・マルク'],
   ['finds no word inside a foreign name in katakana', 'ja', 'ピエール', 'ピエール'],
   ['reads the colour of a wine after a food as a colour', 'fr', 'Magret rosé', 'Pink duck breast'],

@@ -1,4 +1,5 @@
 import {
+  APPEARANCE_ADJECTIVES,
   GOODS,
   hasCategory,
   isFood,
@@ -21,6 +22,7 @@ import {
   findQualifiedTerm,
   getConceptId,
   hasConcept,
+  hasWordClass,
   isNoun,
   isUnknown,
   isUnknownWord,
@@ -62,7 +64,13 @@ function followsDrink({ conceptId, isGuess, previousTerms, grammar }: TermContex
 }
 
 /** A capitalised food after a wine or an estate is its name: "Quinta do Cardo". */
-function followsWine({ conceptId, printedText, previousTerms, grammar }: TermContext): boolean {
+function followsWine({
+  conceptId,
+  isGuess,
+  printedText,
+  previousTerms,
+  grammar,
+}: TermContext): boolean {
   return (
     WINES.has(getConceptId(previousTerms[0])) &&
     /^\p{Lu}/u.test(printedText) &&
@@ -70,9 +78,22 @@ function followsWine({ conceptId, printedText, previousTerms, grammar }: TermCon
       hasCategory(conceptId, 'dish') ||
       NON_WINE_ADJECTIVES.has(conceptId)) &&
     // Where the main noun is last, it may directly follow a wine: "Riesling Suppe".
-    (grammar.isHeadFirst || previousTerms.length > 1) &&
+    (grammar.isHeadFirst || isGuess || previousTerms.length > 1) &&
     !previousTerms.slice(1).some(isNoun) &&
     !hasConcept(previousTerms, WITH_CONNECTOR, STYLE_CONNECTOR, AND_CONNECTOR)
+  );
+}
+
+/** After a wine, an adjective between a connector and an unknown word names a site: "vom Roten Hang". */
+function isAdjectiveOfVineyard({ term, printedText, previousTerms, terms }: TermContext): boolean {
+  const next = terms[previousTerms.length + 1];
+  return (
+    WINES.has(getConceptId(previousTerms[0])) &&
+    hasWordClass(term, 'adjective') &&
+    /^\p{Lu}\p{Ll}/u.test(printedText) &&
+    hasWordClass(previousTerms.at(-1), 'connector') &&
+    !!next &&
+    isUnknownWord(next)
   );
 }
 
@@ -147,7 +168,8 @@ function isHouseName({ term, conceptId, terms, venue }: TermContext): boolean {
   const hasArticle = terms.length === 2 && getConceptId(terms[0]) === ARTICLE;
   const isName = hasArticle
     ? hasCategory(conceptId, 'other', 'household')
-    : terms.length === 1 && HOUSE_NAMES.has(conceptId);
+    : HOUSE_NAMES.has(conceptId) &&
+      terms.every(other => other === term || APPEARANCE_ADJECTIVES.has(getConceptId(other)));
   return (
     isName && term.form?.words.length === 1 && ['restaurant', 'pizzeria', 'unknown'].includes(venue)
   );
@@ -179,6 +201,7 @@ const PREDICATES = [
   isPartOfForeignName,
   followsDrink,
   followsWine,
+  isAdjectiveOfVineyard,
   isServedAsDrink,
   isNamedLandmark,
   isShapeOfFood,
