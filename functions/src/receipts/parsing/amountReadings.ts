@@ -40,8 +40,9 @@ export function listImpliedValues({
   ];
 }
 
-/** Returns the tax of a row that ends in the net amount, the tax and their sum. */
-export function listTaxColumnValues({ label, amount, amountRow }: Entry): number[] {
+/** Returns the tax of a row that ends in net, tax and gross amounts, unless `sum` includes it. */
+export function listTaxColumnValues({ label, amount, amountRow }: Entry, sum: number): number[] {
   const [net = 0, tax = 0] = amountRow.factors.slice(-3).map(({ prices }) => prices[0]);
-  return label?.role === 'tax' && tax > 0 && tax < net && net + tax === amount.value ? [tax] : [];
+  const isBreakdown = label?.role === 'tax' && tax > 0 && tax < net && net + tax === amount.value;
+  return isBreakdown && amount.value !== sum ? [tax] : [];
 }

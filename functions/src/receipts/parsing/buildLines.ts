@@ -19,10 +19,21 @@ export interface ParsedLine {
 const MIN_CONFIDENCE = 0.8;
 const MIN_VOID_SIMILARITY = 0.7;
 
-function createLine({ entry, value }: Assignment): ParsedLine {
+/** True if the amounts of all counted items are unit prices. One alone may add up by coincidence. */
+function hasUnitPriceColumn(assignments: Assignment[]): boolean {
+  const countedItems = assignments.filter(
+    ({ use, entry }) => use === 'item' && (entry.quantity?.count ?? 1) > 1,
+  );
+  return (
+    countedItems.length > 1 &&
+    countedItems.every(({ entry, value }) => value === entry.quantity!.count * entry.amount.value)
+  );
+}
+
+function createLine({ entry, value }: Assignment, isUnitPrice: boolean): ParsedLine {
   const { name, rows, amount } = entry;
   const quantity = entry.quantity?.count ?? 1;
-  const isAsRead = value === amount.value || value === quantity * amount.value;
+  const isAsRead = value === (isUnitPrice ? quantity : 1) * amount.value;
   const hasDoubtfulCell = rows.some(({ cells }) =>
     cells.some(({ text, confidence }) => text.length > 2 && confidence < MIN_CONFIDENCE),
   );
@@ -84,13 +95,14 @@ export function buildLines(assignments: Assignment[]) {
   const lines: ParsedLine[] = [];
   const adjustments: Adjustment[] = [];
   const lastItemIndex = assignments.findLastIndex(({ use }) => use === 'item');
+  const hasUnitPrices = hasUnitPriceColumn(assignments);
   assignments.forEach((assignment, index) => {
     const { entry, use, value } = assignment;
     if (use === 'ignored' || use === 'subtotal') {
       return;
     }
     if (use === 'item' || (value < 0 && entry.label?.role === 'deposit')) {
-      lines.push(createLine(assignment));
+      lines.push(createLine(assignment, hasUnitPrices));
     } else if (use !== 'reduction') {
       adjustments.push({ kind: use, amount: value });
     } else if (!applyVoid(lines, entry, -value)) {

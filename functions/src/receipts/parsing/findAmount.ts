@@ -21,7 +21,9 @@ export function findSignStart(tokens: Token[], index: number): number {
     const { kind, text, gap } = tokens[startIndex - 1]!;
     const isMisreadSign =
       kind === 'word' && text.length === 1 && gap !== 'none' && tokens[startIndex]!.gap === 'none';
-    if (kind !== 'currency' && !/^[-(*]$/.test(text) && !isMisreadSign) {
+    // The letter of "Vitamin D" is no sign of the dong.
+    const endsName = /^[a-z]$/i.test(text) && gap !== 'cell' && tokens[startIndex]!.gap === 'cell';
+    if (endsName || (kind !== 'currency' && !/^[-(*]$/.test(text) && !isMisreadSign)) {
       break;
     }
   }

@@ -210,7 +210,7 @@ export function listMoves(entry: Entry, section: Section, sum: number): Move[] {
     ...listImpliedValues(entry).flatMap(({ value, cost }) =>
       addCost(listItemMoves(entry, value, section, sum), cost),
     ),
-    ...(section === 'header' ? [] : listTaxColumnValues(entry)).flatMap(value =>
+    ...(section === 'header' ? [] : listTaxColumnValues(entry, sum)).flatMap(value =>
       addCost(listAdjustmentMoves(entry, value, section, sum), 0.5),
     ),
     ...listSkipMoves(entry, section, sum),

@@ -3,7 +3,9 @@ import { getRowText, type LabelledRow } from './row';
 
 const FUEL_PATTERN =
   /\b(?:(?:regular |premium |super )?unleaded|diesel|gazole|gas[oó](?:il|lio|leo|lina)|benzin[ae]?|bleifrei|sans plomb|sin plomo|senza piombo|(?:super|euro|sp) ?(?:e5|e10|plus|9[58]))\b(?:[ -](?:e5|e10|b7|9[58])\b)?/i;
-const PUMP_PATTERN = /\b(?:p[uo]mp[ae]?|s[aä]ule|surtidor|bomba|lit(?:er|re|ri|ro)s?|gallons)\b/i;
+/** A pump's number or a measured volume. Without a figure, these words occur in advertisements. */
+const PUMP_PATTERN =
+  /\b(?:p[uo]mp[ae]?|s[aä]ule|surtidor|bomba)\W*(?:n[orº]?\W*)?\d|\b(?:lit(?:er|re|ri|ro)s?|gallons)[ :]+\d+[.,]\d|\d[.,]\d{2,3} *(?:l|lit(?:er|re|ri|ro)s?|gallons)\b/i;
 
 /**
  * A pump prints its product, volume and amount as fields on separate rows. This names the only

@@ -7,6 +7,7 @@ import { analyzeRows } from './analyzeRows';
 import { assembleEntries } from './assembleEntries';
 import { attachQuantityRows } from './attachQuantityRows';
 import { buildLines, type ParsedLine } from './buildLines';
+import { correctMagnitude } from './correctMagnitude';
 import { detectCurrency } from './detectCurrency';
 import { findDate } from './findDate';
 import { findMerchant, type Merchant } from './findMerchant';
@@ -23,7 +24,6 @@ import { removeBackgroundText } from './removeBackgroundText';
 import { removeDateColumn } from './removeDateColumn';
 import { removeTipSuggestions } from './removeTipSuggestions';
 import { getRowText, type Row } from './row';
-import { scaleThousands } from './scaleThousands';
 import { createVocabulary, type Vocabulary } from './vocabulary';
 
 export interface ParsingContext {
@@ -137,5 +137,5 @@ export function parseReceipt(rows: Row[], context: ParsingContext): ParsedReceip
   const shiftedReceipts = (receipt.cost > AMOUNT_SHIFT_COST ? listAmountShifts(rows) : [])
     .map(shiftedRows => parseRows(shiftedRows, context, vocabulary))
     .filter(({ isBalanced, cost }) => isBalanced && cost + AMOUNT_SHIFT_COST < receipt.cost);
-  return scaleThousands(findMaxBy(shiftedReceipts, ({ cost }) => -cost) ?? receipt);
+  return correctMagnitude(findMaxBy(shiftedReceipts, ({ cost }) => -cost) ?? receipt, rows);
 }

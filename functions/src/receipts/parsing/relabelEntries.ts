@@ -4,33 +4,49 @@ import { getRole } from './entryCosts';
 import { AMOUNT_SCALE } from './parseNumber';
 
 const LONG_TAX_LABEL: Label = { role: 'tax', coverage: 0.5 };
+const MAX_BOTTLE_REFUND_SHARE = 0.1;
 
-function findLabel({ label, amount, quantity }: Entry, entriesAbove: Entry[]): Label | null {
-  const followsSum = entriesAbove.some(entry => /total/.test(getRole(entry) ?? ''));
-  if (
-    label?.mayBePrepayment &&
-    followsSum &&
-    !quantity &&
-    (amount.value < 0 || amount.isParenthesized)
-  ) {
+function findLastSum(entries: Entry[]): Entry | undefined {
+  return entries.findLast(entry => /total/.test(getRole(entry) ?? ''));
+}
+
+/** True for a deposit deducted from `sum`, unless a small, fractional amount shows a bottle refund. */
+function isPrepayment({ label, amount, quantity }: Entry, sum: number): boolean {
+  const isDeducted = amount.value < 0 || amount.isParenthesized;
+  const isBottleRefund =
+    amount.value % AMOUNT_SCALE !== 0 && Math.abs(amount.value) < MAX_BOTTLE_REFUND_SHARE * sum;
+  return Boolean(label?.mayBePrepayment) && !quantity && isDeducted && !isBottleRefund;
+}
+
+function findLabel(entry: Entry, entriesAbove: Entry[]): Label | null {
+  const { label, amount } = entry;
+  const sum = findLastSum(entriesAbove);
+  if (!label || !sum) {
+    return label;
+  }
+  if (isPrepayment(entry, sum.amount.value)) {
     return { ...label, role: 'payment' };
   }
   // "Rounded amount" labels the total as well as the difference.
-  const isLargest = entriesAbove.every(entry => sumLegibleAmounts([entry]) < 1.1 * amount.value);
-  return label?.role === 'rounding' && followsSum && isLargest && amount.value % AMOUNT_SCALE === 0
+  const isLargest = entriesAbove.every(other => sumLegibleAmounts([other]) < 1.1 * amount.value);
+  return label.role === 'rounding' && isLargest && amount.value % AMOUNT_SCALE === 0
     ? { ...label, role: 'total', isRounded: true }
     : label;
 }
 
 /** True for "Chicago Restaurant Tax" below the items, however small the keyword's share is. */
 function isLongTaxName(entries: Entry[], index: number): boolean {
-  const { label, quantity } = entries[index]!;
+  const { label, name, quantity } = entries[index]!;
+  const entriesAbove = entries.slice(0, index);
+  // "VAT 69 Whisky" may be the last item.
+  const mayBeItem = !findLastSum(entriesAbove) && !/\btax\P{L}*$/iu.test(name);
   return (
     label?.role === 'tax' &&
     label.coverage < LONG_TAX_LABEL.coverage &&
     !quantity &&
+    !mayBeItem &&
     Boolean(entries[index + 1]?.label) &&
-    entries.slice(0, index).some(entry => !entry.label && entry.quantity)
+    entriesAbove.some(entry => !entry.label && entry.quantity)
   );
 }
 

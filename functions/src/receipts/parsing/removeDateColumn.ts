@@ -1,6 +1,6 @@
 import { endsWithFigure, getOffsetX, getRowText, type LabelledRow } from './row';
 
-const DAY_AND_MONTH = String.raw`\d\d?/\d\d|\d\d\.\d\d\.|\d\d?[ -]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`;
+const DAY_AND_MONTH = String.raw`(?:0?\d|1[0-2])/\d\d|\d\d/(?:0\d|1[0-2])|\d\d\.\d\d\.|\d\d?[ -]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`;
 const DATE_PATTERN = new RegExp(
   String.raw`^(?:(?:${DAY_AND_MONTH})(?:[ /-]?(?:20)?\d\d)?|\d{2,4}-\d\d-\d{2,4}|\d\d:\d\d)(?: |$)`,
   'i',

@@ -4,9 +4,11 @@ import { findPercent, isNameWord, type Token } from '../tokenizeRow';
 
 const MIN_COLUMN_SHARE = 0.7;
 const MIN_TAX_RATE = 6;
+/** A higher percentage describes the product: "Cocoa 70%". */
+const MAX_COLUMN_RATE = 50;
 
 function findRateIndex(tokens: Token[]): number {
-  return tokens.findLastIndex(({ kind }) => kind === 'percent');
+  return tokens.findLastIndex(token => (findPercent([token]) ?? Infinity) <= MAX_COLUMN_RATE);
 }
 
 /** True for a few capitals in a cell of their own beside a name: a unit or a department. */

@@ -18,7 +18,7 @@ const SHARED_CODE_PATTERNS = [
   /^\d\d?(?:[.,]\d\d?)? ?% /,
   / ?\(\d\d?[.,]\d0\)$/,
   MENU_NUMBER_PATTERN,
-  / \(?\d\d?(?:[.,]\d+)? ?%\)?$/,
+  / \(?[0-2]?\d(?:[.,]\d+)? ?%\)?$/,
   /^\([A-Z\d]\) ?/,
   /^[x*#外内]{1,2} ?(?=\p{Lo})/iu,
   /(?: -?|-)[A-GNT]$/,
@@ -33,8 +33,11 @@ const MIN_SHARE = 0.7;
  */
 export function removeNameCodes(names: string[], codedNameCount: number): string[] {
   const isShared = (pattern: RegExp) => {
-    const matchCount = names.filter(name => pattern.test(name)).length;
-    return matchCount >= 2 && matchCount >= MIN_SHARE * names.length;
+    const codes = names.flatMap(name => pattern.exec(name)?.[0] ?? []);
+    // Different dishes have different menu numbers, unlike "4 Formaggi" and "4 Stagioni".
+    const isPartOfNames =
+      pattern === MENU_NUMBER_PATTERN && new Set(codes).size === 1 && new Set(names).size > 1;
+    return codes.length >= 2 && codes.length >= MIN_SHARE * names.length && !isPartOfNames;
   };
   const patterns = [
     ...CODE_PATTERNS,

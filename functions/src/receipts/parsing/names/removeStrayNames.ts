@@ -59,7 +59,8 @@ export function removeStrayNames(rows: AnalyzedRow[], vocabulary: Vocabulary): A
     const isRepeated =
       computeShare(otherItemRows, hasSameText) > 0.5 &&
       otherItemRows.some(other => hasSameText(other) && other.amount?.value !== row.amount?.value);
-    const hasNoRealName = ({ name }: AnalyzedRow) => measureLength(name?.text ?? '') < 4;
+    const hasNoRealName = ({ name }: AnalyzedRow) =>
+      !name || (measureLength(name.text) < 4 && !hasGlossaryWord(name.text, vocabulary));
     const isShort = measureLength(text) <= MAX_UNIT_LENGTH;
     return (
       sumWeights([

@@ -16,11 +16,11 @@ function repairSizes(name: string): string {
       .replace(/(?<=\b(?:\d\.?\d|[5-9]))0(z)\b/gi, (_, letter) => (letter === 'z' ? 'oz' : 'OZ'))
       // "1602" for 16oz, in the usual sizes of cups and steaks
       .replace(
-        /(?<!(?:room|suite|no|nr|zimmer|[#/\d-])[.,]? ?)\b(8|1[0246]|24|32)02\b(?![.,]\d)/gi,
+        /(?<!(?:room|suite|cabin|table|no|nr|zimmer|[#/\d-])[.,]? ?)\b(8|1[0246]|24|32)02\b(?![.,/]\d)/gi,
         '$1oz',
       )
-      // "2509" for 250g
-      .replace(/(?<=\p{Ll}\.? )([1-9][05]0|[1-3][27]5)9$/u, '$1g')
+      // "2509" for 250g, whereas 2009 is a vintage
+      .replace(/(?<=\p{Ll}\.? )(?!2009)([1-9][05]0|[1-3][27]5)9$/u, '$1g')
   );
 }
 
