@@ -15,6 +15,14 @@ test.each([
     'Red wine white wine',
   ],
   ['reads a metal after a container as its material', 'pt', 'Caneca de alumínio', 'Aluminium mug'],
+  [
+    'reads a fruit before the name of its tart as the tart',
+    'fr',
+    'Pomme tatin',
+    'Upside-down apple tart',
+  ],
+  ['reads snails as no pastry in a French dish', 'da', 'Snegle á la Bourgogne', 'Snails'],
+  ['reads a sweet Greek pie as no pita bread', 'el', 'Λεμονόπιτα', 'Cake'],
   ['reads aluminium alone as foil', 'it', 'ALLUMINIO', 'Aluminium foil'],
   [
     'keeps a short word among stray letters as printed',
