@@ -21,6 +21,40 @@ describe('interim sums', () => {
     expect(receipt).toMatchObject({ total: 22, adjustments: [['service', 2]] });
   });
 
+  test('takes no subtotal as the total when a larger sum is paid', () => {
+    const receipt = parseMarkup(`
+      Scone|2.80
+      Fudge|1.65
+      Subtotal|4.45
+      Shortbread|6.50
+      Subtotal|10.95
+      |10.95
+      Cash|20.00
+      Change|9.05`);
+    expect(receipt.total).toBe(10.95);
+  });
+
+  test('takes the payment as the total when only rounding follows the subtotal', () => {
+    const receipt = parseMarkup(`
+      Dumplings|36.90
+      Clams|60.81
+      Subtotal|97.71
+      Rounding|-0.01
+      Card|97.70`);
+    expect(receipt.total).toBe(97.7);
+  });
+
+  test('takes no item that repeats the first price as the total', () => {
+    const receipt = parseMarkup(`
+      Crayons|1.00
+      Water gun|1.00
+      Origami|1.00
+      |3.00
+      Tax|0.30
+      |3.30`);
+    expect(receipt.total).toBe(3.3);
+  });
+
   test('takes a row with its own tax rate after a subtotal as an item', () => {
     const receipt = parseMarkup(`
       Bread     15%|30.00

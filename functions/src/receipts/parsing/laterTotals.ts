@@ -4,6 +4,8 @@ import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { getRole } from './entryCosts';
 
+const MAX_FOLLOWING_ITEM_COUNT = 20;
+
 /** True if `laterTotal` is `total` converted to euros, dollars or another currency code. */
 export function isSecondCurrency(laterTotal: Entry, total: Entry): boolean {
   const [laterMark, mark] = [laterTotal, total].map(
@@ -47,10 +49,11 @@ function isAdjustedLater(value: number, entries: Entry[]): boolean {
   );
   const readings = [result.amount.value, ...result.amountRow.alternativeAmounts];
   const role = getRole(result);
+  const isOnlyRounded = adjustments.every(later => getRole(later) === 'rounding');
   // A payment that a voucher has reduced does not reduce the bill.
   const isResult = (sum: number) =>
     readings.includes(sum) &&
-    (sum > value || (sum < value && role !== 'payment' && role !== 'change'));
+    (sum > value || (sum < value && (isOnlyRounded || role !== 'payment') && role !== 'change'));
   // A deduction between two totals is one even if a figure is misread.
   const deduction = adjustments[0]!.amount.value;
   const isReducedTotal =
@@ -96,6 +99,15 @@ function isPartOfGrandTotal(value: number, laterTotals: Entry[]): boolean {
   return values.length > 1 && value + computeSum(values.slice(0, -1)) === values.at(-1);
 }
 
+/** True if a row of `entries` sums the items above `value`, which equal it, `value` and those below. */
+function isItemOfLaterSum(value: number, entries: Entry[]): boolean {
+  const values = entries.map(entry => entry.amount.value);
+  const labelIndex = entries.findIndex(entry => entry.label !== null);
+  return values
+    .slice(0, labelIndex < 0 ? undefined : labelIndex + 1)
+    .some((sum, index) => index > 0 && sum === 2 * value + computeSum(values.slice(0, index)));
+}
+
 /** True if `laterTotal` is lower than `total` without a deduction: one payer's part of it. */
 function isPartialPayment(total: Entry, entriesBetween: Entry[], laterTotal: Entry): boolean {
   const hasDeduction = entriesBetween.some(
@@ -133,7 +145,12 @@ export function isSuperseded(entry: Entry, role: LabelRole | null, laterEntries:
       !(role === 'total' && isPartialPayment(entry, entriesBetween, later))
     );
   };
+  const isLargerSumPaid = billEntries.some(
+    later => later.amount.value === paidAmount && paidAmount > value,
+  );
   return (
+    (role === null && isItemOfLaterSum(value, billEntries.slice(0, MAX_FOLLOWING_ITEM_COUNT))) ||
+    (role === 'subtotal' && isLargerSumPaid) ||
     (paidAmount !== value && laterTotals.some(isPaidInstead)) ||
     isAdjustedLater(value, laterEntries) ||
     (role === 'subtotal' && leadsToTotal(value, laterEntries)) ||

@@ -142,3 +142,8 @@ test('reads amounts that tax rates push far to the left of the sums', () => {
   );
   expect(receipt).toMatchObject({ lines: { length: 3 }, isBalanced: true });
 });
+
+test('ignores a dot before an amount that has its own separator', () => {
+  const receipt = parseMarkup('Teh|4.000\nNasi|.12.000\nTotal|16.000');
+  expect(receipt.lines.at(-1)).toEqual([1, 'Nasi', 12000]);
+});

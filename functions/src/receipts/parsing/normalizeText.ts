@@ -39,6 +39,8 @@ export function normalizeText(text: string): string {
       .replace(/(?<=\d[.,]) (?=\d{3}[.,]\d\d\b)|(?<=\b0[.,]) (?=\d)/g, '')
       // Double-width type: "¥3 3 0" and "¥4,51 5"
       .replace(/(?<=^| )[¥₩][\d, ]+$/, amount => amount.replaceAll(' ', ''))
+      // ".12.000"
+      .replace(/^\.(?=\d+[.,]\d)/, '')
       // ",12" for 0,12
       .replace(/^, ?(?=\d\d(?: ?[A-Z])?$)/, '0,')
       // "2stx13,90"
