@@ -4,8 +4,11 @@ import { build, type BuildOptions, context, type Metafile } from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import { resolveFromRoot, ROOT_DIRECTORY } from './paths';
 
-/** The reader starts this module in worker threads, so it needs a file of its own. */
-const WORKER_ENTRY = { inferenceWorker: 'functions/src/receipts/recognition/inferenceWorker.ts' };
+/** The reader loads its worker module and its letter model as files beside the bundle. */
+const READER_ENTRIES = {
+  inferenceWorker: 'functions/src/receipts/recognition/inferenceWorker.ts',
+  letters: 'functions/src/receipts/recognition/letters.onnx',
+};
 
 const SHARED_OPTIONS = {
   absWorkingDir: ROOT_DIRECTORY,
@@ -15,6 +18,7 @@ const SHARED_OPTIONS = {
   format: 'cjs',
   charset: 'utf8',
   external: [...Object.keys(functionsPackage.dependencies), './inferenceWorker'],
+  loader: { '.onnx': 'copy' },
   sourcemap: true,
   logLevel: 'warning',
 } satisfies BuildOptions;
@@ -24,7 +28,7 @@ export async function buildDeployedFunctions(): Promise<Metafile> {
   await rm(resolveFromRoot('functions/lib'), { recursive: true, force: true });
   const { metafile } = await build({
     ...SHARED_OPTIONS,
-    entryPoints: { index: 'functions/src/index.ts', ...WORKER_ENTRY },
+    entryPoints: { index: 'functions/src/index.ts', ...READER_ENTRIES },
     outdir: 'functions/lib',
     target: 'node22',
     metafile: true,
@@ -55,7 +59,7 @@ export async function buildDevFunctions({
   );
   const buildContext = await context({
     ...SHARED_OPTIONS,
-    entryPoints: { index: 'dev/functions/index.ts', ...WORKER_ENTRY },
+    entryPoints: { index: 'dev/functions/index.ts', ...READER_ENTRIES },
     outdir: outputDirectory,
     target: 'node20',
     // The emulator lists the functions in a process that inherits no environment variables.

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { createInferencePool } from '../../functions/src/receipts/recognition/inferencePool';
-import { resolveAsset } from '../../functions/src/receipts/recognition/paddleModels';
+import { readRecognizerFiles } from '../../functions/src/receipts/recognition/recognitionModels';
 
 jest.setTimeout(60_000);
 
@@ -10,7 +9,7 @@ const FRAME_WIDTH = 8;
 let pool;
 
 beforeAll(async () => {
-  pool = createInferencePool(await readFile(resolveAsset('ch_PP-OCRv4_rec_infer.onnx')), 2);
+  pool = createInferencePool(await readRecognizerFiles(), 2);
 });
 afterAll(() => pool.close());
 
@@ -21,13 +20,18 @@ function createStrip(frameCount, height = 48) {
 
 test('answers each of several concurrent inputs with its own output', async () => {
   const frameCounts = [40, 4, 6, 20, 8];
-  const outputs = await Promise.all(frameCounts.map(count => pool.runModel(createStrip(count))));
-  expect(outputs.map(output => output.length / CLASS_COUNT)).toEqual(frameCounts);
+  const outputs = await Promise.all(
+    frameCounts.map(count => pool.recognizeStrip(createStrip(count))),
+  );
+  expect(outputs.map(output => output.paddleProbabilities.length / CLASS_COUNT)).toEqual(
+    frameCounts,
+  );
 });
 
 test('replaces the threads that invalid inputs have ended', async () => {
   const invalidStrip = { ...createStrip(4), height: 1 };
-  const results = await Promise.allSettled([invalidStrip, invalidStrip].map(pool.runModel));
+  const results = await Promise.allSettled([invalidStrip, invalidStrip].map(pool.recognizeStrip));
   expect(results.map(result => result.status)).toEqual(['rejected', 'rejected']);
-  expect(await pool.runModel(createStrip(4))).toHaveLength(4 * CLASS_COUNT);
+  const { paddleProbabilities } = await pool.recognizeStrip(createStrip(4));
+  expect(paddleProbabilities).toHaveLength(4 * CLASS_COUNT);
 });

@@ -5,7 +5,7 @@ import { drawReceipt } from '../../dev/receipts/drawReceipt';
 import { toGrayImage } from '../../functions/src/receipts/pages/grayImage';
 import { createModelRunner } from '../../functions/src/receipts/recognition/modelRunner';
 import { optimizeModel } from '../../functions/src/receipts/recognition/optimizeModel';
-import { resolveAsset } from '../../functions/src/receipts/recognition/paddleModels';
+import { resolveAsset } from '../../functions/src/receipts/recognition/recognitionModels';
 
 describe.each([
   ['ch_PP-OCRv4_det_infer.onnx', 64],

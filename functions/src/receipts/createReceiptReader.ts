@@ -4,8 +4,7 @@ import { createTaskQueue } from '../../../domain/taskQueue';
 import { decodePages } from './pages/decodePages';
 import { readPages } from './readPages';
 import type { ReadingRequest, ReceiptReader } from './receiptReader';
-import { loadPaddleModels, type PaddleModels } from './recognition/paddleModels';
-import { createTesseractPool } from './recognition/tesseractPool';
+import { loadRecognitionModels, type RecognitionModels } from './recognition/recognitionModels';
 import { toReceiptReading } from './toReceiptReading';
 
 export interface ClosableReceiptReader extends ReceiptReader {
@@ -15,8 +14,7 @@ export interface ClosableReceiptReader extends ReceiptReader {
 
 /** Models load on the first request. Requests run one at a time, which bounds the memory. */
 export function createReceiptReader(): ClosableReceiptReader {
-  const tesseract = createTesseractPool();
-  let paddle: PaddleModels | undefined;
+  let models: RecognitionModels | undefined;
   const enqueueTask = createTaskQueue();
 
   async function readRequest({
@@ -25,18 +23,14 @@ export function createReceiptReader(): ClosableReceiptReader {
     tripCurrencies,
   }: ReadingRequest): Promise<ReceiptReading> {
     const images = await decodePages(files);
-    paddle ??= await loadPaddleModels();
+    models ??= await loadRecognitionModels();
     const hints = { tripCurrencies, today: toLocalCalendarDay(Date.now()) };
-    const { receipt, language } = await readPages({ paddle, tesseract }, images, hints);
+    const { receipt, language } = await readPages(models, images, hints);
     return toReceiptReading(receipt, language.code, targetLanguage);
-  }
-
-  async function closeEngines(): Promise<void> {
-    await Promise.all([paddle?.close(), tesseract.close()]);
   }
 
   return {
     read: request => enqueueTask(() => readRequest(request)),
-    close: () => enqueueTask(closeEngines),
+    close: () => enqueueTask(async () => models?.close()),
   };
 }

@@ -5,13 +5,14 @@ import { joinPages } from './layout/joinPages';
 import { layOutPage, type PageRow } from './layout/layOutPage';
 import { findGrayLevels, type GrayImage } from './pages/grayImage';
 import { parseReceipt, type ParsedReceipt, type ParsingContext } from './parsing/parseReceipt';
-import type { Engines } from './recognition/engines';
+import { getRowText } from './parsing/row';
+import type { RecognitionModels } from './recognition/recognitionModels';
 import { recognizePage, type RecognizedPage } from './recognition/recognizePage';
 import { reviseSpans } from './recognition/reviseSpans';
 import { straightenPage } from './recognition/straightenPage';
 import { rereadFigures } from './rereadFigures';
 import { rereadRows } from './rereadRows';
-import { findMaxBy } from './statistics';
+import { combineReadings } from './spelling/combineReadings';
 
 export interface PagesReading {
   receipt: ParsedReceipt;
@@ -39,12 +40,17 @@ function isBlank(page: GrayImage): boolean {
   return measureContrast(page, 0.01) < MAX_BLANK_CONTRAST;
 }
 
-async function layOutScriptPages(engines: Engines, pages: RecognizedPage[]): Promise<PageRow[][]> {
-  const rowsByPage: PageRow[][] = [];
-  for (const page of pages) {
-    rowsByPage.push(layOutPage(await reviseSpans(engines.paddle, page)));
-  }
-  return rowsByPage;
+async function layOutInLanguage(
+  models: RecognitionModels,
+  page: RecognizedPage,
+  language: ReceiptLanguage,
+): Promise<PageRow[]> {
+  const { image, spans } = language.script ? await reviseSpans(models, page) : page;
+  const combinedSpans = spans.map(span => ({
+    ...span,
+    glyphs: combineReadings([span.reading], span.region.height, language),
+  }));
+  return layOutPage({ image, spans: combinedSpans });
 }
 
 /** Rows that repeat across a page break are an overlap, unless only both copies add up. */
@@ -60,29 +66,30 @@ function chooseRows(rowsByPage: PageRow[][], context: ParsingContext): PageRow[]
 
 /** Reads one receipt from its decoded pages. */
 export async function readPages(
-  engines: Engines,
+  models: RecognitionModels,
   images: GrayImage[],
   hints: Omit<ParsingContext, 'language'>,
 ): Promise<PagesReading> {
   const pages: RecognizedPage[] = [];
   for (const image of images.filter(hasInk)) {
-    const straightPage = await straightenPage(engines.paddle, image);
+    const straightPage = await straightenPage(models, image);
     if (straightPage) {
-      pages.push(await recognizePage(engines.paddle, straightPage));
+      pages.push(await recognizePage(models, straightPage));
     }
   }
   if (pages.length === 0) {
     throw new AppError(images.every(isBlank) ? 'blankPage' : 'notAReceipt', 'no page has text');
   }
-  const firstRowsByPage = pages.map(layOutPage);
-  const fullestPage = findMaxBy(pages, page => page.spans.length)!;
-  const language = await chooseLanguage(engines.tesseract, firstRowsByPage.flat(), fullestPage);
-  const rowsByPage = language.script ? await layOutScriptPages(engines, pages) : firstRowsByPage;
+  const language = chooseLanguage(
+    pages.flatMap(layOutPage).map(getRowText),
+    pages.flatMap(page => page.spans).flatMap(span => span.reading.letterSlots),
+  );
+  const rowsByPage = await Promise.all(pages.map(page => layOutInLanguage(models, page, language)));
   const context = { ...hints, language };
-  let rows = await rereadRows(engines, chooseRows(rowsByPage, context), context);
+  let rows = await rereadRows(models, chooseRows(rowsByPage, context), context);
   let receipt = parseReceipt(rows, context);
   if (!receipt.isBalanced && receipt.total !== null) {
-    rows = await rereadFigures(engines.paddle, rows);
+    rows = await rereadFigures(models, rows);
     receipt = parseReceipt(rows, context);
   }
   if (receipt.total === null && receipt.lines.length < MIN_LINE_COUNT_WITHOUT_TOTAL) {

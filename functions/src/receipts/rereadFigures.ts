@@ -2,8 +2,8 @@ import type { PageRow } from './layout/layOutPage';
 import type { GrayImage } from './pages/grayImage';
 import { endsWithFigure } from './parsing/row';
 import { joinGlyphs, omitSpaces } from './recognition/glyph';
-import type { PaddleModels } from './recognition/paddleModels';
-import { recognizeGlyphs } from './recognition/recognizeGlyphs';
+import type { RecognitionModels } from './recognition/recognitionModels';
+import { readRegion } from './recognition/recognizeGlyphs';
 import type { TextRegion } from './recognition/textRegion';
 
 const MAX_REREAD_FIGURE_COUNT = 12;
@@ -16,7 +16,7 @@ const FIGURE_VIEWS = [
 
 /** Reads the right end of `region` once for each of FIGURE_VIEWS. */
 function readFigureViews(
-  models: PaddleModels,
+  models: RecognitionModels,
   image: GrayImage,
   region: TextRegion,
 ): Promise<string[]> {
@@ -26,13 +26,17 @@ function readFigureViews(
   return Promise.all(
     FIGURE_VIEWS.map(async ({ heightFactor, stretch }) => {
       const crop = { ...region, left, right, height: region.height * heightFactor };
-      return joinGlyphs(await recognizeGlyphs(models, image, crop, { stretch, minWidth: 192 }));
+      const reading = await readRegion(models, image, crop, { stretch, minWidth: 192 });
+      return joinGlyphs(reading.paddleGlyphs);
     }),
   );
 }
 
 /** Reads the least certain figures again from other crops, as alternatives for the arithmetic. */
-export async function rereadFigures(models: PaddleModels, rows: PageRow[]): Promise<PageRow[]> {
+export async function rereadFigures(
+  models: RecognitionModels,
+  rows: PageRow[],
+): Promise<PageRow[]> {
   const figures = rows
     .filter(endsWithFigure)
     .flatMap(row => {

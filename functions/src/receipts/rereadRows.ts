@@ -1,85 +1,90 @@
-import { hasScript } from './languages/receiptLanguage';
+import type { ReceiptLanguage } from './languages/receiptLanguage';
 import { toCells, type PageRow } from './layout/layOutPage';
+import type { GrayImage } from './pages/grayImage';
 import { parseReceipt, type ParsedReceipt, type ParsingContext } from './parsing/parseReceipt';
-import { endsWithFigure, getRowText } from './parsing/row';
-import { createLatinRereader } from './recognition/createLatinRereader';
-import { createScriptRereaders, type ScriptRereaders } from './recognition/createScriptRereaders';
-import type { Engines } from './recognition/engines';
-import { rereadSpan, type Rereader } from './recognition/rereadSpan';
+import { endsWithFigure } from './parsing/row';
+import type { RecognitionModels } from './recognition/recognitionModels';
+import { readRegion, type StripReading } from './recognition/recognizeGlyphs';
+import type { TextSpan } from './recognition/recognizePage';
+import { measureCertainty } from './recognition/slots';
+import { getRelativeWidth, type TextRegion } from './recognition/textRegion';
+import { combineReadings } from './spelling/combineReadings';
 
-const MERCHANT_ROW_COUNT = 3;
+const SUFFICIENT_CONFIDENCE = 0.8;
+const CERTAINTY_TOLERANCE = 0.1;
+/** In line heights. */
+const SIDE_MARGIN = 0.1;
+/** In line heights. Longer text is prose, or a keyword that is found despite one wrong letter. */
+const MAX_KEYWORD_WIDTH = 6;
 
-async function rereadRow(rereader: Rereader, row: PageRow): Promise<PageRow> {
-  const spans = await Promise.all(
-    row.spans.map(span => rereadSpan(rereader, row.frame.image, span)),
-  );
-  return { ...row, cells: toCells(spans, row.frame) };
+function isDoubtful({ glyphs }: TextSpan): boolean {
+  const letters = glyphs.filter(glyph => /\p{L}/u.test(glyph.character));
+  return glyphs.length === 0 || letters.some(letter => letter.confidence < SUFFICIENT_CONFIDENCE);
 }
 
-function rereadSelectedRows(
-  rereader: Rereader,
-  rows: PageRow[],
-  isSelected: (index: number) => boolean,
-): Promise<PageRow[]> {
-  return Promise.all(
-    rows.map((row, index) => (isSelected(index) ? rereadRow(rereader, row) : row)),
-  );
+function enlargeRegion(region: TextRegion, heightFactor: number): TextRegion {
+  const margin = SIDE_MARGIN * region.height;
+  const height = heightFactor * region.height;
+  return { ...region, left: region.left - margin, right: region.right + margin, height };
 }
 
-/** True for a row that may hold a keyword, a name, the merchant or the date. */
-function mayHaveLabel(rows: PageRow[], index: number): boolean {
+/** Leaves out the views that distort the type, such as the usual one of double-width type. */
+function selectClearReadings(readings: StripReading[]): StripReading[] {
+  const certainties = readings.map(reading => measureCertainty(reading.letterSlots));
+  const minCertainty = Math.max(...certainties) - CERTAINTY_TOLERANCE;
+  return readings.filter((_, index) => certainties[index]! >= minCertainty);
+}
+
+async function rereadSpan(
+  models: RecognitionModels,
+  image: GrayImage,
+  span: TextSpan,
+  language: ReceiptLanguage,
+): Promise<TextSpan> {
+  const { region, reading } = span;
+  const furtherReadings = await Promise.all(
+    language.script!.views.map(({ heightFactor, stretch }) =>
+      readRegion(models, image, enlargeRegion(region, heightFactor), { stretch }),
+    ),
+  );
+  const readings = selectClearReadings([reading, ...furtherReadings]);
+  return { ...span, glyphs: combineReadings(readings, region.height, language) };
+}
+
+/** True for a row that holds the merchant or a name, or would if a nameless line had one. */
+function mayHaveName({ merchant, lines }: ParsedReceipt, index: number): boolean {
   return (
-    index < MERCHANT_ROW_COUNT ||
-    endsWithFigure(rows[index]) ||
-    endsWithFigure(rows[index + 1]) ||
-    /\b2[05]\d\d\b/.test(getRowText(rows[index]!))
+    merchant?.rowIndex === index ||
+    lines.some(
+      ({ name, rowIndexes }) =>
+        rowIndexes.includes(index) || (name === '' && rowIndexes.includes(index + 1)),
+    )
   );
 }
 
-/** True for a row among the lines of `draft`, or near the first or the last. A barcode may intervene. */
-function isNearLines({ lines }: ParsedReceipt, index: number): boolean {
-  const rowIndexes = lines.flatMap(line => line.rowIndexes);
-  return index >= Math.min(...rowIndexes) - 2 && index <= Math.max(...rowIndexes) + 1;
-}
-
-function hasName({ merchant, lines }: ParsedReceipt, index: number): boolean {
-  return merchant?.rowIndex === index || lines.some(line => line.rowIndexes.includes(index));
-}
-
-async function rereadScriptRows(
-  { labelRereader, nameRereader }: ScriptRereaders,
-  rows: PageRow[],
-  context: ParsingContext,
-): Promise<PageRow[]> {
-  const labelledRows = await rereadSelectedRows(labelRereader, rows, index =>
-    mayHaveLabel(rows, index),
-  );
-  const draft = parseReceipt(labelledRows, context);
-  const namedRows = await rereadSelectedRows(nameRereader, labelledRows, index =>
-    hasName(draft, index),
-  );
-  // The rest of a wrapped name looks empty until Tesseract has read it.
-  return rereadSelectedRows(
-    labelRereader,
-    namedRows,
-    index => isNearLines(draft, index) && namedRows[index] === rows[index],
-  );
-}
-
-/** Adds to `rows` the letters of the receipt's language that PaddleOCR lacks. */
+/** Reads the doubtful names and keywords in `rows` again from other crops. Latin ones gain nothing. */
 export async function rereadRows(
-  engines: Engines,
+  models: RecognitionModels,
   rows: PageRow[],
   context: ParsingContext,
 ): Promise<PageRow[]> {
-  const { language } = context;
-  if (hasScript(language)) {
-    return rereadScriptRows(createScriptRereaders(engines, language), rows, context);
-  }
-  if (language.tesseractModel === null) {
+  if (!context.language.script) {
     return rows;
   }
   const draft = parseReceipt(rows, context);
-  const rereader = createLatinRereader(engines.tesseract, language.tesseractModel);
-  return rereadSelectedRows(rereader, rows, index => hasName(draft, index));
+
+  async function rereadRow(row: PageRow, index: number): Promise<PageRow> {
+    const mayBeKeyword = ({ region }: TextSpan) =>
+      endsWithFigure(row) && getRelativeWidth(region) < MAX_KEYWORD_WIDTH;
+    const spans = await Promise.all(
+      row.spans.map(span =>
+        isDoubtful(span) && (mayHaveName(draft, index) || mayBeKeyword(span))
+          ? rereadSpan(models, row.frame.image, span, context.language)
+          : span,
+      ),
+    );
+    return { ...row, spans, cells: toCells(spans, row.frame) };
+  }
+
+  return Promise.all(rows.map(rereadRow));
 }

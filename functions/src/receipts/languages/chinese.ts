@@ -1,8 +1,13 @@
 import type { ReceiptLanguage } from './receiptLanguage';
+import { DOUBLE_WIDTH_VIEW, TALL_VIEW } from './stripViews';
 
-const simplifiedChinese: ReceiptLanguage = {
+export const chinese: ReceiptLanguage = {
   code: 'zh',
-  tesseractModel: null,
+  script: {
+    characterPattern: /[\p{scx=Han}★]/u,
+    distinctivePattern: /\p{sc=Han}/u,
+    views: [DOUBLE_WIDTH_VIEW, TALL_VIEW],
+  },
   keywords: {
     total: `合计, 总计, 总额, 总金额, 应付, 应收, 消费合计, 应付金额, 应收金额, 总价, 共计, 实付合计,
       应付合计, 合計, 總計, 總額, 總金額, 應付, 應收, 總數, 應付金額, 應收金額, 發票金額, 總共`,
@@ -35,18 +40,4 @@ const simplifiedChinese: ReceiptLanguage = {
   },
   countUnits: '份, 个, 杯, 瓶, 件, 位, 碗, 只, 例, 串, 盒, 包, 個',
   commonWords: '谢谢, 欢迎, 光临, 惠顾, 结账单, 请, 小票, 消费, 謝謝, 歡迎, 光臨, 發票, 饭, 鸡',
-};
-
-export const chinese: ReceiptLanguage = {
-  ...simplifiedChinese,
-  variant: {
-    ...simplifiedChinese,
-    tesseractModel: 'chi_tra',
-    script: {
-      letterPattern: /\p{sc=Han}/u,
-      // Three traditional forms.
-      cluePattern: /(?:[計單號數總額發時間檯臺點現銀費務員會價應統編謝歡臨飯雞魚湯燒凍麵][^]*?){3}/,
-      ideographLocale: 'tw',
-    },
-  },
 };

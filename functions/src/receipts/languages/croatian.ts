@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const croatian: ReceiptLanguage = {
   code: 'hr',
-  tesseractModel: 'hrv',
   keywords: {
     total: `ukupno, za platiti, sveukupno, ukupan iznos, za naplatu, iznos računa, skupaj,
       za plačilo, za uplatu, ukupno za platiti, ukupno eur`,

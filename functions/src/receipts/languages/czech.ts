@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const czech: ReceiptLanguage = {
   code: 'cs',
-  tesseractModel: 'ces',
   keywords: {
     total: `celkem, k úhradě, k platbě, celková částka, součet, spolu, celkom, na úhradu, suma,
       k zaplacení, celkem k úhradě`,

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const danish: ReceiptLanguage = {
   code: 'da',
-  tesseractModel: 'dan',
   keywords: {
     total: 'i alt, total, at betale, til betaling, beløb, ialt, total dkk',
     subtotal: 'mellemsum, netto, ekskl',

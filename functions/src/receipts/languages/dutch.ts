@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const dutch: ReceiptLanguage = {
   code: 'nl',
-  tesseractModel: 'fra',
   keywords: {
     total: `totaal, te betalen, totaalbedrag, algemeen totaal, eindtotaal, totaal te betalen,
       totaal incl`,

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const english: ReceiptLanguage = {
   code: 'en',
-  tesseractModel: null,
   keywords: {
     total: `total, grand total, total due, amount due, balance due, balance, due, to pay,
       total amount, amount payable, nett total, amt due, amount, bill total, order total,

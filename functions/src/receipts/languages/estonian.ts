@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const estonian: ReceiptLanguage = {
   code: 'et',
-  tesseractModel: 'swe',
   keywords: {
     total: 'kokku, summa, tasuda, maksta, kogusumma',
     subtotal: 'vahesumma, käibemaksuta, neto, km ta',

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const finnish: ReceiptLanguage = {
   code: 'fi',
-  tesseractModel: 'swe',
   keywords: {
     total: 'yhteensä, maksettava, summa, loppusumma, yht',
     subtotal: 'välisumma, veroton, netto, verollinen, brutto',

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const french: ReceiptLanguage = {
   code: 'fr',
-  tesseractModel: 'fra',
   keywords: {
     total: `total, total ttc, ttc, à payer, net à payer, total à payer, montant, montant dû,
       montant total, reste à payer, somme, total dû, total net, total à régler, net ttc`,

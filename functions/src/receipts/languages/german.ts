@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const german: ReceiptLanguage = {
   code: 'de',
-  tesseractModel: 'deu',
   // The German model has a dotless i, and lacks the "à" of unit prices and menus.
   corrections: [
     [/ı/g, 'i'],

@@ -1,20 +1,12 @@
-import type { ScriptLanguage } from './receiptLanguage';
+import type { ReceiptLanguage } from './receiptLanguage';
+import { TALL_VIEW } from './stripViews';
 
-export const greek: ScriptLanguage = {
+export const greek: ReceiptLanguage = {
   code: 'el',
-  tesseractModel: 'ell',
   script: {
-    letterPattern: /(?=\p{sc=Greek})\p{L}/u,
-    // ΣΥΝΟΛΟ, ΜΕΤΡΗΤΑ and ΛΙΑΝΙΚΗΣ.
-    cluePattern: /YN[O0].[O0]|METPHTA|IANIKH/,
-    // prettier-ignore
-    lookAlikes: {
-      A: 'ΑΛΔ', B: 'ΒΘ', E: 'ΕΣΞ', F: 'ΓΕ', H: 'Η', I: 'Ι', K: 'Κ', M: 'Μ', N: 'ΝΠΛ', O: 'ΟΘΩΦΔ',
-      P: 'Ρ', Q: 'ΩΦΟ', T: 'ΤΓΠ', W: 'ΨΜ', X: 'Χ', Y: 'ΥΨ', Z: 'ΣΖΞ',
-      0: '0ΟΘΩΦ', 2: '2ΣΩ', П: 'Π', '△': 'Δ',
-      a: 'αά', e: 'εέ', i: 'ιί', k: 'κ', l: 'ι', n: 'ηήπΠ', o: 'οόσ', p: 'ρ', s: 'ς', t: 'τ',
-      u: 'υύμ', v: 'ν', w: 'ωώ', x: 'χ', y: 'γ',
-    },
+    characterPattern: /[\p{sc=Greek}€]/u,
+    views: [TALL_VIEW],
+    distinctivePattern: /[ΓΔΘΛΞΠΣΦΨΩδζθλξπσςφψωέήώ]/,
   },
   // Each line ends with its VAT rate, whose small percent sign is often misread.
   corrections: [[/(?<=\d[.,] ?\d\d +(?:[469]|13|17|2[34])[.,] ?00?) ?[^0%]?$/, '%']],

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const hungarian: ReceiptLanguage = {
   code: 'hu',
-  tesseractModel: 'hun',
   keywords: {
     total: 'összesen, fizetendő, végösszeg, összeg, mindösszesen',
     subtotal: 'részösszeg, nettó, részösszesen',

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const indonesian: ReceiptLanguage = {
   code: 'id',
-  tesseractModel: null,
   keywords: {
     total: `total, jumlah, total bayar, total belanja, total harga, total tagihan, tagihan,
       harga jual, total pembayaran, jumlah bayar`,

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const italian: ReceiptLanguage = {
   code: 'it',
-  tesseractModel: 'ita',
   keywords: {
     total: `totale, totale complessivo, totale euro, importo totale, totale documento, da pagare,
       totale dovuto, totale conto, totale da pagare, totale spesa, importo dovuto`,

@@ -1,26 +1,18 @@
-import type { ScriptLanguage } from './receiptLanguage';
+import type { ReceiptLanguage } from './receiptLanguage';
+import { CONDENSED_VIEW, DOUBLE_WIDTH_VIEW } from './stripViews';
 
-const VOICING_MARK = '\u3099';
-const SEMI_VOICING_MARK = '\u309a';
-
-export const japanese: ScriptLanguage = {
+export const japanese: ReceiptLanguage = {
   code: 'ja',
-  tesseractModel: 'jpn',
   script: {
-    letterPattern: /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}ー]/u,
-    // The registration number of an invoice, and words that Chinese lacks.
-    cluePattern: /T ?\d{13}|[内外]税|税[込等抜]|[対对]象|[領领] *[収收]|消[費费]税|丁目|[円軽]/,
-    ideographLocale: 'jp',
-    marksByLookAlike: Object.fromEntries([
-      ...[...'"”“゛`\'*~^ヾド'].map(character => [character, VOICING_MARK]),
-      ...[...'°゜'].map(character => [character, SEMI_VOICING_MARK]),
-    ]),
-    hasHalfWidthForms: true,
+    characterPattern: /[\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Han}※◆★●▲]/u,
+    views: [DOUBLE_WIDTH_VIEW, CONDENSED_VIEW],
+    distinctivePattern: /(?![ハロカトニエタノイリ])[ぁ-んァ-ヶ]/,
   },
   corrections: [
     // The two halves of a wide ideograph.
     [/言 ?[十†]|(?<=[合小額現信] ?)[十†言](?!\p{Lo})/gu, '計'],
     [/客 ?[真頁]/g, '額'],
+    [/(?<=\d)イ[個固]/g, '個'],
     // Ideographs and a hyphen that look like katakana.
     [/(?<=[ァ-ヶ])[一―](?!\p{sc=Han})|(?<=[ァ-ヶ]) ?-(?![ ¥\d])/gu, 'ー'],
     [/八(?=[ァ-ヶ])/g, 'ハ'],

@@ -1,12 +1,12 @@
-import type { ScriptLanguage } from './receiptLanguage';
+import type { ReceiptLanguage } from './receiptLanguage';
+import { CONDENSED_VIEW, DOUBLE_WIDTH_VIEW } from './stripViews';
 
-export const korean: ScriptLanguage = {
+export const korean: ReceiptLanguage = {
   code: 'ko',
-  tesseractModel: 'kor',
   script: {
-    letterPattern: /[가-힣]/,
-    // The business registration number.
-    cluePattern: /(?<!\d)\d{3}- ?\d\d- ?\d{5}(?!\d)|\.kr\b/,
+    characterPattern: /[가-힣大中小₩※▶]/,
+    views: [DOUBLE_WIDTH_VIEW, CONDENSED_VIEW],
+    distinctivePattern: /[가-힣]/,
   },
   corrections: [
     [/(?<=\d)7?H$/, '개'],
@@ -14,7 +14,7 @@ export const korean: ScriptLanguage = {
     [/(?<=[금가세총] ?)[맥멕먹억역](?![가-힣])/g, '액'],
     [/(?<=\d)민(?=분|$)/g, '인'],
     [/(?<=\d{3} ?)월/g, '원'],
-    // Neither engine has the won sign.
+    // Fonts without the won sign print these.
     [/[\\W](?=\d{1,3},\d{3})/g, '₩'],
   ],
   keywords: {

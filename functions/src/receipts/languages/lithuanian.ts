@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const lithuanian: ReceiptLanguage = {
   code: 'lt',
-  tesseractModel: 'lit',
   keywords: {
     total: 'iš viso, viso, mokėti, viso mokėti, suma, mokėtina suma',
     subtotal: 'be pvm, tarpinė suma',

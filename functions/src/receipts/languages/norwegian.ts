@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const norwegian: ReceiptLanguage = {
   code: 'no',
-  tesseractModel: 'dan',
   keywords: {
     total: 'totalt, total, sum, å betale, til betaling, beløp, totalsum',
     subtotal: 'delsum, netto, grunnlag, eks',

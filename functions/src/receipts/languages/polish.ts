@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const polish: ReceiptLanguage = {
   code: 'pl',
-  tesseractModel: 'pol',
   keywords: {
     total: 'suma, suma pln, razem, do zapłaty, łącznie, razem do zapłaty',
     subtotal: `sprzedaż opodatkowana, sprzed opod, sprzedaż opod, sprzedaż, sp op, sprz opod,

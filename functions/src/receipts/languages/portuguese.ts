@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const portuguese: ReceiptLanguage = {
   code: 'pt',
-  tesseractModel: 'por',
   keywords: {
     total: `total, total a pagar, a pagar, valor total, valor a pagar, total geral,
       total do documento, total da conta, total da fatura`,

@@ -1,3 +1,5 @@
+import type { StripView } from './stripViews';
+
 export const KEYWORD_ROLES = [
   'total',
   'subtotal',
@@ -36,20 +38,14 @@ export type ItemWordRole =
   | 'priceCaption'
   | 'quantityCaption';
 
-/** How to read a script other than Latin. */
+/** A script other than Latin. */
 export interface Script {
-  /** Matches one letter or mark that tills print. */
-  letterPattern: RegExp;
-  /** Matches what PaddleOCR reads on most receipts in the script, such as a tax number. */
-  cluePattern: RegExp;
-  /** The OpenCC locale of its ideographs. PaddleOCR prefers their simplified Chinese forms. */
-  ideographLocale?: 'jp' | 'tw';
-  /** Maps a character that PaddleOCR reads to the letters that it stands for, likeliest first. */
-  lookAlikes?: Record<string, string>;
-  /** Maps what is read for a mark that is printed beside its letter to the combining mark. */
-  marksByLookAlike?: Record<string, string>;
-  /** True if tills also print its letters at half their width. */
-  hasHalfWidthForms?: boolean;
+  /** Matches a letter or a symbol that tills print. */
+  characterPattern: RegExp;
+  /** Matches the letters that identify the script, and so none that looks like a Latin one. */
+  distinctivePattern: RegExp;
+  /** How doubtful text is read again. */
+  views: StripView[];
 }
 
 /**
@@ -59,12 +55,7 @@ export interface Script {
 export interface ReceiptLanguage {
   /** A BCP-47 primary subtag. */
   code: string;
-  /** The Tesseract model that has the language's letters; null if PaddleOCR has them all. */
-  tesseractModel: string | null;
-  /** Set if PaddleOCR lacks many letters of the language. */
   script?: Script;
-  /** The same language in another script, which applies where that script's `cluePattern` does. */
-  variant?: ScriptLanguage;
   /** Replacements that undo the usual misreadings of the language's text. */
   corrections?: [RegExp, string][];
   keywords: Partial<Record<KeywordRole, string>>;
@@ -77,13 +68,8 @@ export interface ReceiptLanguage {
   commonWords: string;
 }
 
-export interface ScriptLanguage extends ReceiptLanguage {
-  tesseractModel: string;
-  script: Script;
-}
-
-export function hasScript(language: ReceiptLanguage): language is ScriptLanguage {
-  return language.script !== undefined;
+export function isInScript(character: string, script: Script | undefined): boolean {
+  return script?.characterPattern.test(character) ?? false;
 }
 
 export function splitPhrases(list: string): string[] {

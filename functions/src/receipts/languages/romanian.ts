@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const romanian: ReceiptLanguage = {
   code: 'ro',
-  tesseractModel: 'ron',
   keywords: {
     total: 'total, total de plată, de plată, total lei',
     subtotal: 'bază',

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const spanish: ReceiptLanguage = {
   code: 'es',
-  tesseractModel: 'spa',
   keywords: {
     total: `total, total a pagar, a pagar, importe total, total importe, total factura,
       total compra, importe, suma, total a cobrar, total venta, total general, total cuenta,

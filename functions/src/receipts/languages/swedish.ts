@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const swedish: ReceiptLanguage = {
   code: 'sv',
-  tesseractModel: 'swe',
   keywords: {
     total: 'totalt, total, att betala, summa, totalbelopp, belopp',
     subtotal: 'delsumma, netto, brutto, exkl',

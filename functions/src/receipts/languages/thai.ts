@@ -1,24 +1,22 @@
-import type { ScriptLanguage } from './receiptLanguage';
+import type { ReceiptLanguage } from './receiptLanguage';
+import { HALF_WIDTH_VIEW, TALL_VIEW } from './stripViews';
 
-export const thai: ScriptLanguage = {
+export const thai: ReceiptLanguage = {
   code: 'th',
-  tesseractModel: 'tha',
   script: {
-    letterPattern: /(?=\p{sc=Thai})[\p{L}\p{M}]/u,
-    // A tax number, a Buddhist year, the VAT rate, an abbreviated tax invoice, or the country.
-    cluePattern:
-      /(?<!\d)0\d{3}[357]5\d{7}(?!\d)|[/-]\d\d[/-]25[67]\d|VAT\D{0,3}7(?:\.0+)? ?%|\(ABB\)|baht|bangkok|thailand|\+66/i,
+    characterPattern: /[ก-๎]/,
+    views: [TALL_VIEW, HALF_WIDTH_VIEW],
+    distinctivePattern: /[ก-ฮ]/,
   },
   corrections: [
-    // Tesseract emits SARA AM as its two parts, and loses its circle below a tone mark.
-    [/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33'],
+    // The circle of SARA AM is lost below a tone mark.
     [/^(?:น้า|นำ)/, 'น้ำ'],
     [/เเ/g, 'แ'],
     // The narrow font of thermal printers closes the loops that tell consonants apart.
     [/^[ยธก]?อ[ดตศ]ร[วา][มยบ]$/, 'ยอดรวม'],
     [/^[ยธก][อส][ดตแ].{1,3}ทธิ์?/, 'ยอดสุทธิ'],
     [/^[สดคอ]่วน[ลอฮ][ดต]/, 'ส่วนลด'],
-    // PaddleOCR has no baht sign.
+    // The stroke of the baht sign is often too faint to read.
     [/(?<![a-z])[B$](?=\d[\d,]*\.\d\d)/gi, '฿'],
   ],
   keywords: {

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const turkish: ReceiptLanguage = {
   code: 'tr',
-  tesseractModel: 'tur',
   corrections: [
     // The asterisk before each amount.
     [/¥/g, '*'],

@@ -2,7 +2,6 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const vietnamese: ReceiptLanguage = {
   code: 'vi',
-  tesseractModel: 'vie',
   keywords: {
     total: `tổng cộng, tổng, tổng tiền, thanh toán, tổng thanh toán, tổng tiền thanh toán,
       phải trả, khách phải trả, thành tiền, t cộng, tổng số, phải thanh toán,

@@ -2,7 +2,7 @@ import type { GrayImage } from '../pages/grayImage';
 import type { Cell, Row } from '../parsing/row';
 import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from '../recognition/glyph';
 import type { RecognizedPage, TextSpan } from '../recognition/recognizePage';
-
+import { isNarrowRegion } from '../recognition/refineRegions';
 import { clampValue, computeMedian, computeQuantile } from '../statistics';
 import { groupRows } from './groupRows';
 
@@ -23,6 +23,8 @@ export interface PageRow extends Row {
 const MIN_COLUMN_GAP = 1.15;
 /** Short text below this confidence is a stain, a crease or the table. */
 const NOISE_CONFIDENCE = 0.45;
+/** In line heights. A tax letter stands nearer to its amount. */
+const MAX_SPECK_DISTANCE = 3;
 
 function splitAtColumnGaps({ region, glyphs }: TextSpan): Glyph[][] {
   const letters = omitSpaces(glyphs);
@@ -55,13 +57,26 @@ export function toCells(spans: TextSpan[], { textLeft, lineHeight }: PageFrame):
     .filter(({ text, confidence }) => text.length > 2 || confidence >= NOISE_CONFIDENCE);
 }
 
-/** The detector boxes katakana and lowercase words too tightly for Tesseract. */
-function growToLineHeight({ region, glyphs }: TextSpan, lineHeight: number): TextSpan {
-  const height = clampValue(lineHeight, region.height, 1.25 * region.height);
-  return { region: { ...region, height }, glyphs };
+/** The detector boxes katakana and lowercase words tightly, which cuts off their marks. */
+function growToLineHeight(span: TextSpan, lineHeight: number): TextSpan {
+  const height = clampValue(lineHeight, span.region.height, 1.25 * span.region.height);
+  return { ...span, region: { ...span.region, height } };
 }
 
-export function layOutPage({ image, spans }: RecognizedPage): PageRow[] {
+/** The first letters of a neighboring paper would take the places of the amounts. */
+function removeDistantSpecks(spans: TextSpan[]): TextSpan[] {
+  const wideRegions = spans.map(span => span.region).filter(region => !isNarrowRegion(region));
+  const textRight = Math.max(...wideRegions.map(region => region.right));
+  const specks = spans.filter(
+    ({ region }) => region.left > textRight + MAX_SPECK_DISTANCE * region.height,
+  );
+  const isAmountColumn =
+    specks.filter(({ glyphs }) => /\d/.test(joinGlyphs(glyphs))).length > specks.length / 2;
+  return isAmountColumn ? spans : spans.filter(span => !specks.includes(span));
+}
+
+export function layOutPage({ image, spans: allSpans }: RecognizedPage): PageRow[] {
+  const spans = removeDistantSpecks(allSpans);
   const frame = {
     image,
     textLeft: computeQuantile(

@@ -1,5 +1,5 @@
 import { resizeImage, type GrayImage } from '../pages/grayImage';
-import type { PaddleModels } from './paddleModels';
+import type { RecognitionModels } from './recognitionModels';
 
 /** A connected component of the detector's mask: the core of one run of text. */
 export interface MaskComponent {
@@ -49,7 +49,7 @@ function fillComponent(
 
 /** Runs the text detector on `image` resized by `scale`. */
 export async function detectTextMask(
-  models: PaddleModels,
+  models: RecognitionModels,
   image: GrayImage,
   scale: number,
 ): Promise<MaskComponent[]> {

@@ -1,16 +1,16 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { computeSum, findMaxBy } from '../statistics';
-import type { ModelRunner } from './modelRunner';
+import type { RecognizerFiles, RecognizerOutput, StripRecognizer } from './stripRecognizer';
 
 export interface InferencePool {
-  runModel: ModelRunner;
+  recognizeStrip: StripRecognizer;
   close(): Promise<void>;
 }
 
 interface PendingJob {
   pixelCount: number;
-  resolve(output: Float32Array): void;
+  resolve(output: RecognizerOutput): void;
   reject(error: unknown): void;
 }
 
@@ -27,15 +27,15 @@ async function stopThread({ worker }: PooledThread): Promise<void> {
 }
 
 /**
- * Runs one model in `threadCount` worker threads. A small input gains little from ONNX Runtime's own
+ * Recognizes strips in `threadCount` worker threads. A small input gains little from ONNX Runtime's own
  * threads, so running several inputs at once is faster.
  */
-export function createInferencePool(modelBytes: Uint8Array, threadCount: number): InferencePool {
+export function createInferencePool(files: RecognizerFiles, threadCount: number): InferencePool {
   const threads = new Set<PooledThread>();
 
   function startMissingThreads(): void {
     while (threads.size < threadCount) {
-      const options = { workerData: modelBytes, env: { ...process.env } };
+      const options = { workerData: files, env: { ...process.env } };
       const worker = new Worker(require.resolve('./inferenceWorker'), options);
       const thread: PooledThread = { worker, jobs: [] };
       worker.on('message', output => thread.jobs.shift()!.resolve(output));
@@ -49,7 +49,7 @@ export function createInferencePool(modelBytes: Uint8Array, threadCount: number)
 
   startMissingThreads();
   return {
-    runModel(image) {
+    recognizeStrip(image) {
       startMissingThreads();
       const { worker, jobs } = findMaxBy(
         threads,

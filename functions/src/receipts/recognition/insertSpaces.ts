@@ -10,7 +10,7 @@ export interface DecodedGlyph extends Glyph {
 
 /** These leave a gap in monospaced type even without a space. */
 const NARROW_CHARACTERS = /[.,:;'!|()iljft1I\p{Lo}]/gu;
-/** Tesseract may remove a space that scores less. */
+/** The letter model may remove a space that scores less. */
 const CERTAIN_SPACE_SCORE = 3;
 
 /** Returns the usual distance between two characters of a word. */

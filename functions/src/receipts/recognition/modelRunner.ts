@@ -7,7 +7,7 @@ export type ModelRunner = (image: GrayImage) => Promise<Float32Array>;
 const CHANNEL_COUNT = 3;
 
 /** Scales `image` to [-1, 1] and repeats it over the color channels. */
-function toTensor({ pixels, width, height }: GrayImage): Tensor {
+export function toTensor({ pixels, width, height }: GrayImage): Tensor {
   const input = new Float32Array(CHANNEL_COUNT * pixels.length);
   for (let index = 0; index < pixels.length; index++) {
     input[index] = pixels[index]! / 127.5 - 1;
@@ -18,12 +18,12 @@ function toTensor({ pixels, width, height }: GrayImage): Tensor {
   return new Tensor('float32', input, [1, CHANNEL_COUNT, height, width]);
 }
 
-/** The returned function blocks the calling thread while the model runs. */
-export async function createModelRunner(
+/** The session blocks the calling thread while the model runs. */
+export function createSession(
   modelBytes: Uint8Array,
   threadCount: number,
-): Promise<ModelRunner> {
-  const session = await InferenceSession.create(modelBytes, {
+): Promise<InferenceSession> {
+  return InferenceSession.create(modelBytes, {
     intraOpNumThreads: threadCount,
     // Input shapes differ on every run, so a cached memory pattern is never reused.
     enableMemPattern: false,
@@ -31,6 +31,13 @@ export async function createModelRunner(
     // Idle threads must not spin: other workers run on the same cores.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
+}
+
+export async function createModelRunner(
+  modelBytes: Uint8Array,
+  threadCount: number,
+): Promise<ModelRunner> {
+  const session = await createSession(modelBytes, threadCount);
   return async image => {
     const outputs = await session.run({ [session.inputNames[0]!]: toTensor(image) });
     return outputs[session.outputNames[0]!]!.data as Float32Array;

@@ -1,7 +1,7 @@
 import type { GrayImage } from '../pages/grayImage';
 import { computeMean, computeSum } from '../statistics';
 import { joinGlyphs, omitSpaces } from './glyph';
-import type { PaddleModels } from './paddleModels';
+import type { RecognitionModels } from './recognitionModels';
 import { recognizeSpans } from './recognizeGlyphs';
 import type { TextSpan } from './recognizePage';
 import { flipRegion, type TextRegion } from './textRegion';
@@ -30,7 +30,7 @@ const DECISIVE_RATIO = 1.3;
 const NOISE_SCORE = 1.2;
 
 async function extendSample(
-  models: PaddleModels,
+  models: RecognitionModels,
   { page, sampleSpans }: SampledPage,
   sampleCount: number,
 ): Promise<SampledPage> {
@@ -71,7 +71,7 @@ function scoreLegibility({ sampleSpans }: SampledPage): number {
 
 /** Reads samples of `page` both ways up until one way is clearly more legible, and returns it. */
 export async function orientPage(
-  models: PaddleModels,
+  models: RecognitionModels,
   page: DetectedPage,
   wasSideways: boolean,
 ): Promise<SampledPage> {

@@ -1,21 +1,25 @@
 import { findGrayLevels, stretchLevels, type GrayImage } from '../pages/grayImage';
+import { computeMedian } from '../statistics';
 import { sampleRegion } from './cropRegion';
 import { detectTextMask } from './detectTextMask';
 import { computeConfidence, joinGlyphs, type Glyph } from './glyph';
 import { orientPage, type DetectedPage } from './orientPage';
-import type { PaddleModels } from './paddleModels';
-import { recognizeGlyphs } from './recognizeGlyphs';
+import type { RecognitionModels } from './recognitionModels';
+import { readRegion, toTextSpan, type StripReading } from './recognizeGlyphs';
 import {
   addLoneDigits,
   isNarrowRegion,
   joinTouchingRegions,
   removeShowThrough,
 } from './refineRegions';
+import { splitStackedRows } from './splitStackedRows';
 import type { StraightPage } from './straightenPage';
 import { getRelativeWidth, spansTwoLines, toTextRegion, type TextRegion } from './textRegion';
 
 export interface TextSpan {
   region: TextRegion;
+  reading: StripReading;
+  /** Those of PaddleOCR, until the page's language is known. */
   glyphs: Glyph[];
 }
 
@@ -51,19 +55,22 @@ function ensureDarkText({ image, regions }: DetectedPage): GrayImage {
 
 /** A lone character needs padding to be read reliably. Padding is slow, so it is added on doubt. */
 async function recognizeRegion(
-  models: PaddleModels,
+  models: RecognitionModels,
   image: GrayImage,
   region: TextRegion,
 ): Promise<TextSpan> {
-  const glyphs = await recognizeGlyphs(models, image, region);
-  const isDoubtful = joinGlyphs(glyphs) === '7' || computeConfidence(glyphs) < 0.9;
-  return isNarrowRegion(region) && isDoubtful
-    ? { region, glyphs: await recognizeGlyphs(models, image, region, { minWidth: 160 }) }
-    : { region, glyphs };
+  const reading = await readRegion(models, image, region);
+  const isDoubtful =
+    joinGlyphs(reading.paddleGlyphs) === '7' || computeConfidence(reading.paddleGlyphs) < 0.9;
+  const { paddleGlyphs } =
+    isNarrowRegion(region) && isDoubtful
+      ? await readRegion(models, image, region, { minWidth: 160 })
+      : reading;
+  return toTextSpan(region, { ...reading, paddleGlyphs });
 }
 
 /** Detects at a scale that suits the text, and again at a larger one if tight lines merged. */
-async function detectLines(models: PaddleModels, { image, maskThickness }: StraightPage) {
+async function detectLines(models: RecognitionModels, { image, maskThickness }: StraightPage) {
   const maxScale = Math.sqrt(MAX_DETECTION_PIXELS / image.pixels.length);
   const scale = Math.min(DETECTION_MASK_THICKNESS / maskThickness, maxScale);
   const components = await detectTextMask(models, image, scale);
@@ -74,7 +81,7 @@ async function detectLines(models: PaddleModels, { image, maskThickness }: Strai
 
 /** Detects and reads the text of `page`, turning the page over if it reads better that way. */
 export async function recognizePage(
-  models: PaddleModels,
+  models: RecognitionModels,
   straightPage: StraightPage,
 ): Promise<RecognizedPage> {
   const { image, wasSideways } = straightPage;
@@ -93,5 +100,9 @@ export async function recognizePage(
         recognizeRegion(models, page.image, region),
     ),
   );
-  return { image: page.image, spans };
+  const lineHeight = computeMedian(spans.map(span => span.region.height));
+  const splitSpans = await Promise.all(
+    spans.map(span => splitStackedRows(models, page.image, span, lineHeight)),
+  );
+  return { image: page.image, spans: splitSpans.flat() };
 }

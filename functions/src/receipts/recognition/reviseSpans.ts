@@ -1,7 +1,7 @@
 import { computeMedian, computeSum } from '../statistics';
 import { detectTextMask } from './detectTextMask';
 import { joinGlyphs } from './glyph';
-import type { PaddleModels } from './paddleModels';
+import type { RecognitionModels } from './recognitionModels';
 import { recognizeSpans } from './recognizeGlyphs';
 import type { RecognizedPage, TextSpan } from './recognizePage';
 import { isNarrowRegion, removeShowThrough } from './refineRegions';
@@ -29,7 +29,7 @@ function isMissed(region: TextRegion, spans: TextSpan[]): boolean {
   return computeSum(overlaps) < MIN_COVERED_SHARE * (region.right - region.left);
 }
 
-/** Tesseract reads a letter for any speck on the table or on the edge of the paper. */
+/** The letter model reads a letter for any speck on the table or on the edge of the paper. */
 function removeSpecks(spans: TextSpan[]): TextSpan[] {
   const lines = spans.map(span => span.region).filter(region => !isNarrowRegion(region));
   const textLeft = Math.min(...lines.map(region => region.left));
@@ -38,9 +38,9 @@ function removeSpecks(spans: TextSpan[]): TextSpan[] {
   );
 }
 
-/** Prepares a page in another script for Tesseract: adds missed lines and removes specks. */
+/** Adds the missed lines of a page in another script, and removes its specks. */
 export async function reviseSpans(
-  models: PaddleModels,
+  models: RecognitionModels,
   { image, spans }: RecognizedPage,
 ): Promise<RecognizedPage> {
   const lineHeight = computeMedian(spans.map(span => span.region.height));

@@ -7,7 +7,7 @@ import {
 } from '../pages/grayImage';
 import { clampValue, computeMean, computeMedian, computeSum, findMaxBy } from '../statistics';
 import { detectTextMask, type MaskComponent } from './detectTextMask';
-import type { PaddleModels } from './paddleModels';
+import type { RecognitionModels } from './recognitionModels';
 
 /** A page cropped to its text, with horizontal lines that may still be upside down. */
 export interface StraightPage {
@@ -55,7 +55,7 @@ function measureAxis(component: MaskComponent): TextAxis {
   };
 }
 
-async function detectTextAxes(models: PaddleModels, image: GrayImage): Promise<TextAxis[]> {
+async function detectTextAxes(models: RecognitionModels, image: GrayImage): Promise<TextAxis[]> {
   let axes: TextAxis[] = [];
   for (const pixelCount of OVERVIEW_PIXEL_COUNTS) {
     const scale = Math.min(Math.sqrt(pixelCount / image.pixels.length), 3);
@@ -96,7 +96,7 @@ function findPaddedRange(coordinates: number[], size: number, minPadding: number
 
 /** Rotates `page` so that its lines are horizontal. Resolves to null if it has no text. */
 export async function straightenPage(
-  models: PaddleModels,
+  models: RecognitionModels,
   page: GrayImage,
 ): Promise<StraightPage | null> {
   const axes = await detectTextAxes(models, page);

@@ -10,12 +10,16 @@ const KEYWORD_REPEAT_COUNT = 3;
 
 const modelsByCode = new Map<string, CharacterModel>();
 
-function listPhrases({ code, keywords, commonWords }: ReceiptLanguage): string[] {
+export function listGlossaryForms({ code, glossaryCode = code }: ReceiptLanguage): string[] {
   const glossaries: Partial<Record<string, Glossary>> = GLOSSARIES;
-  const forms = Object.values(glossaries[code]?.entries ?? {}).flatMap(parseSurfaceForms);
-  const keywordLists = [...Object.values(keywords), commonWords];
+  const forms = Object.values(glossaries[glossaryCode]?.entries ?? {}).flatMap(parseSurfaceForms);
+  return forms.map(form => form.text);
+}
+
+function listPhrases(language: ReceiptLanguage): string[] {
+  const keywordLists = [...Object.values(language.keywords), language.commonWords];
   return [
-    ...forms.map(form => form.text),
+    ...listGlossaryForms(language),
     ...keywordLists.flatMap(list => Array<string>(KEYWORD_REPEAT_COUNT).fill(list)),
   ];
 }
@@ -24,12 +28,10 @@ function listPhrases({ code, keywords, commonWords }: ReceiptLanguage): string[]
 export function loadCharacterModel(language: ReceiptLanguage): CharacterModel {
   const model =
     modelsByCode.get(language.code) ??
-    buildCharacterModel([
-      ...listPhrases(language),
-      ...listPhrases(english),
-      brands.beer,
-      brands.soft_drink,
-    ]);
+    buildCharacterModel(
+      [...listPhrases(language), ...listPhrases(english), brands.beer, brands.soft_drink],
+      language.code,
+    );
   modelsByCode.set(language.code, model);
   return model;
 }

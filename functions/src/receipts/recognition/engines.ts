@@ -1,7 +1,0 @@
-import type { PaddleModels } from './paddleModels';
-import type { TesseractPool } from './tesseractPool';
-
-export interface Engines {
-  paddle: PaddleModels;
-  tesseract: TesseractPool;
-}
