@@ -12,6 +12,7 @@ function correctText(text, language) {
 
 test.each([
   ['合言十', '合計', japanese],
+  ['外税10%対象額', '10%対象額', japanese],
   ['コ-ヒ-', 'コーヒー', japanese],
   ['チヤーハン', 'チャーハン', japanese],
   ['결제금맥', '결제금액', korean],

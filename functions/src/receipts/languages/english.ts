@@ -41,7 +41,7 @@ export const english: ReceiptLanguage = {
     metadata: `table, tbl, tab, server, cashier, guest, guests, covers, check, chk, order,
       receipt, invoice, tel, phone, fax, date, time, terminal, register, store, trans,
       transaction, auth, ref, seat, station, ticket, pax, pos, no, bill, id, suite, duplicate,
-      copy, reprint, dine in, take out, sale, art no, item no, sku, plu, ean, waiter, clerk,
+      copy, reprint, sale, art no, item no, sku, plu, ean, waiter, clerk,
       operator`,
     columnHeader: `qty, quan, quantity, description, descript, cost, item, items, price, amt, unit price,
       product, rate`,
@@ -50,7 +50,8 @@ export const english: ReceiptLanguage = {
       day ticket, single ticket, return ticket`,
   },
   itemWords: {
-    modifier: `no, add, extra, xtra, sub, without, w o, hold, less, light, easy, on the side,
+    modifier: `dine in, take out,
+      no, add, extra, xtra, sub, without, w o, hold, less, light, easy, on the side,
       side of, rare, med rare, medium rare, med well, medium well, well done, regular, to go,
       for here, as main, as starter, allergy, see server, rocks, neat, choice, note, size, seat`,
     heading: `food, drinks, beverage, beverages, starters, appetizers, mains, main course, course,

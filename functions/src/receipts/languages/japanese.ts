@@ -22,6 +22,8 @@ export const japanese: ReceiptLanguage = {
     // Small kana that were read at full size.
     [/(?<=[キシジチ])ヤ(?=[ーン])/g, 'ャ'],
     [/(?<=[キシジチ])ユ(?=ー)/g, 'ュ'],
+    // The base of an added tax is no tax.
+    [/外税(?= ?\d+ ?% ?対象)/g, ''],
     // The signs beside figures.
     [/(?<=\d ?[コ個点] ?)メ(?= ?[単@\d])/g, '×'],
     [/\\(?=\d)/g, '¥'],

@@ -1,6 +1,7 @@
 import { chooseQuantities } from './chooseQuantities';
 import { findAmount, findDamagedAmount, findSignStart } from './findAmount';
 import { findQuantities, type QuantityMatch } from './findQuantity';
+import { keepNamedPrices } from './keepNamedPrices';
 import { listFactors, type Factor } from './listFactors';
 import { locateAmounts, type RowAmount, type TokenizedRow } from './locateAmounts';
 import { createFlagFinder } from './names/createFlagFinder';
@@ -84,25 +85,27 @@ export function analyzeRows(
   const itemAmounts = listAlignedAmounts(evidence.filter(({ row }) => row.label === null));
   const printsItemSigns = printsSigns && !areMostlyUnsigned(itemAmounts);
   const findFlagIndexes = createFlagFinder(evidence.map(({ row, amount }) => ({ ...row, amount })));
-  return chooseQuantities(evidence, vocabulary).map(({ quantity, excludedIndexes }, index) => {
-    const { row, amount, leadingTokens } = evidence[index]!;
-    const flagIndexes = amount ? findFlagIndexes(leadingTokens) : [];
-    const expectsSign = row.label ? printsSigns : printsItemSigns;
-    return {
-      ...row,
-      name: findRowName(row, leadingTokens, [...excludedIndexes, ...flagIndexes], vocabulary),
-      amount,
-      alternativeAmounts: [
-        ...(row.alternativeTexts ?? []).flatMap(text => {
-          const tokens = tokenizeRow(text, format, vocabulary);
-          const match = amount?.isDamaged ? findDamagedAmount(tokens, format) : null;
-          return (match ?? findAmount(tokens, format))?.value ?? [];
-        }),
-        ...(amount ? listAmountsWithSeparator(amount, format) : []),
-        ...(expectsSign && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
-      ],
-      quantity,
-      factors: listFactors(row.tokens, format),
-    };
-  });
+  return chooseQuantities(keepNamedPrices(evidence), vocabulary).map(
+    ({ quantity, excludedIndexes }, index) => {
+      const { row, amount, leadingTokens } = evidence[index]!;
+      const flagIndexes = amount ? findFlagIndexes(leadingTokens) : [];
+      const expectsSign = row.label ? printsSigns : printsItemSigns;
+      return {
+        ...row,
+        name: findRowName(row, leadingTokens, [...excludedIndexes, ...flagIndexes], vocabulary),
+        amount,
+        alternativeAmounts: [
+          ...(row.alternativeTexts ?? []).flatMap(text => {
+            const tokens = tokenizeRow(text, format, vocabulary);
+            const match = amount?.isDamaged ? findDamagedAmount(tokens, format) : null;
+            return (match ?? findAmount(tokens, format))?.value ?? [];
+          }),
+          ...(amount ? listAmountsWithSeparator(amount, format) : []),
+          ...(expectsSign && amount && !amount.hasSign ? listUnsignedAmounts(amount, format) : []),
+        ],
+        quantity,
+        factors: listFactors(row.tokens, format),
+      };
+    },
+  );
 }

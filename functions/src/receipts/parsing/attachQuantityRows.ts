@@ -25,6 +25,26 @@ function isQuantityRow(row: AnalyzedRow): boolean {
   );
 }
 
+function hasCertainQuantity({ quantity }: AnalyzedRow): boolean {
+  return quantity !== null && quantity.source !== 'trailing';
+}
+
+/** Reads a row such as "20 x", which counts the item below it. */
+function matchBareCount(
+  { tokens, factors }: AnalyzedRow,
+  itemRow?: AnalyzedRow,
+): ItemFields | null {
+  const count = factors[0]?.quantity ?? null;
+  const isBareCount = tokens.length === 2 && /^[x×]$/i.test(tokens[1]!.text);
+  return isBareCount &&
+    isCount(count) &&
+    itemRow?.name &&
+    itemRow.amount &&
+    !hasCertainQuantity(itemRow)
+    ? { quantity: { count, source: 'marked', tokenIndexes: [] } }
+    : null;
+}
+
 function getItemValue(row: AnalyzedRow | undefined): number | null {
   const isSummaryRow =
     (row?.label?.coverage ?? 0) > 0.6 && !/deposit|service/.test(row!.label!.role);
@@ -166,6 +186,7 @@ export function attachQuantityRows(rows: AnalyzedRow[]): AnalyzedRow[] {
       }
     }
   }
+  rows.forEach((row, index) => attachRow(index, index + 1, matchBareCount(row, rows[index + 1])));
   return rows
     .map((row, index) => ({
       ...row,

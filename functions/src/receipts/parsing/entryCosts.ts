@@ -2,7 +2,7 @@ import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { countLetters } from './foldText';
 import { sumWeights } from './sumWeights';
-import { isDateOrTime } from './tokenizeRow';
+import { isDateOrTime, isIdeographicTaxFlag } from './tokenizeRow';
 
 // A cost says how unusual one use of an entry is. 0 is what tills normally print, and a reading
 // that adds up is preferred until its costs exceed MISMATCH_COST.
@@ -44,6 +44,7 @@ function computeItemCost(entry: Entry): number {
     (token, index) =>
       isDateOrTime(token) && !(index === amount.tokenIndex && hasKnownName && !label),
   );
+  const hasTaxFlag = amountRow.tokens.slice(amount.tokenIndex + 1).some(isIdeographicTaxFlag);
   return sumWeights([
     [true, labelCost],
     [countLetters(name) === 0, isVerified ? 1 : 3],
@@ -52,7 +53,7 @@ function computeItemCost(entry: Entry): number {
     [amount.isParenthesized, 3],
     [hasDateOrTime, 2],
     [amountRow.cells.some(({ text }) => /\p{L}:$/u.test(text)), 1],
-    [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified, 2],
+    [/^\d+$/.test(amount.text) && !amount.isSeparate && !isVerified && !hasTaxFlag, 2],
     [/^\d$/.test(amount.text) && !isVerified, amount.hasSign ? 0.3 : 1.5],
     [/^\d{5,}$/.test(amount.text) && !quantity, 1.5],
   ]);

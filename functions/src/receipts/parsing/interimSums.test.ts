@@ -55,6 +55,18 @@ describe('interim sums', () => {
     expect(receipt.total).toBe(3.3);
   });
 
+  test('skips the sum below each group of items', () => {
+    const receipt = parseMarkup(`
+      Wasser|6,70
+      Espresso|2,60
+      GETRÄNKE|9,30
+      Salat|16,90
+      Tiramisu|8,50
+      TAGESKARTE|25,40
+      BAR|34,70`);
+    expect(receipt.lines).toHaveLength(4);
+  });
+
   test('takes a row with its own tax rate after a subtotal as an item', () => {
     const receipt = parseMarkup(`
       Bread     15%|30.00

@@ -18,6 +18,26 @@ function isHeadingWithSum(entries: Entry[], index: number): boolean {
   );
 }
 
+/** Returns the rows that each sum the items above them, if there are several such groups. */
+function listGroupSums(entries: Entry[]): Entry[] {
+  const sums: Entry[] = [];
+  let group: Entry[] = [];
+  for (const entry of entries) {
+    if (
+      group.length > 1 &&
+      !entry.quantity &&
+      !entry.label &&
+      sumLegibleAmounts(group) === entry.amount.value
+    ) {
+      sums.push(entry);
+      group = [];
+    } else {
+      group.push(entry);
+    }
+  }
+  return sums.length > 1 ? sums : [];
+}
+
 /** Labels rows such as "Food" and "Liquor", which add up to the same sum as their items. */
 export function labelCategorySums(entries: Entry[]): Entry[] {
   const categoryEntries = entries.flatMap((first, startIndex) => {
@@ -38,6 +58,7 @@ export function labelCategorySums(entries: Entry[]): Entry[] {
       sumLegibleAmounts(block) === itemSum;
     return blocks.find(isCategoryBlock) ?? [];
   });
+  categoryEntries.push(...listGroupSums(entries));
   return entries.map((entry, index) =>
     (categoryEntries.includes(entry) || isHeadingWithSum(entries, index)) && !entry.label
       ? { ...entry, label: CATEGORY_LABEL }

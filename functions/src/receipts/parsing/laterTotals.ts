@@ -117,6 +117,16 @@ function isPartialPayment(total: Entry, entriesBetween: Entry[], laterTotal: Ent
   return laterTotal.amount.value < total.amount.value && !hasDeduction;
 }
 
+/** True if `paidAmount` is one of `entries`, or the subtotal `value` plus the subtotals among them. */
+function isLargerSumPaid(value: number, entries: Entry[], paidAmount: number | null): boolean {
+  const subtotals = entries.filter(entry => getRole(entry) === 'subtotal');
+  const sums = [
+    ...entries.map(entry => entry.amount.value),
+    value + computeSum(subtotals.map(entry => entry.amount.value)),
+  ];
+  return sums.some(sum => sum === paidAmount && sum > value);
+}
+
 /** Returns `entries` up to the first payment. */
 export function listBillEntries(entries: Entry[]): Entry[] {
   const paymentIndex = entries.findIndex(entry => /payment|change/.test(getRole(entry) ?? ''));
@@ -145,12 +155,9 @@ export function isSuperseded(entry: Entry, role: LabelRole | null, laterEntries:
       !(role === 'total' && isPartialPayment(entry, entriesBetween, later))
     );
   };
-  const isLargerSumPaid = billEntries.some(
-    later => later.amount.value === paidAmount && paidAmount > value,
-  );
   return (
     (role === null && isItemOfLaterSum(value, billEntries.slice(0, MAX_FOLLOWING_ITEM_COUNT))) ||
-    (role === 'subtotal' && isLargerSumPaid) ||
+    (role === 'subtotal' && isLargerSumPaid(value, billEntries, paidAmount)) ||
     (paidAmount !== value && laterTotals.some(isPaidInstead)) ||
     isAdjustedLater(value, laterEntries) ||
     (role === 'subtotal' && leadsToTotal(value, laterEntries)) ||

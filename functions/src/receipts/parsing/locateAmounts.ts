@@ -8,7 +8,7 @@ import {
 } from './findAmount';
 import { AMOUNT_SCALE, type NumberFormat } from './parseNumber';
 import { getOffsetX, type LabelledRow } from './row';
-import { isNameWord, type Token } from './tokenizeRow';
+import { isIdeographicTaxFlag, isNameWord, type Token } from './tokenizeRow';
 
 export interface TokenizedRow extends LabelledRow {
   tokens: Token[];
@@ -121,7 +121,9 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
     const isAmongAmounts =
       amount.isSeparate &&
       [index - 1, index, index + 1].every(other => isInColumn(lastAmounts[other]?.right));
-    const isPrice = isAmongAmounts || (amount.hasSign && amount.right > minAlignedRight);
+    const hasTaxFlag = rows[index]!.tokens.slice(amount.tokenIndex + 1).some(isIdeographicTaxFlag);
+    const isPrice =
+      isAmongAmounts || ((amount.hasSign || hasTaxFlag) && amount.right > minAlignedRight);
     return hasLargeAmounts && amount.text.length === 1 && amount.value > 0 && !isPrice;
   }
 

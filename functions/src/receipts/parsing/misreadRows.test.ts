@@ -147,3 +147,8 @@ test('ignores a dot before an amount that has its own separator', () => {
   const receipt = parseMarkup('Teh|4.000\nNasi|.12.000\nTotal|16.000');
   expect(receipt.lines.at(-1)).toEqual([1, 'Nasi', 12000]);
 });
+
+test('reads an amount before the Japanese mark for goods excluded from discounts', () => {
+  const receipt = parseMarkup('領収書\nたまご|278\nポリ袋|3除\n合計|¥281\nお預り|¥300');
+  expect(receipt.lines.at(-1)).toEqual([1, 'ポリ袋', 3]);
+});

@@ -116,3 +116,8 @@ describe('what belongs to a name', () => {
     expect(parseMarkup('영수증\n소     주|5,000\n합계|5,000').lines).toEqual([[1, '소 주', 5000]]);
   });
 });
+
+test('keeps a price in a name where no other item has a unit price', () => {
+  const receipt = parseMarkup(`${'Crisps|1.00\n'.repeat(6)}Voucher 5.00|5.00\nTotal|11.00`);
+  expect(receipt.lines.at(-1)).toEqual([1, 'Voucher 5.00', 5]);
+});

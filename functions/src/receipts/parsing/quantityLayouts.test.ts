@@ -38,3 +38,8 @@ describe('a quantity row whose product is not printed', () => {
     expect(parseSecondLine('3 x 3,90\nWeizen')).toMatchObject({ amount: 11700, needsReview: true });
   });
 });
+
+test('takes a count on a row of its own for the item below', () => {
+  const receipt = parseMarkup('20,000  x\nBrezel|16,00\nKaffee|2,50\nSumme|18,50');
+  expect(receipt.lines[0]).toEqual([20, 'Brezel', 16]);
+});

@@ -114,7 +114,7 @@ export function isNameWord({ kind, text }: Token): boolean {
 
 /** True for the ideographs with which Japanese tills mark the tax class of an amount. */
 export function isIdeographicTaxFlag({ text }: Token): boolean {
-  return /^[軽轻外内非込特]+$/.test(text);
+  return /^[除軽轻外内非込特]+$/.test(text);
 }
 
 /** Returns the value of the first percentage among `tokens`. */

@@ -9,8 +9,8 @@ const PADDLE_SUBSTITUTES: Record<string, string> = {
   '€': 'e6c', '£': 'fel', '₩': 'w#', '฿': 'b$8',
 };
 /** Groups of characters that are printed alike. Only the word around them tells them apart. */
-const HOMOGLYPHS = `AΑ BΒ EΕ ZΖ HΗ IΙ KΚ MΜ NΝ OΟ PΡ TΤ YΥ XΧ lι oο uυ vν xχ Φφ
-  Öö Üü Øø Óó Çç Şş Šš Žž Čč Śś Żż Ćć
+const HOMOGLYPHS = `AΑ BΒ EΕ ZΖ HΗ IΙ KΚ MΜ NΝ OΟ PΡ TΤ YΥ XΧ lι oο uυ vν xχ
+  Öö Üü ØøΦφ Óó Çç Şş Šš Žž Čč Śś Żż Ćć
   カ力 ロ口 ー一 ニ二 エ工 タ夕 ト卜 ヘへ ベべ ペぺ`;
 const HOMOGLYPH_WEIGHT = 0.8;
 /** PaddleOCR has some traditional ideographs, so a simplified one speaks a little against them. */
