@@ -4,6 +4,7 @@ import { createVocabulary } from '../parsing/vocabulary';
 import { japanese } from './japanese';
 import { korean } from './korean';
 import { thai } from './thai';
+import { vietnamese } from './vietnamese';
 
 function correctText(text, language) {
   const row = { cells: [{ text, left: 0, right: 5, confidence: 1 }], y: 0, height: 1 };
@@ -17,6 +18,7 @@ test.each([
   ['チヤーハン', 'チャーハン', japanese],
   ['결제금맥', '결제금액', korean],
   ['W12,000', '₩12,000', korean],
+  ['421,000g', '421,000đ', vietnamese],
   ['B120.00', '฿120.00', thai],
   ['ยอตรวบ', 'ยอดรวม', thai],
 ])('corrects %s to %s', (text, expectedText, language) => {
@@ -26,6 +28,7 @@ test.each([
 test.each([
   ['オレンジヨーグルト', japanese],
   ['小十勝チーズ', japanese],
+  ['Gạo 1,000g', vietnamese],
   ['황금맥주', korean],
   ['ผัดคะน้า', thai],
 ])('leaves %s as printed', (text, language) => {

@@ -9,7 +9,8 @@ export const swedish: ReceiptLanguage = {
     included: 'varav, inkl',
     tip: 'dricks',
     service: 'serviceavgift',
-    discount: 'rabatt, prisnedsättning, erbjudande, prisnedsatt, nedsatt',
+    discount:
+      'rabatter, summering rabatter, rabatt, prisnedsättning, erbjudande, prisnedsatt, nedsatt',
     rounding: 'öresavrundning, avrundning, öresutjämning',
     deposit: 'pant',
     void: 'retur, makulerad, korrigering, korr, ångrat, makulering',

@@ -2,6 +2,8 @@ import type { ReceiptLanguage } from './receiptLanguage';
 
 export const vietnamese: ReceiptLanguage = {
   code: 'vi',
+  // The underlined sign of the dong is read as a "g".
+  corrections: [[/(?<=^-?[\d.,]+[.,]000)g$/g, 'đ']],
   keywords: {
     total: `tổng cộng, tổng, tổng tiền, thanh toán, tổng thanh toán, tổng tiền thanh toán,
       phải trả, khách phải trả, thành tiền, t cộng, tổng số, phải thanh toán,
