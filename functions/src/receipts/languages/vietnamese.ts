@@ -23,6 +23,7 @@ export const vietnamese: ReceiptLanguage = {
     counter: 'tổng số lượng, tổng sl, điểm',
     metadata: `bàn, ngày, giờ, thu ngân, hóa đơn, số, đt, sđt, nhân viên, mst, hotline, quầy,
       số hđ`,
+    product: 'rong biển',
     columnHeader: 'tên hàng, tên món, mặt hàng, sl, số lượng, đơn giá, đ giá, t tiền, đvt, giá',
   },
   itemWords: {
