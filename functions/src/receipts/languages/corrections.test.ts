@@ -34,3 +34,12 @@ test.each([
 ])('leaves %s as printed', (text, language) => {
   expect(correctText(text, language)).toBe(text);
 });
+
+test('does not label Vietnamese seaweed as the total that it resembles', () => {
+  const row = {
+    cells: [{ text: 'Lá Rong Biển', left: 0, right: 5, confidence: 1 }],
+    y: 0,
+    height: 1,
+  };
+  expect(labelRow(row, 0, createVocabulary(vietnamese)).label).toBeNull();
+});
