@@ -17,6 +17,11 @@ export function computeMedian(values: readonly number[]): number {
   return computeQuantile(values, 0.5);
 }
 
+/** Returns the share of `elements` that satisfy `predicate`, or 0 if there are none. */
+export function computeShare<T>(elements: T[], predicate: (element: T) => boolean): number {
+  return elements.filter(predicate).length / Math.max(elements.length, 1);
+}
+
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }

@@ -3,7 +3,7 @@ import type { Cell, Row } from '../parsing/row';
 import { computeConfidence, joinGlyphs, omitSpaces, type Glyph } from '../recognition/glyph';
 import type { RecognizedPage, TextSpan } from '../recognition/recognizePage';
 import { isNarrowRegion } from '../recognition/refineRegions';
-import { clampValue, computeMedian, computeQuantile } from '../statistics';
+import { clampValue, computeMedian, computeQuantile, computeShare } from '../statistics';
 import { groupRows } from './groupRows';
 
 /** The pixels of a page, and how they map to the parser's units. */
@@ -70,8 +70,7 @@ function removeDistantSpecks(spans: TextSpan[]): TextSpan[] {
   const specks = spans.filter(
     ({ region }) => region.left > textRight + MAX_SPECK_DISTANCE * region.height,
   );
-  const isAmountColumn =
-    specks.filter(({ glyphs }) => /\d/.test(joinGlyphs(glyphs))).length > specks.length / 2;
+  const isAmountColumn = computeShare(specks, ({ glyphs }) => /\d/.test(joinGlyphs(glyphs))) > 0.5;
   return isAmountColumn ? spans : spans.filter(span => !specks.includes(span));
 }
 

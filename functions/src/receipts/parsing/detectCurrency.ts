@@ -5,7 +5,7 @@ import {
 } from '../../../../domain/money/currencies';
 import { computeMedian, computeSum, findMaxBy } from '../statistics';
 import { CURRENCY_PROFILES, type CurrencyProfile } from './currencyProfiles';
-import { foldPhrase } from './foldText';
+import { foldPhrase, removeAccents } from './foldText';
 import { AMOUNT_SCALE } from './parseNumber';
 
 export interface CurrencyEvidence {
@@ -95,11 +95,7 @@ export function detectCurrency(evidence: CurrencyEvidence): string {
   const { rowTexts, totalRowText, amounts, languageCode, tripCurrencies } = evidence;
   const marks = new Set(rowTexts.flatMap(listMarks).map(foldMark));
   const totalMarks = new Set(listMarks(totalRowText).map(foldMark));
-  const plainText = rowTexts
-    .join('\n')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/(?<=[A-Z]{2})0(?=[A-Z])/gi, 'O');
+  const plainText = removeAccents(rowTexts.join('\n')).replace(/(?<=[A-Z]{2})0(?=[A-Z])/gi, 'O');
 
   const hasDecimalComma = /\d,\d\d\b/.test(totalRowText);
 

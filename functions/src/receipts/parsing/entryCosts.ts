@@ -2,7 +2,7 @@ import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
 import { countLetters } from './foldText';
 import { sumWeights } from './sumWeights';
-import { isDateOrTime, isIdeographicTaxFlag } from './tokenizeRow';
+import { hasTaxFlagAfter, isDateOrTime } from './tokenizeRow';
 
 // A cost says how unusual one use of an entry is. 0 is what tills normally print, and a reading
 // that adds up is preferred until its costs exceed MISMATCH_COST.
@@ -34,6 +34,11 @@ export function getRole({ label }: Entry): LabelRole | null {
   return label && label.coverage >= 0.3 ? label.role : null;
 }
 
+/** True for a total or a subtotal. */
+export function isSum(entry: Entry): boolean {
+  return /total/.test(getRole(entry) ?? '');
+}
+
 function computeItemCost(entry: Entry): number {
   const { name, hasKnownName, label, quantity, amount, amountRow } = entry;
   const quantityWeight = quantity ? 0.4 : 1;
@@ -44,7 +49,7 @@ function computeItemCost(entry: Entry): number {
     (token, index) =>
       isDateOrTime(token) && !(index === amount.tokenIndex && hasKnownName && !label),
   );
-  const hasTaxFlag = amountRow.tokens.slice(amount.tokenIndex + 1).some(isIdeographicTaxFlag);
+  const hasTaxFlag = hasTaxFlagAfter(amountRow.tokens, amount.tokenIndex);
   return sumWeights([
     [true, labelCost],
     [countLetters(name) === 0, isVerified ? 1 : 3],

@@ -72,3 +72,8 @@ export function listWordRuns(words: string[]): WordRun[] {
   }
   return runs;
 }
+
+/** Returns `text` in decomposed form, without its accents. */
+export function removeAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}

@@ -25,8 +25,3 @@ export function listItemRows<T extends PricedRow>(rows: T[]): T[] {
   );
   return rows.slice(0, sumIndex < 0 ? undefined : sumIndex).filter(isClearItem);
 }
-
-/** Returns the share of `elements` that satisfy `predicate`, or 0 if there are none. */
-export function computeShare<T>(elements: T[], predicate: (element: T) => boolean): number {
-  return elements.filter(predicate).length / Math.max(elements.length, 1);
-}

@@ -8,7 +8,7 @@ import {
 } from './findAmount';
 import { AMOUNT_SCALE, type NumberFormat } from './parseNumber';
 import { getOffsetX, type LabelledRow } from './row';
-import { isIdeographicTaxFlag, isNameWord, type Token } from './tokenizeRow';
+import { hasTaxFlagAfter, isNameWord, type Token } from './tokenizeRow';
 
 export interface TokenizedRow extends LabelledRow {
   tokens: Token[];
@@ -121,7 +121,7 @@ export function locateAmounts(rows: TokenizedRow[], format: NumberFormat): (RowA
     const isAmongAmounts =
       amount.isSeparate &&
       [index - 1, index, index + 1].every(other => isInColumn(lastAmounts[other]?.right));
-    const hasTaxFlag = rows[index]!.tokens.slice(amount.tokenIndex + 1).some(isIdeographicTaxFlag);
+    const hasTaxFlag = hasTaxFlagAfter(rows[index]!.tokens, amount.tokenIndex);
     const isPrice =
       isAmongAmounts || ((amount.hasSign || hasTaxFlag) && amount.right > minAlignedRight);
     return hasLargeAmounts && amount.text.length === 1 && amount.value > 0 && !isPrice;

@@ -1,9 +1,5 @@
 import { sumLegibleAmounts, type Entry } from './assembleEntries';
-import { getRole } from './entryCosts';
-
-function isSum(entry: Entry): boolean {
-  return /total/.test(getRole(entry) ?? '');
-}
+import { isSum } from './entryCosts';
 
 /** Returns the amounts in parentheses above `entries[index]` if that entry is their interim sum. */
 function listBundleParts(entries: Entry[], index: number): Entry[] {

@@ -1,14 +1,10 @@
 import { sumLegibleAmounts, type Entry } from './assembleEntries';
 import type { Label } from './classifyLabel';
-import { getRole } from './entryCosts';
+import { isSum } from './entryCosts';
 import { AMOUNT_SCALE } from './parseNumber';
 
 const LONG_TAX_LABEL: Label = { role: 'tax', coverage: 0.5 };
 const MAX_BOTTLE_REFUND_SHARE = 0.1;
-
-function findLastSum(entries: Entry[]): Entry | undefined {
-  return entries.findLast(entry => /total/.test(getRole(entry) ?? ''));
-}
 
 /** True for a deposit deducted from `sum`, unless a small, fractional amount shows a bottle refund. */
 function isPrepayment({ label, amount, quantity }: Entry, sum: number): boolean {
@@ -20,7 +16,7 @@ function isPrepayment({ label, amount, quantity }: Entry, sum: number): boolean 
 
 function findLabel(entry: Entry, entriesAbove: Entry[]): Label | null {
   const { label, amount } = entry;
-  const sum = findLastSum(entriesAbove);
+  const sum = entriesAbove.findLast(isSum);
   if (!label || !sum) {
     return label;
   }
@@ -39,7 +35,7 @@ function isLongTaxName(entries: Entry[], index: number): boolean {
   const { label, name, quantity } = entries[index]!;
   const entriesAbove = entries.slice(0, index);
   // "VAT 69 Whisky" may be the last item.
-  const mayBeItem = !findLastSum(entriesAbove) && !/\btax\P{L}*$/iu.test(name);
+  const mayBeItem = !entriesAbove.some(isSum) && !/\btax\P{L}*$/iu.test(name);
   return (
     label?.role === 'tax' &&
     label.coverage < LONG_TAX_LABEL.coverage &&

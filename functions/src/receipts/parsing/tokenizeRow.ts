@@ -117,6 +117,10 @@ export function isIdeographicTaxFlag({ text }: Token): boolean {
   return /^[除軽轻外内非込特]+$/.test(text);
 }
 
+export function hasTaxFlagAfter(tokens: Token[], index: number): boolean {
+  return tokens.slice(index + 1).some(isIdeographicTaxFlag);
+}
+
 /** Returns the value of the first percentage among `tokens`. */
 export function findPercent(tokens: Token[]): number | null {
   const token = tokens.find(({ kind }) => kind === 'percent');

@@ -1,6 +1,6 @@
 import type { Entry } from './assembleEntries';
 import type { LabelRole } from './classifyLabel';
-import { getItemCost, getRole, MISMATCH_COST } from './entryCosts';
+import { getItemCost, getRole, isSum, MISMATCH_COST } from './entryCosts';
 import { isSecondCurrency, isSuperseded, listBillEntries } from './laterTotals';
 import { AMOUNT_SCALE } from './parseNumber';
 
@@ -34,9 +34,7 @@ function getInterimCost(entry: Entry, entriesBetween: Entry[], nextTotal: Entry)
 /** Without a keyword, `entry` may be an item that happens to equal the sum of those above it. */
 function getUnlabelledCost(entry: Entry, billEntries: Entry[], laterEntries: Entry[]): number {
   const { value } = entry.amount;
-  const sumIndex = billEntries.findIndex(
-    later => /total/.test(getRole(later) ?? '') && later.amount.value >= value,
-  );
+  const sumIndex = billEntries.findIndex(later => isSum(later) && later.amount.value >= value);
   const followingItemCount = countItems(billEntries.slice(0, sumIndex < 0 ? 3 : sumIndex));
   const hasLargerSum = (billEntries[sumIndex]?.amount.value ?? 0) > value;
   const isContradicted =

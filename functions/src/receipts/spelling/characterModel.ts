@@ -1,3 +1,5 @@
+import { removeAccents } from '../parsing/foldText';
+
 export interface CharacterModel {
   /** Returns the probability that `character` follows `text`. Case does not count. */
   estimateProbability(text: string, character: string): number;
@@ -26,13 +28,6 @@ function foldText(text: string, locale: string): string {
     .replace(/[^\p{L}\p{M}]+/gu, BOUNDARY);
 }
 
-function removeAccents(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
-}
-
 function countWords(text: string): Map<string, number> {
   const counts = new Map<string, number>();
   const addWords = (words: string, weight: number) => {
@@ -41,7 +36,7 @@ function countWords(text: string): Map<string, number> {
     }
   };
   addWords(text, 1 - UNACCENTED_SHARE);
-  addWords(removeAccents(text), UNACCENTED_SHARE);
+  addWords(removeAccents(text).normalize('NFC'), UNACCENTED_SHARE);
   return counts;
 }
 

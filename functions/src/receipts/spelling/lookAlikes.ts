@@ -1,4 +1,5 @@
 import { Converter } from 'opencc-js/t2cn';
+import { removeAccents } from '../parsing/foldText';
 import type { Slot } from '../recognition/slots';
 import { computeSum } from '../statistics';
 
@@ -32,7 +33,7 @@ function toBaseCharacter(character: string): string {
     simplifyIdeograph ??= Converter({ from: 'jp', to: 'cn' });
     return simplifyIdeograph(character);
   }
-  return character.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  return removeAccents(character);
 }
 
 /** True if PaddleOCR may read `paddleCharacter` because it lacks or neglects `character`. */

@@ -1,4 +1,5 @@
-import { computeShare, listItemRows } from '../listItemRows';
+import { computeShare } from '../../statistics';
+import { listItemRows } from '../listItemRows';
 import type { RowAmount, TokenizedRow } from '../locateAmounts';
 import { findPercent, isNameWord, type Token } from '../tokenizeRow';
 

@@ -1,6 +1,7 @@
+import { computeShare } from '../../statistics';
 import type { AnalyzedRow } from '../analyzeRows';
 import { computeSimilarity, countLetters } from '../foldText';
-import { computeShare, isKeywordRow, listItemRows } from '../listItemRows';
+import { isKeywordRow, listItemRows } from '../listItemRows';
 import { sumWeights } from '../sumWeights';
 import type { Vocabulary } from '../vocabulary';
 import {

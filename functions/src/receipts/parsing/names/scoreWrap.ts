@@ -1,5 +1,6 @@
+import { computeShare } from '../../statistics';
 import { computeSimilarity } from '../foldText';
-import { computeShare, isKeywordRow } from '../listItemRows';
+import { isKeywordRow } from '../listItemRows';
 import { getRowText } from '../row';
 import { sumWeights, type Signal } from '../sumWeights';
 import type { Vocabulary } from '../vocabulary';
