@@ -47,6 +47,7 @@ export const ERROR_CODES = [
   'pageKeyForbidden',
   'blankPage',
   'notAReceipt',
+  'refundReceipt',
   'readingFailed',
   'uploadFailed',
   // Purchases

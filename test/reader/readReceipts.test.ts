@@ -241,6 +241,11 @@ describe('refusals', () => {
       'a notice',
       () => drawReceipt('Dear guests,\nthe pool opens at 8\nand closes at 20.\nReception|Room 104'),
     ],
+    [
+      'refundReceipt',
+      'a refund',
+      () => drawReceipt('^Harbour Store\nJacket|-60.00\nHat|-25.00\nTotal|-85.00'),
+    ],
     ['fileCorrupt', 'an empty file', async () => Buffer.alloc(0)],
     ['fileCorrupt', 'a text file', async () => Buffer.from('Total 12.00')],
     ['fileCorrupt', 'a truncated image', async () => truncateFile(await drawReceipt(CAFE))],

@@ -95,5 +95,8 @@ export async function readPages(
   if (receipt.total === null && receipt.lines.length < MIN_LINE_COUNT_WITHOUT_TOTAL) {
     throw new AppError('notAReceipt', `the text has no total and ${receipt.lines.length} lines`);
   }
+  if (receipt.isRefund) {
+    throw new AppError('refundReceipt', 'the total and all items are negative');
+  }
   return { receipt, language, rows };
 }

@@ -11,7 +11,7 @@ export interface ReadingRequest {
 export interface ReceiptReader {
   /**
    * Rejects with an AppError: tooManyPages, fileTooLarge, imageTooLarge, fileCorrupt,
-   * pdfEncrypted, blankPage or notAReceipt.
+   * pdfEncrypted, blankPage, notAReceipt or refundReceipt.
    */
   read(request: ReadingRequest): Promise<ReceiptReading>;
 }

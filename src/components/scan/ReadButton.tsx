@@ -10,6 +10,7 @@ import { Button, type ButtonAction } from '../common/Button';
 const FILE_ERROR_CODES: ErrorCode[] = [
   'blankPage',
   'notAReceipt',
+  'refundReceipt',
   'fileCorrupt',
   'fileTooLarge',
   'imageTooLarge',

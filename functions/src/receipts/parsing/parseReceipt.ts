@@ -11,6 +11,7 @@ import { correctMagnitude } from './correctMagnitude';
 import { detectCurrency } from './detectCurrency';
 import { findDate } from './findDate';
 import { findMerchant, type Merchant } from './findMerchant';
+import { isRefund } from './isRefund';
 import { labelCategorySums } from './labelCategorySums';
 import { labelRow } from './labelRow';
 import { labelSurcharge } from './labelSurcharge';
@@ -42,6 +43,8 @@ export interface ParsedReceipt {
   adjustments: Adjustment[];
   /** True if the lines and the adjustments add up to the total. */
   isBalanced: boolean;
+  /** True if the amounts were paid back. They are positive all the same. */
+  isRefund: boolean;
   /** How unusual the reading is. Of two readings of one receipt, the lower is more likely. */
   cost: number;
 }
@@ -105,7 +108,8 @@ function parseRows(rows: Row[], context: ParsingContext, vocabulary: Vocabulary)
     const reconciliation = reconcileEntries(entries);
     return { ...reconciliation, cost: reconciliation.cost + cost };
   });
-  const { assignments, total, cost } = findMaxBy(reconciliations, candidate => -candidate.cost)!;
+  const bestReconciliation = findMaxBy(reconciliations, candidate => -candidate.cost)!;
+  const { assignments, total, cost } = bestReconciliation;
   const { lines, adjustments } = buildLines(assignments);
 
   const currency = detectCurrency({
@@ -125,6 +129,7 @@ function parseRows(rows: Row[], context: ParsingContext, vocabulary: Vocabulary)
     lines,
     adjustments,
     isBalanced: sum === total?.value,
+    isRefund: isRefund(bestReconciliation),
     cost,
   };
   return nameFuelSale(receipt, labelledRows);
