@@ -1,11 +1,8 @@
 import { APPEARANCE_ADJECTIVES, hasCategory, isFood } from '../concepts/categories';
-import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
 import type { Glossary, Grammar } from '../glossaries';
 import {
   createTerm,
-  findIndexBeforeNoun,
   getConceptId,
-  insertConceptAfter,
   isNoun,
   isUnknownWord,
   replaceConcept,
@@ -13,15 +10,13 @@ import {
   type Term,
   type Venue,
 } from '../matching/term';
-import { getDisplayText } from '../parseEntry';
-import { foldLetters } from '../text/normalizeText';
+import { addEndingConnectors } from './addEndingConnectors';
 import { dropImprobableTerms } from './dropImprobableTerms';
 import { implyProduct } from './implyProduct';
 import { resolveByProduct } from './resolveByProduct';
 import { resolveDrinkColours } from './resolveDrinkColours';
 
 const COUNTERS = new Set(['portion_slice', 'cubes', 'leaves', 'balls', 'strips', 'sticks']);
-const MIN_STEM_LENGTH = 2;
 const FEMININE_ENDING = /as?$/;
 
 /** Chinese, Thai and Vietnamese count pieces with nouns for shapes: "30粒", "12 ใบ". */
@@ -58,41 +53,6 @@ function dropAdjectivesOfName(terms: Term[]): Term[] {
   return replaceTerms(terms, term =>
     APPEARANCE_ADJECTIVES.has(getConceptId(term)) ? createTerm(term) : term,
   );
-}
-
-/** Finds the connector that a noun's ending stands for: "burgonyával" is "with potato". */
-function findEndingConnector(
-  line: string,
-  term: Term,
-  { grammar, entries }: Glossary,
-): string | undefined {
-  if (!term.form || getWordClass(term.form.conceptId) !== 'noun') {
-    return undefined;
-  }
-  const word = foldLetters(line.slice(term.start, term.end).toLowerCase());
-  const baseForm = getDisplayText(entries[term.form.conceptId] ?? '');
-  const isCaseEnding = (ending: string) =>
-    word.slice(MIN_STEM_LENGTH).endsWith(ending) && !baseForm.endsWith(ending);
-  const [connectorId] =
-    Object.entries(grammar.connectorEndings ?? {}).find(([, endings]) =>
-      endings.some(isCaseEnding),
-    ) ?? [];
-  // A listed word for "without" names a product: "filtresiz" is unfiltered beer.
-  return connectorId === WITHOUT_CONNECTOR && term.form.words.includes(word)
-    ? undefined
-    : connectorId;
-}
-
-function addEndingConnectors(line: string, terms: Term[], glossary: Glossary): Term[] {
-  if (!glossary.grammar.connectorEndings) {
-    return terms;
-  }
-  return terms.reduceRight((result, term, index) => {
-    const connectorId = findEndingConnector(line, term, glossary);
-    return connectorId
-      ? insertConceptAfter(result, findIndexBeforeNoun(terms, index), connectorId)
-      : result;
-  }, terms);
 }
 
 /** Revises the `terms` of `line`, which were matched one by one, by what the others mean. */

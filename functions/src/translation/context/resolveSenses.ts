@@ -50,11 +50,17 @@ function contradictsBrand(conceptId: string, { productId = '' }: Term): boolean 
   );
 }
 
-/** Applies the meaning that a word has as the only one of `line`, brands aside. */
+/** Applies the meaning that a word or phrase has as the only one of `line`, brands aside. */
 export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): Term[] {
   const words = listNameTerms(line, terms).filter(term => !term.isLiteral);
-  if (words.length > 1) {
-    return terms;
+  const [first, second] = words;
+  if (first && second) {
+    const phrase = createTerm({ start: first.start, end: (words.at(-1) ?? second).end });
+    const form = findSense(lexicon, line, phrase, SOLE_WORD_MARKER);
+    const isOutside = ({ start }: Term) => start < phrase.start || start >= phrase.end;
+    return form
+      ? terms.filter(isOutside).toSpliced(terms.indexOf(first), 0, createTerm(phrase, { form }))
+      : terms;
   }
   return replaceTerms(terms, term => {
     const form =

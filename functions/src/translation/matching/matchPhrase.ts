@@ -1,5 +1,6 @@
-import { hasCategory, isIngredient } from '../concepts/categories';
-import { findFormByKey, isConnector } from '../lexicon/findForm';
+import { hasCategory, isFood, isIngredient } from '../concepts/categories';
+import { WITH_CONNECTOR } from '../concepts/concepts';
+import { findConnectorId, findFormByKey, isConnector } from '../lexicon/findForm';
 import { findShortenedPhrase } from '../lexicon/findShortenedForm';
 import type { Form } from '../lexicon/form';
 import { getSpecialityLexicon, MIN_STEM_LENGTH, type Lexicon } from '../lexicon/lexicon';
@@ -7,7 +8,6 @@ import { matchBrand } from '../lexicon/matchBrand';
 import type { IndexedLine, Span } from '../text/indexLine';
 import { createTerm, MAX_CODE_LENGTH, type Term } from './term';
 
-/** A measure that identifies a form ("Weizen 0,5l") stays as printed all the same. */
 const TRAILING_MEASURE = /(?<=\p{L}) ?(?:0[.,]\d+ ?l?|\d+ ?[mcd]?l)$/iu;
 
 /** A dish, a connector and an ingredient. */
@@ -67,6 +67,17 @@ function lacksToneMarks(lexicon: Lexicon, line: IndexedLine, span: Span): boolea
   );
 }
 
+/** A measure or a connector that identifies a form stays in the line: "Weizen 0,5l", "hrachová s". */
+function findTermEnd(lexicon: Lexicon, { text }: IndexedLine, span: Span, form: Form): number {
+  const { start, end, tokens } = span;
+  const endsInConnector =
+    isFood(form.conceptId) &&
+    /^ [\p{L}\d]/u.test(text.slice(end)) &&
+    findConnectorId(lexicon, tokens.at(-1)?.folded ?? '') === WITH_CONNECTOR;
+  const wordEnd = endsInConnector ? tokens.at(-2)?.end : undefined;
+  return wordEnd ?? start + text.slice(start, end).replace(TRAILING_MEASURE, '').length;
+}
+
 function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | undefined {
   const { start, end, tokens, foldedKey } = span;
   const localBrand = matchBrand(span, foldedKey, lexicon.localBrands);
@@ -77,8 +88,7 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   if (form && !lacksToneMarks(lexicon, line, span)) {
     // Tills put the product first, so a later abbreviation may stand for anything.
     const isGuess = form.isAbbreviation && tokens.length === 1 && start > 0;
-    const { length } = line.text.slice(start, end).replace(TRAILING_MEASURE, '');
-    return createTerm({ start, end: start + length }, { form, isGuess });
+    return createTerm({ start, end: findTermEnd(lexicon, line, span, form) }, { form, isGuess });
   }
   const brand = matchBrand(span, foldedKey);
   if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {

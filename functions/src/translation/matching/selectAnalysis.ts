@@ -21,6 +21,12 @@ const MENU_LANGUAGES: SourceLanguage[] = ['en', 'it', 'fr', 'es'];
 const MIN_FOREIGN_LINE_LENGTH = 6;
 /** One French or Spanish word abroad is usually a name or a false friend: "Pommes", "Supreme". */
 const MIN_SOLE_WORD_LENGTHS: Partial<Record<SourceLanguage, number>> = { fr: 9, es: 9 };
+/** Letters that rule a language out. Menus abroad confuse the grave and the acute accent. */
+const FOREIGN_LETTERS: Partial<Record<SourceLanguage, RegExp>> = {
+  es: /[âêîôûãõäöœ]/i,
+  it: /[âêîôûãõäöœçñ]/i,
+  fr: /[ãõäöíóúñ]/i,
+};
 
 export interface Analysis {
   language: SourceLanguage | null;
@@ -65,7 +71,9 @@ function analyzeForeignLine(
   );
   const candidates = languages.filter(
     language =>
-      containsScript(line.text, language) && words.every(word => listsWord(language, word.folded)),
+      containsScript(line.text, language) &&
+      !FOREIGN_LETTERS[language]?.test(line.text) &&
+      words.every(word => listsWord(language, word.folded)),
   );
   // Short unknown words are tolerated, but a language that knows them too is preferred: "au four".
   let fallback: Analysis | undefined;

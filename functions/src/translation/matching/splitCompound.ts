@@ -202,9 +202,12 @@ export function splitPartlyKnownCompound(
     // Linking letters do not count towards the minimum length.
     const isLongEnough = form && form.words.join('').length >= MIN_KNOWN_MODIFIER_LENGTH;
     if (isLongEnough && isFood(form.conceptId)) {
+      // An "s" before these letters begins the last part more often than it links: "stick".
+      const isSwallowed = /^s[tpc]/i.test(line.slice(index - 1)) && !form.key.endsWith('s');
+      const boundary = isSwallowed ? index - 1 : index;
       return [
-        createTerm({ start, end: index }, { form, isGuess: true }),
-        createTerm({ start: index, end }),
+        createTerm({ start, end: boundary }, { form, isGuess: true }),
+        createTerm({ start: boundary, end }),
       ];
     }
   }

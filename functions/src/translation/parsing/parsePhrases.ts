@@ -1,5 +1,11 @@
 import { getBaseDish, impliesMeat } from '../concepts/baseDishes';
-import { ANIMALS, hasCategory, isIngredient } from '../concepts/categories';
+import {
+  ANIMALS,
+  COOKING_ADJECTIVES,
+  hasCategory,
+  isIngredient,
+  isMeat,
+} from '../concepts/categories';
 import {
   AND_CONNECTOR,
   ARTICLE,
@@ -12,6 +18,7 @@ import type { Grammar } from '../glossaries';
 import type { Term } from '../matching/term';
 import { groupNouns } from './groupNouns';
 import { addModifier, createPhrase, isContentWord, isNominal, type Phrase } from './phrase';
+import { placePostpositions } from './placePostpositions';
 import { arePeers, canContain, isAccompaniment, isNaturalHead } from './relateNouns';
 import { resolveConnector } from './resolveConnector';
 
@@ -102,6 +109,12 @@ const dropRepeatedConnector: Rule = (conjunction, connector, next) => {
   return isRepeated && isContentWord(next) ? { count: 2, replacement: [conjunction] } : undefined;
 };
 
+/** "Relleno de atún" is "stuffed with tuna". */
+const markFilling: Rule = (food, adjective, connector) =>
+  adjective.conceptId === 'adj_stuffed' && connector?.conceptId === OF_CONNECTOR
+    ? { count: 3, replacement: [food, adjective, createPhrase(WITH_CONNECTOR)] }
+    : undefined;
+
 const joinAcrossOf: Rule = (head, connector, next, conjunction) => {
   if (connector.conceptId !== OF_CONNECTOR || !next) {
     return undefined;
@@ -155,11 +168,6 @@ const attachPortion: Rule = (portion, noun) =>
     ? { count: 2, replacement: [{ ...noun, portion }] }
     : undefined;
 
-const movePostposition: Rule = (noun, connector) =>
-  isNominal(noun) && connector.kind === 'connector' && connector.isPostposition
-    ? { count: 2, replacement: [{ ...connector, isPostposition: false }, noun] }
-    : undefined;
-
 /** "Cerveza lata" is a can of beer, but "Leberwurst Glas" is no glass of sausage. */
 const attachTrailingPortion: Rule = (noun, portion, next) =>
   hasCategory(noun.conceptId, 'drink') &&
@@ -174,6 +182,19 @@ function markLeadingToppings(phrases: Phrase[], grammar: Grammar): Phrase[] {
   return grammar.isHeadFirst || isMarked ? phrases : applyRule(phrases, moveToppingsBehindDish);
 }
 
+/** A way of cooking after a meat and its seasoning is the meat's: "새우 버터 구이". */
+function moveCookingMethod(words: Phrase[]): Phrase[] {
+  const index = words.findLastIndex(({ conceptId }) => COOKING_ADJECTIVES.has(conceptId));
+  const meatIndex = words.findIndex(({ conceptId }) => isMeat(conceptId));
+  const method = words[index];
+  const followsSeasoning =
+    hasCategory(words[index - 1]?.conceptId, 'seasoning', 'sauce', 'dairy', 'cheese', 'staple') &&
+    !isContentWord(words[index + 1]);
+  return method && followsSeasoning && meatIndex >= 0 && meatIndex < index
+    ? words.toSpliced(index, 1).toSpliced(meatIndex, 0, method)
+    : words;
+}
+
 /** Groups the `terms` of `line` into phrases by the word order of the source `grammar`. */
 export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phrase[] {
   const words = Array.from(terms, ({ start, end, form }, index) => ({
@@ -185,19 +206,19 @@ export function parsePhrases(line: string, terms: Term[], grammar: Grammar): Phr
   const nounPhrases = [
     dropFunctionWord,
     dropRepeatedConnector,
-    movePostposition,
+    markFilling,
     createCompoundRule(grammar),
     createAdjectiveRule('noun', grammar.isAdjectiveFirst),
     createAdjectiveRule('noun', !grammar.isAdjectiveFirst),
     createAdjectiveRule('portion', grammar.isAdjectiveFirst),
     createAdjectiveRule('portion', !grammar.isAdjectiveFirst),
-  ].reduce(applyRule, words);
-  const ordered = grammar.joinsSeparateNouns
-    ? markLeadingToppings(nounPhrases, grammar)
-    : nounPhrases;
+  ].reduce(applyRule, grammar.isAdjectiveFirst ? moveCookingMethod(words) : words);
+  const ordered = placePostpositions(
+    grammar.joinsSeparateNouns ? markLeadingToppings(nounPhrases, grammar) : nounPhrases,
+  );
   const phrases = [joinAcrossOf, replaceImpliedMeat, attachPortion, attachTrailingPortion].reduce(
     applyRule,
-    groupNouns(ordered, grammar),
+    groupNouns(applyRule(ordered, dropRepeatedConnector), grammar),
   );
   return Array.from(phrases, (phrase, index) => resolveConnector(phrase, index, phrases));
 }

@@ -31,8 +31,10 @@ const QUANTITY = `\\d+(?:[.,/]\\d+)*(?:${LETTER}{1,3}(?!${LETTER})| (?:[gG][rR]?
 // Italian tills print the unit first: "GR350", "LT.1".
 const UNIT_AND_NUMBER =
   '(?<!\\p{L})(?:[gG][rR]|KG|kg|ML|ml|LT|lt|CL|cl)\\.?\\d+(?:[.,]\\d+)?(?![\\d\\p{L}])';
+// Labels of origin, which resemble abbreviations: "DOC" is no "docena".
+const ORIGIN_LABEL = '(?<!\\p{L})(?:DOCG?|DOP|IG[PT]|AO[CP]|Docg?|Ig[pt])(?![\\p{L}.])';
 const TOKEN_PATTERN = new RegExp(
-  `${MAKER_PREFIX}|${UNIT_AND_NUMBER}|(?<unspaced>${UNSPACED_LETTER}+)|(?<word>${WORD})|${QUANTITY}|(?<!\\p{L}\\.?)-|[^\\s'’\`´-]`,
+  `${MAKER_PREFIX}|${UNIT_AND_NUMBER}|${ORIGIN_LABEL}|(?<unspaced>${UNSPACED_LETTER}+)|(?<word>${WORD})|${QUANTITY}|(?<!\\p{L}\\.?)-|[^\\s'’\`´-]`,
   'gu',
 );
 
