@@ -1,0 +1,43 @@
+import { translateLine } from '../../../../test/support/translateLine';
+
+// prettier-ignore
+test.each([
+  ['reads a savoury placek as a potato pancake', 'pl', 'Placek z kurkami', 'Potato pancakes with chanterelles'],
+  ['reads a placek with fruit as a cake', 'pl', 'Placek z jabłkami', 'Apple cake'],
+  ['reads a fruit koktajl as a smoothie', 'pl', 'Koktajl z mango', 'Mango smoothie'],
+  ['reads a chłodnik of another vegetable without beetroot', 'pl', 'Chłodnik z awokado', 'Cold soup with avocado'],
+  ['reads a zapiekanka of rice as a casserole', 'pl', 'Zapiekanka ryżowa', 'Casserole'],
+  ['reads a flavoured kostka as a cake', 'pl', 'Kostka kokosowa', 'Cake'],
+  ['reads fresh pasta as pasta', 'pl', 'Świeża pasta', 'Pasta'],
+  ['reads a trio of pastas as spreads', 'pl', 'Trzy pasty', 'Spread'],
+  ['reads a soup printed as its adjective', 'pl', 'Dyniowa', 'Pumpkin soup'],
+  ['keeps the fruit out of a seafood soup', 'pl', 'Zupa z owoców morza', 'Fish soup'],
+  ['reads goździki as cloves', 'pl', 'Herbata z goździkami', 'Tea with cloves'],
+  ['reads French toast as one dish', 'pl', 'Tosty francuskie', 'French toast'],
+  ['reads an inflected pečený as roast', 'cs', 'Salát s pečenou řepou', 'Salad with roast beetroot'],
+  ['reads sypaný after a dish as a topping', 'cs', 'Špagety sypané sýrem', 'Spaghetti with cheese'],
+  ['reads no topping in a loose tea', 'cs', 'Sypaný čaj', 'Tea'],
+  ['reads šťáva beside meat as gravy', 'cs', 'Krkovice, přírodní šťáva', 'Pork neck, gravy'],
+  ['keeps the beef out of a tomato sauce', 'cs', 'Masové kuličky, rajská omáčka', 'Meatballs, tomato sauce'],
+  ['reads svíčková as a cut after a preposition', 'cs', 'Tatarák z hovězí svíčkové', 'Beef fillet tartare'],
+  ['reads sake in a dish as salmon', 'cs', 'Sake teriyaki', 'Salmon with teriyaki'],
+  ['reads fried pho as noodles', 'cs', 'Restované pho', 'Fried noodles'],
+  ['reads mořská štika as hake', 'cs', 'Mořská štika', 'Hake'],
+  ['reads a soup printed as its adjective', 'cs', 'Dýňová', 'Pumpkin soup'],
+  ['keeps the pheasant out of a mock dish', 'cs', 'Kuře à la bažant', 'Roast chicken'],
+  ['reads brambůrky beside a way of cooking as potatoes', 'cs', 'Pečené brambůrky', 'Roast potatoes'],
+  ['reads a grilled pas as dogfish', 'hr', 'Pas na žaru', 'Dogfish'],
+  ['reads list on a menu as sole', 'hr', 'Morski list', 'Sole'],
+  ['reads a regional lonac as a stew', 'hr', 'Lički lonac', 'Stew'],
+  ['reads a named tava as a dish', 'hr', 'Seljačka tava', 'Skillet'],
+  ['reads flavoured kocke as a cake', 'hr', 'Čokoladne kocke', 'Cake'],
+  ['reads uštipci from the grill as meatballs', 'hr', 'Leskovački uštipci', 'Meatballs'],
+  ['reads kaša of a grain as the grain', 'hr', 'Heljdina kaša', 'Buckwheat'],
+  ['reads gusti sok as nectar', 'hr', 'Gusti sok', 'Nectar'],
+  ['reads no shellfish in a toilet bowl', 'hr', 'Osvježivač WC školjke', 'Toilet rim block'],
+  ['reads nappy pants as nappies', 'hr', 'Pelene gaćice', 'Nappies'],
+  ['reads čajna pašteta without salami', 'hr', 'Čajna pašteta', 'Pâté'],
+  ['reads vezice as shoelaces', 'hr', 'Vezice za cipele', 'Shoelaces'],
+])('%s', (_, sourceLanguage, text, expected) => {
+  expect(translateLine(text, sourceLanguage)).toBe(expected);
+});
