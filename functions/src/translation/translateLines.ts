@@ -8,6 +8,7 @@ import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries'
 import { getLexicon, getSpecialityLexicon } from './lexicon/lexicon';
 import { detectLanguage, verifyLanguage } from './matching/detectLanguage';
 import { selectAnalysis } from './matching/selectAnalysis';
+import { selectGrammar } from './matching/selectGrammar';
 import type { Venue } from './matching/term';
 import { parsePhrases } from './parsing/parsePhrases';
 import { renderLine } from './rendering/renderLine';
@@ -57,7 +58,8 @@ function translateLine(
   const namedTerms = implyPizza(text, terms, venue, language === 'it' && source !== 'it');
   const resolvedTerms = resolveSenses(lexicon, text, namedTerms, venue);
   const probableTerms = applyContext(text, resolvedTerms, GLOSSARIES[language ?? 'en'], venue);
-  const phrases = parsePhrases(text, restoreQualifiers(lexicon, probableTerms), lexicon.grammar);
+  const grammar = selectGrammar(text, probableTerms, language ?? 'en');
+  const phrases = parsePhrases(text, restoreQualifiers(lexicon, probableTerms), grammar);
   if (phrases.every(phrase => phrase.kind === 'printed')) {
     return printedText;
   }

@@ -15,13 +15,14 @@ const GENERIC_SWEETS = new Set([
   'dessert', 'pastry', 'cake', 'tart', 'custard_tart', 'doughnut', 'biscuits', 'sweet_bun', 'cream_puff',
   'eclair', 'swiss_roll', 'yule_log', 'ice_cream', 'sundae', 'ice_lolly', 'sorbet', 'pudding', 'mousse',
   'compote', 'sweets', 'smoothie', 'milkshake', 'pressed_juice', 'fruit_juice', 'mx_agua_fresca',
-  'cordial', 'liqueur', 'yoghurt', 'drinking_yoghurt', 'jam',
+  'cordial', 'liqueur', 'yoghurt', 'drinking_yoghurt', 'jam', 'sweet_treat',
 ]);
 // prettier-ignore
 const GENERIC_SAVOURIES = new Set([
   'sandwich', 'toasted_sandwich', 'mx_torta_mexicana', 'es_montadito', 'tacos', 'pie', 'quiche', 'omelette',
   'skewer', 'pate', 'terrine', 'soup', 'vegetable_soup', 'broth', 'stew', 'casserole', 'fritters',
-  'croquettes', 'turnover', 'fish_balls',
+  'croquettes', 'turnover', 'fish_balls', 'savoury_flan', 'tagine', 'hot_dog', 'pasta', 'spread', 'wrap',
+  'dumplings', 'cream_soup', 'cold_soup',
 ]);
 
 function isQualifier(conceptId: string, headId: string): boolean {

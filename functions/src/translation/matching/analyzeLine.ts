@@ -4,6 +4,7 @@ import { matchAnyBrand } from '../lexicon/matchBrand';
 import type { IndexedLine, Span } from '../text/indexLine';
 import type { Token } from '../text/tokenizeLine';
 import { guessWord } from './guessWord';
+import { matchEnglishPhrase } from './matchEnglishPhrase';
 import { matchLongestPhrase } from './matchPhrase';
 import { segmentRun } from './segmentRun';
 import { createTerm, isUnknown, type Term } from './term';
@@ -45,6 +46,10 @@ function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms:
   const spans = (line.spansByToken[tokenIndex] ?? []).filter(span =>
     listedTerms.some(({ end }) => end === span.end),
   );
+  const englishPhrase = matchEnglishPhrase(term, spans);
+  if (englishPhrase || !isUnknown(term)) {
+    return [englishPhrase ?? verifyWholeWord(lexicon, line, term)];
+  }
   return (token?.kind === 'word' && guessWord(lexicon, line, token, spans)) || [term];
 }
 
@@ -57,11 +62,7 @@ export function guessUnknownWords(
   const terms: Term[] = [];
   for (const term of listedTerms) {
     if (term.start >= (terms.at(-1)?.end ?? 0)) {
-      terms.push(
-        ...(isUnknown(term)
-          ? guessTerm(lexicon, line, term, listedTerms)
-          : [verifyWholeWord(lexicon, line, term)]),
-      );
+      terms.push(...guessTerm(lexicon, line, term, listedTerms));
     }
   }
   return terms;

@@ -1,7 +1,13 @@
 import { isFood } from '../concepts/categories';
 import { isSpeciality } from '../concepts/concepts';
 import type { SourceLanguage } from '../glossaries';
-import { getLexicon, getSpecialityLexicon, MIN_STEM_LENGTH } from '../lexicon/lexicon';
+import { findInflectedForm } from '../lexicon/findForm';
+import {
+  getLexicon,
+  getSpecialityLexicon,
+  MIN_STEM_LENGTH,
+  type Lexicon,
+} from '../lexicon/lexicon';
 import type { IndexedLine } from '../text/indexLine';
 import { listsWord } from '../vocabulary';
 import { analyzeLine, guessUnknownWords } from './analyzeLine';
@@ -11,6 +17,7 @@ import {
   countKnownCharacters,
   countUnknownCharacters,
   getConceptId,
+  isUnknown,
   MAX_CODE_LENGTH,
   type Term,
 } from './term';
@@ -36,6 +43,11 @@ export interface Analysis {
 function isComplete(terms: Term[]): boolean {
   const unknownCount = countUnknownCharacters(terms);
   return unknownCount <= MAX_CODE_LENGTH && unknownCount <= countKnownCharacters(terms);
+}
+
+function isInflected(lexicon: Lexicon, { tokens }: IndexedLine, term: Term): boolean {
+  const token = isUnknown(term) && tokens.find(({ start }) => start === term.start);
+  return !!token && findInflectedForm(lexicon, token.folded) !== undefined;
 }
 
 function isDistinctive(terms: Term[], language: SourceLanguage): boolean {
@@ -112,7 +124,7 @@ export function selectAnalysis(
       : receiptLanguage;
   const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
   const terms = analyzeLine(line, lexicon);
-  const foreignAnalysis = isComplete(terms)
+  const foreignAnalysis = isComplete(terms.filter(term => !isInflected(lexicon, line, term)))
     ? undefined
     : analyzeForeignLine(line, terms, listForeignLanguages(terms, target));
   if (foreignAnalysis || language === null || language === target) {

@@ -28,6 +28,11 @@ const MODIFIER_CATEGORIES: Partial<Record<Category, Category[]>> = {
   household: ['fruit', 'seasoning'],
 };
 
+// prettier-ignore
+const MEATS = new Set([
+  'beef', 'veal', 'pork', 'lamb', 'chicken', 'duck', 'turkey', 'prawns', 'shrimp', 'squid', 'crab',
+  'salmon', 'tuna', 'seafood',
+]);
 const SWEET_TOPPINGS = new Set(['sugar', 'honey', 'jam', 'chocolate', 'caramel', 'salted_caramel']);
 
 /** Whether the meanings alone make `headId` the main noun, in either word order. */
@@ -52,6 +57,7 @@ export function arePeers(firstId: string, secondId: string): boolean {
     (hasCategory(firstId, 'fruit', 'seasoning') &&
       hasCategory(secondId, 'fruit', 'seasoning') &&
       ![firstId, secondId].some(id => SEASONING_PRODUCTS.has(id))) ||
+    [firstId, secondId].every(id => MEATS.has(id)) ||
     (hasCategory(firstId, 'vegetable', 'cheese', 'drink') &&
       getCategory(firstId) === getCategory(secondId))
   );
