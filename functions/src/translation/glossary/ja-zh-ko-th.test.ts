@@ -1,0 +1,58 @@
+import { translateLine } from '../../../../test/support/translateLine';
+
+// prettier-ignore
+test.each([
+  ['reads a wrapped food as rolls', 'ja', 'アスパラ巻き', 'Asparagus rolls'],
+  ['keeps a listed roll as sushi', 'ja', 'かっぱ巻', 'Sushi roll'],
+  ['reads "ice" after a flavour as ice cream', 'ja', '黒ごまアイス', 'Black sesame ice cream'],
+  ['reads "ice" after a drink as iced', 'ja', 'カフェラテアイス', 'Iced latte'],
+  ['reads "tartare" before a food as the sauce', 'ja', 'タルタルチキン', 'Tartar sauce chicken'],
+  ['reads alcohol after a fruit as a liqueur', 'ja', 'マンゴー酒', 'Mango liqueur'],
+  ['does not split a highball', 'ja', 'ジンジャーハイボール', 'Whisky and soda'],
+  ['distinguishes a thick sauce from bean paste', 'ja', '豆腐の中華あん', 'Tofu sauce'],
+  ['finds no animal in a place name', 'ja', '群馬の地酒', '群馬 sake'],
+  ['finds no tuna in a drawn-out adjective', 'ja', 'とろ〜りチーズ', 'Creamy cheese'],
+  ['finds no steak in a cut of salmon', 'ja', '焼さけハラミ', 'Grilled salmon fillet'],
+  ['reads a serving size', 'ja', '普通盛ごはん', 'Regular rice'],
+
+  ['reads the word for vanilla as herbs beside fish', 'zh', '香草烤鱼', 'Grilled herb fish'],
+  ['reads that word as vanilla in a drink', 'zh', '香草拿铁', 'Vanilla latte'],
+  ['reads a pack after a food as a bun', 'zh', '羊肉包', 'Lamb steamed bun'],
+  ['reads a pack after a number as a pack', 'zh', '饼干2包', 'Biscuits 2 pack'],
+  ['reads a scoop after a food as balls', 'zh', '山药球', 'Yam balls'],
+  ['reads sugar after a fruit as sweets', 'zh', '草莓糖', 'Strawberry sweets'],
+  ['finds no jerky in dry noodles', 'zh', '牛肉乾麵', 'Beef noodles'],
+  ['finds no noodles in river prawns', 'zh', '炒河虾', 'Stir-fried prawns'],
+  ['finds no cabbage in Korean ginseng', 'zh', '高麗蔘茶', 'Ginseng root tea'],
+  ['distinguishes intestines from sausage', 'zh', '鹅肠', 'Intestines'],
+  ['reads a gift box as packaging', 'zh', '蛋捲禮盒', 'Egg roll biscuits box'],
+  ['keeps a swan in a name as printed', 'zh', '天鹅蛋糕', '天鹅 cake'],
+
+  ['reads "so" before a cut as beef', 'ko', '소뼈구이', 'Grilled beef bone'],
+  ['reads "so" after a dish as small', 'ko', '탕수육 소', 'Small sweet and sour fried pork'],
+  ['distinguishes pork from a fork', 'ko', '포크 타코', 'Pork tacos'],
+  ['reads choux cream as a filling', 'ko', '슈크림 도넛', 'Custard doughnut'],
+  ['reads streusel as a topping', 'ko', '소보루 머핀', 'Crumble muffin'],
+  ['finds no egg in a fried prawn', 'ko', '에비후라이', 'Deep-fried prawns'],
+  ['reads soft tofu before a dish as tofu', 'ko', '순두부 샐러드', 'Tofu salad'],
+  ['reads soft tofu after a food as the stew', 'ko', '해물순두부', 'Seafood soft tofu stew'],
+  ['finds no cod in the city of Daegu', 'ko', '대구막창', 'Intestines'],
+  ['finds no cucumber in an oyster', 'ko', '오이스터 파스타', 'Oyster pasta'],
+  ['finds no balls in a bowl', 'ko', '연어 포케볼', 'Salmon poke bowl'],
+  ['finds no turkey in Kentucky', 'ko', '켄터키 소시지', '켄터키 sausage'],
+
+  ['finds no beef in tender chicken meat', 'th', 'ไก่ย่างเนื้อนุ่ม', 'Tender grilled chicken'],
+  ['finds no beef in the flesh of a fish', 'th', 'ผัดเนื้อปลา', 'Stir-fried fish'],
+  ['reads "nam tok" with noodles as a broth', 'th', 'บะหมี่หมูน้ำตก', 'Egg noodles with pork and broth'],
+  ['keeps a longer word for a liquid after noodles', 'th', 'บะหมี่หมูน้ำใส', 'Egg noodles with pork and broth'],
+  ['reads the filling of a bun as a filling', 'th', 'ซาลาเปาไส้หมู', 'Steamed bun with pork'],
+  ['reads the same words as intestines elsewhere', 'th', 'ไส้หมูทอด', 'Fried intestines'],
+  ['accepts any spelling of a loanword', 'th', 'เค้กสตอรเบอรรี่', 'Strawberry cake'],
+  ['reads the name of a curry after rice', 'th', 'ข้าวแกงเขียวหวาน', 'Rice with green curry'],
+  ['reads the eggs of a fish as roe', 'th', 'ไข่ปลาช่อน', 'Roe'],
+  ['finds no noodles in meat fried with soy sauce', 'th', 'หมูผัดซีอิ๊ว', 'Pork with soy sauce'],
+  ['finds no pie in a cut of beef', 'th', 'เนื้อใบพาย', 'Beef'],
+  ['finds no jelly in a frosted beer', 'th', 'เบียร์วุ้น', 'Beer'],
+])('%s', (_description, language, name, expected) => {
+  expect(translateLine(name, language, 'en')).toBe(expected);
+});
