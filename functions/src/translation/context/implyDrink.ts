@@ -80,7 +80,10 @@ function explainFlavour(line: string, terms: Term[], { isHeadFirst }: Grammar): 
 
 function isSolidFlavour(term: Term): boolean {
   const conceptId = getConceptId(term);
-  return hasCategory(conceptId, 'fruit') || SOLID_FLAVOURS.has(conceptId);
+  // Açaí is served frozen, in cups that are sold by volume.
+  return (
+    (hasCategory(conceptId, 'fruit') && conceptId !== 'br_acai') || SOLID_FLAVOURS.has(conceptId)
+  );
 }
 
 /** Adds to `terms` the drink that `line` implies, if no word names a product. */

@@ -1,5 +1,5 @@
 import { hasCategory, isFlavour, isIngredient } from '../concepts/categories';
-import { WITH_CONNECTOR } from '../concepts/concepts';
+import { ARTICLE, WITH_CONNECTOR } from '../concepts/concepts';
 import type { Grammar } from '../glossaries';
 import {
   findIndexBeforeNoun,
@@ -10,6 +10,7 @@ import {
   isNoun,
   isUnknown,
   isUnknownAbbreviation,
+  replaceConcept,
   type Term,
 } from '../matching/term';
 
@@ -53,11 +54,24 @@ function isAbbreviatedProduct(line: string, name: Term, nounId: string, grammar:
   );
 }
 
+/** "Le Chèvre miel" is a burger or a pancake that is named after its topping. */
+function isNamedAfterTopping([article, ...words]: Term[]): boolean {
+  return (
+    getConceptId(article) === ARTICLE &&
+    /^l[ae]?$/.test(article?.form?.key ?? '') &&
+    hasCategory(getConceptId(words[0]), 'cheese', 'dairy', 'staple', 'seasoning') &&
+    words.every(term => isIngredient(getConceptId(term)))
+  );
+}
+
 /**
  * Keeps an ingredient from reading as the product where an unknown word before it probably names
  * that: "GIRANDOLES QUESO" is "GIRANDOLES with cheese".
  */
 export function subordinateIngredients(line: string, terms: Term[], grammar: Grammar): Term[] {
+  if (terms[0] && isNamedAfterTopping(terms)) {
+    return terms.with(0, replaceConcept(terms[0], WITH_CONNECTOR));
+  }
   const nounIndex = terms.findIndex(isNoun);
   const nounId = getConceptId(terms[nounIndex]);
   const nameIndex = findIndexBeforeNoun(terms, nounIndex);
