@@ -39,6 +39,7 @@ export interface Grammar {
   nounEndingGroups?: string[][];
   diminutiveEndings?: Record<string, string[]>;
   connectorEndings?: Record<string, string[]>;
+  hasAttributiveEndings?: boolean;
   compoundLinks: string[];
   isHeadFirst: boolean;
   joinsSeparateNouns: boolean;

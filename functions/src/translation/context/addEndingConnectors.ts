@@ -1,7 +1,7 @@
 import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
 import type { Glossary } from '../glossaries';
 import { createForm } from '../lexicon/form';
-import { createTerm, type Term } from '../matching/term';
+import { createTerm, isNoun, type Term } from '../matching/term';
 import { getDisplayText } from '../parseEntry';
 import { foldLetters } from '../text/normalizeText';
 
@@ -32,14 +32,17 @@ function findEndingConnector(
 
 /** Adds a postposition after each word of `line` whose ending stands for a connector. */
 export function addEndingConnectors(line: string, terms: Term[], glossary: Glossary): Term[] {
-  if (!glossary.grammar.connectorEndings) {
+  const { connectorEndings, hasAttributiveEndings } = glossary.grammar;
+  if (!connectorEndings) {
     return terms;
   }
   return terms.flatMap((term, index) => {
     const { end } = term;
     // The first part of a compound spans the word, and its last part is the noun with the ending.
     const start = terms.find(other => other.end === end)?.start ?? end;
+    const mayHaveEnding = !hasAttributiveEndings || terms.slice(index + 1).some(isNoun);
     const conceptId =
+      mayHaveEnding &&
       terms[index + 1]?.end !== end &&
       findEndingConnector(line, createTerm({ start, end }, term), glossary);
     return conceptId

@@ -6,6 +6,7 @@ import {
   isFlavour,
 } from '../concepts/categories';
 import { OF_CONNECTOR } from '../concepts/concepts';
+import { isConnector } from '../lexicon/findForm';
 import type { Form } from '../lexicon/form';
 import type { Lexicon } from '../lexicon/lexicon';
 import { createImpliedTerm, type Term } from '../matching/term';
@@ -41,7 +42,14 @@ function findQualifierId(lexicon: Lexicon, { conceptId, words }: Form): string |
     const qualifierId = lexicon.formsByFoldedKey.get(words.slice(index).join(''))?.conceptId;
     if (qualifierId) {
       const isImplied = getEnglishName(conceptId).includes(getEnglishName(qualifierId));
-      return isQualifier(qualifierId, conceptId) && !isImplied ? qualifierId : undefined;
+      // Cheeses are named after places, and so are dishes: "gazpacho manchego".
+      const mayBeOrigin =
+        hasCategory(qualifierId, 'cheese') &&
+        qualifierId !== 'cheese' &&
+        !isConnector(lexicon, words[index - 1] ?? '');
+      return isQualifier(qualifierId, conceptId) && !isImplied && !mayBeOrigin
+        ? qualifierId
+        : undefined;
     }
   }
   return undefined;

@@ -127,6 +127,15 @@ function cutsIngredient(
   );
 }
 
+/** A word that names a soup before "with" is an adjective after a dish: "pomazánka celerová s". */
+function qualifiesNoun(lexicon: Lexicon, line: IndexedLine, span: Span, term: Term): boolean {
+  const previous = term.end < span.end && line.tokens.findLast(({ end }) => end <= span.start);
+  const previousId = previous
+    ? lexicon.formsByFoldedKey.get(previous.folded)?.conceptId
+    : undefined;
+  return hasCategory(previousId, 'dish', 'sauce') && hasCategory(term.form?.conceptId, 'dish');
+}
+
 /** Matches the first of `spans`, which are ordered longest first, that is a form or a brand. */
 export function matchLongestPhrase(
   lexicon: Lexicon,
@@ -135,7 +144,11 @@ export function matchLongestPhrase(
 ): Term | undefined {
   for (const span of spans) {
     const term = matchSpan(lexicon, line, span);
-    if (term && !cutsIngredient(lexicon, line, span, term)) {
+    if (
+      term &&
+      !cutsIngredient(lexicon, line, span, term) &&
+      !qualifiesNoun(lexicon, line, span, term)
+    ) {
       return term;
     }
   }

@@ -30,9 +30,10 @@ const MIN_FOREIGN_LINE_LENGTH = 6;
 const MIN_SOLE_WORD_LENGTHS: Partial<Record<SourceLanguage, number>> = { fr: 9, es: 9 };
 /** Letters that rule a language out. Menus abroad confuse the grave and the acute accent. */
 const FOREIGN_LETTERS: Partial<Record<SourceLanguage, RegExp>> = {
-  es: /[âêîôûãõäöœ]/i,
-  it: /[âêîôûãõäöœçñ]/i,
-  fr: /[ãõäöíóúñ]/i,
+  en: /(?![a-zàçèéêîïñû])\p{sc=Latin}/iu,
+  es: /(?![a-zàáçèéíïñòóúü])\p{sc=Latin}/iu,
+  fr: /(?![a-zàáâçèéêëîïôùûüœ])\p{sc=Latin}/iu,
+  it: /(?![a-zàáèéìíòóùúü])\p{sc=Latin}/iu,
 };
 
 export interface Analysis {
@@ -64,7 +65,11 @@ function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolea
     isFood(form?.conceptId) &&
     (isMostlyLocal || end - start >= MIN_STEM_LENGTH) &&
     foreignTerms.some(
-      term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
+      term =>
+        term.start === start &&
+        term.end === end &&
+        (!isFood(term.form?.conceptId) ||
+          (term.isGuess && term.form?.conceptId !== form?.conceptId)),
     );
   return localTerms.some(isContradicted);
 }
@@ -84,7 +89,7 @@ function analyzeForeignLine(
   const candidates = languages.filter(
     language =>
       containsScript(line.text, language) &&
-      !FOREIGN_LETTERS[language]?.test(line.text) &&
+      !words.some(word => FOREIGN_LETTERS[language]?.test(word.letters)) &&
       words.every(word => listsWord(language, word.folded)),
   );
   // Short unknown words are tolerated, but a language that knows them too is preferred: "au four".

@@ -61,6 +61,18 @@ function findHeadAfterFood(lexicon: Lexicon, modifier: Form, word: string): Form
   return head && !isMeat(head.conceptId) ? [head] : undefined;
 }
 
+/** Whether the "s" before `index` begins a noun, and so is no link: "urtesmør" is not "urtes mør". */
+function takesInitialOfHead(lexicon: Lexicon, word: string, index: number): boolean {
+  const head = word[index - 1] === 's' && lexicon.formsByFoldedKey.get(word.slice(index - 1));
+  return (
+    !!head &&
+    !head.isAbbreviation &&
+    getWordClass(head.conceptId) !== 'adjective' &&
+    findModifier(lexicon, word.slice(0, index - 1))?.conceptId ===
+      findModifier(lexicon, word.slice(0, index))?.conceptId
+  );
+}
+
 function findParts(
   lexicon: Lexicon,
   word: string,
@@ -90,7 +102,7 @@ function findParts(
       modifier &&
       (findHeadAfterFood(lexicon, modifier, remainder) ??
         findParts(lexicon, remainder, partCount - 1, shortening));
-    if (!modifier || !rest) {
+    if (!modifier || !rest || takesInitialOfHead(lexicon, word, index)) {
       continue;
     }
     const isProbable = !isFood(modifier.conceptId) || !rest.some(isInedible);
