@@ -14,6 +14,8 @@ test.each([
   ['finds no tuna in a drawn-out adjective', 'ja', 'とろ〜りチーズ', 'Creamy cheese'],
   ['finds no steak in a cut of salmon', 'ja', '焼さけハラミ', 'Grilled salmon fillet'],
   ['reads a serving size', 'ja', '普通盛ごはん', 'Regular rice'],
+  ['reads "karakuchi" with food as spicy', 'ja', 'ビーフカレー 辛口', 'Spicy beef curry'],
+  ['reads "karakuchi" with a drink as dry', 'ja', '辛口 純米酒', 'Dry sake'],
 
   ['reads the word for vanilla as herbs beside fish', 'zh', '香草烤鱼', 'Grilled herb fish'],
   ['reads that word as vanilla in a drink', 'zh', '香草拿铁', 'Vanilla latte'],
@@ -27,6 +29,8 @@ test.each([
   ['distinguishes intestines from sausage', 'zh', '鹅肠', 'Intestines'],
   ['reads a gift box as packaging', 'zh', '蛋捲禮盒', 'Egg roll biscuits box'],
   ['keeps a swan in a name as printed', 'zh', '天鹅蛋糕', '天鹅 cake'],
+  ['reads "American-style" before a food as an origin', 'zh', '美式汉堡', 'American burger'],
+  ['reads "American-style" before a cup size as coffee', 'zh', '美式大杯', 'Large americano'],
 
   ['reads "so" before a cut as beef', 'ko', '소뼈구이', 'Grilled beef bone'],
   ['reads "so" after a dish as small', 'ko', '탕수육 소', 'Small sweet and sour fried pork'],
@@ -53,6 +57,8 @@ test.each([
   ['finds no noodles in meat fried with soy sauce', 'th', 'หมูผัดซีอิ๊ว', 'Pork with soy sauce'],
   ['finds no pie in a cut of beef', 'th', 'เนื้อใบพาย', 'Beef'],
   ['finds no jelly in a frosted beer', 'th', 'เบียร์วุ้น', 'Beer'],
+  ['reads a liquid after a food as its sauce', 'th', 'สลัดปลาน้ำโยเกิร์ต', 'Salad with fish and yoghurt sauce'],
+  ['finds no ingredient in a trademark', 'th', 'น้ำปลาตราปลาหมึก', 'Fish sauce ตราปลาหมึก'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });
