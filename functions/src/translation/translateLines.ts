@@ -2,6 +2,7 @@ import { resolveTranslationLanguage, type TranslationLanguage } from '../../../d
 import { applyContext } from './context/applyContext';
 import { classifyVenue, type AnalyzedLine } from './context/classifyVenue';
 import { implyPizza } from './context/implyPizza';
+import { resolveCreams } from './context/resolveCreams';
 import { resolveSenses } from './context/resolveSenses';
 import { restoreQualifiers } from './context/restoreQualifiers';
 import { GLOSSARIES, SOURCE_LANGUAGES, type SourceLanguage } from './glossaries';
@@ -56,7 +57,7 @@ function translateLine(
   }
   const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
   const namedTerms = implyPizza(text, terms, venue, language === 'it' && source !== 'it');
-  const resolvedTerms = resolveSenses(lexicon, text, namedTerms, venue);
+  const resolvedTerms = resolveCreams(lexicon, resolveSenses(lexicon, text, namedTerms, venue));
   const probableTerms = applyContext(text, resolvedTerms, GLOSSARIES[language ?? 'en'], venue);
   const grammar = selectGrammar(text, probableTerms, language ?? 'en');
   const phrases = parsePhrases(text, restoreQualifiers(lexicon, probableTerms), grammar);

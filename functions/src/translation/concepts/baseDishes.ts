@@ -1,11 +1,14 @@
-import { ANIMALS, getEnglishName, hasCategory, isMeat } from './categories';
+import { ANIMALS, getEnglishName, hasCategory, isMeat, LAND_ANIMALS } from './categories';
 import varietiesByBaseDish from './baseDishes.json';
 import { isSpeciality, indexByMember } from './concepts';
 
 /** The kind of dish of each concept whose display forms also name its usual main ingredient. */
 const BASE_DISHES = indexByMember(varietiesByBaseDish);
 
-const MEAT_NAME = /\b(?:beef|veal|pork|ham|bacon|lamb|chicken|duck|cod|prawn|mussels)\b/;
+const MEAT_NAME =
+  /\b(?:meat|beef|veal|pork|ham|bacon|sausage|lamb|chicken|duck|cod|salmon|prawn|mussels)\b/;
+
+export const MEATLESS_ADJECTIVES = new Set(['adj_vegan', 'adj_vegetarian']);
 
 /** What the name of a sweet or a drink means when it is made of a vegetable, meat or fish. */
 const SAVOURY_DISHES = new Map([
@@ -45,15 +48,27 @@ const VEGETABLE_DISHES = new Map([
   ['meat_patty', 'fritters'],
 ]);
 
+/** Vegetables that season a meat dish and never replace its meat. */
+// prettier-ignore
+const GARNISHES = new Set([
+  'tomato', 'onion', 'spring_onion', 'garlic', 'chilli', 'white_radish', 'truffle',
+]);
+
 const CHEESE_DISHES = new Map([...SAVOURY_DISHES].filter(([dishId]) => dishId !== 'creme_caramel'));
 
 function replacesMainIngredient(dishId: string, modifierId: string): boolean {
-  if (modifierId === 'adj_vegan' || modifierId === 'adj_vegetarian') {
+  if (MEATLESS_ADJECTIVES.has(modifierId)) {
     return impliesMeat(dishId);
   }
   // A cut stays one of its animal whatever it is stuffed with.
   if (isMeat(dishId)) {
     return ANIMALS.has(modifierId);
+  }
+  if (LAND_ANIMALS.has(modifierId) && /\bmeat\b/.test(getEnglishName(dishId))) {
+    return false;
+  }
+  if (impliesMeat(dishId) && (GARNISHES.has(modifierId) || hasCategory(modifierId, 'cheese'))) {
+    return false;
   }
   return (
     hasCategory(modifierId, 'meat', 'cut', 'vegetable', 'fruit') ||
@@ -71,8 +86,8 @@ function findBaseDish(dishId: string, modifierId: string): string | undefined {
   if (hasCategory(modifierId, 'cheese')) {
     return CHEESE_DISHES.get(dishId);
   }
-  const isSweet = SAVOURY_DISHES.has(dishId) && SWEET_VEGETABLES.has(modifierId);
-  return hasCategory(modifierId, 'vegetable') && !isSweet
+  const keepsDish = (SAVOURY_DISHES.has(dishId) ? SWEET_VEGETABLES : GARNISHES).has(modifierId);
+  return hasCategory(modifierId, 'vegetable') && !keepsDish
     ? VEGETABLE_DISHES.get(dishId)
     : undefined;
 }

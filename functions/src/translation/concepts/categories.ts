@@ -80,10 +80,8 @@ export const MIXERS = listSection('soda_water', 'pressed_juice');
 export const BEERS = listSection('beer', 'fruit_beer');
 export const WINES = listSection('wine', 'tempranillo');
 export const SPIRITS = listSection('spirits', 'digestif');
-export const ANIMALS = new Set([
-  ...listSection('meat', 'snails'),
-  ...listSection('fish', 'jellyfish'),
-]);
+export const LAND_ANIMALS = listSection('meat', 'snails');
+export const ANIMALS = new Set([...LAND_ANIMALS, ...listSection('fish', 'jellyfish')]);
 export const TOILETRIES = listSection('toiletries', 'wet_wipes');
 export const GOODS = listSection('clothing', 'photo');
 export const LANDMARKS = listSection('gallery', 'garden');

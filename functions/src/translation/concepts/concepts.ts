@@ -133,6 +133,14 @@ export const NON_INGREDIENT_DRINKS = new Set([
   'fr_diabolo', 'long_drink', 'be_dubbel', 'be_tripel', 'be_saison_beer', 'shandy',
 ]);
 
+/** Concepts that are not what the parts of their ids say together: a warm sauce is no hot sauce. */
+// prettier-ignore
+export const IDIOMS = new Set([
+  'hot_sauce', 'white_sausage', 'pepper_paste', 'custard_apple', 'rose_apple', 'lemon_sole',
+  'water_spinach', 'meat_salad', 'butter_chicken', 'sour_soup', 'short_ribs', 'bitter_lemon',
+  'long_drink', 'baked_beans', 'mustard_greens',
+]);
+
 /** Inverts a table that lists, for a concept, other concepts separated by `|`. */
 export function indexByMember(table: Record<string, string>): Map<string, string> {
   return new Map(

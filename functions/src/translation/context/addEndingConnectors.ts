@@ -1,4 +1,4 @@
-import { getWordClass, WITHOUT_CONNECTOR } from '../concepts/concepts';
+import { getWordClass, WITH_CONNECTOR, WITHOUT_CONNECTOR } from '../concepts/concepts';
 import type { Glossary } from '../glossaries';
 import { createForm } from '../lexicon/form';
 import { createTerm, isNoun, type Term } from '../matching/term';
@@ -40,12 +40,13 @@ export function addEndingConnectors(line: string, terms: Term[], glossary: Gloss
     const { end } = term;
     // The first part of a compound spans the word, and its last part is the noun with the ending.
     const start = terms.find(other => other.end === end)?.start ?? end;
-    const mayHaveEnding = !hasAttributiveEndings || terms.slice(index + 1).some(isNoun);
     const conceptId =
-      mayHaveEnding &&
       terms[index + 1]?.end !== end &&
       findEndingConnector(line, createTerm({ start, end }, term), glossary);
-    return conceptId
+    // Without a noun to qualify, such an ending is another one: "incir reçeli" is fig jam.
+    const isStranded =
+      hasAttributiveEndings && conceptId === WITH_CONNECTOR && !terms.slice(index + 1).some(isNoun);
+    return conceptId && !isStranded
       ? [
           term,
           createTerm(

@@ -1,5 +1,5 @@
 import { hasCategory, isFood, isSolidFood, TOILETRIES } from '../concepts/categories';
-import { SHAPES, WITH_CONNECTOR } from '../concepts/concepts';
+import { PET_FOODS, PRODUCT_FORMS, SHAPES, WITH_CONNECTOR } from '../concepts/concepts';
 import {
   getConceptId,
   hasConcept,
@@ -64,6 +64,20 @@ function isGoodsAmongFood({ conceptId, previousTerms, terms, venue }: TermContex
     : sides.every(hasFood);
 }
 
+/** Beside a dish or a meat, a word for other goods is its shape or its name: "kuřecí obálka". */
+function isGoodsBesideDish({ conceptId, terms }: TermContext): boolean {
+  const isDish = ({ form, isGuess }: Term) =>
+    !!form && !isGuess && !form.isAbbreviation && isSolidFood(form.conceptId);
+  return (
+    hasCategory(conceptId, 'household', 'other') &&
+    !PET_FOODS.has(conceptId) &&
+    !PRODUCT_FORMS.has(conceptId) &&
+    terms.every(term => term.form) &&
+    !hasConcept(terms, 'link_for') &&
+    terms.some(isDish)
+  );
+}
+
 /** Without its dot and in lower case, a short abbreviation is part of a name: "Sir Edward's". */
 function isUndottedAbbreviation({ term, printedText, terms, line }: TermContext): boolean {
   return (
@@ -106,6 +120,7 @@ const PREDICATES = [
   isSolidByVolume,
   isGuessAgainstBrand,
   isGoodsAmongFood,
+  isGoodsBesideDish,
   isUndottedAbbreviation,
   isCodeAfterWeight,
   isShapeOfUnknownProduct,

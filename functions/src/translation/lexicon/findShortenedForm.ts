@@ -14,6 +14,8 @@ const AMBIGUOUS_PREFIX = { maxLength: 6, minShare: 0.4 };
 const AMBIGUOUS_COMPOUND_PREFIX = { maxLength: 5, minShare: 0.15 };
 const MIN_PHRASE_WORD_LENGTH = 3;
 const MIN_PHRASE_LENGTH = 6;
+/** A unit shortens no word: "ROSSO GR." is not "rosso grande". */
+const UNIT = /^(?:gr|kg|ml|cl|lt|pz)$/;
 /** A line that is not abbreviated may still lack an ending: "tomate séchée". */
 const MAX_ENDING_LENGTH = 2;
 
@@ -140,7 +142,8 @@ function mayBeShortenedPhrase(lexicon: Lexicon, { tokens, foldedKey }: Span): bo
     isConnector(lexicon, tokens[0]?.folded ?? '') &&
     tokens.slice(1).every(token => !token.isDotted && lexicon.formsByKey.has(token.letters));
   // A last word of one letter could begin anything: "TOMATE M." is not "tomate mozzarella".
-  const hasOpenEnd = lastWord.length === 1 || isConnector(lexicon, `${lastWord}.`);
+  const hasOpenEnd =
+    lastWord.length === 1 || UNIT.test(lastWord) || isConnector(lexicon, `${lastWord}.`);
   return foldedKey.length >= MIN_PHRASE_LENGTH && !isComplete && !hasOpenEnd;
 }
 

@@ -1,4 +1,4 @@
-import { getBaseDish, impliesMeat } from '../concepts/baseDishes';
+import { getBaseDish, impliesMeat, MEATLESS_ADJECTIVES } from '../concepts/baseDishes';
 import {
   ANIMALS,
   COOKING_ADJECTIVES,
@@ -140,12 +140,13 @@ const joinAcrossOf: Rule = (head, connector, next, conjunction) => {
     : undefined;
 };
 
-/** A meat after a speciality replaces its usual one: "Rendang mit Huhn". */
+/** A meat after a speciality replaces its usual one: "Rendang mit Huhn", "Wiener Schnitzel (Pute)". */
 const replaceImpliedMeat: Rule = (dish, connector, meat) => {
   const namesMeat =
     meat &&
-    ANIMALS.has(meat.conceptId) &&
-    [WITH_CONNECTOR, STYLE_CONNECTOR].includes(connector.conceptId);
+    (ANIMALS.has(meat.conceptId) || MEATLESS_ADJECTIVES.has(meat.conceptId)) &&
+    ([WITH_CONNECTOR, STYLE_CONNECTOR].includes(connector.conceptId) ||
+      connector.printedText === '(');
   if (!namesMeat || !impliesMeat(dish.conceptId)) {
     return undefined;
   }

@@ -3,6 +3,7 @@ import {
   ADJECTIVE_PREFIX,
   AND_CONNECTOR,
   EXTRACTS,
+  IDIOMS,
   isSpeciality,
   indexByMember,
   TOPPED_DISHES,
@@ -70,10 +71,11 @@ function mergeConcepts(phrase: Phrase, { entries }: Glossary): Phrase {
   if (phrase.modifiers.length === 0 && phrase.adjectiveIds.length === 0) {
     return phrase;
   }
+  const isListed = (conceptId: string) => conceptId in entries && !IDIOMS.has(conceptId);
   const merged: Phrase = { ...phrase, modifiers: [], adjectiveIds: [] };
   for (const modifier of phrase.modifiers) {
     const combinedId = `${modifier.conceptId}_${merged.conceptId}`;
-    if (combinedId in entries && modifier.modifiers.length === 0) {
+    if (isListed(combinedId) && modifier.modifiers.length === 0) {
       merged.conceptId = combinedId;
       merged.adjectiveIds.push(...modifier.adjectiveIds);
     } else {
@@ -82,7 +84,7 @@ function mergeConcepts(phrase: Phrase, { entries }: Glossary): Phrase {
   }
   for (const adjectiveId of phrase.adjectiveIds) {
     const combinedId = `${adjectiveId.slice(ADJECTIVE_PREFIX.length)}_${merged.conceptId}`;
-    if (combinedId in entries) {
+    if (isListed(combinedId)) {
       merged.conceptId = combinedId;
     } else {
       merged.adjectiveIds.push(adjectiveId);
