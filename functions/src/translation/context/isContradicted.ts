@@ -71,6 +71,7 @@ function isGoodsBesideDish({ conceptId, terms }: TermContext): boolean {
   return (
     hasCategory(conceptId, 'household', 'other') &&
     !PET_FOODS.has(conceptId) &&
+    !TOILETRIES.has(conceptId) &&
     !PRODUCT_FORMS.has(conceptId) &&
     terms.every(term => term.form) &&
     !hasConcept(terms, 'link_for') &&
