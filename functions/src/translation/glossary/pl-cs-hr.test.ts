@@ -14,9 +14,12 @@ test.each([
   ['keeps the fruit out of a seafood soup', 'pl', 'Zupa z owoców morza', 'Fish soup'],
   ['reads goździki as cloves', 'pl', 'Herbata z goździkami', 'Tea with cloves'],
   ['reads French toast as one dish', 'pl', 'Tosty francuskie', 'French toast'],
+  ['reads pałeczki of chicken as drumsticks', 'pl', 'Pałeczki z kurczaka', 'Drumsticks'],
+  ['keeps the name of a pizza as printed', 'pl', 'Pizza Modena', 'Pizza Modena'],
   ['reads an inflected pečený as roast', 'cs', 'Salát s pečenou řepou', 'Salad with roast beetroot'],
   ['reads sypaný after a dish as a topping', 'cs', 'Špagety sypané sýrem', 'Spaghetti with cheese'],
   ['reads no topping in a loose tea', 'cs', 'Sypaný čaj', 'Tea'],
+  ['reads a šátek of curd cheese as a pastry', 'cs', 'Tvarohový šátek', 'Turnover'],
   ['reads šťáva beside meat as gravy', 'cs', 'Krkovice, přírodní šťáva', 'Pork neck, gravy'],
   ['keeps the beef out of a tomato sauce', 'cs', 'Masové kuličky, rajská omáčka', 'Meatballs, tomato sauce'],
   ['reads svíčková as a cut after a preposition', 'cs', 'Tatarák z hovězí svíčkové', 'Beef fillet tartare'],
@@ -38,6 +41,7 @@ test.each([
   ['reads nappy pants as nappies', 'hr', 'Pelene gaćice', 'Nappies'],
   ['reads čajna pašteta without salami', 'hr', 'Čajna pašteta', 'Pâté'],
   ['reads vezice as shoelaces', 'hr', 'Vezice za cipele', 'Shoelaces'],
+  ['reads the genitive of kukuruz as corn', 'hr', 'Salata od kukuruza', 'Corn salad'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });
