@@ -14,6 +14,7 @@ import {
   getConceptId,
   hasConcept,
   isCompoundPart,
+  isNoun,
   isUnknown,
   isUnknownAbbreviation,
   isUnknownWord,
@@ -131,6 +132,24 @@ function isChanceMatch(context: TermContext): boolean {
   );
 }
 
+/** After the product, a few letters are completed to other goods only by chance: "AZEITE COMP". */
+function isChanceCompletion({
+  conceptId,
+  printedText,
+  isGuess,
+  previousTerms,
+}: TermContext): boolean {
+  return (
+    isGuess &&
+    printedText.replace('.', '').length <= MAX_AMBIGUOUS_LENGTH &&
+    getWordClass(conceptId) === 'noun' &&
+    hasCategory(conceptId, 'general', 'other', 'household') &&
+    conceptId !== 'flavour' &&
+    !previousTerms.at(-1)?.isLiteral &&
+    previousTerms.some(term => isNoun(term) && isCertain(term))
+  );
+}
+
 /** Among stray letters, on a mostly unknown line, a short word is a piece of a misread one. */
 function isPieceOfMisreadWord({ printedText, terms, line, grammar }: TermContext): boolean {
   if (grammar.hasToneMarks || !SHORT_WORD.test(printedText)) {
@@ -164,6 +183,7 @@ const PREDICATES = [
   isAdjectiveOfOtherGoods,
   isVarietyOfHouseholdBrand,
   isChanceMatch,
+  isChanceCompletion,
   isPieceOfMisreadWord,
   isRepeatedNoun,
 ];

@@ -43,6 +43,8 @@ const DISH_FLAVOURED_PRODUCTS = new Set([
 ]);
 /** Dishes that are another word for one of those products. */
 const PRODUCT_SYNONYMS = new Set(['noodles', 'broth', 'cone', 'sorbet', 'sundae']);
+/** Drinks that are made with a branded sweet: "Oreo milkshake". */
+const MIXED_DRINKS = new Set(['milkshake', 'smoothie', 'frappe']);
 /** After a brand, these name one of its ranges: "Hohes C Frühstück". */
 const RANGE_NAMES = new Set([
   'breakfast',
@@ -75,7 +77,8 @@ function isFlavourOf(conceptId: string, productId: string): boolean {
     // A maker of yoghurt also sells skyr, and one of spices mustard.
     const isSibling =
       hasCategory(productId, 'dairy', 'seasoning') && hasCategory(conceptId, 'dairy', 'sauce');
-    return !isSibling && (isIngredient(conceptId) || hasCategory(conceptId, 'drink'));
+    const isDrinkFlavour = hasCategory(conceptId, 'drink') && !MIXED_DRINKS.has(conceptId);
+    return !isSibling && (isIngredient(conceptId) || isDrinkFlavour);
   }
   return hasCategory(productId, 'dairy', 'cheese') && isNaturalHead(productId, conceptId);
 }

@@ -1,6 +1,6 @@
 import { getSpecialityName, isSpeciality, getWordClass } from '../concepts/concepts';
 import { GLOSSARIES, type Glossary, type Grammar, type SourceLanguage } from '../glossaries';
-import { parseSurfaceForms, type SurfaceForm } from '../parseEntry';
+import { parseSurfaceForms, SOLE_WORD_MARKER, type SurfaceForm } from '../parseEntry';
 import {
   createKey,
   foldLetters,
@@ -93,7 +93,7 @@ function addForm(
     });
     lexicon.formsByKey.set(key, form);
     addFoldedKey(lexicon, spelling === text ? key : createKey(spelling, form.words), form);
-    if (!isExplanation) {
+    if (!isExplanation && !text.startsWith(SOLE_WORD_MARKER)) {
       lexicon.guessCandidates.push(form);
     }
   }

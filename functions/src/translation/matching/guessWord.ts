@@ -18,6 +18,7 @@ import { splitGluedWords } from './splitGluedWords';
 import { createTerm, type Term } from './term';
 
 const MAX_WORD_LENGTH = 40;
+const MAX_CASE_ENDING_LENGTH = 2;
 const MIN_LOANWORD_LENGTH = 5;
 /** Shorter loanwords that mean nothing else in the other languages. */
 // prettier-ignore
@@ -35,7 +36,13 @@ function toGuess(range: Span | Token, form: Form | undefined): Term[] | undefine
 
 function matchInflection(lexicon: Lexicon, token: Token): Term[] | undefined {
   const form = findInflectedForm(lexicon, token.folded);
-  return form && !hasOtherConsonants(token.letters, form) ? toGuess(token, form) : undefined;
+  // An adjective that is derived from other things than food is a house name: "Tramwajowa".
+  const isDerived =
+    hasCategory(form?.conceptId, 'household', 'other') &&
+    token.folded.length - (form?.key.length ?? 0) > MAX_CASE_ENDING_LENGTH;
+  return form && !isDerived && !hasOtherConsonants(token.letters, form)
+    ? toGuess(token, form)
+    : undefined;
 }
 
 /** Italian lends food and adjectives. English lends all but single words for goods and services. */
