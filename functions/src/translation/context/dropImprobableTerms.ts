@@ -14,7 +14,6 @@ import {
   getConceptId,
   hasConcept,
   isCompoundPart,
-  isNoun,
   isUnknown,
   isUnknownAbbreviation,
   isUnknownWord,
@@ -22,6 +21,7 @@ import {
   type TermContext,
   type Venue,
 } from '../matching/term';
+import { isChanceCompletion } from './isChanceCompletion';
 import { isContradicted } from './isContradicted';
 import { isPartOfName } from './isPartOfName';
 
@@ -129,24 +129,6 @@ function isChanceMatch(context: TermContext): boolean {
     unknownWords.length > 1 &&
     (hasCategory(conceptId, 'other') || isFragment) &&
     !terms.some(term => isCertain(term) && isFood(getConceptId(term)))
-  );
-}
-
-/** After the product, a few letters are completed to other goods only by chance: "AZEITE COMP". */
-function isChanceCompletion({
-  conceptId,
-  printedText,
-  isGuess,
-  previousTerms,
-}: TermContext): boolean {
-  return (
-    isGuess &&
-    printedText.replace('.', '').length <= MAX_AMBIGUOUS_LENGTH &&
-    getWordClass(conceptId) === 'noun' &&
-    hasCategory(conceptId, 'general', 'other', 'household') &&
-    conceptId !== 'flavour' &&
-    !previousTerms.at(-1)?.isLiteral &&
-    previousTerms.some(term => isNoun(term) && isCertain(term))
   );
 }
 

@@ -11,7 +11,7 @@ export function resolveCreams(lexicon: Lexicon, terms: Term[]): Term[] {
   return terms.flatMap((term, index) => {
     const words = term.form?.words ?? [];
     const isSideCream =
-      getConceptId(term).endsWith('_soup') &&
+      getConceptId(term).endsWith('soup') &&
       /^crem[ae]$/.test(words[0] ?? '') &&
       ACCOMPANYING_CONNECTORS.includes(getConceptId(terms[index - 1])) &&
       terms.slice(0, index).some(other => isSolidFood(getConceptId(other)));

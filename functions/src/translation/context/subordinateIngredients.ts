@@ -2,6 +2,7 @@ import { hasCategory, isFlavour, isIngredient } from '../concepts/categories';
 import { ARTICLE, WITH_CONNECTOR } from '../concepts/concepts';
 import type { Grammar } from '../glossaries';
 import {
+  createTerm,
   findIndexBeforeNoun,
   getConceptId,
   hasConcept,
@@ -10,7 +11,6 @@ import {
   isNoun,
   isUnknown,
   isUnknownAbbreviation,
-  replaceConcept,
   type Term,
 } from '../matching/term';
 
@@ -70,7 +70,11 @@ function isNamedAfterTopping([article, ...words]: Term[]): boolean {
  */
 export function subordinateIngredients(line: string, terms: Term[], grammar: Grammar): Term[] {
   if (terms[0] && isNamedAfterTopping(terms)) {
-    return terms.with(0, replaceConcept(terms[0], WITH_CONNECTOR));
+    return insertConceptAfter(
+      terms.with(0, createTerm(terms[0], { isMerged: true })),
+      0,
+      WITH_CONNECTOR,
+    );
   }
   const nounIndex = terms.findIndex(isNoun);
   const nounId = getConceptId(terms[nounIndex]);

@@ -58,20 +58,18 @@ function isDistinctive(terms: Term[], language: SourceLanguage): boolean {
   return countKnownCharacters(terms) >= minLength;
 }
 
-/** A local word for a food stays one: "Salat Caprese" is not Catalan. */
+/** A local word for a food stays one: "Salat Caprese" is not Catalan, and "Thé" is no article. */
 function contradictsLocalWords(foreignTerms: Term[], localTerms: Term[]): boolean {
   const isMostlyLocal = countKnownCharacters(localTerms) >= countUnknownCharacters(localTerms);
   const isContradicted = ({ start, end, form }: Term) =>
     isFood(form?.conceptId) &&
-    (isMostlyLocal || end - start >= MIN_STEM_LENGTH) &&
+    (isMostlyLocal || end - start >= MIN_STEM_LENGTH || form?.key !== form?.words[0]) &&
     foreignTerms.some(
-      term =>
-        term.start === start &&
-        term.end === end &&
-        (!isFood(term.form?.conceptId) ||
-          (term.isGuess && term.form?.conceptId !== form?.conceptId)),
+      term => term.start === start && term.end === end && !isFood(term.form?.conceptId),
     );
-  return localTerms.some(isContradicted);
+  // A Croatian "Sir" is cheese, and no French "sirop".
+  const abbreviatesLocalWord = foreignTerms[0]?.form?.isAbbreviation && localTerms[0]?.form;
+  return !!abbreviatesLocalWord || localTerms.some(isContradicted);
 }
 
 /** Finds the first of `languages` that knows the whole line: an Italian dish on a German bill. */

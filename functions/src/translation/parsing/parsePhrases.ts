@@ -191,9 +191,14 @@ function moveCookingMethod(words: Phrase[]): Phrase[] {
   const followsSeasoning =
     hasCategory(words[index - 1]?.conceptId, 'seasoning', 'sauce', 'dairy', 'cheese', 'staple') &&
     !isContentWord(words[index + 1]);
-  return method && followsSeasoning && meatIndex >= 0 && meatIndex < index
-    ? words.toSpliced(index, 1).toSpliced(meatIndex, 0, method)
-    : words;
+  if (!method || !followsSeasoning || meatIndex < 0 || meatIndex > index) {
+    return words;
+  }
+  const connectors = words[index - 2]?.kind === 'noun' ? [createPhrase(WITH_CONNECTOR)] : [];
+  return words
+    .toSpliced(index, 1)
+    .toSpliced(index - 1, 0, ...connectors)
+    .toSpliced(meatIndex, 0, method);
 }
 
 /** Groups the `terms` of `line` into phrases by the word order of the source `grammar`. */
