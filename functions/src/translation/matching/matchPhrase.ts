@@ -79,7 +79,7 @@ function findTermEnd(lexicon: Lexicon, { text }: IndexedLine, span: Span, form: 
 }
 
 function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | undefined {
-  const { start, end, tokens, foldedKey } = span;
+  const { start, tokens, foldedKey } = span;
   const localBrand = matchBrand(span, foldedKey, lexicon.localBrands);
   if (localBrand) {
     return localBrand;

@@ -1,4 +1,10 @@
-import { hasCategory, isFlavour, isFood, isMeat } from '../concepts/categories';
+import {
+  APPEARANCE_ADJECTIVES,
+  hasCategory,
+  isFlavour,
+  isFood,
+  isMeat,
+} from '../concepts/categories';
 import { getWordClass, NAMESAKES } from '../concepts/concepts';
 import { findExactForm, findInflectedForm } from '../lexicon/findForm';
 import { findCompletedForm, type Shortening } from '../lexicon/findShortenedForm';
@@ -91,7 +97,10 @@ function findParts(
         head.isAbbreviation &&
         (shortening === 'none' || (word.length <= MIN_PART_LENGTH && !isFood(head.conceptId)))
       );
-    return isHead ? [head] : undefined;
+    // A cut-off head may look like a short adjective: "FISKGRA" is no grey fish.
+    const isFragment =
+      word.length <= MIN_PART_LENGTH && APPEARANCE_ADJECTIVES.has(head?.conceptId ?? '');
+    return isHead && !isFragment ? [head] : undefined;
   }
   // A food rarely qualifies other goods, so another split is preferred: "Filetstreifen" is no tyre.
   let fallback: Form[] | undefined;
