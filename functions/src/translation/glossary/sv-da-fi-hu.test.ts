@@ -15,6 +15,8 @@ test.each([
   ['mashed roots are a purée', 'sv', 'Fläsklägg med rotmos', 'Pork knuckle with purée'],
   ['a cook is no brand of spices', 'sv', 'Kockens gryta', 'House stew'],
   ["a children's character is no duck", 'sv', 'Kalle Anka', 'Kalle Anka'],
+  ['a cheese platter is not on draught', 'sv', 'Ostfat', 'Cheese platter'],
+  ['a cut-off fillet is no cultured milk', 'sv', 'STEKT KOLJAFIL', 'Fried haddock fillet'],
   ['ribs are no currants', 'da', 'BBQ ribs med pommes', 'Barbecue ribs with fries'],
   ['a fat content is no lard', 'da', 'LETMÆLK 1,5% FEDT', 'Semi-skimmed milk 1,5% FEDT'],
   ['a compound ends in butter, not in "tender"', 'da', 'Hummersmør', 'Lobster butter'],
@@ -27,6 +29,8 @@ test.each([
   ['a mock turtle is a stew', 'da', 'Forloren skildpadde', 'Stew'],
   ['a scouring sponge is no mushroom', 'da', 'GRYDESVAMPE', 'Sponges'],
   ['"build your own" is no barley', 'da', 'Byg selv burger', 'Byg selv burger'],
+  ['chicken meatballs are no bread rolls', 'da', 'Kyllingekødboller', 'Meatballs'],
+  ['a spice paste is no pasta', 'da', 'Misopasta', 'Paste'],
   ['an inflected nationality holds no cola', 'fi', 'Meksikolaista papukeittoa', 'Mexican bean soup'],
   ['an inflected "French" is no fries', 'fi', 'Ranskalaista sipulikeittoa', 'French onion soup'],
   ["a noun's adjective is read as the noun", 'fi', 'Sitruunainen kanakeitto', 'Lemon chicken soup'],
@@ -39,6 +43,7 @@ test.each([
   ['a fat content is no oil', 'fi', 'JAUHELIHA 10% RASVAA', 'Minced meat 10% RASVAA'],
   ['a lamprey is no leather', 'fi', 'Nahkiainen', 'Lamprey'],
   ['a loaf named after a potato is bread', 'fi', 'FAZER PUIKULA', 'FAZER PUIKULA bread'],
+  ['fish balls are no buns', 'fi', 'Haukipullat', 'Fish balls'],
   ['summer is no skewer', 'hu', 'Nyári saláta', 'Summer salad'],
   ['a loaf is no shoe', 'hu', 'Teljes kiőrlésű cipó', 'Wholegrain bread'],
   ['pulpy juice is not grilled', 'hu', 'Rostos italok', 'Fruit juice'],
@@ -52,6 +57,8 @@ test.each([
   ['a case ending after a hyphen is dropped', 'hu', 'Csirke chutney-val', 'Chicken with chutney'],
   ['a root on a till is no root beer', 'hu', 'GYÖKÉR', 'Parsley root'],
   ['a stock cube is no soup', 'hu', 'TYÚKHÚSLEVES KOCKA', 'Stock cubes'],
+  ['a word for "free from" is not the ingredient', 'hu', 'Tejmentes brownie', 'Lactose-free brownie'],
+  ['a wild fruit is no game', 'hu', 'Vadmálna', 'Raspberry'],
 ] as const)('%s (%s)', (_, language, name, expected) => {
   expect(translateLine(name, language, 'en')).toBe(expected);
 });
