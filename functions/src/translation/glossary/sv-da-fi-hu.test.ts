@@ -59,6 +59,7 @@ test.each([
   ['a stock cube is no soup', 'hu', 'TYÚKHÚSLEVES KOCKA', 'Stock cubes'],
   ['a word for "free from" is not the ingredient', 'hu', 'Tejmentes brownie', 'Lactose-free brownie'],
   ['a wild fruit is no game', 'hu', 'Vadmálna', 'Raspberry'],
+  ['a counted "gombóc" is a scoop', 'hu', 'Fagyi 2 gombóc', 'Ice cream 2 scoops'],
 ] as const)('%s (%s)', (_, language, name, expected) => {
   expect(translateLine(name, language, 'en')).toBe(expected);
 });
