@@ -16,6 +16,12 @@ test.each([
   ['reads a serving size', 'ja', '普通盛ごはん', 'Regular rice'],
   ['reads "karakuchi" with food as spicy', 'ja', 'ビーフカレー 辛口', 'Spicy beef curry'],
   ['reads "karakuchi" with a drink as dry', 'ja', '辛口 純米酒', 'Dry sake'],
+  ['reads a dish without its last kana', 'ja', '鯛焼', 'Fish-shaped filled waffle'],
+  ['accepts any spelling of fried chicken', 'ja', 'から揚定食', 'Fried chicken bites set meal with rice and soup'],
+  ['finds no lamb in rum on the rocks', 'ja', 'ラムロック', 'Rum'],
+  ['finds no tuna in Boston', 'ja', 'ボストンサラダ', 'ボストン salad'],
+  ['separates a fried food from its sauce', 'ja', 'エビフライタルタルソース', 'Deep-fried prawns and tartar sauce'],
+  ['finds no pancake in pork with onions', 'ja', '豚玉ねぎ炒め', 'Pork and stir-fried onion'],
 
   ['reads the word for vanilla as herbs beside fish', 'zh', '香草烤鱼', 'Grilled herb fish'],
   ['reads that word as vanilla in a drink', 'zh', '香草拿铁', 'Vanilla latte'],
@@ -31,6 +37,11 @@ test.each([
   ['keeps a swan in a name as printed', 'zh', '天鹅蛋糕', '天鹅 cake'],
   ['reads "American-style" before a food as an origin', 'zh', '美式汉堡', 'American burger'],
   ['reads "American-style" before a cup size as coffee', 'zh', '美式大杯', 'Large americano'],
+  ['accepts a variant character', 'zh', '粟米鷄湯', 'Corn chicken soup'],
+  ['finds no dark beer in Munich', 'zh', '慕尼黑啤酒', '慕尼黑 beer'],
+  ['finds no coffee in a tea latte', 'zh', '红茶拿铁', 'Milk tea'],
+  ['finds no bun in a pack of sweets', 'zh', '软糖包', 'Gummy sweets pack'],
+  ['distinguishes milk powder from baby formula', 'zh', '全脂奶粉', 'Powdered milk'],
 
   ['reads "so" before a cut as beef', 'ko', '소뼈구이', 'Grilled beef bone'],
   ['reads "so" after a dish as small', 'ko', '탕수육 소', 'Small sweet and sour fried pork'],
@@ -44,6 +55,11 @@ test.each([
   ['finds no cucumber in an oyster', 'ko', '오이스터 파스타', 'Oyster pasta'],
   ['finds no balls in a bowl', 'ko', '연어 포케볼', 'Salmon poke bowl'],
   ['finds no turkey in Kentucky', 'ko', '켄터키 소시지', '켄터키 sausage'],
+  ['accepts a variant spelling', 'ko', '쵸코케잌', 'Chocolate cake'],
+  ["reads a till's prefix as the product", 'ko', '삼각)참치마요', 'Tuna mayonnaise rice ball'],
+  ['reads a bar sold by volume as an ice lolly', 'ko', '말차바75ml', 'Matcha ice lolly 75ml'],
+  ['reads a dish before another as its sauce', 'ko', '짜장떡볶이', 'Black bean sauce spicy rice cakes'],
+  ['finds no fish soup in spicy fried pork', 'ko', '매운탕수육', 'Sweet and sour fried pork'],
 
   ['finds no beef in tender chicken meat', 'th', 'ไก่ย่างเนื้อนุ่ม', 'Tender grilled chicken'],
   ['finds no beef in the flesh of a fish', 'th', 'ผัดเนื้อปลา', 'Stir-fried fish'],
@@ -59,6 +75,11 @@ test.each([
   ['finds no jelly in a frosted beer', 'th', 'เบียร์วุ้น', 'Beer'],
   ['reads a liquid after a food as its sauce', 'th', 'สลัดปลาน้ำโยเกิร์ต', 'Salad with fish and yoghurt sauce'],
   ['finds no ingredient in a trademark', 'th', 'น้ำปลาตราปลาหมึก', 'Fish sauce ตราปลาหมึก'],
+  ['accepts a variant spelling', 'th', 'ใข่เจียวหมู', 'Pork omelette'],
+  ['reads a Thai unit', 'th', 'น้ำดื่ม600มล.', 'Water 600ml'],
+  ['keeps a salad before an unknown word', 'th', 'ยำดนตรี', 'Spicy Thai salad ดนตรี'],
+  ['reads "not" before a food as "without"', 'th', 'ก๋วยเตี๋ยวไม่ผัก', 'Noodles without vegetables'],
+  ['finds no roe in squid with salted egg', 'th', 'หมึกไข่เค็ม', 'Squid with salted egg'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });
