@@ -27,6 +27,18 @@ test.each([
   ['reads the coxinha of a wing as a cut', 'pt', 'Coxinha da asa', 'Drumsticks'],
   ['reads empanadas after a food as breaded', 'pt', 'Lulas empanadas', 'Breaded squid'],
   ['keeps the name of a wine', 'pt', 'Ovelha Negra', 'Ovelha Negra wine'],
+  ['reads a cola of seafood as its tail', 'es', 'Cola de carabinero', 'King prawns'],
+  ['reads a homemade trufa as a sweet', 'es', 'Trufa casera', 'Chocolate truffles'],
+  ['reads a tosta as toast', 'es', 'Tosta de pulpo', 'Octopus toast'],
+  ['reads bravas after a food as spicy', 'es', 'Batatas bravas', 'Spicy sweet potato'],
+  ['reads a pluma as a cut of pork', 'es', 'Pluma con foie', 'Iberian pork loin tip with foie gras'],
+  ['keeps the fish of a ventresca', 'es', 'Ventresca de salmón', 'Salmon'],
+  ['keeps the meat of magro', 'es', 'Magro con tomate', 'Pork with tomato'],
+  ['reads delicias de mar as crab sticks', 'es', 'DELICIAS DE MAR', 'Crab sticks'],
+  ['reads castanhas as chestnuts', 'pt', 'Javali com castanhas', 'Wild boar with chestnut'],
+  ['reads a molho after a herb as a bunch', 'pt', 'COENTROS MOLHO', 'Coriander'],
+  ['reads a sweet tripa as a crêpe', 'pt', 'Tripa de Aveiro', 'Crêpe'],
+  ['reads choco as cuttlefish', 'pt', 'Salada de choco', 'Cuttlefish salad'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });
