@@ -28,7 +28,7 @@ test.each([
   ['reads empanadas after a food as breaded', 'pt', 'Lulas empanadas', 'Breaded squid'],
   ['keeps the name of a wine', 'pt', 'Ovelha Negra', 'Ovelha Negra wine'],
   ['reads a cola of seafood as its tail', 'es', 'Cola de carabinero', 'King prawns'],
-  ['reads a homemade trufa as a sweet', 'es', 'Trufa casera', 'Chocolate truffles'],
+  ['reads a savoury choco as cuttlefish', 'es', 'Bocadillo de choco', 'Cuttlefish sandwich'],
   ['reads a tosta as toast', 'es', 'Tosta de pulpo', 'Octopus toast'],
   ['reads bravas after a food as spicy', 'es', 'Batatas bravas', 'Spicy sweet potato'],
   ['reads a pluma as a cut of pork', 'es', 'Pluma con foie', 'Iberian pork loin tip with foie gras'],
