@@ -6,7 +6,7 @@ import { isSpeciality, indexByMember } from './concepts';
 const BASE_DISHES = indexByMember(varietiesByBaseDish);
 
 const MEAT_NAME =
-  /\b(?:meat|beef|veal|pork|ham|bacon|sausage|lamb|chicken|duck|cod|salmon|prawn|mussels)\b/;
+  /\b(?:meat|beef|veal|pork|ham|bacon|sausage|steak|seafood|lamb|chicken|duck|cod|salmon|prawn|mussels)\b/;
 
 export const MEATLESS_ADJECTIVES = new Set(['adj_vegan', 'adj_vegetarian']);
 
@@ -67,7 +67,7 @@ function replacesMainIngredient(dishId: string, modifierId: string): boolean {
   if (LAND_ANIMALS.has(modifierId) && /\bmeat\b/.test(getEnglishName(dishId))) {
     return false;
   }
-  if (impliesMeat(dishId) && (GARNISHES.has(modifierId) || hasCategory(modifierId, 'cheese'))) {
+  if (impliesMeat(dishId) && GARNISHES.has(modifierId)) {
     return false;
   }
   return (

@@ -1,5 +1,14 @@
 import { WEIGHT } from '../text/measures';
-import { BEERS, hasCategory, isFood, isIngredient, isMeat, TOILETRIES, WATERS } from './categories';
+import {
+  BEERS,
+  hasCategory,
+  isFood,
+  isIngredient,
+  isMeat,
+  MIXERS,
+  TOILETRIES,
+  WATERS,
+} from './categories';
 
 /** Another meaning of the words for `conceptIds`, which depends on the product of their line. */
 export interface ProductSense {
@@ -124,6 +133,21 @@ const PRODUCT_SENSES: ProductSense[] = [
     conceptIds: ['shower'],
     senseId: 'shower_gel',
     fitsProduct: productId => TOILETRIES.has(productId),
+  },
+  // The "jus" of a roast is no juice.
+  {
+    conceptIds: ['juice'],
+    senseId: 'gravy',
+    fitsProduct: isMeat,
+    position: 'afterProduct',
+    linePattern: /\bjus\b/i,
+  },
+  // "Coca spina" is no beer.
+  {
+    conceptIds: ['draught_beer'],
+    senseId: 'adj_draught',
+    fitsProduct: productId => MIXERS.has(productId),
+    position: 'last',
   },
   // "Mineral mit" and "agua sin" leave out the gas.
   { conceptIds: ['link_with'], senseId: 'adj_sparkling', fitsProduct: isWater, position: 'last' },

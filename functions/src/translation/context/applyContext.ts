@@ -2,6 +2,7 @@ import { APPEARANCE_ADJECTIVES, hasCategory, isFood } from '../concepts/categori
 import type { Glossary, Grammar } from '../glossaries';
 import {
   createTerm,
+  findIndexBeforeNoun,
   getConceptId,
   isNoun,
   isUnknownWord,
@@ -33,7 +34,7 @@ function resolveCounter(line: string, term: Term, { hasCounterNouns }: Grammar):
 /** Reads a drink after a food as an adjective, and a noun with the same ending: "avellana tostada". */
 function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Term {
   const { form } = term;
-  const previousForm = terms[index - 1]?.form;
+  const previousForm = terms[findIndexBeforeNoun(terms, index)]?.form;
   if (!form?.adjectiveId || !previousForm || !isFood(previousForm.conceptId)) {
     return term;
   }

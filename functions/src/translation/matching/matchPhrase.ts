@@ -81,7 +81,9 @@ function findTermEnd(lexicon: Lexicon, { text }: IndexedLine, span: Span, form: 
 function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | undefined {
   const { start, tokens, foldedKey } = span;
   const localBrand = matchBrand(span, foldedKey, lexicon.localBrands);
-  if (localBrand) {
+  const hasToneMarks = lexicon.grammar.hasToneMarks && span.key !== foldedKey;
+  // Brands are indexed without their marks: "nạm bò" is not "Nam Bộ".
+  if (localBrand && !(hasToneMarks && lexicon.formsByKey.has(span.key))) {
     return localBrand;
   }
   const form = findSpanForm(lexicon, span);
@@ -94,7 +96,6 @@ function matchSpan(lexicon: Lexicon, line: IndexedLine, span: Span): Term | unde
   if (brand || tokens.length === 1 || tokens.some(token => token.kind !== 'word')) {
     return brand;
   }
-  const hasToneMarks = lexicon.grammar.hasToneMarks && span.key !== foldedKey;
   const phrase =
     findShortenedPhrase(lexicon, span, line.isAbbreviated) ??
     (hasToneMarks ? undefined : findSpanForm(getSpecialityLexicon(), span));

@@ -209,7 +209,11 @@ export function splitPartlyKnownCompound(
     const firstPart = foldLetters(line.slice(start, index).toLowerCase());
     const minLength =
       index - start < MIN_UNKNOWN_PART_LENGTH ? MIN_CERTAIN_HEAD_LENGTH : getMinHeadLength(form);
-    if (end - index >= minLength && compoundLinks.some(link => firstPart.endsWith(link))) {
+    // A shorter noun within a rejected one is no better: "Mietpreis" is no rice.
+    if (end - index < minLength) {
+      break;
+    }
+    if (compoundLinks.some(link => firstPart.endsWith(link))) {
       return [
         createTerm({ start, end: index }),
         createTerm({ start: index, end }, { form, isGuess: true }),

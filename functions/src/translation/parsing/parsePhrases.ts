@@ -104,7 +104,7 @@ function createCompoundRule(grammar: Grammar): Rule {
 /** "Au miel et aux figues" is "with honey and figs". */
 const dropRepeatedConnector: Rule = (conjunction, connector, next) => {
   const isRepeated =
-    CONJUNCTIONS.includes(conjunction.conceptId) &&
+    [...CONJUNCTIONS, WITH_CONNECTOR].includes(conjunction.conceptId) &&
     [STYLE_CONNECTOR, WITH_CONNECTOR, OF_CONNECTOR].includes(connector.conceptId);
   return isRepeated && isContentWord(next) ? { count: 2, replacement: [conjunction] } : undefined;
 };
