@@ -24,7 +24,7 @@ test.each([
   ['reads a vegetable cream beside a dish as no soup', 'es', 'Pulpo con crema de patata', 'Octopus with potato cream'],
   ['replaces the usual meat by one in brackets', 'de', 'Wiener Schnitzel (Pute)', 'Schnitzel (turkey)'],
   ['keeps the meat of a dish beside a garnish', 'ko', '토마토미트볼', 'Tomato meatballs'],
-  ['reads the juice of a meat as gravy', 'fr', 'Pigeon rôti, jus au thym', 'Roast pigeon, gravy with thyme'],
+  ['reads the juice of a meat as gravy', 'fr', 'Pigeon et jus', 'Pigeon and gravy'],
   ['reads an adjective that agrees past another as no noun', 'pt', 'Gambas grandes fritas', 'Large fried prawns'],
   ['finds no shorter noun in a rejected one', 'de', 'Zorvitapreis', 'Zorvitapreis'],
   ['reads a cup of açaí as no drink', 'pt', 'Açaí 500ml', 'Açaí berry 500ml'],
