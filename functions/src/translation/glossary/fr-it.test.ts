@@ -14,6 +14,12 @@ test.each([
   ['reads rapé without its accent as grated', 'fr', 'Pecorino rapé', 'Grated pecorino cheese'],
   ['reads chèvre chaud as cheese', 'fr', 'Salade de chèvre chaud', 'Warm goat cheese salad'],
   ['reads a vegetable crème on pasta without soup', 'fr', 'Tagliatelles à la crème de poireaux', 'Tagliatelle pasta with leek cream'],
+  ['reads pâte before a pasta sauce as pasta', 'fr', 'PATE CARBO', 'Carbonara'],
+  ['reads noisette of a meat as a cut', 'fr', 'Noisette de veau', 'Veal'],
+  ['reads a chocolate quenelle as mousse', 'fr', 'Quenelle de chocolat', 'Chocolate mousse'],
+  ['reads tourn after huile as sunflower', 'fr', 'HLE TOURN 1L', 'Sunflower oil 1L'],
+  ['reads no discount in a wine réduction', 'fr', 'Magret, réduction de porto', 'Duck breast, reduction'],
+  ['reads a tonka fève as the spice', 'fr', 'Fève de tonka', 'Tonka bean'],
   ['reads a filled panino as a sandwich', 'it', 'Panino al formaggio', 'Sandwich with cheese'],
   ['reads in crosta as a way of cooking', 'it', 'Filetto in crosta', 'Crusted fillet'],
   ['reads a vegetable crema on risotto without soup', 'it', 'Risotto con crema di zucca', 'Risotto with pumpkin cream'],
@@ -26,6 +32,12 @@ test.each([
   ['reads strascinati after a vegetable as sautéed', 'it', 'Broccoli strascinati', 'Sautéed broccoli'],
   ['keeps the pizza out of alla pizzaiola', 'it', 'Fettine alla pizzaiola', 'Escalope with tomato sauce'],
   ['reads cannella in stecche as the spice', 'it', 'Cannella in stecche', 'Cinnamon'],
+  ['reads affogato after seafood as stewed', 'it', 'Polpo affogato al vino rosso', 'Stewed octopus with red wine'],
+  ['keeps the steak out of a fruit tagliata', 'it', 'Tagliata di ananas', 'Pineapple'],
+  ['reads no beer in a soft drink on tap', 'it', 'Coca spina media', 'Cola'],
+  ['reads tonn. before a pasta sauce as tonnarelli', 'it', 'TONN.CARBONARA', 'Carbonara'],
+  ['reads no blackberry in a pig breed', 'it', 'Salame di mora romagnola', 'Pork salami'],
+  ['reads sautéed cornetti as beans', 'it', 'Cornetti saltati', 'Green beans'],
 ])('%s', (_, sourceLanguage, text, expected) => {
   expect(translateLine(text, sourceLanguage)).toBe(expected);
 });
