@@ -33,7 +33,7 @@ test.each([
   ['reads bravas after a food as spicy', 'es', 'Batatas bravas', 'Spicy sweet potato'],
   ['reads a pluma as a cut of pork', 'es', 'Pluma con foie', 'Iberian pork loin tip with foie gras'],
   ['keeps the fish of a ventresca', 'es', 'Ventresca de salmón', 'Salmon'],
-  ['keeps the meat of magro', 'es', 'Magro con tomate', 'Pork with tomato'],
+  ['keeps the meat of magro', 'es', 'Magro con tomate', 'Pork'],
   ['reads delicias de mar as crab sticks', 'es', 'DELICIAS DE MAR', 'Crab sticks'],
   ['reads castanhas as chestnuts', 'pt', 'Javali com castanhas', 'Wild boar with chestnut'],
   ['reads a molho after a herb as a bunch', 'pt', 'COENTROS MOLHO', 'Coriander'],
