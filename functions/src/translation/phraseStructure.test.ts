@@ -27,6 +27,8 @@ test.each([
   ['reads the juice of a meat as gravy', 'fr', 'Pigeon et jus', 'Pigeon and gravy'],
   ['reads an adjective that agrees past another as no noun', 'pt', 'Gambas grandes fritas', 'Large fried prawns'],
   ['finds no shorter noun in a rejected one', 'de', 'Zorvitapreis', 'Zorvitapreis'],
+  ['joins a reduction with its ingredient', 'fr', 'Canard et réduction cassis', 'Duck with blackcurrant reduction'],
+  ['reads a heart after a sweet as no meat', 'fr', 'Sucette cœur', 'Heart lollipop'],
   ['reads a cup of açaí as no drink', 'pt', 'Açaí 500ml', 'Açaí berry 500ml'],
   ['keeps a label of origin as printed', 'cs', 'Pinot Grigio DOC', 'Pinot Grigio wine DOC'],
   ['completes no phrase by a unit', 'it', 'Aglio Rosso Gr. 200', 'Red garlic Gr. 200'],

@@ -1,6 +1,6 @@
 import { ANIMALS, getEnglishName, hasCategory, isMeat, LAND_ANIMALS } from './categories';
 import varietiesByBaseDish from './baseDishes.json';
-import { isSpeciality, indexByMember } from './concepts';
+import { isSpeciality, indexByMember, SHAPES } from './concepts';
 
 /** The kind of dish of each concept whose display forms also name its usual main ingredient. */
 const BASE_DISHES = indexByMember(varietiesByBaseDish);
@@ -80,7 +80,8 @@ function findBaseDish(dishId: string, modifierId: string): string | undefined {
   if (BASE_DISHES.has(dishId)) {
     return replacesMainIngredient(dishId, modifierId) ? BASE_DISHES.get(dishId) : undefined;
   }
-  if (isMeat(modifierId)) {
+  // A lollipop with a heart has only its shape.
+  if (isMeat(modifierId) && !SHAPES.has(modifierId)) {
     return MEAT_DISHES.get(dishId);
   }
   if (hasCategory(modifierId, 'cheese')) {

@@ -69,6 +69,7 @@ export const QUALIFIED_NOUNS = new Set([
   'sauce', 'dip', 'dressing', 'cream', 'oil', 'juice', 'syrup', 'jam', 'puree', 'flavour', 'seeds',
   'leaves', 'fillet', 'steak', 'loin', 'breast', 'leg', 'wings', 'ribs', 'chop', 'escalope',
   'medallions', 'skewer', 'tartare', 'carpaccio', 'meat', 'fish', 'ice_cream', 'sorbet', 'mousse',
+  'reduction',
 ]);
 
 /** Products sold in flavours: an ingredient after their brand is not the product ("Tuc bacon"). */

@@ -142,6 +142,14 @@ const PRODUCT_SENSES: ProductSense[] = [
     position: 'afterProduct',
     linePattern: /\bjus\b/i,
   },
+  // A "réduction" after a dish is its sauce.
+  {
+    conceptIds: ['discount'],
+    senseId: 'reduction',
+    fitsProduct: isFood,
+    position: 'afterProduct',
+    linePattern: /r[eéi]du\p{L}+ \p{L}/iu,
+  },
   // "Coca spina" is no beer.
   {
     conceptIds: ['draught_beer'],
