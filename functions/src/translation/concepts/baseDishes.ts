@@ -101,5 +101,8 @@ export function impliesMeat(dishId: string): boolean {
 /** Returns what `dishId` is when made of `modifierId`: "stinco di agnello" is no pork shank. */
 export function getBaseDish(dishId: string, modifierId: string): string {
   const baseId = findBaseDish(dishId, modifierId);
-  return baseId && !getEnglishName(dishId).includes(getEnglishName(modifierId)) ? baseId : dishId;
+  // Angus beef is still the beef of a speciality's explanation.
+  const name = getEnglishName(modifierId);
+  const ingredient = isSpeciality(dishId) ? name.replace(/^.* (?=beef$|pork$)/, '') : name;
+  return baseId && !getEnglishName(dishId).includes(ingredient) ? baseId : dishId;
 }

@@ -73,7 +73,11 @@ function isFlavourOf(conceptId: string, productId: string): boolean {
       (SPIRITS.has(productId) && MIXERS.has(conceptId))
     );
   }
-  if (FLAVOURED_PRODUCTS.has(productId) || hasCategory(productId, 'household')) {
+  if (
+    FLAVOURED_PRODUCTS.has(productId) ||
+    productId === 'sandwich' ||
+    hasCategory(productId, 'household')
+  ) {
     // A maker of yoghurt also sells skyr, and one of spices mustard.
     const isSibling =
       hasCategory(productId, 'dairy', 'seasoning') && hasCategory(conceptId, 'dairy', 'sauce');

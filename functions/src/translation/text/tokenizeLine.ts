@@ -28,9 +28,9 @@ const WORD = `${SLASHED_LETTER}|(?:0(?=${LETTER}{4}))?${LETTERS}(?:${INNER_DIGIT
 // Korean tills print the maker before an unmatched bracket: "오리온)초코파이".
 const MAKER_PREFIX = '^\\p{sc=Hang}+\\)';
 const QUANTITY = `\\d+(?:[.,/]\\d+)*(?:${LETTER}{1,3}(?!${LETTER})| (?:[gG][rR]?|[lL][tT]?)(?!${LETTER}|'))?`;
-// Italian tills print the unit first: "GR350", "LT.1".
+// Italian tills print the unit first: "GR350", "LT.1", "GR. 500".
 const UNIT_AND_NUMBER =
-  '(?<!\\p{L})(?:[gG][rR]|KG|kg|ML|ml|LT|lt|CL|cl)\\.?\\d+(?:[.,]\\d+)?(?![\\d\\p{L}])';
+  '(?<!\\p{L})(?:[gG][rR]|KG|kg|ML|ml|LT|lt|CL|cl)(?:\\. (?=\\d{3})|\\.?)\\d+(?:[.,]\\d+)?(?![\\d\\p{L}])';
 // Labels of origin, which resemble abbreviations: "DOC" is no "docena".
 const ORIGIN_LABEL = '(?<!\\p{L})(?:DOCG?|DOP|IG[PT]|AO[CP]|Docg?|Ig[pt])(?![\\p{L}.])';
 const TOKEN_PATTERN = new RegExp(
