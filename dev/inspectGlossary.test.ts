@@ -35,6 +35,7 @@ test("allows a speciality's explanation to repeat a common word", () => {
 });
 
 test.each([
+  ['a sense marker on the display form', 'apple', '=mela'],
   ['an empty form', 'apple', 'mela|'],
   ['an unknown gender', 'apple', 'mela#n'],
   ['too few gender variants', 'adj_red', 'rosso/rossa'],

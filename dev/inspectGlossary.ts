@@ -15,6 +15,9 @@ export interface GlossaryReport {
   accentCollisions: string[];
 }
 
+/** On a display form, such a marker would be shown to readers. */
+const SENSE_MARKER = /^[=$^+].|.\+$/;
+
 function isWellFormed(conceptId: string, entry: string, { genders }: Grammar): boolean {
   const { variants, gender } = parseDisplayForm(entry);
   const hasVariantPerGender =
@@ -22,6 +25,7 @@ function isWellFormed(conceptId: string, entry: string, { genders }: Grammar): b
   return (
     (variants.length === 1 || hasVariantPerGender) &&
     !/\|.*\//.test(entry) &&
+    !SENSE_MARKER.test(variants[0] ?? '') &&
     (gender === undefined || genders.includes(gender)) &&
     parseSurfaceForms(entry).every(({ text }) => text !== '' && !text.includes('#'))
   );
