@@ -6,23 +6,23 @@ import { createImpliedTerm, getConceptId, replaceConcept, type Term } from '../m
 
 const ACCOMPANYING_CONNECTORS = [WITH_CONNECTOR, STYLE_CONNECTOR, 'link_on', 'link_in'];
 
+function isSideCream(term: Term, index: number, terms: Term[]): boolean {
+  return (
+    getConceptId(term).endsWith('soup') &&
+    /^crem[ae]$/.test(term.form?.words[0] ?? '') &&
+    ACCOMPANYING_CONNECTORS.includes(getConceptId(terms[index - 1])) &&
+    terms.slice(0, index).some(other => isSolidFood(getConceptId(other)))
+  );
+}
+
 /** A cream of vegetables is a soup alone, and a purée with a dish: "pulpo con crema de patata". */
 export function resolveCreams(lexicon: Lexicon, terms: Term[]): Term[] {
-  return terms.flatMap((term, index) => {
-    const words = term.form?.words ?? [];
-    const isSideCream =
-      getConceptId(term).endsWith('soup') &&
-      /^crem[ae]$/.test(words[0] ?? '') &&
-      ACCOMPANYING_CONNECTORS.includes(getConceptId(terms[index - 1])) &&
-      terms.slice(0, index).some(other => isSolidFood(getConceptId(other)));
-    const vegetableId = isSideCream
-      ? findExactForm(lexicon, words.at(-1) ?? '')?.conceptId
-      : undefined;
-    return vegetableId && hasCategory(vegetableId, 'vegetable')
-      ? [
-          replaceConcept(term, 'cream'),
-          ...[OF_CONNECTOR, vegetableId].map(id => createImpliedTerm(id, term.end)),
-        ]
-      : term;
-  });
+  const index = terms.findIndex(isSideCream);
+  const term = terms[index];
+  const vegetableId = term && findExactForm(lexicon, term.form?.words.at(-1) ?? '')?.conceptId;
+  if (!term || !vegetableId || !hasCategory(vegetableId, 'vegetable')) {
+    return terms;
+  }
+  const qualifiers = [OF_CONNECTOR, vegetableId].map(id => createImpliedTerm(id, term.end));
+  return terms.toSpliced(index, 1, replaceConcept(term, 'cream'), ...qualifiers);
 }

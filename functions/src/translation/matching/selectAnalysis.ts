@@ -127,11 +127,14 @@ export function selectAnalysis(
       : receiptLanguage;
   const lexicon = language ? getLexicon(language) : getSpecialityLexicon();
   const terms = analyzeLine(line, lexicon);
-  const foreignAnalysis = isComplete(terms.filter(term => !isInflected(lexicon, line, term)))
+  const foreignAnalysis = isComplete(terms)
     ? undefined
     : analyzeForeignLine(line, terms, listForeignLanguages(terms, target));
-  if (foreignAnalysis || language === null || language === target) {
-    return foreignAnalysis ?? { language, terms };
+  if (foreignAnalysis && !isComplete(terms.filter(term => !isInflected(lexicon, line, term)))) {
+    return foreignAnalysis;
+  }
+  if (language === null || language === target) {
+    return { language, terms };
   }
   const guessedTerms = guessUnknownWords(line, lexicon, terms);
   return { language, terms: joinSeparatedPhrase(lexicon, line, guessedTerms) };

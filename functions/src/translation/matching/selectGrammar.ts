@@ -15,14 +15,15 @@ function isEnglishWord(line: string, { start, end, form }: Term): boolean {
   );
 }
 
-/** Selects English word order if all known words of `line` are English: "Zorvita Peach Jelly". */
-export function selectGrammar(line: string, terms: Term[], language: SourceLanguage): Grammar {
+function isEnglishName(line: string, terms: Term[]): boolean {
   const words = terms.filter(
     term => term.form && term.end > term.start && !hasWordClass(term, 'portion'),
   );
-  const isEnglish =
-    BORROWING_LANGUAGES.has(language) &&
-    words.filter(isNoun).length > 1 &&
-    words.every(term => isEnglishWord(line, term));
+  return words.filter(isNoun).length > 1 && words.every(term => isEnglishWord(line, term));
+}
+
+/** Selects English word order if all known words of `line` are English: "Zorvita Peach Jelly". */
+export function selectGrammar(line: string, terms: Term[], language: SourceLanguage): Grammar {
+  const isEnglish = BORROWING_LANGUAGES.has(language) && isEnglishName(line, terms);
   return GLOSSARIES[isEnglish ? 'en' : language].grammar;
 }
