@@ -99,6 +99,7 @@ const RECEIPT_LINES = {
     ['MERCİMEK ÇORBASI', 'Lentil soup'],
     ['KUZU SIS', 'Lamb skewer'],
     ['LEVREK IZGARA', 'Grilled sea bass'],
+    ['FISTIKLI BAKLAVA', 'Baklava with pistachio'],
     ['FISTIK EZMESI', 'Peanut butter'],
     ['NAR SUYU', 'Pomegranate juice'],
     ['TUVALET KAGIDI', 'Toilet paper'],
