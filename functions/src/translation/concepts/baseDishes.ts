@@ -101,8 +101,11 @@ export function impliesMeat(dishId: string): boolean {
 /** Returns what `dishId` is when made of `modifierId`: "stinco di agnello" is no pork shank. */
 export function getBaseDish(dishId: string, modifierId: string): string {
   const baseId = findBaseDish(dishId, modifierId);
+  if (!baseId) {
+    return dishId;
+  }
   // Angus beef is still the beef of a speciality's explanation.
   const name = getEnglishName(modifierId);
   const ingredient = isSpeciality(dishId) ? name.replace(/^.* (?=beef$|pork$)/, '') : name;
-  return baseId && !getEnglishName(dishId).includes(ingredient) ? baseId : dishId;
+  return getEnglishName(dishId).includes(ingredient) ? dishId : baseId;
 }

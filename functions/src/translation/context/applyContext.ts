@@ -34,8 +34,11 @@ function resolveCounter(line: string, term: Term, { hasCounterNouns }: Grammar):
 /** Reads a drink after a food as an adjective, and a noun with the same ending: "avellana tostada". */
 function resolveAgreeingAdjective(term: Term, index: number, terms: Term[]): Term {
   const { form } = term;
+  if (!form?.adjectiveId) {
+    return term;
+  }
   const previousForm = terms[findIndexBeforeNoun(terms, index)]?.form;
-  if (!form?.adjectiveId || !previousForm || !isFood(previousForm.conceptId)) {
+  if (!previousForm || !isFood(previousForm.conceptId)) {
     return term;
   }
   const ending = form.words[0]?.match(FEMININE_ENDING)?.[0];

@@ -1,5 +1,5 @@
 import { hasCategory, isFood, isSolidFood, TOILETRIES } from '../concepts/categories';
-import { PET_FOODS, PRODUCT_FORMS, SHAPES, WITH_CONNECTOR } from '../concepts/concepts';
+import { PRODUCT_FORMS, SHAPES, WITH_CONNECTOR } from '../concepts/concepts';
 import {
   getConceptId,
   hasConcept,
@@ -70,7 +70,6 @@ function isGoodsBesideDish({ conceptId, terms }: TermContext): boolean {
     !!form && !isGuess && !form.isAbbreviation && isSolidFood(form.conceptId);
   return (
     hasCategory(conceptId, 'household', 'other') &&
-    !PET_FOODS.has(conceptId) &&
     !TOILETRIES.has(conceptId) &&
     !PRODUCT_FORMS.has(conceptId) &&
     terms.every(term => term.form) &&

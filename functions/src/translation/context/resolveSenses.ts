@@ -29,13 +29,19 @@ import {
   listNameTerms,
   replaceTerms,
   type Term,
+  type TextRange,
   type Venue,
 } from '../matching/term';
 import { DRINK_MARKER, FOOD_MARKER, SHOP_MARKER, SOLE_WORD_MARKER } from '../parseEntry';
 import { BEER_MEASURE, VOLUME, WEIGHT } from '../text/measures';
 
-function findSense(lexicon: Lexicon, line: string, term: Term, marker: string): Form | undefined {
-  const text = line.slice(term.start, term.end);
+function findSense(
+  lexicon: Lexicon,
+  line: string,
+  range: TextRange,
+  marker: string,
+): Form | undefined {
+  const text = line.slice(range.start, range.end);
   return /\p{L}/u.test(text) ? findExactForm(lexicon, marker + text) : undefined;
 }
 
@@ -55,7 +61,7 @@ export function resolveSoleWord(lexicon: Lexicon, line: string, terms: Term[]): 
   const words = listNameTerms(line, terms).filter(term => !term.isLiteral);
   const [first, second] = words;
   if (first && second) {
-    const phrase = createTerm({ start: first.start, end: (words.at(-1) ?? second).end });
+    const phrase = { start: first.start, end: (words.at(-1) ?? second).end };
     const form = findSense(lexicon, line, phrase, SOLE_WORD_MARKER);
     const isOutside = ({ start }: Term) => start < phrase.start || start >= phrase.end;
     return form

@@ -40,6 +40,9 @@ export function analyzeLine(line: IndexedLine, lexicon: Lexicon): Term[] {
 }
 
 function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms: Term[]): Term[] {
+  if (term.isLiteral) {
+    return [term];
+  }
   const tokenIndex = line.tokens.findIndex(({ start }) => start === term.start);
   const token = line.tokens[tokenIndex];
   // A borrowed phrase may replace the next terms, but only whole ones.
@@ -47,8 +50,11 @@ function guessTerm(lexicon: Lexicon, line: IndexedLine, term: Term, listedTerms:
     listedTerms.some(({ end }) => end === span.end),
   );
   const englishPhrase = matchEnglishPhrase(term, spans);
-  if (englishPhrase || !isUnknown(term)) {
-    return [englishPhrase ?? verifyWholeWord(lexicon, line, term)];
+  if (englishPhrase) {
+    return [englishPhrase];
+  }
+  if (!isUnknown(term)) {
+    return [verifyWholeWord(lexicon, line, term)];
   }
   return (token?.kind === 'word' && guessWord(lexicon, line, token, spans)) || [term];
 }

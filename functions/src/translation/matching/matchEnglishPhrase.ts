@@ -15,7 +15,7 @@ function isEnglish({ tokens }: Span): boolean {
  * FRESHENER" on an Indonesian receipt is no water. Other English forms may say less than their words.
  */
 export function matchEnglishPhrase(term: Term, spans: Span[]): Term | undefined {
-  for (const span of term.isLiteral ? [] : spans) {
+  for (const span of spans) {
     const form = span.end > term.end && isEnglish(span) && findSpanForm(getLexicon('en'), span);
     if (form && form.key === createKey(getEnglishName(form.conceptId))) {
       return createTerm(span, { form });

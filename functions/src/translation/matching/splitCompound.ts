@@ -68,14 +68,18 @@ function findHeadAfterFood(lexicon: Lexicon, modifier: Form, word: string): Form
 }
 
 /** Whether the "s" before `index` begins a noun, and so is no link: "urtesmør" is not "urtes mør". */
-function takesInitialOfHead(lexicon: Lexicon, word: string, index: number): boolean {
+function takesInitialOfHead(
+  lexicon: Lexicon,
+  word: string,
+  index: number,
+  modifier: Form,
+): boolean {
   const head = word[index - 1] === 's' && lexicon.formsByFoldedKey.get(word.slice(index - 1));
   return (
     !!head &&
     !head.isAbbreviation &&
     getWordClass(head.conceptId) !== 'adjective' &&
-    findModifier(lexicon, word.slice(0, index - 1))?.conceptId ===
-      findModifier(lexicon, word.slice(0, index))?.conceptId
+    findModifier(lexicon, word.slice(0, index - 1))?.conceptId === modifier.conceptId
   );
 }
 
@@ -111,7 +115,7 @@ function findParts(
       modifier &&
       (findHeadAfterFood(lexicon, modifier, remainder) ??
         findParts(lexicon, remainder, partCount - 1, shortening));
-    if (!modifier || !rest || takesInitialOfHead(lexicon, word, index)) {
+    if (!modifier || !rest || takesInitialOfHead(lexicon, word, index, modifier)) {
       continue;
     }
     const isProbable = !isFood(modifier.conceptId) || !rest.some(isInedible);

@@ -28,6 +28,7 @@ const MODIFIER_CATEGORIES: Partial<Record<Category, Category[]>> = {
   household: ['fruit', 'seasoning'],
 };
 
+/** Of two of these in a row, neither is a kind of the other, as "beef" is of "meat". */
 // prettier-ignore
 const MEATS = new Set([
   'beef', 'veal', 'pork', 'lamb', 'chicken', 'duck', 'turkey', 'prawns', 'shrimp', 'squid', 'crab',
